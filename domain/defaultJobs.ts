@@ -1,0 +1,5 @@
+/** The non-billable jobs that every business starts with. */
+export const DEFAULT_JOBS = [
+  { number: "TRAVEL", customerName: "Travel", description: "Driving between sites and suppliers" },
+  { number: "WORKSHOP", customerName: "Workshop", description: "Loading, stocktake and upkeep" },
+];
