@@ -1,0 +1,27 @@
+import { MONDAY } from "@utebook/domain/localDate";
+import { SAMPLE_BUSINESS_NAME, SAMPLE_JOBS, SAMPLE_WORKERS } from "@utebook/domain/sampleBusiness";
+
+import type { OfficeContext } from "../src/context";
+import { createJob } from "../src/jobs/service";
+import { setUpOffice } from "../src/office/service";
+import { createWorker } from "../src/workers/service";
+import { seedShifts } from "./seedShifts";
+import testLogin from "./testLogin.json";
+
+/** Fills an empty database with the sample business, behind the test login. */
+export async function seedDatabase(context: OfficeContext): Promise<void> {
+  await setUpOffice(context, {
+    businessName: SAMPLE_BUSINESS_NAME,
+    computerName: "Front office iMac",
+    password: testLogin.password,
+  });
+  for (const worker of SAMPLE_WORKERS) {
+    createWorker(context.database, { ...worker, weekStartsOn: MONDAY });
+  }
+  for (const job of SAMPLE_JOBS.toSorted((left, right) =>
+    left.number.localeCompare(right.number),
+  )) {
+    createJob(context, job);
+  }
+  seedShifts(context);
+}

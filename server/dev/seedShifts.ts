@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  getWeekStartDate,
+  MONDAY,
+} from "@utebook/domain/localDate";
+import { createSampleShifts, type SampleShift } from "@utebook/domain/sampleShifts";
+
+import type { OfficeContext } from "../src/context";
+import { runInTransaction } from "../src/database/database";
+import { WORKER_SOURCE } from "../src/history/service";
+import { requireRow } from "../src/http/errors";
+import { listJobs } from "../src/jobs/store";
+import { publishEdit } from "../src/sync/recordVersions";
+import { approveShifts } from "../src/timesheets/approval";
+import { getShiftReference, saveShift } from "../src/timesheets/shiftStore";
+import type { ShiftRow } from "../src/timesheets/tables";
+import { listWorkers } from "../src/workers/service";
+
+function seedShift(
+  context: OfficeContext,
+  workerId: string,
+  { jobNumber, ...times }: SampleShift,
+): ShiftRow {
+  const job = listJobs(context.database).find(({ number }) => number === jobNumber);
+  const shift: ShiftRow = {
+    ...times,
+    id: randomUUID(),
+    workerId,
+    jobId: requireRow(job, "job").id,
+    receivedAt: times.endAt,
+    approvedAt: null,
+    approvedPayRateCents: null,
+    invoiceId: null,
+  };
+  saveShift(context, shift, WORKER_SOURCE);
+  publishEdit(context.database, getShiftReference(shift));
+  return shift;
+}
+
+/** Gives every worker the sample shifts. All but the last two weeks are approved. */
+export function seedShifts(context: OfficeContext): void {
+  const now = new Date(context.getCurrentTime());
+  const previousMonday = addDays(getWeekStartDate(getLocalDate(now), MONDAY), -DAYS_PER_WEEK);
+  runInTransaction(context.database, () => {
+    const shifts = listWorkers(context.database).flatMap((worker, workerIndex) =>
+      createSampleShifts(now, workerIndex).map((shift) => seedShift(context, worker.id, shift)),
+    );
+    approveShifts(
+      context,
+      shifts.filter((shift) => shift.workDate < previousMonday),
+    );
+  });
+}

@@ -1,0 +1,35 @@
+import js from "@eslint/js";
+import { importX } from "eslint-plugin-import-x";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig } from "eslint/config";
+import tseslint from "typescript-eslint";
+
+import { SHARED_RULES, TEST_RULES, TYPED_RULES } from "../eslint.rules.mjs";
+
+export default defineConfig(
+  { ignores: ["console/dist", "dev/data", "**/*.generated.d.ts"] },
+  js.configs.recommended,
+  tseslint.configs.strict,
+  importX.flatConfigs.typescript,
+  { plugins: { "react-hooks": reactHooks }, rules: SHARED_RULES },
+  {
+    files: ["{src,dev,scripts,console/src}/**/*.{ts,tsx}"],
+    ignores: ["**/*.test.ts"],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      ...TYPED_RULES,
+      "import-x/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: "./src", from: ["./dev", "./test", "./console"] },
+            { target: "./console", from: ["./src", "./dev", "./test"] },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ["test/**", "**/*.test.ts", "*.js"], rules: TEST_RULES },
+);

@@ -1,0 +1,105 @@
+CREATE TABLE `history_entries` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`entity` text NOT NULL,
+	`entity_id` text NOT NULL,
+	`actor` text NOT NULL,
+	`action` text NOT NULL,
+	`reason` text NOT NULL,
+	`snapshot` text NOT NULL,
+	`recorded_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `history_entries_record` ON `history_entries` (`entity_id`);--> statement-breakpoint
+CREATE TABLE `jobs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`number` text NOT NULL,
+	`customer_name` text NOT NULL,
+	`customer_phone` text NOT NULL,
+	`site_address` text NOT NULL,
+	`site_suburb` text NOT NULL,
+	`description` text NOT NULL,
+	`distance_from_depot_metres` integer,
+	`is_billable` integer NOT NULL,
+	`is_provisional` integer NOT NULL,
+	`created_by_worker_id` text,
+	`merged_into_job_id` text,
+	`created_at` text NOT NULL,
+	`closed_at` text,
+	FOREIGN KEY (`created_by_worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`merged_into_job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `office` (
+	`computer_id` text PRIMARY KEY NOT NULL,
+	`computer_name` text NOT NULL,
+	`business_name` text NOT NULL,
+	`password_hash` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pairing_codes` (
+	`secret_hash` text PRIMARY KEY NOT NULL,
+	`worker_id` text NOT NULL,
+	`phone_id` text NOT NULL,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `phones` (
+	`id` text PRIMARY KEY NOT NULL,
+	`worker_id` text NOT NULL,
+	`secret_hash` text NOT NULL,
+	`device_name` text NOT NULL,
+	`paired_at` text NOT NULL,
+	`last_sync_at` text,
+	`revoked_at` text,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `phones_secretHash_unique` ON `phones` (`secret_hash`);--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`expires_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `epochs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`last_sequence` integer
+);
+--> statement-breakpoint
+CREATE TABLE `record_versions` (
+	`entity` text NOT NULL,
+	`entity_id` text NOT NULL,
+	`change_ids` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`owner_worker_id` text,
+	`is_shared` integer NOT NULL,
+	PRIMARY KEY(`entity`, `entity_id`)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `record_versions_sequence_unique` ON `record_versions` (`sequence`);--> statement-breakpoint
+CREATE TABLE `shifts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`worker_id` text NOT NULL,
+	`job_id` text NOT NULL,
+	`work_date` text NOT NULL,
+	`start_at` text NOT NULL,
+	`end_at` text,
+	`breaks` text NOT NULL,
+	`note` text NOT NULL,
+	`received_at` text NOT NULL,
+	`approved_at` text,
+	`approved_pay_rate_cents` integer,
+	`invoice_id` text,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `shifts_worker_date` ON `shifts` (`worker_id`,`work_date`);--> statement-breakpoint
+CREATE INDEX `shifts_job` ON `shifts` (`job_id`);--> statement-breakpoint
+CREATE TABLE `workers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`display_name` text NOT NULL,
+	`pay_rate_cents` integer NOT NULL,
+	`week_starts_on` integer NOT NULL,
+	`is_archived` integer NOT NULL
+);

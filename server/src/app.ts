@@ -1,0 +1,51 @@
+import { LOOPBACK_ADDRESS } from "./config";
+import { buildConsoleApp } from "./consoleApp";
+import type { OfficeContext } from "./context";
+import { FEATURES } from "./features";
+import type { OfficeApp } from "./http/configureApp";
+import { buildPhoneApp } from "./phoneApp";
+import { openEpoch } from "./sync/position";
+
+export interface OfficeServer {
+  context: OfficeContext;
+  phoneApp: OfficeApp;
+  consoleApp: OfficeApp;
+  close: () => Promise<void>;
+}
+
+/** Builds both Fastify instances on one database, without listening. */
+export async function buildServer(context: OfficeContext): Promise<OfficeServer> {
+  openEpoch(context.database);
+  for (const feature of FEATURES) {
+    feature.subscribeToEvents?.(context);
+  }
+  const phoneApp = await buildPhoneApp(context);
+  const consoleApp = await buildConsoleApp(context);
+  const stopFunctions = FEATURES.flatMap((feature) => feature.startBackgroundWork?.(context) ?? []);
+
+  async function close(): Promise<void> {
+    await Promise.all([phoneApp.close(), consoleApp.close()]);
+    await Promise.all(stopFunctions.map((stopBackgroundWork) => stopBackgroundWork()));
+    context.database.$client.close();
+  }
+
+  return { context, phoneApp, consoleApp, close };
+}
+
+/** Listens on the configured ports, prints the addresses and closes on SIGINT or SIGTERM. */
+export async function startServer(server: OfficeServer): Promise<void> {
+  const { config } = server.context;
+  const phoneUrl = await server.phoneApp.listen({ host: config.host, port: config.phonePort });
+  // Port 0 asks the OS for a free port, and pairing codes need the one that it assigned.
+  config.phonePort = Number(new URL(phoneUrl).port);
+  const consoleUrl = await server.consoleApp.listen({
+    host: LOOPBACK_ADDRESS,
+    port: config.consolePort,
+  });
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.once(signal, () => void server.close());
+  }
+  console.log(
+    `Utebook Office is running. Open ${consoleUrl} (phones use port ${config.phonePort})`,
+  );
+}

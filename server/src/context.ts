@@ -1,0 +1,43 @@
+import { EventEmitter } from "node:events";
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+
+import type { LocalDate } from "@utebook/domain/localDate";
+import type { FastifyBaseLogger } from "fastify";
+import { pino } from "pino";
+
+import type { Config } from "./config";
+import { type Database, openDatabase } from "./database/database";
+import { type Certificate, loadCertificate } from "./office/certificate";
+
+/** Listeners run synchronously, inside the transaction that emits the event. */
+export interface OfficeEvents {
+  /** The owner completed first-run set-up. */
+  officeSetUp: [];
+  jobMerged: [{ sourceJobId: string; targetJobId: string }];
+  /** A shift of this worker and day was added, changed or deleted. */
+  workDayChanged: [{ workerId: string; workDate: LocalDate }];
+}
+
+/** The dependencies of every route and service. */
+export interface OfficeContext {
+  config: Config;
+  database: Database;
+  certificate: Certificate;
+  events: EventEmitter<OfficeEvents>;
+  logger: FastifyBaseLogger;
+  /** Returns the current instant in ISO 8601 format. */
+  getCurrentTime: () => string;
+}
+
+export async function createContext(config: Config): Promise<OfficeContext> {
+  mkdirSync(config.dataDirectory, { recursive: true, mode: 0o700 });
+  return {
+    config,
+    database: openDatabase(path.join(config.dataDirectory, "utebook.sqlite")),
+    certificate: await loadCertificate(config.dataDirectory),
+    events: new EventEmitter<OfficeEvents>(),
+    logger: pino({ level: "warn" }),
+    getCurrentTime: () => new Date().toISOString(),
+  };
+}

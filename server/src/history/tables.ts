@@ -1,0 +1,20 @@
+import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+/** Append-only: rows are never updated or deleted. */
+export const historyEntries = sqliteTable(
+  "history_entries",
+  {
+    id: integer().primaryKey(),
+    entity: text().notNull(),
+    entityId: text().notNull(),
+    actor: text({ enum: ["worker", "office"] }).notNull(),
+    action: text().notNull(),
+    reason: text().notNull(),
+    /** The record after the action, or its last state when the action deleted it. */
+    snapshot: text({ mode: "json" }).notNull(),
+    recordedAt: text().notNull(),
+  },
+  (table) => [index("history_entries_record").on(table.entityId)],
+);
+
+export type HistoryEntry = typeof historyEntries.$inferSelect;

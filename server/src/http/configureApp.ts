@@ -1,0 +1,43 @@
+import swagger from "@fastify/swagger";
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from "fastify";
+import {
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+
+import { errorResponseSchema, handleError } from "./errors";
+
+export type OfficeApp = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** Adds what both Fastify instances share: zod schemas, the error handler and OpenAPI output. */
+export async function configureApp(app: FastifyInstance): Promise<OfficeApp> {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.addHook("onRoute", ({ schema }) => {
+    if (schema?.response) {
+      schema.response = { ...schema.response, default: errorResponseSchema };
+    }
+  });
+  await app.register(swagger, {
+    openapi: { openapi: "3.1.0", info: { title: "Utebook Office", version: "1.0.0" } },
+    transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
+  });
+  return app.withTypeProvider<ZodTypeProvider>();
+}

@@ -1,0 +1,116 @@
+import { randomUUID } from "node:crypto";
+
+import { DEFAULT_JOBS } from "@utebook/domain/defaultJobs";
+import { and, like, ne, sql } from "drizzle-orm";
+
+import type { OfficeContext } from "../context";
+import { type Database, runInTransaction } from "../database/database";
+import { createFieldError, RequestError } from "../http/errors";
+import type { Job, JobFields } from "./schemas";
+import { createJobRow, findJob, getJob, saveJob } from "./store";
+import { type JobRow, jobs } from "./tables";
+
+const JOB_NUMBER_PREFIX = "J-";
+const FIRST_JOB_NUMBER = 1001;
+
+function getNextJobNumber(database: Database): string {
+  const numericPart = sql`cast(substr(${jobs.number}, ${JOB_NUMBER_PREFIX.length + 1}) as integer)`;
+  const row = database
+    .select({ nextNumber: sql<number | null>`max(${numericPart}) + 1` })
+    .from(jobs)
+    .where(like(jobs.number, `${JOB_NUMBER_PREFIX}%`))
+    .get();
+  return `${JOB_NUMBER_PREFIX}${row?.nextNumber ?? FIRST_JOB_NUMBER}`;
+}
+
+/** Saves `job` as a confirmed job with a unique number. An empty number takes the next one. */
+function saveConfirmedJob(database: Database, job: JobRow): JobRow {
+  const number = job.number === "" ? getNextJobNumber(database) : job.number;
+  const duplicate = database
+    .select()
+    .from(jobs)
+    .where(and(sql`${jobs.number} = ${number} collate nocase`, ne(jobs.id, job.id)))
+    .get();
+  if (duplicate) {
+    throw createFieldError("number", `${duplicate.customerName} already has this number.`);
+  }
+  return saveJob(database, { ...job, number, isProvisional: false });
+}
+
+function getUnmergedJob(database: Database, jobId: string): JobRow {
+  const job = getJob(database, jobId);
+  if (job.mergedIntoJobId !== null) {
+    throw new RequestError(409, {
+      code: "jobMerged",
+      message: "That job was merged into another.",
+    });
+  }
+  return job;
+}
+
+export function createJob(
+  context: OfficeContext,
+  fields: Partial<JobFields> & Pick<JobFields, "customerName">,
+): JobRow {
+  return saveConfirmedJob(context.database, createJobRow(context, { id: randomUUID(), ...fields }));
+}
+
+export function createDefaultJobs(context: OfficeContext): void {
+  for (const fields of DEFAULT_JOBS) {
+    createJob(context, { ...fields, isBillable: false });
+  }
+}
+
+/** Updates a job. Saving a provisional job confirms it. */
+export function updateJob(database: Database, jobId: string, fields: Partial<JobFields>): JobRow {
+  return saveConfirmedJob(database, { ...getUnmergedJob(database, jobId), ...fields });
+}
+
+export function setJobStatus(context: OfficeContext, jobId: string, status: Job["status"]): JobRow {
+  const job = getUnmergedJob(context.database, jobId);
+  const closedAt = status === "closed" ? (job.closedAt ?? context.getCurrentTime()) : null;
+  return saveConfirmedJob(context.database, { ...job, closedAt });
+}
+
+/** Moves the work of a provisional job to a confirmed job, and returns the latter. */
+export function mergeJob(context: OfficeContext, sourceJobId: string, targetJobId: string): JobRow {
+  const { database } = context;
+  const sourceJob = getUnmergedJob(database, sourceJobId);
+  const targetJob = getUnmergedJob(database, targetJobId);
+  if (!sourceJob.isProvisional) {
+    const message = "Only a job that is waiting to be confirmed can be merged.";
+    throw new RequestError(409, { code: "jobNotProvisional", message });
+  }
+  if (targetJob.isProvisional) {
+    throw createFieldError("targetJobId", "Choose a confirmed job.");
+  }
+  runInTransaction(database, () => {
+    const closedAt = context.getCurrentTime();
+    saveJob(database, {
+      ...sourceJob,
+      isProvisional: false,
+      mergedIntoJobId: targetJobId,
+      closedAt,
+    });
+    context.events.emit("jobMerged", { sourceJobId, targetJobId });
+  });
+  return targetJob;
+}
+
+/**
+ * Returns the job that a phone's record belongs to. It follows a merge, and creates a provisional
+ * placeholder for an unknown `jobId`, so that work is never refused for lack of a job.
+ */
+export function resolveJob(context: OfficeContext, jobId: string, workerId: string): JobRow {
+  const job = findJob(context.database, jobId);
+  if (job) {
+    return job.mergedIntoJobId === null ? job : getJob(context.database, job.mergedIntoJobId);
+  }
+  const placeholder = createJobRow(context, {
+    id: jobId,
+    customerName: "Unknown job",
+    isProvisional: true,
+    createdByWorkerId: workerId,
+  });
+  return saveJob(context.database, placeholder);
+}

@@ -1,0 +1,77 @@
+import { desc, eq, isNull, sql } from "drizzle-orm";
+
+import type { OfficeContext } from "../context";
+import { type Database, runInTransaction } from "../database/database";
+import { defineStatement, defineUpsert } from "../database/statements";
+import { requireRow } from "../http/errors";
+import type { EntityKey } from "../sync/entityDefinition";
+import { publishState } from "../sync/recordVersions";
+import type { Job } from "./schemas";
+import { type JobRow, jobs } from "./tables";
+
+export const JOB_ENTITY_KEY: EntityKey = { name: "job", isShared: true };
+
+const upsertJob = defineUpsert(jobs, [jobs.id]);
+
+const getJobStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(jobs)
+    .where(eq(jobs.id, sql.placeholder("jobId")))
+    .prepare(),
+);
+
+export function createJobRow(
+  context: OfficeContext,
+  values: Partial<JobRow> & Pick<JobRow, "id" | "customerName">,
+): JobRow {
+  return {
+    number: "",
+    customerPhone: "",
+    siteAddress: "",
+    siteSuburb: "",
+    description: "",
+    distanceFromDepotMetres: null,
+    isBillable: true,
+    isProvisional: false,
+    createdByWorkerId: null,
+    mergedIntoJobId: null,
+    createdAt: context.getCurrentTime(),
+    closedAt: null,
+    ...values,
+  };
+}
+
+export function toJob(row: JobRow): Job {
+  return { ...row, status: row.closedAt === null ? "open" : "closed" };
+}
+
+export function findJob(database: Database, jobId: string): JobRow | undefined {
+  return getJobStatement(database).get({ jobId });
+}
+
+export function getJob(database: Database, jobId: string): JobRow {
+  return requireRow(findJob(database, jobId), "job");
+}
+
+/** Returns every job that was not merged into another, newest first. */
+export function listJobs(database: Database): JobRow[] {
+  return database
+    .select()
+    .from(jobs)
+    .where(isNull(jobs.mergedIntoJobId))
+    .orderBy(desc(jobs.createdAt), desc(jobs.number))
+    .all();
+}
+
+export function saveJob(database: Database, job: JobRow): JobRow {
+  runInTransaction(database, () => {
+    upsertJob(database, job);
+    publishState(database, {
+      entity: JOB_ENTITY_KEY,
+      entityId: job.id,
+      ownerWorkerId: job.createdByWorkerId,
+    });
+  });
+  return job;
+}

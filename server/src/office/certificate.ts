@@ -1,0 +1,50 @@
+// @peculiar/x509 reads decorator metadata when it loads.
+import "reflect-metadata";
+
+import { KeyObject, webcrypto, X509Certificate } from "node:crypto";
+import { existsSync } from "node:fs";
+import { readFile, rename, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import {
+  ExtendedKeyUsage,
+  ExtendedKeyUsageExtension,
+  X509CertificateGenerator,
+} from "@peculiar/x509";
+
+export interface Certificate {
+  /** The private key followed by the certificate. */
+  pem: string;
+  /** SHA-256 of the DER certificate, as lower-case hexadecimal. */
+  fingerprint: string;
+}
+
+const KEY_ALGORITHM = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" };
+
+async function generatePem(): Promise<string> {
+  const keys = await webcrypto.subtle.generateKey(KEY_ALGORITHM, true, ["sign", "verify"]);
+  // Phones pin this certificate, so it must outlast the installation.
+  const certificate = await X509CertificateGenerator.createSelfSigned({
+    name: "CN=Utebook Office",
+    notBefore: new Date("2025-01-01"),
+    notAfter: new Date("2125-01-01"),
+    signingAlgorithm: KEY_ALGORITHM,
+    keys,
+    extensions: [new ExtendedKeyUsageExtension([ExtendedKeyUsage.serverAuth])],
+  });
+  const keyPem = KeyObject.from(keys.privateKey).export({ type: "pkcs8", format: "pem" });
+  return `${keyPem.toString()}${certificate.toString("pem")}\n`;
+}
+
+/** Reads the phone API's self-signed certificate, generating it on first run. */
+export async function loadCertificate(dataDirectory: string): Promise<Certificate> {
+  const filePath = path.join(dataDirectory, "certificate.pem");
+  if (!existsSync(filePath)) {
+    const temporaryPath = `${filePath}.tmp`;
+    await writeFile(temporaryPath, await generatePem(), { mode: 0o600, flush: true });
+    await rename(temporaryPath, filePath);
+  }
+  const pem = await readFile(filePath, "utf8");
+  const fingerprint = new X509Certificate(pem).fingerprint256.replaceAll(":", "").toLowerCase();
+  return { pem, fingerprint };
+}
