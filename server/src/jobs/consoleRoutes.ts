@@ -3,7 +3,15 @@ import { z } from "zod";
 import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
 import { idParamsSchema } from "../http/schemas";
-import { jobFieldsSchema, jobSchema, jobStatusSchema, newJobSchema } from "./schemas";
+import {
+  jobFieldsSchema,
+  jobSchema,
+  jobSearchResultSchema,
+  jobSearchSchema,
+  jobStatusSchema,
+  newJobSchema,
+} from "./schemas";
+import { searchJobs } from "./searchJobs";
 import { createJob, mergeJob, setJobStatus, updateJob } from "./service";
 import { getJob, listJobs, toJob } from "./store";
 
@@ -12,6 +20,12 @@ export function registerJobRoutes(app: OfficeApp, context: OfficeContext): void 
 
   app.get("/jobs", { schema: { response: { 200: z.array(jobSchema) } } }, () =>
     listJobs(database).map(toJob),
+  );
+
+  app.get(
+    "/jobs/search",
+    { schema: { querystring: jobSearchSchema, response: { 200: jobSearchResultSchema } } },
+    (request) => searchJobs(database, request.query),
   );
 
   app.post(

@@ -42,3 +42,25 @@ export const jobSchema = z
   .meta({ id: "Job" });
 
 export type Job = z.infer<typeof jobSchema>;
+
+export const jobSearchSchema = z.object({
+  text: createTextSchema(MAX_DESCRIPTION_LENGTH)
+    .default("")
+    .describe("Every word must occur in the number, customer, site or description."),
+  status: jobStatusSchema.optional(),
+  isProvisional: z.stringbool().optional(),
+  page: z.coerce.number().int().min(1).default(1).describe("Clamped to the last page."),
+});
+
+export type JobSearch = z.infer<typeof jobSearchSchema>;
+
+export const jobSearchResultSchema = z
+  .object({
+    jobs: z.array(jobSchema),
+    totalCount: z.number(),
+    page: z.number(),
+    pageCount: z.number(),
+  })
+  .meta({ id: "JobSearchResult" });
+
+export type JobSearchResult = z.infer<typeof jobSearchResultSchema>;
