@@ -1,0 +1,16 @@
+import type { Icon } from "@phosphor-icons/react";
+import type { RouteObject } from "react-router";
+
+export interface SidebarItem {
+  label: string;
+  path: string;
+  icon: Icon;
+  /** Returns the number of items that need the owner's action. Zero is not shown. */
+  useCount?: () => number;
+}
+
+/** What a feature directory contributes to the console. */
+export interface ConsoleFeature {
+  routes: RouteObject[];
+  sidebarItem?: SidebarItem;
+}

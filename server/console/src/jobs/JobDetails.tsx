@@ -1,0 +1,34 @@
+import { Card, SimpleGrid, Stack } from "@mantine/core";
+import type { ReactNode } from "react";
+
+import type { Schemas } from "../api/types";
+import { Detail } from "../ui/Detail";
+import { formatDistance } from "../ui/formats";
+import { SectionLabel } from "../ui/SectionLabel";
+import { useWorkerName } from "../workers/useWorkerName";
+
+export function JobDetails({ job }: { job: Schemas["Job"] }): ReactNode {
+  const workerName = useWorkerName(job.createdByWorkerId);
+  const metres = job.distanceFromDepotMetres;
+  return (
+    <Stack gap={8}>
+      <SectionLabel>Details</SectionLabel>
+      <Card p="lg">
+        <SimpleGrid component="dl" cols={{ base: 2, md: 3 }} m={0}>
+          <Detail label="Site address" value={job.siteAddress} />
+          <Detail label="Suburb" value={job.siteSuburb} />
+          <Detail
+            label="Distance from depot"
+            value={metres === null ? "" : formatDistance(metres)}
+          />
+          <Detail label="Phone" value={job.customerPhone} />
+          <Detail label="Billing" value={job.isBillable ? "Billable" : "Not billable"} />
+          <Detail
+            label="Added by"
+            value={job.createdByWorkerId === null ? "The office" : workerName}
+          />
+        </SimpleGrid>
+      </Card>
+    </Stack>
+  );
+}

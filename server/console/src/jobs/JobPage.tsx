@@ -1,0 +1,52 @@
+import { WarningIcon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+import { Navigate, useParams } from "react-router";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { joinDetails } from "../ui/formats";
+import { NotFoundPage } from "../ui/NotFoundPage";
+import { Notice } from "../ui/Notice";
+import { PageHeader } from "../ui/PageHeader";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { ConfirmedJobActions } from "./ConfirmedJobActions";
+import { JobAuthor } from "./JobAuthor";
+import { JobDetails } from "./JobDetails";
+import { JobStatusChip } from "./JobStatusChip";
+import { ProvisionalJobActions } from "./ProvisionalJobActions";
+
+function JobContent({ job }: { job: Schemas["Job"] }): ReactNode {
+  if (job.mergedIntoJobId !== null) {
+    return <Navigate to={`/jobs/${job.mergedIntoJobId}`} replace />;
+  }
+  return (
+    <>
+      <PageHeader
+        title={job.customerName}
+        subtitle={joinDetails(job.number, job.siteSuburb, job.description)}
+        status={<JobStatusChip job={job} />}
+      >
+        {job.isProvisional ? (
+          <ProvisionalJobActions job={job} />
+        ) : (
+          <ConfirmedJobActions job={job} />
+        )}
+      </PageHeader>
+      {job.isProvisional && (
+        <Notice tone="warning" icon={WarningIcon}>
+          <JobAuthor job={job} />. Confirm it as a new job, or merge it into one you already have.
+        </Notice>
+      )}
+      <JobDetails job={job} />
+    </>
+  );
+}
+
+export function JobPage(): ReactNode {
+  const { id = "" } = useParams();
+  const jobQuery = api.useQuery("get", "/api/jobs/{id}", { params: { path: { id } } });
+  if (jobQuery.error?.code === "notFound" || jobQuery.error?.code === "invalidInput") {
+    return <NotFoundPage />;
+  }
+  return <QueryBoundary query={jobQuery}>{(job) => <JobContent job={job} />}</QueryBoundary>;
+}

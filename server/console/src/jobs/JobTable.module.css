@@ -1,0 +1,19 @@
+.row {
+  position: relative;
+  overflow-wrap: anywhere;
+
+  &:hover {
+    background: var(--color-background);
+  }
+
+  &[data-provisional] {
+    background: color-mix(in srgb, var(--color-warning-surface) 35%, var(--color-surface));
+  }
+}
+
+/* Extends the link's hit area over its row. */
+.link::after {
+  content: "";
+  position: absolute;
+  inset: 0;
+}

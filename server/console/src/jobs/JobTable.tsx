@@ -1,0 +1,60 @@
+import { Anchor, Group, Table, VisuallyHidden } from "@mantine/core";
+import { ProhibitIcon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+import { Link } from "react-router";
+
+import type { Schemas } from "../api/types";
+import { StatusChip } from "../ui/StatusChip";
+import { TableCard } from "../ui/TableCard";
+import { JobAuthor } from "./JobAuthor";
+import { JobStatusChip } from "./JobStatusChip";
+import classes from "./JobTable.module.css";
+import { ProvisionalJobActions } from "./ProvisionalJobActions";
+
+function JobRow({ job }: { job: Schemas["Job"] }): ReactNode {
+  return (
+    <Table.Tr className={classes.row} mod={{ provisional: job.isProvisional }}>
+      <Table.Td c="dimmed">{job.isProvisional ? <JobStatusChip job={job} /> : job.number}</Table.Td>
+      <Table.Th scope="row">
+        <Anchor component={Link} to={`/jobs/${job.id}`} fw={700} className={classes.link}>
+          {job.customerName}
+        </Anchor>
+      </Table.Th>
+      <Table.Td>{job.siteSuburb}</Table.Td>
+      <Table.Td c="dimmed" fz="sm">
+        {job.isProvisional ? <JobAuthor job={job} /> : job.description}
+      </Table.Td>
+      <Table.Td>
+        <Group justify="flex-end" gap={8} wrap="nowrap">
+          {job.isProvisional && <ProvisionalJobActions job={job} size="sm" />}
+          {!job.isBillable && (
+            <StatusChip tone="neutral" icon={ProhibitIcon} label="Not billable" />
+          )}
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}
+
+export function JobTable({ jobs }: { jobs: Schemas["Job"][] }): ReactNode {
+  return (
+    <TableCard label="Jobs" minWidth={720}>
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th w={130}>Number</Table.Th>
+          <Table.Th w="24%">Customer</Table.Th>
+          <Table.Th w="16%">Suburb</Table.Th>
+          <Table.Th>Description</Table.Th>
+          <Table.Th w={1}>
+            <VisuallyHidden>Actions</VisuallyHidden>
+          </Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {jobs.map((job) => (
+          <JobRow key={job.id} job={job} />
+        ))}
+      </Table.Tbody>
+    </TableCard>
+  );
+}

@@ -1,0 +1,38 @@
+import "@mantine/core/styles.layer.css";
+import "@mantine/notifications/styles.layer.css";
+import "./ui/global.css";
+
+import { MantineProvider } from "@mantine/core";
+import { Notifications } from "@mantine/notifications";
+import { IconContext } from "@phosphor-icons/react";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StrictMode } from "react";
+import { createRoot } from "react-dom/client";
+import { createBrowserRouter } from "react-router";
+import { RouterProvider } from "react-router/dom";
+
+import { createQueryClient } from "./api/queryClient";
+import { ROUTES } from "./shell/routes";
+import { ICON_DEFAULTS, resolveCssVariables, THEME } from "./ui/theme";
+
+const rootElement = document.getElementById("root");
+if (!rootElement) {
+  throw new Error('index.html has no element with id "root"');
+}
+
+createRoot(rootElement).render(
+  <StrictMode>
+    <MantineProvider
+      theme={THEME}
+      cssVariablesResolver={resolveCssVariables}
+      defaultColorScheme="auto"
+    >
+      <IconContext value={ICON_DEFAULTS}>
+        <QueryClientProvider client={createQueryClient()}>
+          <RouterProvider router={createBrowserRouter(ROUTES)} />
+        </QueryClientProvider>
+        <Notifications limit={3} position="bottom-center" data-print="hidden" />
+      </IconContext>
+    </MantineProvider>
+  </StrictMode>,
+);

@@ -1,0 +1,46 @@
+import { Card, Grid } from "@mantine/core";
+import { DeviceMobileIcon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import { EmptyState } from "../ui/EmptyState";
+import { PageHeader } from "../ui/PageHeader";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { RowGroup } from "../ui/RowGroup";
+import { PairingCard } from "./PairingCard";
+import { PhoneRow } from "./PhoneRow";
+
+export function PhonesPage(): ReactNode {
+  const phonesQuery = api.useQuery("get", "/api/phones");
+  return (
+    <>
+      <PageHeader title="Phones" />
+      <QueryBoundary query={phonesQuery}>
+        {(phones) => (
+          <Grid gutter="lg">
+            <Grid.Col span={{ base: 12, md: 6.5 }}>
+              {phones.length === 0 ? (
+                <Card>
+                  <EmptyState
+                    icon={DeviceMobileIcon}
+                    title="No phones paired"
+                    message="Pair each worker’s phone once. After that it syncs whenever it’s on this computer’s Wi-Fi."
+                  />
+                </Card>
+              ) : (
+                <RowGroup label="Paired phones">
+                  {phones.map((phone) => (
+                    <PhoneRow key={phone.id} phone={phone} />
+                  ))}
+                </RowGroup>
+              )}
+            </Grid.Col>
+            <Grid.Col span={{ base: 12, md: 5.5 }}>
+              <PairingCard phones={phones} />
+            </Grid.Col>
+          </Grid>
+        )}
+      </QueryBoundary>
+    </>
+  );
+}

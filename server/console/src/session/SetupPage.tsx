@@ -1,0 +1,58 @@
+import { Button, PasswordInput, TextInput } from "@mantine/core";
+import { matchesField, useForm } from "@mantine/form";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import { Form } from "../ui/Form";
+import { SessionLayout } from "./SessionLayout";
+
+export function SetupPage({ defaultComputerName }: { defaultComputerName: string }): ReactNode {
+  const form = useForm({
+    initialValues: {
+      businessName: "",
+      computerName: defaultComputerName,
+      password: "",
+      passwordConfirmation: "",
+    },
+    validate: { passwordConfirmation: matchesField("password", "The passwords don’t match.") },
+  });
+  const setUpOffice = api.useMutation("post", "/api/setup");
+  return (
+    <SessionLayout
+      title="Set up your office"
+      subtitle="Your records stay on this computer. Phones sync to it over your own Wi-Fi."
+    >
+      <Form
+        form={form}
+        onSubmit={({ passwordConfirmation, ...body }) => setUpOffice.mutateAsync({ body })}
+        footer={
+          <Button type="submit" mt={8} loading={form.submitting}>
+            Finish set-up
+          </Button>
+        }
+      >
+        <TextInput
+          label="Business name"
+          autoComplete="organization"
+          autoFocus
+          {...form.getInputProps("businessName")}
+        />
+        <TextInput
+          label="Computer name"
+          description="Workers see this name when they pair a phone."
+          {...form.getInputProps("computerName")}
+        />
+        <PasswordInput
+          label="Password"
+          autoComplete="new-password"
+          {...form.getInputProps("password")}
+        />
+        <PasswordInput
+          label="Confirm password"
+          autoComplete="new-password"
+          {...form.getInputProps("passwordConfirmation")}
+        />
+      </Form>
+    </SessionLayout>
+  );
+}

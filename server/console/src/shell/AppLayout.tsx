@@ -1,0 +1,24 @@
+import { Button, Stack } from "@mantine/core";
+import { ModalsProvider } from "@mantine/modals";
+import type { ReactNode } from "react";
+import { Outlet, ScrollRestoration } from "react-router";
+
+import classes from "./AppLayout.module.css";
+import { Sidebar } from "./Sidebar";
+
+export function AppLayout({ businessName }: { businessName: string }): ReactNode {
+  return (
+    <ModalsProvider>
+      <div className={classes.layout}>
+        <Button component="a" href="#content" className={classes.skipLink}>
+          Skip to content
+        </Button>
+        <Sidebar businessName={businessName} />
+        <Stack component="main" id="content" className={classes.content}>
+          <Outlet />
+        </Stack>
+      </div>
+      <ScrollRestoration />
+    </ModalsProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import { Navigate, type RouteObject } from "react-router";
+
+import { FEATURES } from "../features";
+import { NotFoundPage } from "../ui/NotFoundPage";
+import { CrashPage } from "./CrashPage";
+import { SessionGuard } from "./SessionGuard";
+import { SIDEBAR_ITEMS } from "./sidebarItems";
+
+const [homeItem] = SIDEBAR_ITEMS;
+
+export const ROUTES: RouteObject[] = [
+  {
+    Component: SessionGuard,
+    ErrorBoundary: CrashPage,
+    children: [
+      { index: true, element: homeItem && <Navigate to={homeItem.path} replace /> },
+      { ErrorBoundary: CrashPage, children: FEATURES.flatMap((feature) => feature.routes) },
+      { path: "*", Component: NotFoundPage },
+    ],
+  },
+];

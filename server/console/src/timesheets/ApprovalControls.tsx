@@ -1,0 +1,85 @@
+import { Button, Group, Stack } from "@mantine/core";
+import { LockKeyIcon, WarningIcon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { confirmAction } from "../ui/confirmAction";
+import { formatDate, formatTime } from "../ui/formats";
+import { Notice } from "../ui/Notice";
+import { showError } from "../ui/notifications";
+import { StatusChip } from "../ui/StatusChip";
+import { SHIFT_FLAG_MESSAGES } from "./shiftFlags";
+import { isApprovable, isFlagged } from "./timesheetSummary";
+
+function FlagList({ shifts }: { shifts: Schemas["TimesheetShift"][] }): ReactNode {
+  return (
+    <Stack gap={8}>
+      {shifts.map(({ id, workDate, startAt, flags }) => (
+        <Notice key={id} tone="warning" icon={WarningIcon}>
+          {formatDate(workDate)}, from {formatTime(startAt)}.{" "}
+          {flags.map((flag) => SHIFT_FLAG_MESSAGES[flag]).join(" ")}
+        </Notice>
+      ))}
+    </Stack>
+  );
+}
+
+export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"] }): ReactNode {
+  const approveShifts = api.useMutation("post", "/api/shifts/approve", { onError: showError });
+  const unlockShifts = api.useMutation("post", "/api/shifts/unlock", { onError: showError });
+  const { workerName, shifts } = timesheet;
+  const approvableShifts = shifts.filter(isApprovable);
+  const approvedShiftIds = shifts.filter((shift) => shift.isApproved).map((shift) => shift.id);
+  const isWeekLocked = shifts.length > 0 && approvedShiftIds.length === shifts.length;
+
+  function approveWeek(): void {
+    const reviewedShifts = approvableShifts.map(({ id, receivedAt }) => ({ id, receivedAt }));
+    approveShifts.mutate({ body: { shifts: reviewedShifts } });
+  }
+
+  function requestApproval(): void {
+    const flaggedShifts = approvableShifts.filter(isFlagged);
+    if (flaggedShifts.length === 0) {
+      approveWeek();
+      return;
+    }
+    confirmAction({
+      title: `Approve ${workerName}’s week?`,
+      message: <FlagList shifts={flaggedShifts} />,
+      confirmLabel: "Approve anyway",
+      onConfirm: approveWeek,
+    });
+  }
+
+  return (
+    <Group justify="flex-end" gap={4} wrap="nowrap">
+      {approvedShiftIds.length > 0 && (
+        <Button
+          variant="subtle"
+          size="sm"
+          px="sm"
+          data-print="hidden"
+          aria-label={`Unlock ${workerName}`}
+          loading={unlockShifts.isPending}
+          onClick={() => unlockShifts.mutate({ body: { shiftIds: approvedShiftIds } })}
+        >
+          Unlock
+        </Button>
+      )}
+      {isWeekLocked && <StatusChip tone="success" icon={LockKeyIcon} label="Locked" />}
+      {approvableShifts.length > 0 && (
+        <Button
+          variant="default"
+          size="sm"
+          data-print="hidden"
+          aria-label={`Approve ${workerName}`}
+          loading={approveShifts.isPending}
+          onClick={requestApproval}
+        >
+          Approve
+        </Button>
+      )}
+    </Group>
+  );
+}

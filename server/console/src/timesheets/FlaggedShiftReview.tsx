@@ -1,0 +1,47 @@
+import { Button, Drawer, Stack } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { CheckCircleIcon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+
+import type { Schemas } from "../api/types";
+import { EmptyState } from "../ui/EmptyState";
+import { formatCount, formatDate } from "../ui/formats";
+import { SectionLabel } from "../ui/SectionLabel";
+import { ShiftCard } from "./ShiftCard";
+import { isFlagged } from "./timesheetSummary";
+
+export function FlaggedShiftReview({
+  timesheets,
+}: {
+  timesheets: Schemas["Timesheet"][];
+}): ReactNode {
+  const [isOpen, drawer] = useDisclosure();
+  const entries = timesheets.flatMap(({ workerName, shifts }) =>
+    shifts.filter(isFlagged).map((shift) => ({ workerName, shift })),
+  );
+  return (
+    <>
+      {entries.length > 0 && (
+        <Button onClick={drawer.open}>Review {formatCount(entries.length, "shift")}</Button>
+      )}
+      <Drawer title="Shifts to check" opened={isOpen} onClose={drawer.close}>
+        <Stack>
+          {entries.map(({ workerName, shift }) => (
+            <Stack key={shift.id} gap={8}>
+              <SectionLabel detail={formatDate(shift.workDate)}>{workerName}</SectionLabel>
+              <ShiftCard shift={shift} />
+            </Stack>
+          ))}
+          {entries.length === 0 && (
+            <EmptyState
+              icon={CheckCircleIcon}
+              tone="success"
+              title="Nothing left to check"
+              message="No shift in this week is flagged any more."
+            />
+          )}
+        </Stack>
+      </Drawer>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { Table, Text } from "@mantine/core";
+import { formatCentihours } from "@utebook/domain/hours";
+import { listWeekDates } from "@utebook/domain/localDate";
+import { formatCents } from "@utebook/domain/money";
+import type { ReactNode } from "react";
+
+import type { Schemas } from "../api/types";
+import { formatRelativeTime } from "../ui/formats";
+import { useCurrentTime } from "../ui/useCurrentTime";
+import { ApprovalControls } from "./ApprovalControls";
+import { DayCell } from "./DayCell";
+
+export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] }): ReactNode {
+  const now = useCurrentTime();
+  const { lastSyncAt } = timesheet;
+  return (
+    <Table.Tr>
+      <Table.Th scope="row" py={10}>
+        {timesheet.workerName}
+        <Text size="xs" c="dimmed">
+          {lastSyncAt === null ? "Never synced" : `Synced ${formatRelativeTime(lastSyncAt, now)}`}
+        </Text>
+      </Table.Th>
+      {listWeekDates(timesheet.weekStartDate).map((date) => (
+        <DayCell key={date} timesheet={timesheet} date={date} />
+      ))}
+      <Table.Td ta="right" fw={700}>
+        {formatCentihours(timesheet.centihours)}
+      </Table.Td>
+      <Table.Td ta="right">{formatCents(timesheet.payCents)}</Table.Td>
+      <Table.Td py={8}>
+        <ApprovalControls timesheet={timesheet} />
+      </Table.Td>
+    </Table.Tr>
+  );
+}

@@ -1,0 +1,72 @@
+import { keepPreviousData } from "@tanstack/react-query";
+import { getWeekStartDate, MONDAY } from "@utebook/domain/localDate";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { PageHeader } from "../ui/PageHeader";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { NoWorkersState } from "../workers/NoWorkersState";
+import { UnpairedWorkersNotice } from "../workers/UnpairedWorkersNotice";
+import { FlaggedShiftReview } from "./FlaggedShiftReview";
+import { HoursByJob } from "./HoursByJob";
+import { NoShiftsState } from "./NoShiftsState";
+import { StaleSyncNotices } from "./StaleSyncNotices";
+import { SummaryTiles } from "./SummaryTiles";
+import { groupByWeek, listShifts } from "./timesheetSummary";
+import { useSelectedDate } from "./useSelectedDate";
+import { WeekGrid } from "./WeekGrid";
+import { WeekNavigation } from "./WeekNavigation";
+
+function WeekContent({ timesheets }: { timesheets: Schemas["Timesheet"][] }): ReactNode {
+  const shifts = listShifts(timesheets);
+  const groups = groupByWeek(timesheets);
+  if (timesheets.length === 0) {
+    return (
+      <NoWorkersState message="Add a worker, add a job and pair their phone. Their hours then arrive here by themselves." />
+    );
+  }
+  if (shifts.length === 0) {
+    return (
+      <>
+        <StaleSyncNotices timesheets={timesheets} />
+        <NoShiftsState />
+      </>
+    );
+  }
+  return (
+    <>
+      <SummaryTiles timesheets={timesheets} />
+      <StaleSyncNotices timesheets={timesheets} />
+      <UnpairedWorkersNotice />
+      {groups.map((group) => (
+        <WeekGrid key={group.weekStartDate} group={group} hasHeading={groups.length > 1} />
+      ))}
+      <HoursByJob shifts={shifts} />
+    </>
+  );
+}
+
+export function TimesheetsPage(): ReactNode {
+  const [date, setDate] = useSelectedDate();
+  const timesheetsQuery = api.useQuery(
+    "get",
+    "/api/timesheets",
+    { params: { query: { date } } },
+    { placeholderData: keepPreviousData },
+  );
+  const loadedTimesheets = timesheetsQuery.data ?? [];
+  const weekStartDate =
+    groupByWeek(loadedTimesheets)[0]?.weekStartDate ?? getWeekStartDate(date, MONDAY);
+  return (
+    <>
+      <PageHeader title="Timesheets">
+        <WeekNavigation date={date} weekStartDate={weekStartDate} onChange={setDate} />
+        <FlaggedShiftReview timesheets={loadedTimesheets} />
+      </PageHeader>
+      <QueryBoundary query={timesheetsQuery}>
+        {(timesheets) => <WeekContent timesheets={timesheets} />}
+      </QueryBoundary>
+    </>
+  );
+}

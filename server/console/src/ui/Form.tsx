@@ -1,0 +1,57 @@
+import { Stack } from "@mantine/core";
+import type { FormErrors, UseFormReturnType } from "@mantine/form";
+import { WarningCircleIcon } from "@phosphor-icons/react";
+import { type ReactNode, useState } from "react";
+
+import { mapFormErrors } from "./formErrors";
+import { Notice } from "./Notice";
+
+export interface FormProps<TValues> {
+  form: UseFormReturnType<TValues>;
+  /** A rejection is shown beside the fields that it names, and the values are kept. */
+  onSubmit: (values: TValues) => Promise<unknown>;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function Form<TValues extends object>({
+  form,
+  onSubmit,
+  footer,
+  children,
+}: FormProps<TValues>): ReactNode {
+  const [formError, setFormError] = useState<string | null>(null);
+
+  function focusFirstInvalidField(errors: FormErrors): void {
+    const [path] = Object.keys(errors);
+    if (path) {
+      form.getInputNode(path)?.focus();
+    }
+  }
+
+  async function submitValues(values: TValues): Promise<void> {
+    setFormError(null);
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const errors = mapFormErrors(error, Object.keys(values));
+      form.setErrors(errors.fieldErrors);
+      setFormError(errors.formError);
+      focusFirstInvalidField(errors.fieldErrors);
+    }
+  }
+
+  return (
+    <form noValidate onSubmit={form.onSubmit(submitValues, focusFirstInvalidField)}>
+      <Stack>
+        {children}
+        {formError && (
+          <Notice tone="danger" icon={WarningCircleIcon} role="alert">
+            {formError}
+          </Notice>
+        )}
+        {footer}
+      </Stack>
+    </form>
+  );
+}

@@ -1,0 +1,25 @@
+import { Group, Paper, Text } from "@mantine/core";
+import type { Icon } from "@phosphor-icons/react";
+import type { AriaRole, ReactNode } from "react";
+
+import { getToneProps, type Tone } from "./theme";
+
+interface NoticeProps {
+  tone: Tone;
+  icon: Icon;
+  role?: AriaRole;
+  children: ReactNode;
+}
+
+export function Notice({ tone, icon: NoticeIcon, role, children }: NoticeProps): ReactNode {
+  return (
+    <Paper role={role} px="sm" py={9} {...getToneProps(tone)}>
+      <Group gap={8} wrap="nowrap" align="flex-start">
+        <NoticeIcon weight="bold" />
+        <Text size="sm" fw={600} miw={0}>
+          {children}
+        </Text>
+      </Group>
+    </Paper>
+  );
+}

@@ -1,0 +1,62 @@
+import { getWeekEndDate, type LocalDate } from "@utebook/domain/localDate";
+import { formatInteger } from "@utebook/domain/money";
+import dayjs from "dayjs";
+
+export const METRES_PER_KILOMETRE = 1_000;
+
+/** Formats as `08:00`. */
+export function formatTime(instant: string): string {
+  return dayjs(instant).format("HH:mm");
+}
+
+/** Formats a local date or an instant as `Mon 11 Jan`, with the year if it is not the current one. */
+export function formatDate(date: string, now = new Date()): string {
+  return dayjs(date).format(dayjs(date).isSame(now, "year") ? "ddd D MMM" : "ddd D MMM YYYY");
+}
+
+/** Formats as `today 06:52`, `yesterday 16:10` or `Wed 6 Jan 11:15`. */
+export function formatRelativeTime(instant: string, now = new Date()): string {
+  const time = formatTime(instant);
+  if (dayjs(now).isSame(instant, "day")) {
+    return `today ${time}`;
+  }
+  if (dayjs(now).subtract(1, "day").isSame(instant, "day")) {
+    return `yesterday ${time}`;
+  }
+  return `${formatDate(instant, now)} ${time}`;
+}
+
+/** Formats as `11–17 January` or `28 Dec – 3 Jan`, with the year if it is not the current one. */
+export function formatWeek(weekStartDate: LocalDate, now = new Date()): string {
+  const start = dayjs(weekStartDate);
+  const end = dayjs(getWeekEndDate(weekStartDate));
+  const range = start.isSame(end, "month")
+    ? `${start.format("D")}–${end.format("D MMMM")}`
+    : `${start.format("D MMM")} – ${end.format("D MMM")}`;
+  return end.isSame(now, "year") ? range : `${range} ${end.year()}`;
+}
+
+/** Formats 0 as `Sunday` and 6 as `Saturday`. */
+export function formatWeekday(weekday: number): string {
+  return dayjs().day(weekday).format("dddd");
+}
+
+/** Formats 12500 as `12.5 km`. */
+export function formatDistance(metres: number): string {
+  return `${(metres / METRES_PER_KILOMETRE).toLocaleString("en-AU")} km`;
+}
+
+/** Formats as `1 shift` or `2 shifts`. `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatInteger(count)} ${noun}${count === 1 ? "" : "s"}`;
+}
+
+/** Formats as `Sam, Jo and Mia`. */
+export function formatList(items: string[]): string {
+  return new Intl.ListFormat("en-AU").format(items);
+}
+
+/** Joins the non-empty `parts` as `J-1042 · Williamstown`. */
+export function joinDetails(...parts: string[]): string {
+  return parts.filter((part) => part !== "").join(" · ");
+}

@@ -1,0 +1,86 @@
+.button {
+  --button-height-md: 2.75rem;
+  font-weight: 700;
+  flex-shrink: 0;
+}
+
+.card {
+  border: 1px solid var(--color-border);
+  background: var(--color-surface);
+}
+
+.drawer {
+  background: var(--color-background);
+}
+
+.dialogTitle {
+  font-size: var(--mantine-h2-font-size);
+  font-weight: 700;
+  line-height: 1.25;
+  overflow-wrap: anywhere;
+}
+
+.modalHeader {
+  padding-block: 1rem 0.5rem;
+}
+
+.inputWrapper {
+  --input-height-md: 2.75rem;
+  --input-bg: var(--color-surface);
+
+  &:not([data-error]) {
+    --input-bd: color-mix(in srgb, var(--color-border), var(--color-muted) 25%);
+  }
+}
+
+.inputLabel {
+  margin-bottom: 0.25rem;
+  color: var(--color-muted);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+}
+
+.inputDescription {
+  margin-top: 0.25rem;
+}
+
+.notificationText {
+  color: var(--color-text);
+  font-size: var(--mantine-font-size-md);
+  font-weight: 600;
+}
+
+.option:is(:hover, [data-combobox-selected]) {
+  background: var(--color-raised);
+  color: var(--color-text);
+}
+
+.segments,
+.segmentIndicator {
+  background: var(--color-raised);
+  box-shadow: none;
+}
+
+.segmentLabel {
+  padding-inline: 1.5rem;
+}
+
+.pageControl {
+  border: 0;
+  background: var(--color-raised);
+}
+
+.segmentLabel,
+.pageControl {
+  color: var(--color-muted);
+  font-weight: 700;
+
+  &[data-active] {
+    background: var(--color-text);
+    color: var(--color-surface);
+  }
+
+  &::before {
+    display: none;
+  }
+}
