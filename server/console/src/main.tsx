@@ -13,7 +13,7 @@ import { RouterProvider } from "react-router/dom";
 
 import { createQueryClient } from "./api/queryClient";
 import { ROUTES } from "./shell/routes";
-import { ICON_DEFAULTS, resolveCssVariables, THEME } from "./ui/theme";
+import { ICON_DEFAULTS, PRINT_CSS, resolveCssVariables, THEME } from "./ui/theme";
 
 const rootElement = document.getElementById("root");
 if (!rootElement) {
@@ -27,6 +27,7 @@ createRoot(rootElement).render(
       cssVariablesResolver={resolveCssVariables}
       defaultColorScheme="auto"
     >
+      <style media="print">{PRINT_CSS}</style>
       <IconContext value={ICON_DEFAULTS}>
         <QueryClientProvider client={createQueryClient()}>
           <RouterProvider router={createBrowserRouter(ROUTES)} />

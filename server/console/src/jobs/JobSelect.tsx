@@ -40,7 +40,7 @@ export function JobSelect({ value, ...selectProps }: Omit<SelectProps, "data">):
       allowDeselect={false}
       value={value}
       data={jobs.map(createOption)}
-      filter={({ options }) => options}
+      filter={({ options, limit }) => options.slice(0, limit)}
       nothingFoundMessage={error?.message ?? "No jobs match."}
       searchValue={searchText}
       onSearchChange={setSearchText}

@@ -1,4 +1,4 @@
-import { Anchor, Group, Table, VisuallyHidden } from "@mantine/core";
+import { Anchor, Group, Table, Text } from "@mantine/core";
 import { ProhibitIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
@@ -21,11 +21,11 @@ function JobRow({ job }: { job: Schemas["Job"] }): ReactNode {
         </Anchor>
       </Table.Th>
       <Table.Td>{job.siteSuburb}</Table.Td>
-      <Table.Td c="dimmed" fz="sm">
-        {job.isProvisional ? <JobAuthor job={job} /> : job.description}
-      </Table.Td>
       <Table.Td>
-        <Group justify="flex-end" gap={8} wrap="nowrap">
+        <Group gap={8} wrap="nowrap">
+          <Text size="sm" c="dimmed" flex={1}>
+            {job.isProvisional ? <JobAuthor job={job} /> : job.description}
+          </Text>
           {job.isProvisional && <ProvisionalJobActions job={job} size="sm" />}
           {!job.isBillable && (
             <StatusChip tone="neutral" icon={ProhibitIcon} label="Not billable" />
@@ -45,9 +45,6 @@ export function JobTable({ jobs }: { jobs: Schemas["Job"][] }): ReactNode {
           <Table.Th w="24%">Customer</Table.Th>
           <Table.Th w="16%">Suburb</Table.Th>
           <Table.Th>Description</Table.Th>
-          <Table.Th w={1}>
-            <VisuallyHidden>Actions</VisuallyHidden>
-          </Table.Th>
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>

@@ -26,7 +26,7 @@ export function PairingInstructions({
       <Image
         src={code.qrImageUrl}
         alt="QR code to scan with the phone"
-        maw={264}
+        maw={288}
         mx="auto"
         radius="md"
       />

@@ -16,7 +16,7 @@ export function PhoneRow({ phone }: { phone: Schemas["Phone"] }): ReactNode {
   const revokeLabel = `Revoke ${phone.workerName}’s ${phone.deviceName}`;
   const syncText =
     phone.lastSyncAt === null
-      ? "not synced yet"
+      ? `paired ${formatRelativeTime(phone.pairedAt, now)}, not synced yet`
       : `synced ${formatRelativeTime(phone.lastSyncAt, now)}`;
 
   function confirmRevoke(): void {
@@ -25,7 +25,7 @@ export function PhoneRow({ phone }: { phone: Schemas["Phone"] }): ReactNode {
       message:
         "It stops syncing straight away. Anything it hasn’t sent stays on the phone until you pair it again.",
       confirmLabel: "Revoke",
-      isDestructive: true,
+      tone: "danger",
       onConfirm: () => revokePhone.mutate({ params: { path: { id: phone.id } } }),
     });
   }

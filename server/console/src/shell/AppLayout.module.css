@@ -34,8 +34,4 @@
   .content {
     padding: 0;
   }
-
-  .skipLink {
-    display: none;
-  }
 }

@@ -48,18 +48,19 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
       title: `Approve ${workerName}’s week?`,
       message: <FlagList shifts={flaggedShifts} />,
       confirmLabel: "Approve anyway",
+      tone: "warning",
       onConfirm: approveWeek,
     });
   }
 
   return (
-    <Group justify="flex-end" gap={4} wrap="nowrap">
+    <Group justify="flex-end" gap={4}>
       {approvedShiftIds.length > 0 && (
         <Button
           variant="subtle"
           size="sm"
           px="sm"
-          data-print="hidden"
+
           aria-label={`Unlock ${workerName}`}
           loading={unlockShifts.isPending}
           onClick={() => unlockShifts.mutate({ body: { shiftIds: approvedShiftIds } })}
@@ -72,7 +73,7 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
         <Button
           variant="default"
           size="sm"
-          data-print="hidden"
+
           aria-label={`Approve ${workerName}`}
           loading={approveShifts.isPending}
           onClick={requestApproval}

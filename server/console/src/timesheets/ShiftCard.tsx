@@ -16,7 +16,9 @@ function formatFinish({ startAt, endAt }: Schemas["TimesheetShift"]): string {
   if (endAt === null) {
     return "–";
   }
-  return dayjs(endAt).isSame(startAt, "day") ? formatTime(endAt) : `${formatTime(endAt)} next day`;
+  return dayjs(endAt).isSame(startAt, "day")
+    ? formatTime(endAt)
+    : `${dayjs(endAt).format("ddd")} ${formatTime(endAt)}`;
 }
 
 export function ShiftCard({ shift }: { shift: Schemas["TimesheetShift"] }): ReactNode {

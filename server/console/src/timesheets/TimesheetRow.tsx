@@ -28,7 +28,7 @@ export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] })
         {formatCentihours(timesheet.centihours)}
       </Table.Td>
       <Table.Td ta="right">{formatCents(timesheet.payCents)}</Table.Td>
-      <Table.Td py={8}>
+      <Table.Td py={8} data-sticky>
         <ApprovalControls timesheet={timesheet} />
       </Table.Td>
     </Table.Tr>

@@ -24,7 +24,7 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
           Week starting {formatWeekday(getWeekday(weekStartDate))}
         </SectionLabel>
       )}
-      <TableCard label={`Hours for ${weekLabel}`} minWidth={900}>
+      <TableCard label={`Hours for ${weekLabel}`} minWidth={720}>
         <Table.Thead>
           <Table.Tr>
             <Table.Th miw={150}>Worker</Table.Th>
@@ -35,7 +35,7 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
             ))}
             <Table.Th ta="right">Total</Table.Th>
             <Table.Th ta="right">Base pay</Table.Th>
-            <Table.Th>
+            <Table.Th data-sticky>
               <VisuallyHidden>Approval</VisuallyHidden>
             </Table.Th>
           </Table.Tr>

@@ -31,6 +31,7 @@ export function WeekNavigation({ date, weekStartDate, onChange }: WeekNavigation
           variant="default"
           size="xl"
           radius="xl"
+          data-print="hidden"
           aria-label="Previous week"
           onClick={() => onChange(addDays(date, -DAYS_PER_WEEK))}
         >
@@ -43,6 +44,7 @@ export function WeekNavigation({ date, weekStartDate, onChange }: WeekNavigation
           variant="default"
           size="xl"
           radius="xl"
+          data-print="hidden"
           aria-label="Next week"
           onClick={() => onChange(addDays(date, DAYS_PER_WEEK))}
         >

@@ -21,9 +21,7 @@ export function PageHeader({ title, subtitle, status, children }: PageHeaderProp
         </Group>
         {subtitle && <Text c="dimmed">{subtitle}</Text>}
       </Box>
-      <Group gap="sm" data-print="hidden">
-        {children}
-      </Group>
+      <Group gap="sm">{children}</Group>
     </Group>
   );
 }

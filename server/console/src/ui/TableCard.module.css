@@ -16,6 +16,12 @@
     overflow-wrap: anywhere;
   }
 
+  [data-sticky] {
+    position: sticky;
+    right: 0;
+    background: var(--color-surface) padding-box;
+  }
+
   tr > :first-child {
     padding-left: 1rem;
   }

@@ -7,7 +7,7 @@ interface TableCardProps {
   label: string;
   /** The width in pixels below which the table scrolls horizontally. */
   minWidth?: number;
-  /** `Table.Thead`, `Table.Tbody` and optionally `Table.Tfoot`. */
+  /** Table sections. A last cell with `data-sticky` stays visible while the table scrolls. */
   children: ReactNode;
 }
 

@@ -1,11 +1,18 @@
 import { modals } from "@mantine/modals";
 import type { ReactNode } from "react";
 
+const BUTTON_VARIANTS = {
+  neutral: { confirm: "filled", cancel: "default" },
+  warning: { confirm: "default", cancel: "filled" },
+  danger: { confirm: "danger", cancel: "default" },
+};
+
 interface Confirmation {
   title: string;
   message: ReactNode;
   confirmLabel: string;
-  isDestructive?: boolean;
+  /** `warning` makes Cancel the primary action; `danger` marks a destructive action. */
+  tone?: keyof typeof BUTTON_VARIANTS;
   onConfirm: () => void;
 }
 
@@ -13,14 +20,15 @@ export function confirmAction({
   title,
   message,
   confirmLabel,
-  isDestructive = false,
+  tone = "neutral",
   onConfirm,
 }: Confirmation): void {
   modals.openConfirmModal({
     title,
     children: message,
     labels: { confirm: confirmLabel, cancel: "Cancel" },
-    confirmProps: { variant: isDestructive ? "danger" : "filled" },
+    confirmProps: { variant: BUTTON_VARIANTS[tone].confirm },
+    cancelProps: { variant: BUTTON_VARIANTS[tone].cancel },
     groupProps: { mt: "lg", gap: "sm" },
     onConfirm,
   });

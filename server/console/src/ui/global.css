@@ -41,11 +41,8 @@ svg {
     display: none !important;
   }
 
-  /* Printers omit backgrounds, so the dark scheme's light text would be unreadable. */
   :root {
-    color-scheme: light !important;
-    --color-text: black !important;
-    --color-muted: dimgray !important;
-    --color-surface: white !important;
+    color-scheme: light;
+    font-size: 75%;
   }
 }

@@ -2,6 +2,10 @@
   --button-height-md: 2.75rem;
   font-weight: 700;
   flex-shrink: 0;
+
+  @media print {
+    display: none;
+  }
 }
 
 .card {
@@ -31,6 +35,10 @@
   &:not([data-error]) {
     --input-bd: color-mix(in srgb, var(--color-border), var(--color-muted) 25%);
   }
+}
+
+.input:focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
 }
 
 .inputLabel {

@@ -113,6 +113,11 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
   dark: { ...DARK_COLORS, ...COLOR_ALIASES },
 });
 
+/** Restores the light colours, because printers omit the dark scheme's backgrounds. */
+export const PRINT_CSS = `:root { ${Object.entries(LIGHT_COLORS)
+  .map(([name, value]) => `${name}: ${value} !important;`)
+  .join(" ")} }`;
+
 const resolveVariantColors: VariantColorsResolver = (input) => {
   const tokens = VARIANT_TOKENS[input.variant];
   return tokens
@@ -168,7 +173,7 @@ export const THEME = createTheme({
       },
       classNames: { content: classes.drawer, header: classes.drawer, title: classes.dialogTitle },
     }),
-    Input: Input.extend({ classNames: { wrapper: classes.inputWrapper } }),
+    Input: Input.extend({ classNames: { wrapper: classes.inputWrapper, input: classes.input } }),
     InputWrapper: InputWrapper.extend({
       defaultProps: { inputWrapperOrder: ["label", "input", "error", "description"] },
       classNames: { label: classes.inputLabel, description: classes.inputDescription },
@@ -208,7 +213,7 @@ export const THEME = createTheme({
       },
     }),
     Select: Select.extend({
-      ...FIELD_DEFAULTS,
+      defaultProps: { size: "md", withScrollArea: false, limit: 8 },
       classNames: { dropdown: classes.card, option: classes.option },
     }),
     Textarea: Textarea.extend(FIELD_DEFAULTS),

@@ -31,7 +31,7 @@ export function WorkerRow({ worker }: { worker: Schemas["Worker"] }): ReactNode 
       message:
         "Their phone stops syncing. Their timesheets are kept, and you can restore them at any time.",
       confirmLabel: "Archive",
-      isDestructive: true,
+      tone: "danger",
       onConfirm: () => setArchived(true),
     });
   }
