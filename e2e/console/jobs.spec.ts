@@ -1,0 +1,79 @@
+import { expect, pressButton, test } from "../fixtures";
+import { openPage, pressDialogButton } from "./navigation";
+import { pushProvisionalJob } from "./phoneClient";
+
+test.beforeEach(({ consolePage }) => openPage(consolePage, "Jobs"));
+
+test("creates a job with the next number", async ({ page }) => {
+  await pressButton(page, "New job");
+
+  await page.getByLabel("Customer").fill("Corner Cafe");
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("row", { name: "Corner Cafe" })).toContainText("J-1046");
+});
+
+test("saves a distance in kilometres", async ({ page }) => {
+  await page.getByRole("link", { name: "Harbour View Cafe" }).click();
+  await pressButton(page, "Edit");
+  await expect(page.getByLabel("Customer")).toBeFocused();
+
+  await page.getByLabel("Distance from depot").pressSequentially("12.05");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("12.05 km")).toBeVisible();
+});
+
+test("searches as the owner types", async ({ page }) => {
+  await page.getByLabel("Search jobs").pressSequentially("williamstown cafe");
+
+  await expect(page.getByLabel("Search jobs")).toHaveValue("williamstown cafe");
+  await expect(page.getByRole("rowheader")).toHaveText(["Harbour View Cafe"]);
+});
+
+test("shows the jobs after the first 25 on the next page", async ({ page, consoleClient }) => {
+  for (let index = 0; index < 17; index += 1) {
+    await consoleClient.POST("/api/jobs", { body: { customerName: `Customer ${index}` } });
+  }
+
+  await pressButton(page, "Go to next page");
+
+  await expect(page.getByRole("rowheader")).toHaveCount(2);
+});
+
+test("reopens a closed job", async ({ page }) => {
+  await page.getByRole("link", { name: "Harbour View Cafe" }).click();
+  await pressButton(page, "Close job");
+  await pressDialogButton(page, "Close job");
+
+  await pressButton(page, "Reopen job");
+
+  await expect(page.getByText("Open", { exact: true })).toBeVisible();
+});
+
+test.describe("a provisional job", () => {
+  test.beforeEach(({ consoleClient }) => pushProvisionalJob(consoleClient));
+
+  test("names the worker who added it", async ({ page }) => {
+    await expect(page.getByRole("row", { name: "Mrs Patel" })).toContainText("by Sam Carter");
+  });
+
+  test("gets a number when it is confirmed", async ({ page }) => {
+    await pressButton(page, "Confirm Mrs Patel");
+    await pressDialogButton(page, "Confirm job");
+
+    await expect(page.getByRole("row", { name: "Mrs Patel" })).toContainText("J-1046");
+  });
+
+  test("redirects to the job that it is merged into", async ({ page }) => {
+    await page.getByRole("link", { name: "Mrs Patel" }).click();
+    await page.getByRole("heading", { name: "Mrs Patel" }).waitFor();
+
+    await pressButton(page, "Merge Mrs Patel");
+    await page.getByRole("textbox", { name: "Merge into" }).fill("bowls");
+    await page.getByRole("option", { name: "Altona Bowls Club" }).click();
+    await pressDialogButton(page, "Merge job");
+
+    await expect(page.getByRole("heading", { level: 1 })).toHaveText("Altona Bowls Club");
+  });
+});

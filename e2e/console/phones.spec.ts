@@ -1,0 +1,42 @@
+import { expect, pressButton, test } from "../fixtures";
+import { openPage, pressDialogButton } from "./navigation";
+import { createPhoneClient, redeemPairingCode } from "./phoneClient";
+
+async function showPairingCode(page) {
+  await page.getByLabel("Worker").selectOption("Sam Carter");
+  return page.getByLabel("Pairing code").inputValue();
+}
+
+test.beforeEach(({ consolePage }) => openPage(consolePage, "Phones"));
+
+test("reports success when a phone redeems the code", async ({ page }) => {
+  await redeemPairingCode(await showPairingCode(page));
+
+  await expect(page.getByRole("heading", { name: "Phone paired" })).toBeVisible();
+});
+
+test("copies the code", async ({ page, context }) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  const codeText = await showPairingCode(page);
+
+  await pressButton(page, "Copy code");
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(codeText);
+});
+
+test("offers a new code after the code expires", async ({ page }) => {
+  await showPairingCode(page);
+
+  await page.clock.setFixedTime(Date.now() + 11 * 60_000);
+
+  await expect(page.getByRole("button", { name: "Show a new code" })).toBeVisible();
+});
+
+test("revokes a phone after confirmation", async ({ page, consoleClient }) => {
+  await createPhoneClient(consoleClient);
+
+  await pressButton(page, "Revoke Sam Carter’s iPhone");
+  await pressDialogButton(page, "Revoke");
+
+  await expect(page.getByRole("heading", { name: "No phones paired" })).toBeVisible();
+});

@@ -1,0 +1,66 @@
+import { TEST_PASSWORD } from "../../dev/consoleClient";
+import { expect, pressButton, test } from "../fixtures";
+
+async function submitSetup(page, passwordConfirmation) {
+  await page.getByLabel("Business name").fill("Test Plumbing");
+  await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
+  await page.getByLabel("Confirm password").fill(passwordConfirmation);
+  await pressButton(page, "Finish set-up");
+}
+
+test.describe("a new office", () => {
+  test.use({ isSeeded: false });
+  test.beforeEach(({ page, server }) => page.goto(server.consoleUrl));
+
+  test("refuses a password confirmation that differs", async ({ page }) => {
+    await submitSetup(page, "something else");
+
+    await expect(page.getByText("The passwords don’t match.")).toBeVisible();
+  });
+
+  test("guides the owner through a worker and a job to pairing", async ({ page }) => {
+    await submitSetup(page, TEST_PASSWORD);
+
+    await pressButton(page, "Add a worker");
+    await page.getByLabel("Name").fill("Ash Nguyen");
+    await page.getByLabel("Hourly rate").fill("40");
+    await pressButton(page, "Save");
+    await pressButton(page, "Add a job");
+    await page.getByLabel("Customer").fill("Corner Cafe");
+    await pressButton(page, "Save");
+
+    await expect(page.getByRole("link", { name: "Pair a phone" })).toBeVisible();
+  });
+});
+
+test("signs in at the requested page", async ({ page, server }) => {
+  await page.goto(`${server.consoleUrl}/workers`);
+
+  await page.getByLabel("Password").fill(TEST_PASSWORD);
+  await page.keyboard.press("Enter");
+
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Workers");
+});
+
+test("refuses a wrong password", async ({ page, server }) => {
+  await page.goto(server.consoleUrl);
+
+  await page.getByLabel("Password").fill("wrong");
+  await pressButton(page, "Sign in");
+
+  await expect(page.getByText("That password isn’t right.")).toBeVisible();
+});
+
+test("signs out", async ({ consolePage: page }) => {
+  await pressButton(page, "Sign out");
+
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Sign in");
+});
+
+test("returns to sign-in when the session ends", async ({ consolePage: page, context }) => {
+  await page.getByRole("heading", { name: "Timesheets" }).waitFor();
+
+  await context.clearCookies();
+
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Sign in");
+});

@@ -1,0 +1,60 @@
+import { expect, pressButton, test } from "../fixtures";
+import { openPage, pressDialogButton } from "./navigation";
+
+test.beforeEach(({ consolePage }) => openPage(consolePage, "Workers"));
+
+test("saves a worker’s rate and week start", async ({ page }) => {
+  await pressButton(page, "Edit Sam Carter");
+
+  await page.getByLabel("Hourly rate").fill("$45.1");
+  await page.getByLabel("Week starts on").selectOption("Thursday");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("$45.10 an hour · week starts Thursday")).toBeVisible();
+});
+
+test("shows the server’s error beside an empty rate", async ({ page }) => {
+  await pressButton(page, "Add a worker");
+
+  await pressButton(page, "Save");
+
+  await expect(page.getByLabel("Hourly rate")).toHaveAccessibleDescription(/Enter an hourly rate/);
+});
+
+test("keeps the form’s values when the server does not answer", async ({ page }) => {
+  await pressButton(page, "Add a worker");
+  await page.getByLabel("Name").fill("Ash Nguyen");
+  await page.route("**/api/**", (route) => route.abort());
+
+  await pressButton(page, "Save");
+
+  await expect(page.getByRole("dialog")).toContainText("Utebook Office isn’t answering.");
+  await expect(page.getByLabel("Name")).toHaveValue("Ash Nguyen");
+});
+
+test("asks before discarding a changed form", async ({ page }) => {
+  await pressButton(page, "Add a worker");
+  await page.getByLabel("Name").fill("Ash Nguyen");
+
+  await page.keyboard.press("Escape");
+
+  await expect(page.getByRole("button", { name: "Keep editing" })).toBeFocused();
+});
+
+test("returns focus to the button that opened a form", async ({ page }) => {
+  await pressButton(page, "Edit Sam Carter");
+  await expect(page.getByLabel("Name")).toBeFocused();
+
+  await page.keyboard.press("Escape");
+
+  await expect(page.getByRole("button", { name: "Edit Sam Carter" })).toBeFocused();
+});
+
+test("restores an archived worker", async ({ page }) => {
+  await pressButton(page, "Archive Sam Carter");
+  await pressDialogButton(page, "Archive");
+
+  await pressButton(page, "Restore Sam Carter");
+
+  await expect(page.getByRole("list", { name: "Current workers" })).toContainText("Sam Carter");
+});
