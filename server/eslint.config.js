@@ -1,7 +1,7 @@
 import js from "@eslint/js";
+import { defineConfig } from "eslint/config";
 import { importX } from "eslint-plugin-import-x";
 import reactHooks from "eslint-plugin-react-hooks";
-import { defineConfig } from "eslint/config";
 import tseslint from "typescript-eslint";
 
 import { SHARED_RULES, TEST_RULES, TYPED_RULES } from "../eslint.rules.mjs";
