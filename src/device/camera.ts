@@ -1,0 +1,24 @@
+import type { ComponentType } from "react";
+
+/** `blocked` means that the system no longer prompts, so only Settings can grant the permission. */
+export type PermissionState = "granted" | "requestable" | "blocked";
+
+export type CodeFormat = "qr" | "ean13" | "ean8" | "upc_a" | "upc_e" | "itf14" | "code128";
+
+export interface ScannedCode {
+  text: string;
+  format: string;
+}
+
+export interface CameraViewProps {
+  codeFormats: CodeFormat[];
+  /** Repeats for as long as a code is in view. */
+  onCodeScanned?: (code: ScannedCode) => void;
+}
+
+export interface Camera {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Fills its parent, and holds the camera for as long as it is mounted. */
+  View: ComponentType<CameraViewProps>;
+}

@@ -1,0 +1,16 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** Returns the current instant in ISO 8601 format. */
+  getCurrentTime(): string;
+  /** Calls `callback` once after `delayMs`, unless the returned function cancels it. */
+  setTimer(callback: () => void, delayMs: number): Unsubscribe;
+}
+
+export const systemClock: Clock = {
+  getCurrentTime: () => new Date().toISOString(),
+  setTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};

@@ -1,0 +1,64 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getStringAsync } from "expo-clipboard";
+import { getRandomValues, randomUUID } from "expo-crypto";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { addNetworkStateListener } from "expo-network";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { AppState, Linking, Platform } from "react-native";
+
+import { systemClock } from "./clock";
+import { expoCamera } from "./expoCamera";
+import { expoFileStore } from "./expoFileStore";
+import { expoSecureStore } from "./expoSecureStore";
+import { createExpoTransport } from "./expoTransport";
+import { nativeDateTimePicker } from "./nativeDateTimePicker";
+import type { DeviceEvents, DeviceServices, SystemActions } from "./services";
+
+const HAPTIC_TYPES = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+  error: NotificationFeedbackType.Error,
+};
+
+const events: DeviceEvents = {
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+  subscribeToNetworkChange(listener) {
+    const subscription = addNetworkStateListener(() => listener());
+    return () => subscription.remove();
+  },
+};
+
+const system: SystemActions = {
+  playHaptic: (feedback) => void notificationAsync(HAPTIC_TYPES[feedback]).catch(console.error),
+  readClipboard: () => getStringAsync(),
+  openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
+  hideSplashScreen,
+};
+
+export function createExpoServices(): DeviceServices {
+  return {
+    deviceName: Platform.OS === "ios" ? "iPhone" : "Android",
+    clock: systemClock,
+    random: {
+      createUuid: randomUUID,
+      getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    },
+    transport: createExpoTransport(),
+    storage: AsyncStorage,
+    secureStore: expoSecureStore,
+    files: expoFileStore,
+    events,
+    system,
+    camera: expoCamera,
+    dateTimePicker: nativeDateTimePicker,
+    logError: console.error,
+  };
+}

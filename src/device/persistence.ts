@@ -1,0 +1,28 @@
+/** The part of AsyncStorage that the app uses. A write of several keys is not atomic. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(entries: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** The keychain or keystore. Keys match `[\w.-]+` and values stay under 2,048 bytes. */
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+/** Files by `/`-separated path under the document directory, whose absolute path can change. */
+export interface FileStore {
+  /** Returns null when the file does not exist. */
+  readText(path: string): Promise<string | null>;
+  /** Creates missing parent directories. */
+  writeText(path: string, text: string): Promise<void>;
+  /** Returns no names when the directory does not exist. */
+  listFileNames(directoryPath: string): Promise<string[]>;
+  /** Does nothing when the file does not exist. */
+  deleteFile(path: string): Promise<void>;
+  /** Does nothing when the directory does not exist. */
+  deleteDirectory(directoryPath: string): Promise<void>;
+}

@@ -1,0 +1,44 @@
+import type { Camera } from "./camera";
+import type { Clock, Unsubscribe } from "./clock";
+import type { DateTimePicker } from "./dateTimePicker";
+import type { FileStore, KeyValueStorage, SecureStore } from "./persistence";
+import type { HttpsTransport } from "./transport";
+
+export interface RandomSource {
+  createUuid(): string;
+  /** Returns cryptographically secure bytes. */
+  getRandomBytes(byteCount: number): Uint8Array;
+}
+
+export interface DeviceEvents {
+  subscribeToForeground(listener: () => void): Unsubscribe;
+  subscribeToNetworkChange(listener: () => void): Unsubscribe;
+}
+
+export type HapticFeedback = "success" | "warning" | "error";
+
+export interface SystemActions {
+  playHaptic(feedback: HapticFeedback): void;
+  readClipboard(): Promise<string>;
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  hideSplashScreen(): void;
+}
+
+/** Everything that the app needs from the phone. Each entry point supplies one implementation. */
+export interface DeviceServices {
+  /** Identifies the phone in the office's list, for example "iPhone". */
+  deviceName: string;
+  clock: Clock;
+  random: RandomSource;
+  transport: HttpsTransport;
+  storage: KeyValueStorage;
+  secureStore: SecureStore;
+  files: FileStore;
+  events: DeviceEvents;
+  system: SystemActions;
+  camera: Camera;
+  dateTimePicker: DateTimePicker;
+  /** Writes to the phone's own log. Nothing is sent anywhere. */
+  logError: (error: unknown) => void;
+}

@@ -1,0 +1,28 @@
+import { useCallback, useEffect, useState } from "react";
+
+import type { PermissionState } from "./camera";
+import { useServices } from "./ServicesContext";
+
+export interface CameraPermission {
+  /** Null until the system has answered. */
+  state: PermissionState | null;
+  requestPermission: () => void;
+}
+
+/** Asks for the camera once, and reads the permission again on return from Settings. */
+export function useCameraPermission(): CameraPermission {
+  const { camera, events, logError } = useServices();
+  const [state, setState] = useState<PermissionState | null>(null);
+
+  const requestPermission = useCallback(() => {
+    camera.requestPermission().then(setState, logError);
+  }, [camera, logError]);
+
+  useEffect(requestPermission, [requestPermission]);
+  useEffect(
+    () => events.subscribeToForeground(() => camera.getPermission().then(setState, logError)),
+    [camera, events, logError],
+  );
+
+  return { state, requestPermission };
+}

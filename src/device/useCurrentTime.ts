@@ -1,0 +1,21 @@
+import { useEffect, useReducer } from "react";
+
+import { useServices } from "./ServicesContext";
+
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60_000;
+
+/** Returns the current instant, and renders again at each multiple of `intervalMs`. */
+export function useCurrentTime(intervalMs: number = MINUTE_MS): string {
+  const { clock, events } = useServices();
+  const [tickCount, addTick] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    const delayMs = intervalMs - (Date.parse(clock.getCurrentTime()) % intervalMs);
+    return clock.setTimer(addTick, delayMs);
+  }, [clock, intervalMs, tickCount]);
+  // Timers do not run while the app is suspended.
+  useEffect(() => events.subscribeToForeground(addTick), [events]);
+
+  return clock.getCurrentTime();
+}

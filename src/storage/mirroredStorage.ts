@@ -1,0 +1,46 @@
+import type { KeyValueStorage } from "../device/persistence";
+import type { DeviceServices } from "../device/services";
+
+type MirrorServices = Pick<DeviceServices, "storage" | "files" | "logError">;
+
+/**
+ * Returns storage that also keeps each key of the store `name` in a file, after restoring the keys
+ * that only the files hold: Android deletes AsyncStorage's database when it fails to open it.
+ */
+export async function openMirroredStorage(
+  { storage, files, logError }: MirrorServices,
+  name: string,
+): Promise<KeyValueStorage> {
+  const isMirrored = (key: string): boolean => key.startsWith(`${name}.`);
+  const getPath = (key: string): string => `${name}/${key}`;
+
+  // The value is already saved when this runs, so a failed copy must not fail the save.
+  function writeCopy(key: string, text: string): Promise<void> {
+    return files.writeText(getPath(key), text).catch(logError);
+  }
+
+  const storedKeys = (await storage.getAllKeys()).filter(isMirrored);
+  const copiedKeys = (await files.listFileNames(name)).filter(isMirrored);
+  for (const [key, text] of await storage.multiGet([...new Set([...storedKeys, ...copiedKeys])])) {
+    const copiedText = await files.readText(getPath(key));
+    if (text === null && copiedText !== null) {
+      await storage.multiSet([[key, copiedText]]);
+    } else if (text !== null && text !== copiedText) {
+      await writeCopy(key, text);
+    }
+  }
+
+  return {
+    getAllKeys: () => storage.getAllKeys(),
+    multiGet: (keys) => storage.multiGet(keys),
+    async multiSet(entries) {
+      await storage.multiSet(entries);
+      const mirroredEntries = entries.filter(([key]) => isMirrored(key));
+      await Promise.all(mirroredEntries.map(([key, text]) => writeCopy(key, text)));
+    },
+    async multiRemove(keys) {
+      await Promise.all(keys.filter(isMirrored).map((key) => files.deleteFile(getPath(key))));
+      await storage.multiRemove(keys);
+    },
+  };
+}

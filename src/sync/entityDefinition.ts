@@ -1,0 +1,31 @@
+import type { z } from "zod";
+
+import type { EntityName, Rejection } from "../api/types";
+
+export interface BaseRecord {
+  id: string;
+}
+
+export interface EntityDefinition<TRecord extends BaseRecord = BaseRecord> {
+  name: EntityName;
+  /** Parses a record from the office, from storage or from a screen, and strips other fields. */
+  schema: z.ZodType<TRecord>;
+}
+
+export type SyncState = "pending" | "synced" | "rejected";
+
+/** A record as screens see it: the office's copy, or the worker's unsent change in its place. */
+export type LocalRecord<TRecord extends BaseRecord = BaseRecord> = TRecord & {
+  syncState: SyncState;
+  /** Why the office refused the last change. After a lock, `syncState` is `synced` beside it. */
+  rejection: Rejection | null;
+};
+
+export interface RecordReference {
+  entity: string;
+  entityId: string;
+}
+
+export function getRecordKey({ entity, entityId }: RecordReference): string {
+  return `${entity}.${entityId}`;
+}

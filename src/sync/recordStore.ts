@@ -1,0 +1,124 @@
+import { mergeChangeIds } from "@utebook/domain/changeIds";
+
+import type { RandomSource } from "../device/services";
+import type { ReadonlyObservable } from "../storage/observable";
+import type {
+  BaseRecord,
+  EntityDefinition,
+  LocalRecord,
+  RecordReference,
+} from "./entityDefinition";
+import type { OutboxItem } from "./outbox";
+import { isItemShown, type Replica } from "./replica";
+
+export type RecordView<TRecord extends BaseRecord> = ReadonlyObservable<
+  ReadonlyMap<string, LocalRecord<TRecord>>
+>;
+
+/** What screens read and write. A change is one write of one outbox item. */
+export class RecordStore {
+  readonly outboxItems: ReadonlyObservable<OutboxItem[]>;
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly random: RandomSource,
+    private readonly onItemQueued: () => void,
+  ) {
+    this.outboxItems = replica.outboxItems;
+  }
+
+  getView<TRecord extends BaseRecord>(entity: EntityDefinition<TRecord>): RecordView<TRecord> {
+    // Every record in this view was parsed with `entity.schema`.
+    const view: RecordView<BaseRecord> = this.replica.getView(entity.name);
+    return view as RecordView<TRecord>;
+  }
+
+  findRecord<TRecord extends BaseRecord>(
+    entity: EntityDefinition<TRecord>,
+    id: string,
+  ): LocalRecord<TRecord> | undefined {
+    return this.getView(entity).getValue().get(id);
+  }
+
+  listRecords<TRecord extends BaseRecord>(
+    entity: EntityDefinition<TRecord>,
+  ): LocalRecord<TRecord>[] {
+    return [...this.getView(entity).getValue().values()];
+  }
+
+  /** Returns the office's copy of a record, ignoring any unsent change. */
+  findOfficeRecord(reference: RecordReference): BaseRecord | null {
+    return this.replica.findConfirmed(reference)?.record ?? null;
+  }
+
+  saveRecord<TRecord extends BaseRecord>(
+    entity: EntityDefinition<TRecord>,
+    record: TRecord,
+  ): Promise<void> {
+    return this.queueItem(entity, record.id, "upsert", () => record);
+  }
+
+  /** Saves `update(record)`, reading the record after every earlier write has finished. */
+  updateRecord<TRecord extends BaseRecord>(
+    entity: EntityDefinition<TRecord>,
+    id: string,
+    update: (record: TRecord) => TRecord,
+  ): Promise<void> {
+    return this.queueItem(entity, id, "upsert", () => update(this.getRecord(entity, id)));
+  }
+
+  deleteRecord(entity: EntityDefinition, id: string): Promise<void> {
+    return this.queueItem(entity, id, "delete", () => this.getRecord(entity, id));
+  }
+
+  /** Sends a refused item again, as a change made on top of the office's copy. */
+  resendItem(reference: RecordReference): Promise<void> {
+    return this.replica.runWrite([reference], async () => {
+      const item = this.replica.outbox.findItem(reference);
+      if (item) {
+        const officeChangeIds = this.replica.findConfirmed(reference)?.changeIds ?? [];
+        await this.saveItem(item, mergeChangeIds(officeChangeIds, item.changeIds));
+      }
+    });
+  }
+
+  /** Drops the worker's change, which leaves the office's copy. */
+  discardItem(reference: RecordReference): Promise<void> {
+    return this.replica.runWrite([reference], () => this.replica.outbox.removeItems([reference]));
+  }
+
+  private getRecord<TRecord extends BaseRecord>(
+    entity: EntityDefinition<TRecord>,
+    id: string,
+  ): TRecord {
+    const record = this.findRecord(entity, id);
+    if (!record) {
+      throw new Error(`id must identify an existing ${entity.name}, received ${id}`);
+    }
+    return record;
+  }
+
+  private queueItem(
+    entity: EntityDefinition,
+    entityId: string,
+    op: OutboxItem["op"],
+    getPayload: () => BaseRecord,
+  ): Promise<void> {
+    const reference = { entity: entity.name, entityId };
+    return this.replica.runWrite([reference], async () => {
+      const item = this.replica.outbox.findItem(reference);
+      const shownVersion = item && isItemShown(item) ? item : this.replica.findConfirmed(reference);
+      const payload = entity.schema.parse(getPayload());
+      await this.saveItem({ ...reference, op, payload }, shownVersion?.changeIds ?? []);
+    });
+  }
+
+  private async saveItem(
+    item: Pick<OutboxItem, "entity" | "entityId" | "op" | "payload">,
+    previousChangeIds: string[],
+  ): Promise<void> {
+    const changeIds = [...previousChangeIds, this.random.createUuid()];
+    await this.replica.outbox.saveItems([{ ...item, changeIds, rejection: null }]);
+    this.onItemQueued();
+  }
+}

@@ -1,0 +1,63 @@
+import { describe, expect, it } from "vitest";
+
+import { createShift } from "../../test/factories";
+import { startPairedPhone } from "../../test/pairedPhone";
+import { jobEntity } from "../entities/job";
+import { shiftEntity } from "../entities/shift";
+
+async function listStoredEntries({ services: { storage } }) {
+  return storage.multiGet(await storage.getAllKeys());
+}
+
+async function restartWithCorruptJobs(phone) {
+  await phone.session.namespace.storage.multiSet([["records.job.0", "[{corrupt"]]);
+  await phone.restartApp();
+  await phone.runSync();
+}
+
+describe("the phone's stored records", () => {
+  it("keep unsent work and the pairing when AsyncStorage is deleted", async () => {
+    const { phone } = await startPairedPhone();
+    phone.device.setOffline(true);
+    await phone.session.records.saveRecord(shiftEntity, createShift({ note: "Unsent" }));
+
+    await phone.services.storage.multiRemove(await phone.services.storage.getAllKeys());
+    await phone.restartApp();
+
+    expect(phone.session.records.listRecords(shiftEntity)).toMatchObject([
+      { note: "Unsent", syncState: "pending" },
+    ]);
+  });
+
+  it("move a value that fails to parse to an invalid: key", async () => {
+    const { phone } = await startPairedPhone();
+
+    await restartWithCorruptJobs(phone);
+
+    expect(await listStoredEntries(phone)).toContainEqual([
+      expect.stringContaining("/invalid:"),
+      "[{corrupt",
+    ]);
+  });
+
+  it("are pulled again after a value fails to parse", async () => {
+    const { phone } = await startPairedPhone();
+
+    await restartWithCorruptJobs(phone);
+
+    expect(phone.session.records.listRecords(jobEntity)).toHaveLength(2);
+  });
+
+  it("stay under 1 MB per value with the longest notes", async () => {
+    const { phone, server } = await startPairedPhone();
+    for (let index = 0; index < 500; index += 1) {
+      server.publishRecord("shift", createShift({ note: "水".repeat(2000) }));
+    }
+
+    await phone.runSync();
+
+    const sizes = (await listStoredEntries(phone)).map(([, value]) => Buffer.byteLength(value));
+    expect(phone.session.records.listRecords(shiftEntity)).toHaveLength(500);
+    expect(Math.max(...sizes)).toBeLessThan(1_000_000);
+  });
+});

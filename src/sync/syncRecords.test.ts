@@ -1,0 +1,149 @@
+import { describe, expect, it } from "vitest";
+
+import { createShift } from "../../test/factories";
+import { createErrorReply } from "../../test/fakeServer";
+import { startPairedPhone } from "../../test/pairedPhone";
+import { shiftEntity } from "../entities/shift";
+
+const listShifts = (phone) => phone.session.records.listRecords(shiftEntity);
+
+async function saveAndSync(phone, ...shifts) {
+  for (const shift of shifts) {
+    await phone.session.records.saveRecord(shiftEntity, shift);
+  }
+  await phone.runSync();
+}
+
+describe("pushing the outbox", () => {
+  it("sends one item per record, in the order of first saves", async () => {
+    const { phone, server } = await startPairedPhone();
+    const firstShift = createShift({ note: "First" });
+    server.setFault("unreachable");
+    await saveAndSync(phone, firstShift, createShift({ note: "Second" }), {
+      ...firstShift,
+      note: "Edited",
+    });
+
+    server.setFault(null);
+    await phone.runSync();
+
+    expect(server.receivedItems.map((item) => item.payload.note)).toEqual(["Edited", "Second"]);
+  });
+
+  it("repeats the same item after a lost response", async () => {
+    const { phone, server } = await startPairedPhone();
+    server.setFault("lostResponse");
+    await saveAndSync(phone, createShift());
+
+    server.setFault(null);
+    await phone.runSync();
+
+    expect(server.receivedItems).toEqual([server.receivedItems[0], server.receivedItems[0]]);
+  });
+
+  it("keeps an edit that is saved while the previous one is in flight", async () => {
+    const { phone, server } = await startPairedPhone();
+    const shift = createShift({ note: "First" });
+    const applyItems = server.routes["POST /sync"];
+    server.routes["POST /sync"] = async (request) => {
+      server.routes["POST /sync"] = applyItems;
+      await phone.session.records.saveRecord(shiftEntity, { ...shift, note: "Second" });
+      return applyItems(request);
+    };
+
+    await saveAndSync(phone, shift);
+
+    expect(listShifts(phone)).toMatchObject([{ note: "Second", syncState: "synced" }]);
+  });
+
+  it("keeps a rejected item without blocking later ones", async () => {
+    const { phone, server } = await startPairedPhone();
+    server.refuseItems({ reason: "invalid", message: "Refused." });
+    await saveAndSync(phone, createShift());
+    server.refuseItems(null);
+
+    await saveAndSync(phone, createShift());
+
+    expect(listShifts(phone).map((shift) => shift.syncState)).toEqual(["rejected", "synced"]);
+  });
+
+  it("shows the office's copy after a lock", async () => {
+    const { phone, server } = await startPairedPhone();
+    const shift = createShift({ note: "Office" });
+    server.publishRecord("shift", { ...shift, locked: true });
+    server.refuseItems({ reason: "locked", message: "Locked." });
+
+    await saveAndSync(phone, { ...shift, note: "Worker" });
+
+    expect(listShifts(phone)).toMatchObject([
+      { note: "Office", locked: true, rejection: { message: "Locked." } },
+    ]);
+  });
+
+  it("includes the office's last change id when a conflict is resent", async () => {
+    const { phone, server } = await startPairedPhone();
+    const shift = createShift();
+    server.publishRecord("shift", shift, ["office-edit"]);
+    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    await saveAndSync(phone, shift);
+
+    await phone.session.records.resendItem({ entity: "shift", entityId: shift.id });
+    await phone.runSync();
+
+    expect(server.receivedItems.map((item) => item.changeIds.includes("office-edit"))).toEqual([
+      false,
+      true,
+    ]);
+  });
+});
+
+describe("pulling changes", () => {
+  it("makes one request when nothing has changed", async () => {
+    const { phone, server } = await startPairedPhone();
+    server.requestLog.length = 0;
+
+    await phone.runSync();
+
+    expect(server.requestLog).toEqual(["GET /sync/pull"]);
+  });
+
+  it("skips an entity that only a newer office knows", async () => {
+    const { phone, server } = await startPairedPhone();
+    server.publishRecord("futureEntity", { id: "1" });
+    server.publishRecord("shift", createShift());
+
+    await phone.runSync();
+
+    expect(listShifts(phone)).toHaveLength(1);
+  });
+
+  it("sends confirmed records again to an office that restored a backup", async () => {
+    const { phone, server } = await startPairedPhone();
+    await saveAndSync(phone, createShift({ note: "Tuesday" }));
+    const listChanges = server.routes["GET /sync/pull"];
+    server.routes["GET /sync/pull"] = () => {
+      server.routes["GET /sync/pull"] = listChanges;
+      return createErrorReply(409, "restored");
+    };
+    server.receivedItems.length = 0;
+
+    await phone.runSync();
+
+    expect(server.receivedItems.filter((item) => item.entity === "shift")).toMatchObject([
+      { payload: { note: "Tuesday" } },
+    ]);
+  });
+});
+
+describe("a pairing failure", () => {
+  it.each(["wrongCertificate", "unauthorized"])("stops automatic sync after %s", async (fault) => {
+    const { phone, server } = await startPairedPhone();
+    server.setFault(fault);
+    await saveAndSync(phone, createShift());
+    server.setFault(null);
+
+    await phone.runSync();
+
+    expect(listShifts(phone)).toMatchObject([{ syncState: "pending" }]);
+  });
+});

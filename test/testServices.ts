@@ -1,0 +1,29 @@
+import { randomBytes, randomUUID } from "node:crypto";
+
+import { nodeTransport } from "../dev/nodeTransport";
+import {
+  createFileStoreStandIn,
+  createMemoryStorage,
+  createSecureStoreStandIn,
+} from "../dev/standIns/persistence";
+import { SimulatedDevice } from "../dev/standIns/simulatedDevice";
+import { toInstant } from "./factories";
+import { createManualClock } from "./manualClock";
+
+/** Returns the services that need no React Native, with the device and the errors logged to them. */
+export function createTestServices() {
+  const device = new SimulatedDevice();
+  const loggedErrors = [];
+  const services = {
+    deviceName: "Test phone",
+    clock: createManualClock(toInstant("08:00")),
+    random: { createUuid: randomUUID, getRandomBytes: randomBytes },
+    transport: device.connectTransport(nodeTransport),
+    storage: createMemoryStorage(),
+    secureStore: createSecureStoreStandIn(createMemoryStorage()),
+    files: createFileStoreStandIn(createMemoryStorage()),
+    events: device.events,
+    logError: (error) => void loggedErrors.push(error),
+  };
+  return { services, device, loggedErrors };
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["{domain,src,dev,test}/**/*.test.ts"],
+    exclude: ["test/native/**"],
+    env: { TZ: "Australia/Sydney" },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
