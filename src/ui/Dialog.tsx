@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, StyleSheet } from "react-native";
+
+import { Card } from "./Card";
+import { Text } from "./Text";
+import { PAGE_MARGIN, RADIUS, useColors } from "./theme";
+
+interface DialogProps {
+  title: string;
+  /** Called by Android's back button. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A centred modal card, open for as long as it is mounted. */
+export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <ScrollView
+        bounces={false}
+        style={{ backgroundColor: useColors().scrim }}
+        contentContainerStyle={styles.backdrop}
+      >
+        <Card style={styles.card}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {children}
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 60,
+  },
+  card: { padding: 20, borderRadius: RADIUS.sheet },
+});

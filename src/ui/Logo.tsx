@@ -1,0 +1,10 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+
+import icon from "../../assets/icon.png";
+
+export function Logo({ size }: { size: number }): ReactNode {
+  return (
+    <Image source={icon} alt="" style={{ width: size, height: size, borderRadius: size * 0.23 }} />
+  );
+}

@@ -1,0 +1,86 @@
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { Children, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { Card } from "./Card";
+import { Divider } from "./Divider";
+import { Icon } from "./Icon";
+import { layout } from "./layout";
+import { Text } from "./Text";
+import { type ColorName, CONTROL_HEIGHT, PAGE_MARGIN, useColors } from "./theme";
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. Pass null for nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** Screen readers announce a row's visible text, so it takes no separate label. */
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  onPress,
+}: RowProps): ReactNode {
+  const colors = useColors();
+  const content = (
+    <>
+      {leading}
+      <View style={layout.fill}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="muted" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing === undefined && onPress ? (
+        <Icon icon={CaretRightIcon} size={16} color="muted" weight="bold" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  if (!onPress) {
+    return <View style={[layout.row, styles.row]}>{content}</View>;
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        layout.row,
+        styles.row,
+        pressed && { backgroundColor: colors.raised },
+      ]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+/** A card of rows with dividers. Use `GroupedList` when the rows can number in the hundreds. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card isFlush>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <>
+          {index > 0 && <Divider inset={PAGE_MARGIN} />}
+          {row}
+        </>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: CONTROL_HEIGHT, paddingHorizontal: PAGE_MARGIN, paddingVertical: 10 },
+});

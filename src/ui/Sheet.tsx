@@ -1,0 +1,126 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect, useRef } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { layout } from "./layout";
+import { Text } from "./Text";
+import { InsideSheetContext } from "./TextInput";
+import { GAP, PAGE_MARGIN, PaletteContext, RADIUS, useColors, usePaletteName } from "./theme";
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** A `fit` sheet pads its children and is as high as they are. A `tall` one holds a list. */
+  size?: "fit" | "tall";
+  children: ReactNode;
+}
+
+const TALL_SNAP_POINTS = ["82%"];
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel="Close"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
+}
+
+export function Sheet({ title, isOpen, onClose, size = "fit", children }: SheetProps): ReactNode {
+  const colors = useColors();
+  const paletteName = usePaletteName();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+  const paddingBottom = Math.max(insets.bottom, GAP);
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    if (!isOpen) {
+      return;
+    }
+    isPresented.current = true;
+    sheet?.present();
+    const backSubscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      sheet?.dismiss();
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      // Dismissing a sheet that has already closed stops it from opening again.
+      if (isPresented.current) {
+        sheet?.dismiss();
+      }
+    };
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    isPresented.current = false;
+    onClose();
+  }
+
+  const heading = (
+    <Text role="heading" variant="heading">
+      {title}
+    </Text>
+  );
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      enableDynamicSizing={size === "fit"}
+      snapPoints={size === "tall" ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={Backdrop}
+      backgroundStyle={[
+        styles.background,
+        { backgroundColor: colors.background, borderColor: colors.border },
+      ]}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.muted }]}
+      onDismiss={handleDismiss}
+    >
+      {/* The sheet renders in a portal, outside this screen's providers. */}
+      <PaletteContext value={paletteName}>
+        <InsideSheetContext value>
+          {size === "fit" ? (
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[layout.column, styles.padded, { paddingBottom }]}
+            >
+              {heading}
+              {children}
+            </BottomSheetScrollView>
+          ) : (
+            <View style={[layout.fill, layout.column, { paddingBottom }]}>
+              <View style={styles.padded}>{heading}</View>
+              {children}
+            </View>
+          )}
+        </InsideSheetContext>
+      </PaletteContext>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+  },
+  handle: { width: 40, height: 5, opacity: 0.5 },
+  padded: { paddingHorizontal: PAGE_MARGIN },
+});

@@ -1,0 +1,10 @@
+// Metro resolves an imported asset to its id in the asset registry.
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}
