@@ -1,0 +1,1 @@
+export { TimeScreen as default } from "../../../src/timesheets/TimeScreen";

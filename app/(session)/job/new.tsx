@@ -1,0 +1,1 @@
+export { ProvisionalJobScreen as default } from "../../../src/timesheets/ProvisionalJobScreen";

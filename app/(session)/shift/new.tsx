@@ -1,0 +1,1 @@
+export { NewShiftScreen as default } from "../../../src/timesheets/NewShiftScreen";

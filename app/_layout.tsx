@@ -1,0 +1,2 @@
+export { RootLayout as default } from "../src/shell/RootLayout";
+export { RenderErrorScreen as ErrorBoundary } from "../src/shell/FailureScreen";

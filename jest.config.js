@@ -1,0 +1,24 @@
+process.env.TZ = "Australia/Sydney";
+
+// Packages that ship untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "phosphor-react-native",
+  "@shopify/flash-list",
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/test"],
+    testMatch: ["**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/screens/setup.tsx"],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+  })),
+};

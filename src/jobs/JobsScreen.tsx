@@ -1,0 +1,66 @@
+import { groupBy } from "@utebook/domain/collections";
+import { formatHours } from "@utebook/domain/hours";
+import { getLocalDate, getWeekStartDate } from "@utebook/domain/localDate";
+import { sumShiftCentihours } from "@utebook/domain/shiftRules";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { useCurrentTime } from "../device/useCurrentTime";
+import type { Job } from "../entities/job";
+import { shiftEntity } from "../entities/shift";
+import { SyncRefreshControl } from "../session/SyncRefreshControl";
+import { TabScreen } from "../session/TabScreen";
+import { useRecords } from "../session/useRecords";
+import { useWorker } from "../session/useWorker";
+import { GroupedList } from "../ui/GroupedList";
+import { layout } from "../ui/layout";
+import { Text } from "../ui/Text";
+import { JobNotListedButton } from "./JobNotListedButton";
+import { JobRow } from "./JobRow";
+import { JobSearchField } from "./JobSearchField";
+import { NoJobsFound } from "./NoJobsFound";
+import { useOpenJobs } from "./useJobs";
+
+export function JobsScreen(): ReactNode {
+  const [query, setQuery] = useState("");
+  const jobs = useOpenJobs(query);
+  const now = useCurrentTime();
+  const weekStartDate = getWeekStartDate(getLocalDate(new Date(now)), useWorker().weekStartsOn);
+  const weekShifts = useRecords(shiftEntity).filter((shift) => shift.workDate >= weekStartDate);
+  const weekShiftsByJob = groupBy(weekShifts, (shift) => shift.jobId);
+  const otherJobs = jobs.filter((job) => !weekShiftsByJob.has(job.id));
+  const sections = [
+    { title: "Worked this week", items: jobs.filter((job) => weekShiftsByJob.has(job.id)) },
+    { title: "All open jobs", detail: String(jobs.length), items: otherJobs },
+  ];
+
+  function renderJob(job: Job): ReactNode {
+    const shifts = weekShiftsByJob.get(job.id);
+    return (
+      <JobRow
+        job={job}
+        trailing={
+          shifts && <Text variant="label">{formatHours(sumShiftCentihours(shifts, now))}</Text>
+        }
+        onPress={() => router.navigate(`/job/${job.id}`)}
+      />
+    );
+  }
+
+  return (
+    <TabScreen title="Jobs">
+      <View style={[layout.fill, layout.column]}>
+        <JobSearchField query={query} onChangeQuery={setQuery} />
+        <GroupedList
+          sections={sections}
+          getKey={(job) => job.id}
+          renderRow={renderJob}
+          emptyState={<NoJobsFound query={query} />}
+          footer={<JobNotListedButton />}
+          refreshControl={<SyncRefreshControl />}
+        />
+      </View>
+    </TabScreen>
+  );
+}

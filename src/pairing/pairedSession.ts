@@ -1,0 +1,51 @@
+import { createHttpsOfficeClient } from "../api/httpsOfficeClient";
+import { type ConnectionServices, OfficeConnection } from "../api/officeConnection";
+import type { ComputerDetails } from "../api/responses";
+import type { DeviceServices } from "../device/services";
+import {
+  getNamespaceName,
+  mergeAddresses,
+  type Pairing,
+  type PairingStore,
+} from "../session/pairingStore";
+import { openSession, type Session } from "../session/session";
+
+export function createPairedConnection(
+  services: ConnectionServices,
+  pairingStore: PairingStore,
+  pairing: Pairing,
+): OfficeConnection {
+  return new OfficeConnection(services, {
+    bearerToken: pairing.pairingSecret,
+    // Only the addresses follow the store: this token must never meet another pairing's certificate.
+    getLocation: () => ({
+      ...pairing,
+      addresses: (pairingStore.pairing.getValue() ?? pairing).addresses,
+    }),
+    saveWorkingAddress: (address) =>
+      pairingStore.updatePairing(pairing.computerId, ({ addresses }) => ({
+        addresses: mergeAddresses([address], addresses),
+      })),
+  });
+}
+
+export function openPairedSession(
+  services: DeviceServices,
+  pairingStore: PairingStore,
+  pairing: Pairing,
+): Promise<Session> {
+  function saveComputerDetails({ computerName, addresses }: ComputerDetails): Promise<void> {
+    return pairingStore.updatePairing(pairing.computerId, (stored) => ({
+      computerName,
+      addresses: mergeAddresses(stored.addresses.slice(0, 1), addresses, stored.addresses),
+    }));
+  }
+
+  const connection = createPairedConnection(services, pairingStore, pairing);
+  return openSession(services, {
+    mode: "paired",
+    workerId: pairing.workerId,
+    namespaceName: getNamespaceName(pairing),
+    createClient: () => createHttpsOfficeClient(connection, saveComputerDetails),
+  });
+}

@@ -1,0 +1,99 @@
+import type { PairingCode } from "@utebook/domain/pairingCode";
+import { router } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+
+import { useRuntime } from "../session/contexts";
+import { getNamespaceName } from "../session/pairingStore";
+import { usePrompt } from "../ui/PromptProvider";
+import { formatCount } from "../ui/textFormats";
+import { type PairingFailure, toPairingFailure } from "./pairingFailures";
+
+export type PairingStep =
+  | { name: "enteringCode" }
+  | { name: "connecting" | "syncing" | "done"; code: PairingCode }
+  | { name: "failed"; code: PairingCode; failure: PairingFailure };
+
+interface PairingFlow {
+  step: PairingStep;
+  submitCode: (code: PairingCode) => void;
+  /** Abandons the attempt and returns to the first step. */
+  restartFlow: () => void;
+}
+
+export function usePairingFlow(): PairingFlow {
+  const runtime = useRuntime();
+  const showPrompt = usePrompt();
+  const [step, setStep] = useState<PairingStep>({ name: "enteringCode" });
+  const attempt = useRef<AbortController | null>(null);
+  const { logError, system } = runtime.services;
+
+  useEffect(() => () => attempt.current?.abort(), []);
+  // An effect, because the session's routes exist only once the new state has rendered.
+  useEffect(() => {
+    if (step.name === "done") {
+      router.dismissTo("/");
+    }
+  }, [step.name]);
+
+  async function connect(code: PairingCode): Promise<void> {
+    const controller = new AbortController();
+    attempt.current = controller;
+    const showStep = (nextStep: PairingStep): void => {
+      if (!controller.signal.aborted) {
+        setStep(nextStep);
+      }
+    };
+    showStep({ name: "connecting", code });
+    try {
+      await runtime.pairWithComputer(code, {
+        signal: controller.signal,
+        onAccepted: () => showStep({ name: "syncing", code }),
+      });
+      showStep({ name: "done", code });
+    } catch (error) {
+      const failure = toPairingFailure(error);
+      if (failure === "unexpected") {
+        logError(error);
+      }
+      showStep({ name: "failed", code, failure });
+      controller.abort();
+    }
+  }
+
+  /** Unsent work stays with its computer and worker, so pairing as another leaves it waiting. */
+  function countStrandedItems(code: PairingCode): number {
+    const state = runtime.state.getValue();
+    const isOtherNamespace =
+      state.status === "active" && state.session.namespace.name !== getNamespaceName(code);
+    return isOtherNamespace ? state.session.records.outboxItems.getValue().length : 0;
+  }
+
+  function submitCode(code: PairingCode): void {
+    // The camera reports a code many times before the next render.
+    if (attempt.current?.signal.aborted === false) {
+      return;
+    }
+    const strandedCount = countStrandedItems(code);
+    if (strandedCount === 0) {
+      system.playHaptic("success");
+      void connect(code);
+      return;
+    }
+    showPrompt({
+      title: `${formatCount(strandedCount, "change")} not sent yet`,
+      message:
+        "This code is for a different computer or worker. Your unsent work stays on this phone, hidden, until you pair the old way again.",
+      actions: [
+        { label: "Cancel", onPress: () => router.back() },
+        { label: "Pair anyway", variant: "destructive", onPress: () => connect(code) },
+      ],
+    });
+  }
+
+  function restartFlow(): void {
+    attempt.current?.abort();
+    setStep({ name: "enteringCode" });
+  }
+
+  return { step, submitCode, restartFlow };
+}

@@ -1,0 +1,31 @@
+import type { OfficeClient } from "../api/officeClient";
+import type { SyncItem, SyncResult } from "../api/types";
+import type { Clock } from "../device/clock";
+import type { SamplePull, SampleSource } from "./sampleSource";
+import { pullSampleBusiness, pullSampleShifts } from "./sampleTimesheets";
+
+const SAMPLE_POSITION = "sample";
+
+const SAMPLE_SOURCES: SampleSource[] = [pullSampleBusiness, pullSampleShifts];
+
+function acceptItem({ entity, entityId, changeIds, payload }: SyncItem): SyncResult {
+  const change = { entity, entityId, changeIds, isWritable: true, record: payload };
+  return { status: "accepted", rejection: null, change };
+}
+
+/** An in-process office that accepts everything. Its cursor is the time of the previous pull. */
+export function createSampleClient(clock: Clock, records: SamplePull["records"]): OfficeClient {
+  return {
+    pushItems: async (_position, items) => ({
+      position: SAMPLE_POSITION,
+      results: items.map(acceptItem),
+    }),
+
+    async pullChanges(_position, cursor) {
+      const now = new Date(clock.getCurrentTime());
+      const pull = { now, previousPullAt: cursor === 0 ? null : new Date(cursor), records };
+      const changes = SAMPLE_SOURCES.flatMap((pullSource) => pullSource(pull));
+      return { position: SAMPLE_POSITION, changes, cursor: now.getTime(), hasMore: false };
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { DEFAULT_JOBS } from "@utebook/domain/defaultJobs";
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  getWeekStartDate,
+  type LocalDate,
+  MONDAY,
+} from "@utebook/domain/localDate";
+import { SAMPLE_JOBS, SAMPLE_WORKER } from "@utebook/domain/sampleBusiness";
+import { createSampleShifts } from "@utebook/domain/sampleShifts";
+
+import type { RecordChange } from "../api/types";
+import { createJob, jobEntity } from "../entities/job";
+import { shiftEntity } from "../entities/shift";
+import { workerEntity } from "../entities/worker";
+import {
+  createSampleChange,
+  getSampleJobId,
+  SAMPLE_WORKER_ID,
+  type SamplePull,
+} from "./sampleSource";
+
+function getMonday(instant: Date, weekOffset: number): LocalDate {
+  return addDays(getWeekStartDate(getLocalDate(instant), MONDAY), weekOffset * DAYS_PER_WEEK);
+}
+
+export function pullSampleBusiness({ previousPullAt }: SamplePull): RecordChange[] {
+  if (previousPullAt) {
+    return [];
+  }
+  const worker = {
+    id: SAMPLE_WORKER_ID,
+    ...SAMPLE_WORKER,
+    weekStartsOn: MONDAY,
+    isArchived: false,
+  };
+  const jobs = [...SAMPLE_JOBS, ...DEFAULT_JOBS.map((job) => ({ ...job, isBillable: false }))];
+  return [
+    createSampleChange(workerEntity, worker),
+    ...jobs.map((job) =>
+      createSampleChange(jobEntity, createJob({ id: getSampleJobId(job.number), ...job })),
+    ),
+  ];
+}
+
+/** Adds shifts once for each week, so that the current week has some whenever the app is opened. */
+export function pullSampleShifts({ now, previousPullAt }: SamplePull): RecordChange[] {
+  const firstNewDate = previousPullAt ? getMonday(previousPullAt, 1) : "";
+  return createSampleShifts(now)
+    .filter((shift) => shift.workDate >= firstNewDate)
+    .map(({ jobNumber, ...shift }) =>
+      createSampleChange(shiftEntity, {
+        ...shift,
+        id: `sample-shift-${Date.parse(shift.startAt)}`,
+        workerId: SAMPLE_WORKER_ID,
+        jobId: getSampleJobId(jobNumber),
+        state: "completed",
+        locked: shift.workDate < getMonday(now, 0),
+      }),
+    );
+}

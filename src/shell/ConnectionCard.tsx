@@ -1,0 +1,93 @@
+import { router } from "expo-router";
+import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
+import { CloudCheckIcon } from "phosphor-react-native/src/icons/CloudCheck";
+import { CloudSlashIcon } from "phosphor-react-native/src/icons/CloudSlash";
+import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
+import { ShieldWarningIcon } from "phosphor-react-native/src/icons/ShieldWarning";
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
+import type { ReactNode } from "react";
+
+import { useCurrentTime } from "../device/useCurrentTime";
+import { useSession } from "../session/contexts";
+import { type SyncStatus, useSyncStatus } from "../session/useSyncStatus";
+import { isPairingFailure } from "../sync/syncFailure";
+import { Button } from "../ui/Button";
+import { formatRecentInstant } from "../ui/dateFormats";
+import { StatusCard, type StatusCardProps } from "./StatusCard";
+
+const SAVED_NOTE = "Your work is saved on this phone.";
+
+function describeConnection({
+  failure,
+  isSyncing,
+}: SyncStatus): Omit<StatusCardProps, "subtitle" | "children"> {
+  const incomplete = { title: "Sync didn’t finish", icon: WarningIcon, tone: "warning" } as const;
+  const halted = { icon: ShieldWarningIcon, tone: "danger" } as const;
+  if (!failure) {
+    const message = "Your work goes to the office by itself whenever you’re on its Wi-Fi.";
+    return isSyncing
+      ? { title: "Syncing…", message, icon: ArrowsClockwiseIcon, tone: "neutral" }
+      : { title: "Connected", message, icon: CloudCheckIcon, tone: "success" };
+  }
+  switch (failure.kind) {
+    case "unreachable":
+      return {
+        title: "Computer not reachable",
+        message: `${SAVED_NOTE} Open Utebook on the office Wi-Fi to send it.`,
+        icon: CloudSlashIcon,
+        tone: "neutral",
+      };
+    case "identityChanged":
+      return {
+        ...halted,
+        title: "This computer's identity changed; pair again",
+        message: `Sync has stopped, and nothing was sent to it. ${SAVED_NOTE}`,
+      };
+    case "revoked":
+      return {
+        ...halted,
+        title: "The office unpaired this phone",
+        message: `${SAVED_NOTE} Pair again to send it.`,
+      };
+    case "incompatible":
+      return {
+        ...incomplete,
+        message: `${SAVED_NOTE} Update Utebook and Utebook Office so that they match.`,
+      };
+    case "phoneError":
+      return {
+        ...incomplete,
+        message: `${SAVED_NOTE} Check that the phone has free space, then retry.`,
+      };
+    case "officeError":
+      return { ...incomplete, message: `${SAVED_NOTE} ${failure.message}` };
+  }
+}
+
+export function ConnectionCard(): ReactNode {
+  const now = useCurrentTime();
+  const { sync } = useSession();
+  const status = useSyncStatus();
+  const needsPairing = isPairingFailure(status.failure);
+  return (
+    <StatusCard
+      {...describeConnection(status)}
+      subtitle={
+        status.lastSyncAt
+          ? `Last sync ${formatRecentInstant(status.lastSyncAt, now)}`
+          : "Not synced yet"
+      }
+    >
+      {needsPairing && (
+        <Button label="Pair again" icon={QrCodeIcon} onPress={() => router.navigate("/pair")} />
+      )}
+      <Button
+        label={status.failure ? "Retry" : "Sync now"}
+        variant={status.failure && !needsPairing ? "primary" : "secondary"}
+        icon={ArrowsClockwiseIcon}
+        isBusy={status.isSyncing}
+        onPress={() => sync.retrySync()}
+      />
+    </StatusCard>
+  );
+}

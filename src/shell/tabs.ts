@@ -1,0 +1,16 @@
+import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
+import { WrenchIcon } from "phosphor-react-native/src/icons/Wrench";
+
+import type { IconComponent } from "../ui/Icon";
+
+interface Tab {
+  /** The file name under `app/(session)/(tabs)`. */
+  routeName: string;
+  label: string;
+  icon: IconComponent;
+}
+
+export const TABS: Tab[] = [
+  { routeName: "index", label: "Time", icon: ClockIcon },
+  { routeName: "jobs", label: "Jobs", icon: WrenchIcon },
+];

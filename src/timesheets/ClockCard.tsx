@@ -1,0 +1,108 @@
+import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useCurrentTime } from "../device/useCurrentTime";
+import type { Job } from "../entities/job";
+import { formatJobSubtitle } from "../jobs/jobLabels";
+import { JobNotListedButton } from "../jobs/JobNotListedButton";
+import { JobPickerSheet } from "../jobs/JobPickerSheet";
+import { Banner } from "../ui/Banner";
+import { SummaryCard } from "../ui/Card";
+import { formatRecentInstant } from "../ui/dateFormats";
+import { Icon } from "../ui/Icon";
+import { layout } from "../ui/layout";
+import { ScalePressable } from "../ui/ScalePressable";
+import { Text } from "../ui/Text";
+import { MIN_TOUCH_SIZE } from "../ui/theme";
+import { ClockButtons } from "./ClockButtons";
+import { isShiftForgotten } from "./openShift";
+import { ShiftTimer } from "./ShiftTimer";
+import { useClock } from "./useClock";
+import { useClockJob } from "./useClockJob";
+import { useOpenShift, useRecentJobIds } from "./useShifts";
+
+function JobButton({ job, onPress }: { job: Job | undefined; onPress: () => void }): ReactNode {
+  return (
+    <ScalePressable
+      accessibilityLabel={job ? `Change job, ${job.customerName}` : "Choose a job"}
+      onPress={onPress}
+      style={styles.jobButton}
+    >
+      <View style={layout.tightRow}>
+        <Text
+          variant="rowTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={layout.shrink}
+        >
+          {job?.customerName ?? "Choose a job"}
+        </Text>
+        <Icon icon={CaretDownIcon} size={15} weight="bold" />
+      </View>
+      <Text variant="secondary" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {job ? formatJobSubtitle(job) : "Your hours go on its invoice"}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+export function ClockCard(): ReactNode {
+  const now = useCurrentTime();
+  const clock = useClock();
+  const openShift = useOpenShift();
+  const recentJobIds = useRecentJobIds();
+  const { job, chooseJob } = useClockJob(openShift, recentJobIds);
+  const [pickerPurpose, setPickerPurpose] = useState<"choose" | "clockOn" | null>(null);
+  const isForgotten = openShift !== undefined && isShiftForgotten(openShift, now);
+  const closePicker = (): void => setPickerPurpose(null);
+
+  async function selectJob(selectedJob: Job): Promise<void> {
+    closePicker();
+    if (openShift || pickerPurpose === "clockOn") {
+      await clock.startWorkOn(selectedJob);
+    } else {
+      chooseJob(selectedJob.id);
+    }
+  }
+
+  return (
+    <>
+      <SummaryCard style={styles.card}>
+        <View style={[layout.row, styles.status]}>
+          <JobButton job={job} onPress={() => setPickerPurpose("choose")} />
+          {openShift && !isForgotten && <ShiftTimer shift={openShift} />}
+        </View>
+        {isForgotten && (
+          <Banner
+            message={`Forgot to clock off? On since ${formatRecentInstant(openShift.startAt, now)}.`}
+            icon={WarningIcon}
+            tone="warning"
+          />
+        )}
+        <ClockButtons
+          openShift={openShift}
+          now={now}
+          clock={clock}
+          onClockOn={() => (job ? clock.clockOn(job) : setPickerPurpose("clockOn"))}
+        />
+      </SummaryCard>
+      <JobPickerSheet
+        title={openShift ? "Switch to which job?" : "Which job?"}
+        isOpen={pickerPurpose !== null}
+        onClose={closePicker}
+        selectedJobId={job?.id ?? null}
+        recentJobIds={recentJobIds}
+        onSelect={selectJob}
+        footer={<JobNotListedButton onNavigate={closePicker} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 12, paddingTop: 8, gap: 6 },
+  status: { minHeight: 50, paddingHorizontal: 6 },
+  jobButton: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+});

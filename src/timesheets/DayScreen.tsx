@@ -1,0 +1,77 @@
+import { formatCentihours, formatMinutes } from "@utebook/domain/hours";
+import { getLocalDate } from "@utebook/domain/localDate";
+import { formatCents, getPayCents } from "@utebook/domain/money";
+import { router } from "expo-router";
+import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
+import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
+import type { ReactNode } from "react";
+
+import { useCurrentTime } from "../device/useCurrentTime";
+import { shiftEntity } from "../entities/shift";
+import { useRecords } from "../session/useRecords";
+import { useWorker } from "../session/useWorker";
+import { Button } from "../ui/Button";
+import { Columns } from "../ui/Columns";
+import { formatLongDate } from "../ui/dateFormats";
+import { EmptyState } from "../ui/EmptyState";
+import { StackHeader } from "../ui/Header";
+import { Screen, ScrollBody } from "../ui/Screen";
+import { SectionLabel } from "../ui/SectionLabel";
+import { StatTile } from "../ui/StatTile";
+import { type DaySummary, summarizeDay } from "./daySummary";
+import { DayTimeline, getShiftColor } from "./DayTimeline";
+import { ShiftCard } from "./ShiftCard";
+import { useDateParameter } from "./useDateParameter";
+
+function WorkedDay({ day, now }: { day: DaySummary; now: string }): ReactNode {
+  const { payRateCents } = useWorker();
+  return (
+    <>
+      <Columns minWidth={108}>
+        <StatTile label="Hours" value={formatCentihours(day.centihours)} />
+        <StatTile label="Break" value={formatMinutes(day.breakMinutes)} />
+        <StatTile label="Est. pay" value={formatCents(getPayCents(day.centihours, payRateCents))} />
+      </Columns>
+      {day.centihours > 0 && <DayTimeline shifts={day.shifts} now={now} />}
+      <SectionLabel title="Shifts" />
+      {day.shifts.map((shift, shiftIndex) => (
+        <ShiftCard key={shift.id} shift={shift} color={getShiftColor(shiftIndex)} now={now} />
+      ))}
+    </>
+  );
+}
+
+export function DayScreen(): ReactNode {
+  const now = useCurrentTime();
+  const date = useDateParameter();
+  const day = summarizeDay(useRecords(shiftEntity), date, now);
+  const isFuture = date > getLocalDate(new Date(now));
+  const addButton = (
+    <Button
+      label="Add a shift"
+      variant="secondary"
+      icon={PlusCircleIcon}
+      iconWeight="fill"
+      onPress={() => router.navigate(`/shift/new?date=${date}`)}
+    />
+  );
+  return (
+    <Screen header={<StackHeader title={formatLongDate(date)} />} footer={!isFuture && addButton}>
+      <ScrollBody>
+        {day.shifts.length > 0 ? (
+          <WorkedDay day={day} now={now} />
+        ) : (
+          <EmptyState
+            icon={CalendarBlankIcon}
+            title="No shifts"
+            message={
+              isFuture
+                ? "Clock on when the day comes and your hours show up here."
+                : "Worked this day but didn’t clock on? Add the shift below."
+            }
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { LocalShift } from "../entities/shift";
+import { Card } from "../ui/Card";
+import { formatTime } from "../ui/dateFormats";
+import { Text } from "../ui/Text";
+import { type ColorName, useColors } from "../ui/theme";
+import { formatShiftEnd } from "./daySummary";
+import { listTimelineSegments, type TimelineSegment } from "./timelineSegments";
+
+/** Neighbouring shifts alternate colours, on the timeline and on their cards. */
+export function getShiftColor(shiftIndex: number): ColorName {
+  return shiftIndex % 2 === 0 ? "accentBorder" : "info";
+}
+
+function getSegmentColor({ kind, shiftIndex }: TimelineSegment): ColorName {
+  const colorsByKind = {
+    work: getShiftColor(shiftIndex),
+    break: "border",
+    gap: "surface",
+  } as const;
+  return colorsByKind[kind];
+}
+
+/** A picture of what the shift cards say in words, so screen readers skip it. */
+export function DayTimeline({ shifts, now }: { shifts: LocalShift[]; now: string }): ReactNode {
+  const colors = useColors();
+  const [firstShift, lastShift] = [shifts.at(0), shifts.at(-1)];
+  if (!firstShift || !lastShift) {
+    return null;
+  }
+  return (
+    <Card aria-hidden style={styles.card}>
+      <View style={styles.bar}>
+        {listTimelineSegments(shifts, now).map((segment) => (
+          <View
+            key={segment.startAt}
+            style={{ flex: segment.minutes, backgroundColor: colors[getSegmentColor(segment)] }}
+          />
+        ))}
+      </View>
+      <View style={styles.times}>
+        <Text variant="secondary" color="muted">
+          {formatTime(firstShift.startAt)}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {formatShiftEnd(lastShift, now)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingBottom: 12 },
+  bar: { flexDirection: "row", gap: 2, height: 22, borderRadius: 6, overflow: "hidden" },
+  times: { flexDirection: "row", justifyContent: "space-between" },
+});

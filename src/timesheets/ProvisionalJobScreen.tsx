@@ -1,0 +1,92 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
+import { router } from "expo-router";
+import { PlayIcon } from "phosphor-react-native/src/icons/Play";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+
+import { useServices } from "../device/ServicesContext";
+import { createJob, jobEntity } from "../entities/job";
+import { useSession } from "../session/contexts";
+import { Button } from "../ui/Button";
+import { FormTextField } from "../ui/FormTextField";
+import { StackHeader } from "../ui/Header";
+import { Screen, ScrollBody } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { useAction } from "../ui/useAction";
+import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
+import { useClock } from "./useClock";
+import { useOpenShift } from "./useShifts";
+
+const nameSchema = z
+  .string()
+  .trim()
+  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+const formSchema = z.object({
+  customerName: nameSchema.min(1, "Enter the customer’s name."),
+  siteSuburb: nameSchema,
+});
+
+export function ProvisionalJobScreen(): ReactNode {
+  const { random } = useServices();
+  const { records, workerId } = useSession();
+  const clock = useClock();
+  const openShift = useOpenShift();
+  const runAction = useAction();
+  const [jobId] = useState(() => random.createUuid());
+  const form = useForm({
+    defaultValues: { customerName: "", siteSuburb: "" },
+    resolver: zodResolver(formSchema),
+    mode: "onTouched",
+  });
+  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function startJob(values: z.infer<typeof formSchema>): Promise<void> {
+    const job = createJob({
+      id: jobId,
+      ...values,
+      isProvisional: true,
+      createdByWorkerId: workerId,
+    });
+    if (await runAction(() => records.saveRecord(jobEntity, job))) {
+      await clock.startWorkOn(job);
+      leaveForm(() => router.dismissTo("/"));
+    }
+  }
+
+  const submitButton = (
+    <Button
+      label={openShift ? "Switch to this job" : "Clock on to this job"}
+      size="large"
+      icon={PlayIcon}
+      iconWeight="fill"
+      isBusy={form.formState.isSubmitting}
+      onPress={form.handleSubmit(startJob)}
+    />
+  );
+  return (
+    <Screen header={<StackHeader title="Job not listed" />} footer={submitButton}>
+      <ScrollBody>
+        <Text color="muted">
+          Got a call-out? Start on it now. The office gives it a job number after your next sync.
+        </Text>
+        <FormTextField
+          control={form.control}
+          name="customerName"
+          label="Customer"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoFocus
+        />
+        <FormTextField
+          control={form.control}
+          name="siteSuburb"
+          label="Suburb"
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { getBreakMinutes } from "@utebook/domain/hours";
+import type { ReactNode } from "react";
+import { Controller } from "react-hook-form";
+
+import { useCurrentTime } from "../device/useCurrentTime";
+import type { LocalShift, Shift } from "../entities/shift";
+import { formatJobTitle } from "../jobs/jobLabels";
+import { useJobLookup, useOpenJobs } from "../jobs/useJobs";
+import { RejectionBanner } from "../session/RejectionBanner";
+import { Button } from "../ui/Button";
+import { FormTextField } from "../ui/FormTextField";
+import { StackHeader } from "../ui/Header";
+import { Screen, ScrollBody } from "../ui/Screen";
+import { type Option, SelectField } from "../ui/SelectField";
+import { SyncStateChip } from "../ui/SyncStateChip";
+import { BreakField } from "./BreakField";
+import { DeleteShiftButton, UndoClockOffButton } from "./ShiftActions";
+import { ShiftSummary } from "./ShiftSummary";
+import { ShiftTimeFields } from "./ShiftTimeFields";
+import { useShiftForm } from "./useShiftForm";
+
+/** Returns the open jobs, and the shift's own job even if it has since closed. */
+function useJobOptions(shiftJobId: string): Option<string>[] {
+  const getJob = useJobLookup();
+  const jobIds = new Set([shiftJobId, ...useOpenJobs().map((job) => job.id)]);
+  jobIds.delete("");
+  return [...jobIds].map((jobId) => ({ label: formatJobTitle(getJob(jobId)), value: jobId }));
+}
+
+/** Edits a stored shift, or adds one that has not been saved yet. */
+export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
+  const now = useCurrentTime();
+  const jobOptions = useJobOptions(shift.jobId);
+  const { form, editedShift, setTimes, saveShift, leaveForm } = useShiftForm(shift);
+  const storedShift = "syncState" in shift ? shift : null;
+  const endedBreaks = editedShift.breaks.filter((shiftBreak) => shiftBreak.endAt !== null);
+  const endedBreakMinutes = getBreakMinutes({ ...editedShift, breaks: endedBreaks }, now);
+
+  return (
+    <Screen
+      header={
+        <StackHeader title={storedShift ? "Edit shift" : "Add a shift"}>
+          {storedShift && <SyncStateChip syncState={storedShift.syncState} />}
+        </StackHeader>
+      }
+      footer={
+        <>
+          <Button label="Save shift" isBusy={form.formState.isSubmitting} onPress={saveShift} />
+          {storedShift && <DeleteShiftButton shift={storedShift} onDone={leaveForm} />}
+        </>
+      }
+    >
+      <ScrollBody>
+        {storedShift && <RejectionBanner rejection={storedShift.rejection} />}
+        <ShiftSummary shift={editedShift} now={now} />
+        <ShiftTimeFields
+          shift={editedShift}
+          now={now}
+          error={form.formState.errors.endAt?.message}
+          onChange={setTimes}
+        />
+        <Controller
+          control={form.control}
+          name="breakMinutes"
+          render={({ field, fieldState }) => (
+            <BreakField
+              value={field.value ?? String(endedBreakMinutes)}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+              onBlur={field.onBlur}
+            />
+          )}
+        />
+        <Controller
+          control={form.control}
+          name="jobId"
+          render={({ field, fieldState }) => (
+            <SelectField
+              label="Job"
+              placeholder="Choose a job"
+              options={jobOptions}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Note"
+          placeholder="What did you get done?"
+          multiline
+        />
+        {storedShift && !form.formState.isDirty && (
+          <UndoClockOffButton shift={storedShift} onDone={leaveForm} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

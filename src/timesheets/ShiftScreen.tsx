@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { shiftEntity } from "../entities/shift";
+import { useRecordMap } from "../session/useRecords";
+import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { LockedShiftScreen } from "./LockedShiftScreen";
+import { ShiftForm } from "./ShiftForm";
+
+export function ShiftScreen(): ReactNode {
+  const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
+  const shift = useRecordMap(shiftEntity).get(shiftId);
+  if (!shift) {
+    return <MissingRecordScreen noun="Shift" />;
+  }
+  return shift.locked ? <LockedShiftScreen shift={shift} /> : <ShiftForm shift={shift} />;
+}

@@ -1,0 +1,29 @@
+import { formatCentihours } from "@utebook/domain/hours";
+import { sumShiftCentihours } from "@utebook/domain/shiftRules";
+import type { ReactNode } from "react";
+
+import type { Shift } from "../entities/shift";
+import { SummaryCard } from "../ui/Card";
+import { formatLongDate } from "../ui/dateFormats";
+import { Text } from "../ui/Text";
+import { isShiftForgotten } from "./openShift";
+
+export function ShiftSummary({ shift, now }: { shift: Shift; now: string }): ReactNode {
+  return (
+    <SummaryCard accessible style={{ gap: 0 }}>
+      <Text variant="secondary" color="muted">
+        {formatLongDate(shift.workDate)}
+      </Text>
+      {isShiftForgotten(shift, now) ? (
+        <Text variant="tabTitle">When did you finish?</Text>
+      ) : (
+        <Text variant="display">
+          {formatCentihours(sumShiftCentihours([shift], now))}{" "}
+          <Text variant="heading" color="muted">
+            h
+          </Text>
+        </Text>
+      )}
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  formatHours,
+  formatMinutes,
+  getBreakMinutes,
+  getShiftCentihours,
+} from "@utebook/domain/hours";
+import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
+
+import { jobEntity } from "../entities/job";
+import { type Shift, shiftEntity } from "../entities/shift";
+import { formatJobTitle, resolveJob } from "../jobs/jobLabels";
+import type { RecordPresenter } from "../session/recordPresenter";
+import { formatShortDate, formatTime } from "../ui/dateFormats";
+import { joinDetails } from "../ui/textFormats";
+
+export const shiftPresenter: RecordPresenter<Shift> = {
+  entity: shiftEntity,
+  summarizeRecord(shift, records) {
+    const { startAt, endAt } = shift;
+    const job = resolveJob(records.getView(jobEntity).getValue(), shift.jobId);
+    return {
+      icon: ClockIcon,
+      title: `Shift, ${formatShortDate(shift.workDate)}`,
+      subtitle: joinDetails(
+        endAt ? formatHours(getShiftCentihours(shift, endAt)) : "Still clocked on",
+        formatJobTitle(job),
+      ),
+      details: joinDetails(
+        `${formatTime(startAt)} – ${endAt ? formatTime(endAt) : "now"}`,
+        endAt && `${formatMinutes(getBreakMinutes(shift, endAt))} break`,
+        shift.note,
+      ),
+      href: `/shift/${shift.id}`,
+    };
+  },
+};

@@ -1,0 +1,116 @@
+import { formatHours, getShiftCentihours } from "@utebook/domain/hours";
+import { router } from "expo-router";
+
+import { useServices } from "../device/ServicesContext";
+import type { Job } from "../entities/job";
+import type { Shift } from "../entities/shift";
+import { useJobLookup } from "../jobs/useJobs";
+import { useSession } from "../session/contexts";
+import { formatRecentInstant, formatTime } from "../ui/dateFormats";
+import { usePrompt } from "../ui/PromptProvider";
+import { useToast } from "../ui/Toast";
+import { useAction } from "../ui/useAction";
+import { useTapGuard } from "../ui/useTapGuard";
+import { isShiftForgotten } from "./openShift";
+import { TimeClock } from "./timeClock";
+import { useOpenShift } from "./useShifts";
+
+export interface ClockControls {
+  /** While a shift is open this saves nothing, and offers to switch job instead. */
+  clockOn(job: Job): Promise<void>;
+  /** Clocks on to `job`, ending any open shift. */
+  startWorkOn(job: Job): Promise<void>;
+  startBreak(): Promise<void>;
+  endBreak(): Promise<void>;
+  clockOff(openShift: Shift): Promise<void>;
+  /** Undoes a clock-off by saving the shift in its open state. */
+  restoreShift(openShift: Shift): Promise<void>;
+}
+
+export function useClock(): ClockControls {
+  const services = useServices();
+  const timeClock = new TimeClock(useSession(), services);
+  const openShift = useOpenShift();
+  const getJob = useJobLookup();
+  const guardTap = useTapGuard();
+  const runAction = useAction();
+  const showPrompt = usePrompt();
+  const showToast = useToast();
+
+  function runClockAction(action: () => Promise<void>): Promise<void> {
+    return guardTap(async () => {
+      showToast(null);
+      if (await runAction(action)) {
+        services.system.playHaptic("success");
+      }
+    });
+  }
+
+  function askForFinishTime(shift: Shift): void {
+    const startText = formatRecentInstant(shift.startAt, services.clock.getCurrentTime());
+    showPrompt({
+      title: "Forgot to clock off?",
+      message: `You’ve been clocked on since ${startText}. Enter when that shift finished first.`,
+      actions: [
+        { label: "Enter finish time", onPress: () => router.navigate(`/shift/${shift.id}`) },
+        { label: "Not now", variant: "plain" },
+      ],
+    });
+  }
+
+  async function startWorkOn(job: Job): Promise<void> {
+    if (!openShift) {
+      await runClockAction(() => timeClock.clockOn(job.id));
+    } else if (isShiftForgotten(openShift, services.clock.getCurrentTime())) {
+      askForFinishTime(openShift);
+    } else if (getJob(openShift.jobId).id !== job.id) {
+      await runClockAction(async () => {
+        await timeClock.switchJob(job.id);
+        showToast({ message: `Switched to ${job.customerName}` });
+      });
+    }
+  }
+
+  async function clockOn(job: Job): Promise<void> {
+    if (!openShift) {
+      return startWorkOn(job);
+    }
+    const currentJob = getJob(openShift.jobId);
+    const switchAction = {
+      label: "Switch job",
+      variant: "secondary",
+      onPress: () => startWorkOn(job),
+    } as const;
+    showPrompt({
+      title: "You’re already clocked on",
+      message: `You’ve been on ${currentJob.customerName} since ${formatTime(openShift.startAt)}. Only one shift can run at a time.`,
+      actions: [
+        { label: "Keep current shift" },
+        ...(currentJob.id === job.id ? [] : [switchAction]),
+      ],
+    });
+  }
+
+  async function restoreShift(shift: Shift): Promise<void> {
+    await runAction(() => timeClock.saveOpenShift(shift));
+  }
+
+  function clockOff(shift: Shift): Promise<void> {
+    return runClockAction(async () => {
+      await timeClock.clockOff();
+      showToast({
+        message: `Clocked off after ${formatHours(getShiftCentihours(shift, services.clock.getCurrentTime()))}`,
+        action: { label: "Undo", onPress: () => restoreShift(shift) },
+      });
+    });
+  }
+
+  return {
+    clockOn,
+    startWorkOn,
+    startBreak: () => runClockAction(() => timeClock.startBreak()),
+    endBreak: () => runClockAction(() => timeClock.endBreak()),
+    clockOff,
+    restoreShift,
+  };
+}

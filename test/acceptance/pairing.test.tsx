@@ -1,0 +1,135 @@
+import { act, screen } from "@testing-library/react-native";
+import { formatPairingCode } from "@utebook/domain/pairingCode";
+
+import { createErrorReply } from "../fakeServer";
+import { pressButton, scanCode, setPhoneOffline } from "../screens/interactions";
+import {
+  renderApp,
+  renderSampleApp,
+  restartApp,
+  startScreenPhone,
+  startScreenServer,
+} from "../screens/renderApp";
+
+async function renderWelcome() {
+  const phone = await startScreenPhone();
+  await renderApp(phone);
+  return phone;
+}
+
+async function renderPairing(cameraPermission = "granted") {
+  const server = await startScreenServer();
+  const phone = await renderWelcome();
+  phone.device.setCameraPermission(cameraPermission);
+  await pressButton("Pair with computer");
+  return { phone, server, codeText: formatPairingCode(server.pairingCode) };
+}
+
+describe("sample mode", () => {
+  it("acceptance 1: shows a sample week with totals on a Monday morning", async () => {
+    await renderWelcome();
+
+    await pressButton("Try with sample data");
+
+    expect(await screen.findByText("Sample business")).toBeVisible();
+    expect(screen.getByText("1.50 h")).toBeVisible();
+    expect(screen.getByText("$63.75")).toBeVisible();
+  });
+
+  it("acceptance 1: returns to Welcome and wipes the sample data on Exit", async () => {
+    const { phone } = await renderSampleApp();
+
+    await pressButton("Exit");
+
+    expect(await screen.findByRole("button", { name: "Try with sample data" })).toBeVisible();
+    expect(await phone.services.storage.getAllKeys()).toEqual([]);
+  });
+
+  it("drops the evaluator's changes on Reset", async () => {
+    await renderSampleApp();
+    await pressButton("Clock on");
+
+    await pressButton("Reset");
+    await pressButton("Reset sample data");
+
+    expect(await screen.findByRole("button", { name: "Clock on" })).toBeVisible();
+  });
+
+  it("is still open after a restart", async () => {
+    const { phone } = await renderSampleApp();
+
+    await restartApp(phone);
+
+    expect(screen.getByText("Sample business")).toBeVisible();
+  });
+});
+
+describe("pairing", () => {
+  it("opens Time after a scan", async () => {
+    const { phone, codeText } = await renderPairing();
+
+    await scanCode(phone, codeText);
+
+    expect(await screen.findByRole("button", { name: "Clock on" })).toBeVisible();
+  });
+
+  it("names the computer and worker while connecting", async () => {
+    const { phone, server, codeText } = await renderPairing();
+    server.setFault("slow");
+
+    await scanCode(phone, codeText);
+
+    expect(screen.getAllByText(/Connecting…|Front office iMac|Sam Carter/)).toHaveLength(3);
+  });
+
+  it("accepts a pasted code when the camera is denied", async () => {
+    const { phone, codeText } = await renderPairing("blocked");
+    phone.services.system.readClipboard.mockResolvedValue(codeText);
+
+    await pressButton("Paste");
+    await pressButton("Connect");
+
+    expect(await screen.findByRole("button", { name: "Clock on" })).toBeVisible();
+  });
+
+  it("shows the camera on return from Settings", async () => {
+    const { phone } = await renderPairing("blocked");
+    phone.services.system.openSettings.mockImplementation(async () =>
+      phone.device.setCameraPermission("granted"),
+    );
+
+    await pressButton("Open settings");
+
+    expect(await screen.findByLabelText("Camera view")).toBeVisible();
+  });
+
+  it("explains a foreign code", async () => {
+    const { phone } = await renderPairing();
+
+    await scanCode(phone, "WIFI:S:Office;;");
+
+    expect(screen.getByText(/That isn’t a Utebook code/)).toBeVisible();
+  });
+
+  it.each([
+    [410, "expiredCode", "That code has expired"],
+    [409, "usedCode", "That code has been used"],
+  ])("explains status %i, %s", async (status, code, expectedTitle) => {
+    const { phone, server, codeText } = await renderPairing();
+    server.routes["POST /pairing"] = () => createErrorReply(status, code);
+
+    await scanCode(phone, codeText);
+
+    expect(await screen.findByText(expectedTitle)).toBeVisible();
+  });
+
+  it("gives troubleshooting steps when nothing answers for 10 seconds", async () => {
+    const { phone, codeText } = await renderPairing();
+    await setPhoneOffline(phone, true);
+    await scanCode(phone, codeText);
+
+    await act(async () => phone.clock.advanceTime(10_000));
+
+    expect(await screen.findByText("Join the office Wi-Fi")).toBeVisible();
+  });
+});

@@ -1,0 +1,94 @@
+import { screen } from "@testing-library/react-native";
+
+import { createShift, toInstant } from "../factories";
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  pressRadio,
+  pressText,
+  selectOption,
+  setPhoneOffline,
+} from "../screens/interactions";
+import { renderPairedApp } from "../screens/renderApp";
+
+async function renderMonday(...shifts) {
+  const app = await renderPairedApp({ records: { shift: shifts }, now: toInstant("18:00") });
+  await pressButton(/^Mon 11, /);
+  return app;
+}
+
+async function renderShift(overrides = {}) {
+  const app = await renderMonday(createShift(overrides));
+  await pressText("08:00 – 16:30");
+  return app;
+}
+
+describe("editing shifts", () => {
+  it("adds a missed shift", async () => {
+    await renderMonday();
+
+    await pressButton("Add a shift");
+    await pressRadio("30");
+    await selectOption("Job", "J-1044 · Northcote Dental");
+    await pressButton("Save shift");
+
+    expect(await screen.findByRole("button", { name: "07:00 – 15:30" })).toHaveTextContent(
+      /8.00 h.*Northcote Dental/,
+    );
+  });
+
+  it("refuses a break that is longer than the shift", async () => {
+    await renderShift();
+
+    await pressRadio("Other");
+    await enterText("Minutes of break", "600");
+    await pressButton("Save shift");
+
+    expect(screen.getByText("The break must fit inside the shift.")).toBeVisible();
+  });
+
+  it("asks before leaving with changes", async () => {
+    await renderShift();
+    await enterText("Note", "Replaced two basin mixers.");
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Discard your changes?")).toBeVisible();
+  });
+
+  it("offers no delete for a synced shift", async () => {
+    await renderShift();
+
+    expect(screen.queryByRole("button", { name: "Delete shift" })).toBeNull();
+  });
+
+  it("deletes an unsynced shift after confirmation", async () => {
+    const { phone } = await renderShift();
+    await setPhoneOffline(phone, true);
+    await pickDateTime("Finish", toInstant("17:00"));
+    await pressButton("Save shift");
+    await pressText("08:00 – 17:00");
+
+    await pressButton("Delete shift");
+    await pressButton("Delete");
+
+    expect(await screen.findByText("No shifts")).toBeVisible();
+  });
+
+  it("shows a locked shift with no way to change it", async () => {
+    await renderShift({ locked: true });
+
+    expect(screen.getAllByRole("button").map((button) => button.props.accessibilityLabel)).toEqual([
+      "Back",
+    ]);
+  });
+
+  it("reopens the latest shift", async () => {
+    await renderShift();
+
+    await pressButton("Undo clock-off");
+
+    expect(await screen.findByText("08:00 – now")).toBeVisible();
+  });
+});

@@ -1,0 +1,26 @@
+// Mocks gesture-handler, Reanimated and linking, which must happen before the router loads.
+import "expo-router/testing-library";
+
+import { configure } from "@testing-library/react-native";
+import { View } from "react-native";
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// The sync loops update screens whenever a real response arrives, which no `act` call can wrap.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock"));
+
+// Jest has no layout engine, so lists and dropdowns are given fixed sizes.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+View.prototype.measureInWindow = (callback) => callback(16, 100, 358, 52);
