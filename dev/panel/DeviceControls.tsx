@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+
+import { SectionLabel } from "../../src/ui/SectionLabel";
+import { ToggleControl } from "./ToggleControl";
+
+export function DeviceControls(): ReactNode {
+  return (
+    <>
+      <SectionLabel title="Phone" />
+      <ToggleControl
+        label="Network"
+        offLabel="Office Wi-Fi"
+        onLabel="Offline"
+        onChange={(isOffline) => window.previewControls?.setOffline(isOffline)}
+      />
+      <ToggleControl
+        label="Camera permission"
+        offLabel="Camera allowed"
+        onLabel="Denied"
+        onChange={(isDenied) =>
+          window.previewControls?.setCameraPermission(isDenied ? "blocked" : "granted")
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { systemClock } from "../src/device/clock";
+import type { DeviceServices } from "../src/device/services";
+import { proxyTransport } from "./proxyClient";
+import { browserDateTimePicker } from "./standIns/browserDateTimePicker";
+import { createBrowserStorage } from "./standIns/browserStorage";
+import { createCameraStandIn } from "./standIns/camera";
+import { createFileStoreStandIn, createSecureStoreStandIn } from "./standIns/persistence";
+import type { SimulatedDevice } from "./standIns/simulatedDevice";
+
+export function createPreviewServices(device: SimulatedDevice): DeviceServices {
+  return {
+    deviceName: "Browser preview",
+    clock: systemClock,
+    random: {
+      createUuid: () => crypto.randomUUID(),
+      getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+    },
+    transport: device.connectTransport(proxyTransport),
+    storage: createBrowserStorage("storage"),
+    secureStore: createSecureStoreStandIn(createBrowserStorage("secure-store")),
+    files: createFileStoreStandIn(createBrowserStorage("files")),
+    events: device.events,
+    system: {
+      playHaptic: () => {},
+      readClipboard: () => navigator.clipboard.readText(),
+      openSettings: async () => device.setCameraPermission("granted"),
+      openUrl: async (url) => void window.open(url),
+      hideSplashScreen: () => {},
+    },
+    camera: createCameraStandIn(device),
+    dateTimePicker: browserDateTimePicker,
+    logError: console.error,
+  };
+}

@@ -1,0 +1,62 @@
+import { callPreviewControl, pressButton, test } from "../fixtures";
+import { capturePhone, setPhoneTime } from "./capture";
+
+test.beforeEach(async ({ phonePage }) => {
+  await setPhoneTime(phonePage, "07:00");
+  await pressButton(phonePage, "Try with sample data");
+});
+
+test("the clock", async ({ phonePage }) => {
+  await capturePhone(phonePage, "time-clocked-off");
+  await pressButton(phonePage, "Clock on");
+  await setPhoneTime(phonePage, "12:00");
+  await pressButton(phonePage, "Start break");
+  await setPhoneTime(phonePage, "12:30");
+  await capturePhone(phonePage, "time-on-break");
+  await pressButton(phonePage, "Resume");
+  await setPhoneTime(phonePage, "14:12");
+  await callPreviewControl(phonePage, "enterForeground");
+  await capturePhone(phonePage, "time-running");
+  await pressButton(phonePage, "Clock off");
+  await capturePhone(phonePage, "time-undo");
+  await setPhoneTime(phonePage, "14:30");
+  await pressButton(phonePage, "Clock on");
+  await setPhoneTime(phonePage, "06:50", 15);
+  await callPreviewControl(phonePage, "enterForeground");
+  await capturePhone(phonePage, "time-forgotten");
+  await pressButton(phonePage, "Enter finish time");
+  await capturePhone(phonePage, "shift-forgotten");
+});
+
+test("choosing a job", async ({ phonePage }) => {
+  await phonePage.getByLabel("Change job").click();
+  await capturePhone(phonePage, "job-picker");
+  await phonePage.getByLabel("Search jobs").fill("Geelong");
+  await capturePhone(phonePage, "job-picker-no-results");
+  await pressButton(phonePage, "Job not listed");
+  await pressButton(phonePage, "Clock on to this job");
+  await capturePhone(phonePage, "job-not-listed");
+});
+
+test("days and shifts", async ({ phonePage }) => {
+  await phonePage.getByLabel("Tue 12").click();
+  await capturePhone(phonePage, "day");
+  await phonePage.getByText("13:30 – 16:00").click();
+  await capturePhone(phonePage, "shift-edit");
+  await phonePage.getByRole("radio", { name: "Other" }).click();
+  await phonePage.getByLabel("Minutes of break").fill("400");
+  await pressButton(phonePage, "Save shift");
+  await capturePhone(phonePage, "shift-invalid");
+  await pressButton(phonePage, "Back");
+  await capturePhone(phonePage, "shift-discard");
+  await pressButton(phonePage, "Discard changes");
+  await pressButton(phonePage, "Back");
+  await pressButton(phonePage, "Previous week");
+  await capturePhone(phonePage, "time-locked-week");
+  await phonePage.getByLabel("Sat 9").click();
+  await capturePhone(phonePage, "day-empty");
+  await pressButton(phonePage, "Back");
+  await phonePage.getByLabel("Mon 4").click();
+  await phonePage.getByText("07:00 – 15:30").click();
+  await capturePhone(phonePage, "shift-locked");
+});

@@ -1,0 +1,38 @@
+import { defineConfig } from "@playwright/test";
+import which from "which";
+
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Undefined selects the browser that `npx playwright install chromium` downloads. */
+function findChromium(): string | undefined {
+  const installedPaths = CHROMIUM_COMMANDS.flatMap(
+    (command) => which.sync(command, { nothrow: true }) ?? [],
+  );
+  return process.env.CHROMIUM_PATH ?? installedPaths[0];
+}
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  forbidOnly: true,
+  reporter: "list",
+  projects: [
+    { name: "flows", testDir: "e2e", testMatch: "**/*.spec.ts" },
+    { name: "dev", testDir: "e2e", testMatch: "devCommand.check.ts", timeout: 900_000 },
+    {
+      name: "screenshots",
+      testDir: "e2e/screenshots",
+      testMatch: "**/*.screenshots.ts",
+      timeout: 300_000,
+    },
+  ],
+  use: {
+    actionTimeout: 30_000,
+    locale: "en-AU",
+    timezoneId: "Australia/Sydney",
+    viewport: { width: 1360, height: 900 },
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+});
