@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     include: ["{src,dev,test,console}/**/*.test.ts"],
+    isolate: false,
     env: { TZ: "Australia/Sydney" },
     testTimeout: 60_000,
   },

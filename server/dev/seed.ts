@@ -5,8 +5,22 @@ import type { OfficeContext } from "../src/context";
 import { createJob } from "../src/jobs/service";
 import { setUpOffice } from "../src/office/service";
 import { createWorker } from "../src/workers/service";
+import { seedCaptures } from "./seedCaptures";
+import { seedCatalogue } from "./seedCatalogue";
+import { seedMaterials } from "./seedMaterials";
+import { seedProfiles } from "./seedProfiles";
 import { seedShifts } from "./seedShifts";
+import { seedVehicles } from "./seedVehicles";
 import testLogin from "./testLogin.json";
+
+const FEATURE_SEEDS: ((context: OfficeContext) => Promise<void> | void)[] = [
+  seedShifts,
+  seedCatalogue,
+  seedMaterials,
+  seedCaptures,
+  seedVehicles,
+  seedProfiles,
+];
 
 /** Fills an empty database with the sample business, behind the test login. */
 export async function seedDatabase(context: OfficeContext): Promise<void> {
@@ -23,5 +37,7 @@ export async function seedDatabase(context: OfficeContext): Promise<void> {
   )) {
     createJob(context, job);
   }
-  seedShifts(context);
+  for (const seedFeature of FEATURE_SEEDS) {
+    await seedFeature(context);
+  }
 }

@@ -56,6 +56,14 @@ CREATE TABLE `phones` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `phones_secretHash_unique` ON `phones` (`secret_hash`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`worker_id` text NOT NULL,
+	`taken_at` text NOT NULL,
+	`uploaded_at` text,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`expires_at` text NOT NULL

@@ -2,6 +2,7 @@ import { LOOPBACK_ADDRESS } from "./config";
 import { buildConsoleApp } from "./consoleApp";
 import type { OfficeContext } from "./context";
 import { FEATURES } from "./features";
+import { deleteUnfinishedUploads } from "./files/receiveUpload";
 import type { OfficeApp } from "./http/configureApp";
 import { buildPhoneApp } from "./phoneApp";
 import { openEpoch } from "./sync/position";
@@ -16,6 +17,7 @@ export interface OfficeServer {
 /** Builds both Fastify instances on one database, without listening. */
 export async function buildServer(context: OfficeContext): Promise<OfficeServer> {
   openEpoch(context.database);
+  await deleteUnfinishedUploads(context.config);
   for (const feature of FEATURES) {
     feature.subscribeToEvents?.(context);
   }

@@ -2,7 +2,6 @@ import { fileURLToPath } from "node:url";
 
 import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
-import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
@@ -42,7 +41,6 @@ export async function buildConsoleApp(context: OfficeContext): Promise<OfficeApp
     strictTransportSecurity: false,
   });
   await app.register(cookie);
-  await app.register(multipart);
   await app.register(rateLimit, {
     global: false,
     errorResponseBuilder: () =>

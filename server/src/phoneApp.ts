@@ -1,5 +1,4 @@
 import compress from "@fastify/compress";
-import multipart from "@fastify/multipart";
 import Fastify from "fastify";
 
 import type { OfficeContext } from "./context";
@@ -23,7 +22,6 @@ export async function buildPhoneApp(context: OfficeContext): Promise<OfficeApp> 
     }),
   );
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
-  await app.register(multipart);
 
   registerPublicPhoneRoutes(app, context);
   await app.register(async (pairedScope: OfficeApp) => {

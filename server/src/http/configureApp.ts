@@ -1,3 +1,4 @@
+import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import type {
   FastifyBaseLogger,
@@ -24,7 +25,7 @@ export type OfficeApp = FastifyInstance<
   ZodTypeProvider
 >;
 
-/** Adds what both Fastify instances share: zod schemas, the error handler and OpenAPI output. */
+/** Adds what both Fastify instances share: zod schemas, errors, uploads and OpenAPI output. */
 export async function configureApp(app: FastifyInstance): Promise<OfficeApp> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -34,6 +35,8 @@ export async function configureApp(app: FastifyInstance): Promise<OfficeApp> {
       schema.response = { ...schema.response, default: errorResponseSchema };
     }
   });
+  // `receiveUpload` reports an oversized file itself, after reading the whole request.
+  await app.register(multipart, { throwFileSizeLimit: false });
   await app.register(swagger, {
     openapi: { openapi: "3.1.0", info: { title: "Utebook Office", version: "1.0.0" } },
     transform: jsonSchemaTransform,

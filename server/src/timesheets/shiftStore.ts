@@ -11,7 +11,15 @@ import { publishState, type RecordReference } from "../sync/recordVersions";
 import type { Shift } from "./schemas";
 import { type ShiftRow, shifts } from "./tables";
 
-export type ShiftAction = "added" | "edited" | "deleted" | "approved" | "unlocked" | "jobMerged";
+export type ShiftAction =
+  | "added"
+  | "edited"
+  | "deleted"
+  | "approved"
+  | "unlocked"
+  | "jobMerged"
+  | "invoiced"
+  | "invoiceVoided";
 
 export const SHIFT_ENTITY_KEY: EntityKey = { name: "shift", isShared: false };
 

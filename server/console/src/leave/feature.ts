@@ -1,0 +1,3 @@
+import type { ConsoleFeature } from "../feature";
+
+export const leaveFeature: ConsoleFeature = { routes: [] };

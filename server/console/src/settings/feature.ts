@@ -1,0 +1,3 @@
+import type { ConsoleFeature } from "../feature";
+
+export const settingsFeature: ConsoleFeature = { routes: [] };

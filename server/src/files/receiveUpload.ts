@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+import { createWriteStream } from "node:fs";
+import { mkdir, rm } from "node:fs/promises";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+
+import type { FastifyRequest } from "fastify";
+
+import type { Config } from "../config";
+import { RequestError } from "../http/errors";
+
+export interface ReceivedFile {
+  temporaryPath: string;
+  /** As the client sent it. It says nothing reliable about the content. */
+  fileName: string;
+  byteCount: number;
+}
+
+export interface ReceivedUpload {
+  fields: Record<string, unknown>;
+  files: ReceivedFile[];
+}
+
+export interface UploadLimits {
+  maxFileCount: number;
+  maxFileBytes: number;
+}
+
+function getUploadDirectory(config: Config): string {
+  return path.join(config.dataDirectory, "uploads");
+}
+
+/** Deletes the temporary files of uploads that an earlier process did not finish. */
+export function deleteUnfinishedUploads(config: Config): Promise<void> {
+  return rm(getUploadDirectory(config), { recursive: true, force: true });
+}
+
+async function saveParts(
+  request: FastifyRequest,
+  directory: string,
+  limits: UploadLimits,
+): Promise<ReceivedUpload> {
+  const upload: ReceivedUpload = { fields: {}, files: [] };
+  let limitMessage: string | null = null;
+  // A phone sees a refusal only if its whole request was read, so a limit does not end the loop.
+  for await (const part of request.parts({ limits: { fileSize: limits.maxFileBytes } })) {
+    if (part.type === "field") {
+      upload.fields[part.fieldname] = part.value;
+    } else if (upload.files.length >= limits.maxFileCount) {
+      limitMessage = `That is over the limit of ${limits.maxFileCount} files.`;
+      part.file.resume();
+    } else {
+      const temporaryPath = path.join(directory, String(upload.files.length));
+      await pipeline(part.file, createWriteStream(temporaryPath, { flush: true }));
+      upload.files.push({ temporaryPath, fileName: part.filename, byteCount: part.file.bytesRead });
+      if (part.file.truncated) {
+        limitMessage = `That file is over the limit of ${limits.maxFileBytes / 1024 ** 2} MB.`;
+      }
+    }
+  }
+  if (limitMessage !== null) {
+    throw new RequestError(413, { code: "uploadTooLarge", message: limitMessage });
+  }
+  return upload;
+}
+
+/** Streams a multipart request to disk. Files that `handleUpload` does not store are deleted. */
+export async function receiveUpload<TResult>(
+  config: Config,
+  request: FastifyRequest,
+  limits: UploadLimits,
+  handleUpload: (upload: ReceivedUpload) => Promise<TResult>,
+): Promise<TResult> {
+  const directory = path.join(getUploadDirectory(config), randomUUID());
+  await mkdir(directory, { recursive: true });
+  try {
+    return await handleUpload(await saveParts(request, directory, limits));
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,25 @@
+import { expect, it, onTestFinished } from "vitest";
+
+import { TaskProcess } from "./taskProcess";
+
+function createEchoProcess(timeoutMs) {
+  const taskProcess = new TaskProcess(
+    new URL("../../test/echoTask.ts", import.meta.url),
+    timeoutMs,
+  );
+  onTestFinished(() => taskProcess.stop());
+  return taskProcess;
+}
+
+it("gives each of two concurrent tasks its own output", async () => {
+  const taskProcess = createEchoProcess(50_000);
+
+  expect(await Promise.all([taskProcess.runTask("a"), taskProcess.runTask("b")])).toEqual([
+    "a",
+    "b",
+  ]);
+});
+
+it("kills a task that exceeds its timeout", async () => {
+  await expect(createEchoProcess(200).runTask("hang")).rejects.toThrow("exited with");
+});

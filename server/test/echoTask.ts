@@ -1,0 +1,3 @@
+import { serveTasks } from "../src/processes/serveTasks";
+
+serveTasks((input) => (input === "hang" ? new Promise(() => {}) : Promise.resolve(input)));
