@@ -14,11 +14,11 @@ const LAYERS = [
   ["storage", "ui"],
   ["api"],
   ["sync"],
-  ["entities"],
+  ["catalogue", "entities"],
   ["session"],
-  ["jobs", "pairing", "sample"],
+  ["jobs", "leave", "pairing", "photos", "sample"],
   ["timesheets"],
-  ["materials"],
+  ["captures", "materials", "profile", "reminders", "vehicles"],
   ["shell"],
 ];
 

@@ -2,9 +2,11 @@ import { systemClock } from "../src/device/clock";
 import type { DeviceServices } from "../src/device/services";
 import { proxyTransport } from "./proxyClient";
 import { browserDateTimePicker } from "./standIns/browserDateTimePicker";
+import { browserImageEditor } from "./standIns/browserImages";
 import { createBrowserStorage } from "./standIns/browserStorage";
 import { createCameraStandIn } from "./standIns/camera";
 import { createFileStoreStandIn, createSecureStoreStandIn } from "./standIns/persistence";
+import { createPickerStandIns } from "./standIns/pickers";
 import type { SimulatedDevice } from "./standIns/simulatedDevice";
 
 export function createPreviewServices(device: SimulatedDevice): DeviceServices {
@@ -28,6 +30,8 @@ export function createPreviewServices(device: SimulatedDevice): DeviceServices {
       hideSplashScreen: () => {},
     },
     camera: createCameraStandIn(device),
+    ...createPickerStandIns(device),
+    imageEditor: browserImageEditor,
     dateTimePicker: browserDateTimePicker,
     logError: console.error,
   };

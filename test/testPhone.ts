@@ -20,7 +20,7 @@ export async function startTestPhone({ services, device, loggedErrors } = create
         onAccepted: () => {},
       }),
 
-    /** Resolves when every sync loop has finished a pass. */
+    /** Resolves when every sync loop has finished a pass. A file needs a second call, after its record. */
     runSync: () => phone.session.sync.requestSync(),
 
     stopApp: () => phone.session?.close(),

@@ -6,6 +6,7 @@ import {
   createMemoryStorage,
   createSecureStoreStandIn,
 } from "../dev/standIns/persistence";
+import { createPickerStandIns } from "../dev/standIns/pickers";
 import { SimulatedDevice } from "../dev/standIns/simulatedDevice";
 import { toInstant } from "./factories";
 import { createManualClock } from "./manualClock";
@@ -23,6 +24,8 @@ export function createTestServices() {
     secureStore: createSecureStoreStandIn(createMemoryStorage()),
     files: createFileStoreStandIn(createMemoryStorage()),
     events: device.events,
+    ...createPickerStandIns(device),
+    imageEditor: { exportJpeg: async (uri) => ({ uri, width: 1200, height: 1600 }) },
     logError: (error) => void loggedErrors.push(error),
   };
   return { services, device, loggedErrors };

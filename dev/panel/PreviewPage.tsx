@@ -5,8 +5,10 @@ import { layout } from "../../src/ui/layout";
 import { Logo } from "../../src/ui/Logo";
 import { Text } from "../../src/ui/Text";
 import { useColors } from "../../src/ui/theme";
+import { CaptureControls } from "./CaptureControls";
 import { DeviceControls } from "./DeviceControls";
 import { OfficeControls } from "./OfficeControls";
+import { ScannerControls } from "./ScannerControls";
 
 /** The app in a phone frame, beside controls for what a browser lacks. */
 export function PreviewPage(): ReactNode {
@@ -38,6 +40,8 @@ export function PreviewPage(): ReactNode {
         </Text>
         <OfficeControls />
         <DeviceControls />
+        <ScannerControls />
+        <CaptureControls />
       </ScrollView>
     </View>
   );

@@ -23,7 +23,7 @@ export function createSecureStoreStandIn(storage: KeyValueStorage): SecureStore 
   };
 }
 
-/** Keeps each file as the value of its path. */
+/** Keeps each file as the value of its path. A binary file, and its URI, is a base64 data URL. */
 export function createFileStoreStandIn(storage: KeyValueStorage): FileStore {
   async function listPaths(directoryPath: string): Promise<string[]> {
     return (await storage.getAllKeys()).filter((path) => path.startsWith(`${directoryPath}/`));
@@ -32,6 +32,8 @@ export function createFileStoreStandIn(storage: KeyValueStorage): FileStore {
   return {
     readText: (path) => readValue(storage, path),
     writeText: (path, text) => storage.multiSet([[path, text]]),
+    importFile: (dataUrl, path) => storage.multiSet([[path, dataUrl]]),
+    getUri: (path) => readValue(storage, path),
     listFileNames: async (directoryPath) =>
       (await listPaths(directoryPath)).map((path) => path.slice(directoryPath.length + 1)),
     deleteFile: (path) => storage.multiRemove([path]),

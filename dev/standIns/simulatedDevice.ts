@@ -1,13 +1,23 @@
 import type { PermissionState, ScannedCode } from "../../src/device/camera";
+import type { NewContact } from "../../src/device/contacts";
+import type { PickedDocument } from "../../src/device/documentPicker";
+import type { ImageFile } from "../../src/device/images";
 import type { DeviceEvents } from "../../src/device/services";
 import { type HttpsTransport, TransportError } from "../../src/device/transport";
 import { Observable } from "../../src/storage/observable";
+
+type SuppliedDocument = Pick<PickedDocument, "name" | "uri">;
 
 /** The state of the hardware that the stand-ins report. The preview's panel and tests set it. */
 export class SimulatedDevice {
   readonly isOffline = new Observable(false);
   readonly cameraPermission = new Observable<PermissionState>("granted");
   readonly scannedCode = new Observable<ScannedCode | null>(null);
+  readonly contactsPermission = new Observable<PermissionState>("granted");
+  readonly savedContacts: NewContact[] = [];
+  /** What the camera sees. Like `document`, its URI is a base64 data URL. */
+  readonly photo = new Observable<ImageFile | null>(null);
+  readonly document = new Observable<SuppliedDocument | null>(null);
   private readonly foregroundCount = new Observable(0);
 
   readonly events: DeviceEvents = {
@@ -19,6 +29,12 @@ export class SimulatedDevice {
 
   scanCode = (text: string, format = "unknown"): void =>
     this.scannedCode.setValue({ text, format });
+
+  supplyPhoto = (photo: ImageFile | null): void => this.photo.setValue(photo);
+
+  supplyDocument = (document: SuppliedDocument | null): void => this.document.setValue(document);
+
+  setContactsPermission = (state: PermissionState): void => this.contactsPermission.setValue(state);
 
   enterForeground = (): void => this.foregroundCount.setValue(this.foregroundCount.getValue() + 1);
 

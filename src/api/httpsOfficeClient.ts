@@ -25,5 +25,7 @@ export function createHttpsOfficeClient(
       await saveComputerDetails({ computerName, addresses });
       return page;
     },
+
+    uploadFiles: (request, onProgress) => connection.uploadFiles(request, onProgress),
   };
 }

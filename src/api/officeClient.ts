@@ -1,7 +1,16 @@
+import type { ProgressListener, UploadFile } from "../device/transport";
 import type { PullResponse, PushResponse, SyncItem } from "./types";
 
-/** The office as the sync loops see it. Every method rejects with `OfficeError`. */
+export interface UploadRequest<TFile = UploadFile> {
+  method: "POST" | "PUT";
+  path: string;
+  fields: Record<string, string>;
+  files: TFile[];
+}
+
+/** The office as the sync loops see it. A request that fails rejects with `OfficeError`. */
 export interface OfficeClient {
   pushItems(position: string | null, items: SyncItem[]): Promise<PushResponse>;
   pullChanges(position: string | null, cursor: number): Promise<PullResponse>;
+  uploadFiles(request: UploadRequest, onProgress: ProgressListener): Promise<void>;
 }

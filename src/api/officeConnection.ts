@@ -1,6 +1,12 @@
 import type { DeviceServices } from "../device/services";
-import { type PinnedRequest, type PinnedResponse, TransportError } from "../device/transport";
+import {
+  type PinnedRequest,
+  type PinnedResponse,
+  type ProgressListener,
+  TransportError,
+} from "../device/transport";
 import { type ComputerLocation, findAddress } from "./findAddress";
+import type { UploadRequest } from "./officeClient";
 import { OfficeError } from "./officeError";
 import { requireSuccess } from "./responses";
 
@@ -45,6 +51,15 @@ export class OfficeConnection {
           : request.headers,
         body: body ? JSON.stringify(body) : null,
       }),
+    );
+  }
+
+  async uploadFiles(
+    { method, path, ...content }: UploadRequest,
+    onProgress: ProgressListener,
+  ): Promise<void> {
+    await this.runExchange(method, path, (request) =>
+      this.services.transport.uploadFiles({ ...request, ...content }, onProgress),
     );
   }
 

@@ -1,4 +1,6 @@
-import type { ComponentType } from "react";
+import type { ComponentType, Ref } from "react";
+
+import type { ImageFile } from "./images";
 
 /** `blocked` means that the system no longer prompts, so only Settings can grant the permission. */
 export type PermissionState = "granted" | "requestable" | "blocked";
@@ -10,8 +12,18 @@ export interface ScannedCode {
   format: string;
 }
 
+export interface CameraHandle {
+  /** Returns a full-size temporary file. It works only after `onReady`. */
+  takePicture(): Promise<ImageFile>;
+}
+
 export interface CameraViewProps {
-  codeFormats: CodeFormat[];
+  ref?: Ref<CameraHandle>;
+  isTorchOn?: boolean;
+  /** From 0 to 1, as a share of the camera's zoom range. */
+  zoom?: number;
+  onReady?: () => void;
+  codeFormats?: CodeFormat[];
   /** Repeats for as long as a code is in view. */
   onCodeScanned?: (code: ScannedCode) => void;
 }

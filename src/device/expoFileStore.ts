@@ -6,6 +6,13 @@ function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
+/** Returns the file at `path` after creating its parent directories. */
+function prepareFile(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
@@ -18,9 +25,13 @@ export const expoFileStore: FileStore = {
     return file.exists ? file.text() : null;
   },
   async writeText(path, text) {
+    prepareFile(path).write(text);
+  },
+  importFile: async (sourceUri, path) =>
+    new File(sourceUri).copy(prepareFile(path), { overwrite: true }),
+  async getUri(path) {
     const file = getFile(path);
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-    file.write(text);
+    return file.exists ? file.uri : null;
   },
   async listFileNames(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);

@@ -8,7 +8,11 @@ import { AppState, Linking, Platform } from "react-native";
 
 import { systemClock } from "./clock";
 import { expoCamera } from "./expoCamera";
+import { expoContacts } from "./expoContacts";
+import { expoDocumentPicker } from "./expoDocumentPicker";
 import { expoFileStore } from "./expoFileStore";
+import { expoImageEditor } from "./expoImageEditor";
+import { expoPhotoPicker } from "./expoPhotoPicker";
 import { expoSecureStore } from "./expoSecureStore";
 import { createExpoTransport } from "./expoTransport";
 import { nativeDateTimePicker } from "./nativeDateTimePicker";
@@ -58,6 +62,10 @@ export function createExpoServices(): DeviceServices {
     events,
     system,
     camera: expoCamera,
+    photoPicker: expoPhotoPicker,
+    imageEditor: expoImageEditor,
+    documentPicker: expoDocumentPicker,
+    contacts: expoContacts,
     dateTimePicker: nativeDateTimePicker,
     logError: console.error,
   };

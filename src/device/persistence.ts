@@ -19,6 +19,10 @@ export interface FileStore {
   readText(path: string): Promise<string | null>;
   /** Creates missing parent directories. */
   writeText(path: string, text: string): Promise<void>;
+  /** Copies a temporary file to `path`, replacing any file there. */
+  importFile(sourceUri: string, path: string): Promise<void>;
+  /** Returns a URI for display or upload, or null when the file does not exist. Never store it. */
+  getUri(path: string): Promise<string | null>;
   /** Returns no names when the directory does not exist. */
   listFileNames(directoryPath: string): Promise<string[]>;
   /** Does nothing when the file does not exist. */

@@ -1,6 +1,9 @@
 import type { Camera } from "./camera";
 import type { Clock, Unsubscribe } from "./clock";
+import type { Contacts } from "./contacts";
 import type { DateTimePicker } from "./dateTimePicker";
+import type { DocumentPicker } from "./documentPicker";
+import type { ImageEditor, PhotoPicker } from "./images";
 import type { FileStore, KeyValueStorage, SecureStore } from "./persistence";
 import type { HttpsTransport } from "./transport";
 
@@ -38,6 +41,10 @@ export interface DeviceServices {
   events: DeviceEvents;
   system: SystemActions;
   camera: Camera;
+  photoPicker: PhotoPicker;
+  imageEditor: ImageEditor;
+  documentPicker: DocumentPicker;
+  contacts: Contacts;
   dateTimePicker: DateTimePicker;
   /** Writes to the phone's own log. Nothing is sent anywhere. */
   logError: (error: unknown) => void;

@@ -1,12 +1,27 @@
 import type { OfficeClient } from "../api/officeClient";
 import type { SyncItem, SyncResult } from "../api/types";
 import type { Clock } from "../device/clock";
+import { pullSampleCaptures } from "./sampleCaptures";
+import { pullSampleLeave } from "./sampleLeave";
+import { pullSampleMaterials } from "./sampleMaterials";
+import { pullSamplePhotos } from "./samplePhotos";
+import { pullSampleProfile } from "./sampleProfile";
 import type { SamplePull, SampleSource } from "./sampleSource";
 import { pullSampleBusiness, pullSampleShifts } from "./sampleTimesheets";
+import { pullSampleVehicles } from "./sampleVehicles";
 
 const SAMPLE_POSITION = "sample";
 
-const SAMPLE_SOURCES: SampleSource[] = [pullSampleBusiness, pullSampleShifts];
+const SAMPLE_SOURCES: SampleSource[] = [
+  pullSampleBusiness,
+  pullSampleShifts,
+  pullSamplePhotos,
+  pullSampleMaterials,
+  pullSampleCaptures,
+  pullSampleVehicles,
+  pullSampleProfile,
+  pullSampleLeave,
+];
 
 function acceptItem({ entity, entityId, changeIds, payload }: SyncItem): SyncResult {
   const change = { entity, entityId, changeIds, isWritable: true, record: payload };
@@ -27,5 +42,7 @@ export function createSampleClient(clock: Clock, records: SamplePull["records"])
       const changes = SAMPLE_SOURCES.flatMap((pullSource) => pullSource(pull));
       return { position: SAMPLE_POSITION, changes, cursor: now.getTime(), hasMore: false };
     },
+
+    uploadFiles: async (_request, onProgress) => onProgress(1),
   };
 }

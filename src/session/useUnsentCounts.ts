@@ -1,13 +1,18 @@
+import { getRecordKey } from "../sync/entityDefinition";
 import { useSession } from "./contexts";
 import { useObservable } from "./useObservable";
 
 export interface UnsentCounts {
-  /** Everything that the office has not accepted, including what it refused. */
+  /** The records of which the office lacks a change or a file, including those that it refused. */
   unsentCount: number;
   refusedCount: number;
 }
 
 export function useUnsentCounts(): UnsentCounts {
-  const items = useObservable(useSession().records.outboxItems);
-  return { unsentCount: items.length, refusedCount: items.filter((item) => item.rejection).length };
+  const { records, uploadQueue } = useSession();
+  const entries = [...useObservable(records.outboxItems), ...useObservable(uploadQueue.uploads)];
+  return {
+    unsentCount: new Set(entries.map(getRecordKey)).size,
+    refusedCount: entries.filter((entry) => entry.rejection).length,
+  };
 }

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useInterruptedPhotoForm } from "../photos/usePhotoDraft";
 import { SessionContext, useRuntime } from "../session/contexts";
 import { useSessionNotice } from "../session/SessionBanner";
 import { useObservable } from "../session/useObservable";
@@ -11,6 +12,7 @@ import { useRevocationPrompt } from "./useUnpairPrompt";
 
 function SessionStack(): ReactNode {
   useRevocationPrompt();
+  useInterruptedPhotoForm();
   useAnnouncement(useSessionNotice()?.message);
   return (
     <Stack screenOptions={useStackOptions()}>

@@ -2,20 +2,27 @@ import type { ReactNode } from "react";
 
 import { useSession } from "../session/contexts";
 import { useObservable } from "../session/useObservable";
+import { useUnsentCounts } from "../session/useUnsentCounts";
 import { getRecordKey } from "../sync/entityDefinition";
 import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
 import { summarizeItem } from "./recordPresenters";
 import { RefusedItemCard } from "./RefusedItemCard";
+import { RefusedUploadCard } from "./RefusedUploadCard";
 
 const MAX_WAITING_ROW_COUNT = 50;
 
 export function UnsentItems(): ReactNode {
-  const { records } = useSession();
+  const { records, uploadQueue } = useSession();
+  const { refusedCount } = useUnsentCounts();
   const items = useObservable(records.outboxItems);
-  const waitingItems = items.filter((item) => item.rejection === null);
-  const refusedCount = items.length - waitingItems.length;
+  const uploads = useObservable(uploadQueue.uploads);
+  // A record that is still in the outbox already has a row, which stands for its files too.
+  const uploadItems = uploads
+    .filter((upload) => upload.record.syncState === "synced")
+    .map((upload) => ({ ...upload, op: "upsert" as const, payload: upload.record }));
+  const waitingItems = [...items, ...uploadItems].filter((item) => item.rejection === null);
   const hiddenCount = waitingItems.length - MAX_WAITING_ROW_COUNT;
   return (
     <>
@@ -24,6 +31,16 @@ export function UnsentItems(): ReactNode {
         (item) =>
           item.rejection && (
             <RefusedItemCard key={getRecordKey(item)} item={item} rejection={item.rejection} />
+          ),
+      )}
+      {uploads.map(
+        (upload) =>
+          upload.rejection && (
+            <RefusedUploadCard
+              key={getRecordKey(upload)}
+              upload={upload}
+              rejection={upload.rejection}
+            />
           ),
       )}
       {waitingItems.length > 0 && (

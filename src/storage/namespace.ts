@@ -48,6 +48,8 @@ export function openNamespace({ storage, files }: PersistenceServices, name: str
   const namespacedFiles: FileStore = {
     readText: async (path) => files.readText(addPrefix(path)),
     writeText: async (path, text) => files.writeText(addPrefix(path), text),
+    importFile: async (sourceUri, path) => files.importFile(sourceUri, addPrefix(path)),
+    getUri: async (path) => files.getUri(addPrefix(path)),
     listFileNames: async (path) => files.listFileNames(addPrefix(path)),
     deleteFile: async (path) => files.deleteFile(addPrefix(path)),
     deleteDirectory: async (path) => files.deleteDirectory(addPrefix(path)),

@@ -1,15 +1,25 @@
 import type { z } from "zod";
 
+import type { UploadRequest } from "../api/officeClient";
 import type { EntityName, Rejection } from "../api/types";
 
 export interface BaseRecord {
   id: string;
 }
 
+/** An upload whose files are named as in `AttachmentFiles`. */
+export type AttachmentRequest = UploadRequest<{ fileName: string; mimeType: string }>;
+
 export interface EntityDefinition<TRecord extends BaseRecord = BaseRecord> {
   name: EntityName;
   /** Parses a record from the office, from storage or from a screen, and strips other fields. */
   schema: z.ZodType<TRecord>;
+  /** Present when each record has files, which the upload loop sends after the record. */
+  attachments?: {
+    /** Returns when the office received the files, or null while it lacks them. */
+    getUploadTime(record: TRecord): string | null;
+    createRequest(record: TRecord): AttachmentRequest;
+  };
 }
 
 export type SyncState = "pending" | "synced" | "rejected";

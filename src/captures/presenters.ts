@@ -1,0 +1,3 @@
+import type { RecordPresenter } from "../session/recordPresenter";
+
+export const CAPTURE_PRESENTERS: RecordPresenter[] = [];

@@ -1,0 +1,15 @@
+export interface PickedDocument {
+  /** A temporary copy. */
+  uri: string;
+  name: string;
+  byteCount: number;
+  /** Up to the first 1,024 bytes, one character each. A file's name does not prove its type. */
+  header: string;
+}
+
+export const DOCUMENT_HEADER_BYTES = 1_024;
+
+export interface DocumentPicker {
+  /** Resolves with null when the worker cancels. */
+  pickPdf(): Promise<PickedDocument | null>;
+}

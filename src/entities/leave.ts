@@ -1,0 +1,3 @@
+import type { EntityDefinition } from "../sync/entityDefinition";
+
+export const LEAVE_ENTITIES: EntityDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { EntityDefinition } from "../sync/entityDefinition";
+
+export const MATERIAL_ENTITIES: EntityDefinition[] = [];

@@ -1,0 +1,31 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { useAttachmentUri } from "../session/useAttachmentUri";
+import type { IconComponent } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { MIN_TOUCH_SIZE, RADIUS } from "../ui/theme";
+
+interface AttachmentThumbnailProps {
+  fileName: string;
+  /** Shown when the image is not on this phone. */
+  fallbackIcon: IconComponent;
+}
+
+/** An attached image at the start of a row. */
+export function AttachmentThumbnail({
+  fileName,
+  fallbackIcon,
+}: AttachmentThumbnailProps): ReactNode {
+  const uri = useAttachmentUri(fileName);
+  return uri ? (
+    <Image source={{ uri }} alt="Photo" recyclingKey={fileName} style={styles.thumbnail} />
+  ) : (
+    <IconTile icon={fallbackIcon} />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: RADIUS.field },
+});

@@ -1,0 +1,5 @@
+import type { RecordChange } from "../api/types";
+
+export function pullSampleProfile(): RecordChange[] {
+  return [];
+}
