@@ -29,6 +29,33 @@ CREATE TABLE `jobs` (
 	FOREIGN KEY (`merged_into_job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `leave_balances` (
+	`worker_id` text NOT NULL,
+	`type` text NOT NULL,
+	`centihours` integer NOT NULL,
+	`as_of` text NOT NULL,
+	PRIMARY KEY(`worker_id`, `type`),
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `leave_requests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`worker_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`type` text NOT NULL,
+	`from_date` text,
+	`to_date` text,
+	`centihours` integer NOT NULL,
+	`note` text NOT NULL,
+	`status` text NOT NULL,
+	`reply` text NOT NULL,
+	`requested_at` text NOT NULL,
+	`decided_at` text,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `leave_requests_status` ON `leave_requests` (`status`,`to_date`);--> statement-breakpoint
+CREATE INDEX `leave_requests_requested` ON `leave_requests` (`requested_at`);--> statement-breakpoint
 CREATE TABLE `office` (
 	`computer_id` text PRIMARY KEY NOT NULL,
 	`computer_name` text NOT NULL,
