@@ -56,6 +56,28 @@ CREATE TABLE `leave_requests` (
 --> statement-breakpoint
 CREATE INDEX `leave_requests_status` ON `leave_requests` (`status`,`to_date`);--> statement-breakpoint
 CREATE INDEX `leave_requests_requested` ON `leave_requests` (`requested_at`);--> statement-breakpoint
+CREATE TABLE `material_lines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`job_id` text NOT NULL,
+	`barcode` text,
+	`photo_id` text,
+	`description` text NOT NULL,
+	`qty_thousandths` integer NOT NULL,
+	`unit` text NOT NULL,
+	`unit_price_cents` integer,
+	`units_per_price` integer NOT NULL,
+	`supplier_name` text NOT NULL,
+	`sku` text NOT NULL,
+	`is_priced_by_office` integer NOT NULL,
+	`added_by_worker_id` text,
+	`added_at` text NOT NULL,
+	`invoice_id` text,
+	FOREIGN KEY (`job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`added_by_worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `material_lines_job` ON `material_lines` (`job_id`);--> statement-breakpoint
+CREATE INDEX `material_lines_invoice` ON `material_lines` (`invoice_id`,`job_id`);--> statement-breakpoint
 CREATE TABLE `office` (
 	`computer_id` text PRIMARY KEY NOT NULL,
 	`computer_name` text NOT NULL,
