@@ -1,3 +1,45 @@
+CREATE TABLE `catalogue_changes` (
+	`revision_id` text NOT NULL,
+	`shard_index` integer NOT NULL,
+	`lines` text NOT NULL,
+	PRIMARY KEY(`revision_id`, `shard_index`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalogue_revisions` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `catalogue_revisions_id_unique` ON `catalogue_revisions` (`id`);--> statement-breakpoint
+CREATE TABLE `catalogue_shards` (
+	`list_id` text NOT NULL,
+	`shard_index` integer NOT NULL,
+	`lines` text NOT NULL,
+	PRIMARY KEY(`list_id`, `shard_index`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalogue_suppliers` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`name` text NOT NULL,
+	`list_id` text,
+	`item_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `catalogue_suppliers_name_unique` ON `catalogue_suppliers` (`name`);--> statement-breakpoint
+CREATE UNIQUE INDEX `catalogue_suppliers_listId_unique` ON `catalogue_suppliers` (`list_id`);--> statement-breakpoint
+CREATE TABLE `price_file_imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`supplier_id` integer NOT NULL,
+	`file_name` text NOT NULL,
+	`status` text NOT NULL,
+	`mapping` text,
+	`report` text,
+	`error_message` text,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`supplier_id`) REFERENCES `catalogue_suppliers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `price_file_imports_status` ON `price_file_imports` (`status`);--> statement-breakpoint
 CREATE TABLE `history_entries` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`entity` text NOT NULL,

@@ -1,3 +1,8 @@
 import type { Feature } from "../feature";
+import { catalogueEntity } from "./entity";
+import { registerCataloguePhoneRoutes } from "./phoneRoutes";
 
-export const catalogueFeature: Feature = {};
+export const catalogueFeature: Feature = {
+  entities: [catalogueEntity],
+  registerPhoneRoutes: registerCataloguePhoneRoutes,
+};
