@@ -13,7 +13,13 @@ const DEV_URLS = [
 let devProcess;
 
 test.beforeEach(() => {
-  const env = { ...process.env, UTEBOOK_DATA_DIRECTORY: test.info().outputPath("data") };
+  const env = {
+    ...process.env,
+    TZ: "Australia/Sydney",
+    UTEBOOK_DATA_DIRECTORY: test.info().outputPath("data"),
+    // Stops Expo from downloading its debugger, so that all traffic stays on loopback.
+    EXPO_UNSTABLE_HEADLESS: "1",
+  };
   // Its own process group lets one signal stop everything that the command starts.
   devProcess = spawn("npm", ["run", "dev"], {
     env,

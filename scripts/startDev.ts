@@ -5,8 +5,13 @@ import { TEST_PASSWORD } from "../dev/consoleClient";
 const PREVIEW_PORT = 8082;
 const isLan = process.argv.includes("--lan");
 const consolePort = process.env.UTEBOOK_CONSOLE_PORT ?? 8742;
-// Expo binds `--localhost` to the first address that the name resolves to.
-const expoEnvironment = { BROWSER: "none", NODE_OPTIONS: "--dns-result-order=ipv4first" };
+const expoEnvironment = {
+  BROWSER: "none",
+  // Expo binds `--localhost` to the first address that the name resolves to.
+  NODE_OPTIONS: "--dns-result-order=ipv4first",
+  // Expo advertises itself over mDNS by default, even when it listens on loopback only.
+  EXPO_UNSTABLE_BONJOUR: isLan ? "1" : "0",
+};
 
 console.log(`
   Phone preview   http://127.0.0.1:${PREVIEW_PORT}

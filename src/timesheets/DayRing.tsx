@@ -47,6 +47,6 @@ export function DayRing({ initial, centihours, isToday }: DayRingProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  ring: { width: "92%", maxWidth: SIZE, aspectRatio: 1 },
+  ring: { width: "88%", maxWidth: SIZE, aspectRatio: 1 },
   startAtTop: { transform: [{ rotate: "-90deg" }] },
 });
