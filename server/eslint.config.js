@@ -13,7 +13,7 @@ export default defineConfig(
   importX.flatConfigs.typescript,
   { plugins: { "react-hooks": reactHooks }, rules: SHARED_RULES },
   {
-    files: ["{src,dev,scripts,console/src}/**/*.{ts,tsx}"],
+    files: ["{src,dev,scripts,benchmarks,console/src}/**/*.{ts,tsx}"],
     ignores: ["**/*.test.ts"],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },

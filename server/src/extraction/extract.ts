@@ -3,21 +3,10 @@ import { readFile } from "node:fs/promises";
 import { type CardFields, parseCard } from "./card/parseCard";
 import { type DocketFields, type DocketOptions, parseDocket } from "./docket/parseDocket";
 import { createOutcome, type ExtractionOutcome } from "./outcome";
-import { mapPdfPages, renderPdfPage } from "./pdf";
+import { mapPdfPages } from "./pdf/mapPdfPages";
+import { renderPdfPage } from "./pdf/renderPdfPage";
+import { readRows } from "./readRows";
 import type { TextRow } from "./textRows";
-
-async function readRows(filePath: string): Promise<TextRow[]> {
-  if (!(await readFile(filePath)).subarray(0, 1024).includes("%PDF-")) {
-    return [];
-  }
-  const pages = await mapPdfPages(filePath, async (document, pageIndex) =>
-    document.getPage(pageIndex).getText(),
-  );
-  return pages
-    .flatMap((page) => page.split(/\r?\n/))
-    .filter(Boolean)
-    .map((text) => [{ text, left: 0, right: text.length, height: 1, confidence: 1 }]);
-}
 
 /** Reads one document from its JPEG pages or its PDF. An illegible page succeeds with null fields. */
 export function extractDocket(
@@ -40,5 +29,5 @@ export function extractCard(filePath: string): Promise<ExtractionOutcome<CardFie
 
 /** Renders each of a PDF's first 10 pages as a JPEG whose long edge is 1600 pixels. */
 export function renderPdfPages(filePath: string): Promise<ExtractionOutcome<Buffer[]>> {
-  return createOutcome(() => mapPdfPages(filePath, renderPdfPage));
+  return createOutcome(async () => mapPdfPages(await readFile(filePath), renderPdfPage));
 }
