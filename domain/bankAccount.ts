@@ -15,3 +15,13 @@ export function isValidAccountNumber(accountNumber: string): boolean {
 export function formatBsb(bsb: string): string {
   return bsb.replace(/^(\d{3})(\d{3})$/, "$1-$2");
 }
+
+/** Returns the digits that stay visible: four at most, and never more than half of the number. */
+export function getAccountLastDigits(accountNumber: string): string {
+  return accountNumber.slice(Math.ceil(accountNumber.length / 2));
+}
+
+/** `•••• 5678` */
+export function formatMaskedNumber(lastDigits: string): string {
+  return `•••• ${lastDigits}`;
+}

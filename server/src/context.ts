@@ -1,3 +1,4 @@
+import type { KeyObject } from "node:crypto";
 import { EventEmitter } from "node:events";
 import { mkdirSync } from "node:fs";
 import path from "node:path";
@@ -9,6 +10,7 @@ import { pino } from "pino";
 import type { Config } from "./config";
 import { type Database, openDatabase } from "./database/database";
 import { type Certificate, loadCertificate } from "./office/certificate";
+import { loadEncryptionKey } from "./profile/encryption";
 
 /** Listeners run synchronously, inside the transaction that emits the event. */
 export interface OfficeEvents {
@@ -24,6 +26,8 @@ export interface OfficeContext {
   config: Config;
   database: Database;
   certificate: Certificate;
+  /** Encrypts tax file numbers and account numbers in the database. */
+  encryptionKey: KeyObject;
   events: EventEmitter<OfficeEvents>;
   logger: FastifyBaseLogger;
   /** Returns the current instant in ISO 8601 format. */
@@ -36,6 +40,7 @@ export async function createContext(config: Config): Promise<OfficeContext> {
     config,
     database: openDatabase(path.join(config.dataDirectory, "utebook.sqlite")),
     certificate: await loadCertificate(config.dataDirectory),
+    encryptionKey: await loadEncryptionKey(config.dataDirectory),
     events: new EventEmitter<OfficeEvents>(),
     logger: pino({ level: "warn" }),
     getCurrentTime: () => new Date().toISOString(),

@@ -39,7 +39,7 @@ export const leaveRequestSchema = z
 
 export type LeaveRequest = z.infer<typeof leaveRequestSchema>;
 
-const leaveBalanceSchema = z
+export const leaveBalanceSchema = z
   .object({ type: leaveTypeSchema, centihours: z.number(), asOf: localDateSchema })
   .meta({ id: "LeaveBalance" });
 
