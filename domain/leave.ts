@@ -16,6 +16,12 @@ export const LEAVE_TYPE_LABELS: Record<LeaveType, string> = {
   longService: "Long service leave",
 };
 
+export const LEAVE_TYPE_SHORT_LABELS: Record<LeaveType, string> = {
+  annual: "Annual",
+  personal: "Personal",
+  longService: "Long service",
+};
+
 export const MAX_LEAVE_CENTIHOURS = 999_999;
 
 const HOURS_PATTERN = /^(\d{0,4})(?:[.,](\d{0,2}))?$/;

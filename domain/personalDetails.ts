@@ -45,6 +45,17 @@ export function formatAddress(contact: ContactFields): string {
   return joinParts([contact.addressLine1, contact.addressLine2, locality], ", ");
 }
 
+export function getContactFormValues(contact: ContactFields | undefined): ContactFields {
+  return {
+    phone: formatPhoneNumber(contact?.phone ?? ""),
+    addressLine1: contact?.addressLine1 ?? "",
+    addressLine2: contact?.addressLine2 ?? "",
+    suburb: contact?.suburb ?? "",
+    state: contact?.state ?? "",
+    postcode: contact?.postcode ?? "",
+  };
+}
+
 export function describeContactDetails(contact: ContactFields): string {
   return joinParts([formatPhoneNumber(contact.phone), formatAddress(contact)], " · ");
 }

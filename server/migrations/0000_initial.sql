@@ -155,6 +155,47 @@ CREATE TABLE `photos` (
 	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `worker_bank_accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_name` text NOT NULL,
+	`bsb` text NOT NULL,
+	`encrypted_number` text NOT NULL,
+	`number_id` text NOT NULL,
+	`last_digits` text NOT NULL,
+	`unacknowledged_change_id` text,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `worker_contact_details` (
+	`id` text PRIMARY KEY NOT NULL,
+	`phone` text NOT NULL,
+	`address_line1` text NOT NULL,
+	`address_line2` text NOT NULL,
+	`suburb` text NOT NULL,
+	`state` text NOT NULL,
+	`postcode` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `worker_super_funds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`super_usi` text NOT NULL,
+	`super_member_no` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `worker_tax_details` (
+	`id` text PRIMARY KEY NOT NULL,
+	`encrypted_number` text NOT NULL,
+	`number_id` text NOT NULL,
+	`last_digits` text NOT NULL,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`expires_at` text NOT NULL

@@ -22,7 +22,7 @@ import { type BankAccountRow, bankAccounts } from "./tables";
 
 const upsertBankAccount = defineUpsert(bankAccounts, [bankAccounts.id]);
 
-function findBankAccount(database: Database, workerId: string): BankAccountRow | undefined {
+export function findBankAccount(database: Database, workerId: string): BankAccountRow | undefined {
   return database.select().from(bankAccounts).where(eq(bankAccounts.id, workerId)).get();
 }
 

@@ -4,7 +4,7 @@ import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
 import { idParamsSchema, noContentSchema } from "../http/schemas";
 import { getWorker } from "../workers/service";
-import { bankAccountGroup, revealAccountNumber } from "./bankAccount";
+import { findBankAccount, revealAccountNumber } from "./bankAccount";
 import { acknowledgeBankAccountChange, listBankAccountChanges } from "./bankAccountChanges";
 import { contactDetailsGroup } from "./contactDetails";
 import { bankAccountChangeSchema, personalDetailsSchema } from "./schemas";
@@ -22,7 +22,7 @@ export function registerDetailReviewRoutes(app: OfficeApp, context: OfficeContex
       const worker = getWorker(database, request.params.id);
       return {
         contactDetails: contactDetailsGroup.findRow(database, worker.id),
-        bankAccount: bankAccountGroup.findRow(database, worker.id),
+        bankAccount: findBankAccount(database, worker.id),
         taxDetails: taxDetailsGroup.findRow(database, worker.id),
         superFund: superFundGroup.findRow(database, worker.id),
       };

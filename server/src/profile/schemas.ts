@@ -80,7 +80,9 @@ export type SuperFund = z.infer<typeof superFundSchema>;
 export const personalDetailsSchema = z
   .object({
     contactDetails: contactDetailsSchema.optional(),
-    bankAccount: bankAccountSchema.optional(),
+    bankAccount: bankAccountSchema
+      .extend({ unacknowledgedChangeId: z.string().nullable() })
+      .optional(),
     taxDetails: taxDetailsSchema.optional(),
     superFund: superFundSchema.optional(),
   })

@@ -1,24 +1,34 @@
 import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { ArchiveIcon, UserIcon } from "@phosphor-icons/react";
-import { formatCents } from "@utebook/domain/money";
+import { ArchiveIcon, UserIcon, WarningIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
+import { Link } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
-import { formatWeekday, joinDetails } from "../ui/formats";
 import { showError } from "../ui/notifications";
 import { Row } from "../ui/RowGroup";
+import { StatusChip } from "../ui/StatusChip";
+import { describeWorker } from "./describeWorker";
+import { useHasBankAccountChange } from "./useBankAccountChanges";
 import { WorkerFormModal } from "./WorkerFormModal";
 
 export function WorkerRow({ worker }: { worker: Schemas["Worker"] }): ReactNode {
   const [isEditing, editModal] = useDisclosure();
   const updateWorker = api.useMutation("patch", "/api/workers/{id}", { onError: showError });
   const { displayName } = worker;
-  const subtitle = joinDetails(
-    `${formatCents(worker.payRateCents)} an hour`,
-    `week starts ${formatWeekday(worker.weekStartsOn)}`,
+  const hasBankAccountChange = useHasBankAccountChange(worker.id);
+  const subtitle = describeWorker(worker);
+  const detailsButton = (
+    <Button
+      component={Link}
+      to={`/workers/${worker.id}`}
+      variant="default"
+      aria-label={`Details of ${displayName}`}
+    >
+      Details
+    </Button>
   );
 
   function setArchived(isArchived: boolean): void {
@@ -47,11 +57,15 @@ export function WorkerRow({ worker }: { worker: Schemas["Worker"] }): ReactNode 
         >
           Restore
         </Button>
+        {detailsButton}
       </Row>
     );
   }
   return (
     <Row icon={UserIcon} title={displayName} subtitle={subtitle}>
+      {hasBankAccountChange && (
+        <StatusChip tone="warning" icon={WarningIcon} label="Bank account changed" />
+      )}
       <Button
         variant="subtle"
         aria-label={`Archive ${displayName}`}
@@ -63,6 +77,7 @@ export function WorkerRow({ worker }: { worker: Schemas["Worker"] }): ReactNode 
       <Button variant="default" aria-label={`Edit ${displayName}`} onClick={editModal.open}>
         Edit
       </Button>
+      {detailsButton}
       {isEditing && <WorkerFormModal worker={worker} onClose={editModal.close} />}
     </Row>
   );

@@ -1,9 +1,21 @@
 import { UsersIcon } from "@phosphor-icons/react";
 
 import type { ConsoleFeature } from "../feature";
+import { formatCount } from "../ui/formats";
+import { useBankAccountChangeCount } from "./useBankAccountChanges";
+import { WorkerPage } from "./WorkerPage";
 import { WorkersPage } from "./WorkersPage";
 
 export const workersFeature: ConsoleFeature = {
-  routes: [{ path: "/workers", Component: WorkersPage }],
-  sidebarItem: { label: "Workers", path: "/workers", icon: UsersIcon },
+  routes: [
+    { path: "/workers", Component: WorkersPage },
+    { path: "/workers/:id", Component: WorkerPage },
+  ],
+  sidebarItem: {
+    label: "Workers",
+    path: "/workers",
+    icon: UsersIcon,
+    useCount: useBankAccountChangeCount,
+    describeCount: (count) => `${formatCount(count, "changed bank account")} to check`,
+  },
 };

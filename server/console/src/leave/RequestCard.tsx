@@ -1,0 +1,67 @@
+import { Box, Button, Card, Group, Stack, Text } from "@mantine/core";
+import { InfoIcon, WarningIcon } from "@phosphor-icons/react";
+import { formatLeaveHours } from "@utebook/domain/leave";
+import { getCashOutAdvice } from "@utebook/domain/leaveRules";
+import type { ReactNode } from "react";
+
+import type { Schemas } from "../api/types";
+import { formatRelativeTime, joinDetails } from "../ui/formats";
+import { Notice } from "../ui/Notice";
+import { useWorkerName } from "../workers/useWorkerName";
+import type { DraftDecision } from "./DecisionModal";
+import { describeRequest } from "./describeRequest";
+import { useBalanceLookup } from "./queries";
+
+interface RequestCardProps {
+  request: Schemas["LeaveRequest"];
+  onDecide: (decision: DraftDecision) => void;
+}
+
+export function RequestCard({ request, onDecide }: RequestCardProps): ReactNode {
+  const workerName = useWorkerName(request.workerId);
+  const findBalance = useBalanceLookup();
+  const balance = findBalance(request.workerId, request.type);
+  const remainingCentihours = (balance?.centihours ?? 0) - request.centihours;
+  const advice = request.kind === "cashOut" && getCashOutAdvice(request.type, remainingCentihours);
+  const description = describeRequest(request);
+  return (
+    <Card component="section" aria-label={`${workerName}, ${description}`} p="lg">
+      <Stack gap="sm">
+        <Group gap={8}>
+          <Box flex="1 1 18rem" miw={0}>
+            <Text fz="lg" fw={700}>
+              {workerName}
+            </Text>
+            <Text fw={600}>{description}</Text>
+            <Text size="sm" c="dimmed">
+              {joinDetails(
+                `Asked ${formatRelativeTime(request.requestedAt)}`,
+                balance
+                  ? `would leave ${formatLeaveHours(remainingCentihours)} of ${formatLeaveHours(balance.centihours)}`
+                  : "no balance is set",
+              )}
+            </Text>
+          </Box>
+          <Button variant="default" onClick={() => onDecide({ request, status: "declined" })}>
+            Decline
+          </Button>
+          <Button onClick={() => onDecide({ request, status: "approved" })}>Approve</Button>
+        </Group>
+        {request.note && <Text>“{request.note}”</Text>}
+        {balance && remainingCentihours < 0 && (
+          <Notice tone="warning" icon={WarningIcon}>
+            This is {formatLeaveHours(-remainingCentihours)} more than the balance.
+          </Notice>
+        )}
+        {advice && (
+          <Notice
+            tone={advice.isWarning ? "warning" : "neutral"}
+            icon={advice.isWarning ? WarningIcon : InfoIcon}
+          >
+            {advice.message}
+          </Notice>
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { formatLeaveHours, LEAVE_TYPE_LABELS } from "@utebook/domain/leave";
+
+import type { Schemas } from "../api/types";
+import { formatDate, joinDetails } from "../ui/formats";
+
+function describePeriod({ fromDate, toDate }: Schemas["LeaveRequest"]): string {
+  if (fromDate === null || toDate === null) {
+    return "Cash-out";
+  }
+  return fromDate === toDate
+    ? formatDate(fromDate)
+    : `${formatDate(fromDate)} – ${formatDate(toDate)}`;
+}
+
+/** Formats as `Annual leave · Mon 22 Mar – Fri 26 Mar · 38 h`. */
+export function describeRequest(request: Schemas["LeaveRequest"]): string {
+  return joinDetails(
+    LEAVE_TYPE_LABELS[request.type],
+    describePeriod(request),
+    formatLeaveHours(request.centihours),
+  );
+}
