@@ -8,6 +8,7 @@ import {
   type LocalDate,
   MONDAY,
 } from "./localDate";
+import { getInstant } from "./pickedTimes";
 import { SAMPLE_JOBS } from "./sampleBusiness";
 
 export interface SampleShift {
@@ -31,7 +32,7 @@ const PAST_WEEK_COUNT = 4;
 const EARLY_CALL_OUT_MS = 90 * MS_PER_MINUTE;
 const STARTED_JOBS = SAMPLE_JOBS.filter((job) => job.shiftNotes.length > 0);
 
-const SHIFT_TEMPLATES: ShiftTemplate[] = [
+const STANDARD_WEEK: ShiftTemplate[] = [
   { weekday: 1, jobOffset: 2, start: "07:00", end: "15:30", hasBreak: true },
   { weekday: 2, jobOffset: 1, start: "06:45", end: "13:30", hasBreak: true },
   { weekday: 2, jobOffset: 2, start: "13:30", end: "16:00", hasBreak: false },
@@ -41,9 +42,30 @@ const SHIFT_TEMPLATES: ShiftTemplate[] = [
   { weekday: 5, jobOffset: 0, start: "07:00", end: "13:30", hasBreak: true },
 ];
 
-function getInstant(date: LocalDate, time: string): string {
-  return new Date(`${date}T${time}:00`).toISOString();
-}
+const EARLY_START_WEEK: ShiftTemplate[] = [
+  { weekday: 1, jobOffset: 0, start: "06:30", end: "14:45", hasBreak: true },
+  { weekday: 2, jobOffset: 0, start: "06:30", end: "15:00", hasBreak: true },
+  { weekday: 3, jobOffset: 1, start: "06:40", end: "14:55", hasBreak: true },
+  { weekday: 4, jobOffset: 1, start: "06:30", end: "14:30", hasBreak: true },
+  { weekday: 5, jobOffset: 2, start: "06:30", end: "13:10", hasBreak: true },
+];
+
+const PART_TIME_WEEK: ShiftTemplate[] = [
+  { weekday: 1, jobOffset: 1, start: "08:00", end: "16:00", hasBreak: true },
+  { weekday: 2, jobOffset: 2, start: "07:45", end: "16:30", hasBreak: true },
+  { weekday: 3, jobOffset: 2, start: "08:00", end: "12:00", hasBreak: false },
+];
+
+const OVERTIME_WEEK: ShiftTemplate[] = [
+  { weekday: 1, jobOffset: 1, start: "07:00", end: "15:06", hasBreak: true },
+  { weekday: 2, jobOffset: 1, start: "07:00", end: "15:15", hasBreak: true },
+  { weekday: 3, jobOffset: 2, start: "06:30", end: "19:21", hasBreak: true },
+  { weekday: 4, jobOffset: 2, start: "07:30", end: "15:00", hasBreak: true },
+  { weekday: 5, jobOffset: 0, start: "07:00", end: "15:06", hasBreak: true },
+];
+
+/** In the order of `SAMPLE_WORKERS`. */
+const WORKER_WEEKS = [STANDARD_WEEK, EARLY_START_WEEK, PART_TIME_WEEK, OVERTIME_WEEK];
 
 function createShift(template: ShiftTemplate, workDate: LocalDate, rotation: number): SampleShift {
   const jobIndex = (template.jobOffset + rotation) % STARTED_JOBS.length;
@@ -81,7 +103,7 @@ export function createSampleShifts(now: Date, workerIndex = 0): SampleShift[] {
   const shifts: SampleShift[] = [];
   for (let weeksAgo = PAST_WEEK_COUNT; weeksAgo >= 0; weeksAgo -= 1) {
     const monday = addDays(currentMonday, -weeksAgo * DAYS_PER_WEEK);
-    for (const template of SHIFT_TEMPLATES) {
+    for (const template of WORKER_WEEKS[workerIndex] ?? STANDARD_WEEK) {
       const workDate = addDays(monday, template.weekday - getWeekday(monday));
       shifts.push(createShift(template, workDate, weeksAgo + workerIndex));
     }

@@ -7,6 +7,7 @@ import {
   getWeekStartDate,
   MONDAY,
 } from "@utebook/domain/localDate";
+import { SAMPLE_WORKERS } from "@utebook/domain/sampleBusiness";
 import { createSampleShifts, type SampleShift } from "@utebook/domain/sampleShifts";
 
 import type { OfficeContext } from "../src/context";
@@ -22,16 +23,12 @@ import { listWorkers } from "../src/workers/service";
 
 function seedShift(
   context: OfficeContext,
-  workerId: string,
-  { jobNumber, ...times }: SampleShift,
+  values: Omit<SampleShift, "jobNumber"> & Pick<ShiftRow, "workerId" | "jobId">,
 ): ShiftRow {
-  const job = listJobs(context.database).find(({ number }) => number === jobNumber);
   const shift: ShiftRow = {
-    ...times,
+    ...values,
     id: randomUUID(),
-    workerId,
-    jobId: requireRow(job, "job").id,
-    receivedAt: times.endAt,
+    receivedAt: values.endAt,
     approvedAt: null,
     approvedPayRateCents: null,
     invoiceId: null,
@@ -45,10 +42,18 @@ function seedShift(
 export function seedShifts(context: OfficeContext): void {
   const now = new Date(context.getCurrentTime());
   const previousMonday = addDays(getWeekStartDate(getLocalDate(now), MONDAY), -DAYS_PER_WEEK);
+  const jobIds = new Map(listJobs(context.database).map((job) => [job.number, job.id]));
   runInTransaction(context.database, () => {
-    const shifts = listWorkers(context.database).flatMap((worker, workerIndex) =>
-      createSampleShifts(now, workerIndex).map((shift) => seedShift(context, worker.id, shift)),
-    );
+    const shifts = listWorkers(context.database).flatMap(({ id, displayName }) => {
+      const workerIndex = SAMPLE_WORKERS.findIndex((worker) => worker.displayName === displayName);
+      return createSampleShifts(now, workerIndex).map(({ jobNumber, ...times }) =>
+        seedShift(context, {
+          ...times,
+          workerId: id,
+          jobId: requireRow(jobIds.get(jobNumber), "job"),
+        }),
+      );
+    });
     approveShifts(
       context,
       shifts.filter((shift) => shift.workDate < previousMonday),

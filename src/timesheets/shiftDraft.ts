@@ -1,11 +1,11 @@
-import { getEpochMinute, type Interval, MS_PER_MINUTE } from "@utebook/domain/hours";
-import { addDays, type LocalDate } from "@utebook/domain/localDate";
+import type { Interval } from "@utebook/domain/hours";
+import { createCenteredBreaks } from "@utebook/domain/pickedTimes";
 import { getShiftState } from "@utebook/domain/shiftRules";
-import moment from "moment";
 
 import type { Shift } from "../entities/shift";
-import { formatTime } from "../ui/dateFormats";
 import { closeBreaks } from "./shiftTransitions";
+
+export { getInstant, setEndTime, setStartTime } from "@utebook/domain/pickedTimes";
 
 /** The values of the shift form. */
 export interface ShiftDraft extends Pick<Shift, "startAt" | "endAt" | "jobId" | "note"> {
@@ -15,50 +15,6 @@ export interface ShiftDraft extends Pick<Shift, "startAt" | "endAt" | "jobId" | 
 
 export function createDraft({ startAt, endAt, jobId, note }: Shift): ShiftDraft {
   return { startAt, endAt, jobId, note, breakMinutes: null };
-}
-
-/** Returns the instant at which the local clock reads `time` (`HH:mm`) on `date`. */
-export function getInstant(date: LocalDate, time: string): string {
-  return moment(`${date}T${time}`).toISOString();
-}
-
-/** Returns the finish for a picked time, which is on the next day when it precedes the start. */
-function getEndInstant(workDate: LocalDate, startAt: string, time: string): string {
-  return getInstant(time < formatTime(startAt) ? addDays(workDate, 1) : workDate, time);
-}
-
-/**
- * Picking the time that a field already shows changes nothing, in this function and the next: in
- * the hour that repeats when daylight saving ends, only the stored instant says which one it was.
- */
-export function setStartTime(times: Interval, workDate: LocalDate, time: string): Interval {
-  if (time === formatTime(times.startAt)) {
-    return times;
-  }
-  const startAt = getInstant(workDate, time);
-  const movedEndAt = times.endAt && getEndInstant(workDate, startAt, formatTime(times.endAt));
-  return {
-    startAt,
-    endAt: moment(movedEndAt).isSame(times.endAt, "day") ? times.endAt : movedEndAt,
-  };
-}
-
-export function setEndTime(times: Interval, workDate: LocalDate, time: string): Interval {
-  if (times.endAt !== null && time === formatTime(times.endAt)) {
-    return times;
-  }
-  return { startAt: times.startAt, endAt: getEndInstant(workDate, times.startAt, time) };
-}
-
-/** Returns one break of `minutes` in the middle of the period, or none for zero. */
-function createCenteredBreaks(startAt: string, endAt: string, minutes: number): Interval[] {
-  if (minutes === 0) {
-    return [];
-  }
-  const startMinute = Math.floor((getEpochMinute(startAt) + getEpochMinute(endAt) - minutes) / 2);
-  const toInstant = (epochMinute: number): string =>
-    new Date(epochMinute * MS_PER_MINUTE).toISOString();
-  return [{ startAt: toInstant(startMinute), endAt: toInstant(startMinute + minutes) }];
 }
 
 /** Returns null unless `text` is a whole number of minutes. */

@@ -14,7 +14,10 @@ export const historyEntries = sqliteTable(
     snapshot: text({ mode: "json" }).notNull(),
     recordedAt: text().notNull(),
   },
-  (table) => [index("history_entries_record").on(table.entityId)],
+  (table) => [
+    index("history_entries_record").on(table.entityId),
+    index("history_entries_action").on(table.action),
+  ],
 );
 
 export type HistoryEntry = typeof historyEntries.$inferSelect;

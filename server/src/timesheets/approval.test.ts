@@ -1,15 +1,8 @@
 import { describe, expect, it } from "vitest";
 
-import { createEditItem, createShiftItem } from "../../test/syncItems";
+import { createOfficeWithShift } from "../../test/officeShifts";
+import { createEditItem } from "../../test/syncItems";
 import { approveWeek, listTimesheets } from "../../test/testOffice";
-import { createPairedOffice } from "../../test/testPhone";
-
-async function createOfficeWithShift(overrides = {}) {
-  const paired = await createPairedOffice();
-  const item = createShiftItem({ jobId: paired.job.id, ...overrides });
-  await paired.phone.pushItems(item);
-  return { ...paired, item };
-}
 
 describe("approving shifts", () => {
   it("sends the lock in the phone's next pull", async () => {

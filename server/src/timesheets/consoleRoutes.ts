@@ -5,7 +5,8 @@ import type { OfficeApp } from "../http/configureApp";
 import { instantSchema, localDateSchema, noContentSchema } from "../http/schemas";
 import { approveShifts, unlockShifts } from "./approval";
 import { listTimesheets } from "./listTimesheets";
-import { timesheetSchema } from "./schemas";
+import { runningShiftSchema, timesheetSchema, unapprovedWeekSchema } from "./schemas";
+import { listRunningShifts, listUnapprovedWeeks } from "./unapprovedShifts";
 
 export function registerTimesheetRoutes(app: OfficeApp, context: OfficeContext): void {
   app.get(
@@ -18,6 +19,16 @@ export function registerTimesheetRoutes(app: OfficeApp, context: OfficeContext):
       },
     },
     (request) => listTimesheets(context, request.query.date),
+  );
+
+  app.get(
+    "/timesheets/unapproved-weeks",
+    { schema: { response: { 200: z.array(unapprovedWeekSchema) } } },
+    () => listUnapprovedWeeks(context),
+  );
+
+  app.get("/shifts/running", { schema: { response: { 200: z.array(runningShiftSchema) } } }, () =>
+    listRunningShifts(context),
   );
 
   app.post(

@@ -3,8 +3,10 @@ import { groupBy } from "@utebook/domain/collections";
 import { getBreakMinutes } from "@utebook/domain/hours";
 import {
   addDays,
+  DAYS_PER_WEEK,
   getWeekEndDate,
   getWeekStartDate,
+  listWeekDates,
   type LocalDate,
 } from "@utebook/domain/localDate";
 import { getPayCents } from "@utebook/domain/money";
@@ -15,8 +17,10 @@ import { getJob } from "../jobs/store";
 import { getLastSyncTimes } from "../phones/service";
 import { listWorkers } from "../workers/service";
 import type { WorkerRow } from "../workers/tables";
+import { getOvertime } from "./overtime";
 import type { Timesheet, TimesheetShift } from "./schemas";
 import { getShiftFlags } from "./shiftFlags";
+import { listDeletedShifts } from "./shiftHistory";
 import { listWorkerShifts, toShift } from "./shiftStore";
 import type { ShiftRow } from "./tables";
 
@@ -35,7 +39,7 @@ function getTimesheet(
   { database, getCurrentTime }: OfficeContext,
   worker: WorkerRow,
   date: LocalDate,
-): Omit<Timesheet, "lastSyncAt"> {
+): Omit<Timesheet, "lastSyncAt" | "deletedShifts"> {
   const now = getCurrentTime();
   const weekStartDate = getWeekStartDate(date, worker.weekStartsOn);
   const weekEndDate = getWeekEndDate(weekStartDate);
@@ -51,14 +55,17 @@ function getTimesheet(
 
   function toTimesheetShift(shift: ShiftRow): TimesheetShift {
     const job = getJob(database, shift.jobId);
+    const centihours = sumShiftCentihours([shift], now);
     return {
       ...toShift(shift),
       receivedAt: shift.receivedAt,
       jobNumber: job.number,
       customerName: job.customerName,
       breakMinutes: getBreakMinutes(shift, now),
-      centihours: sumShiftCentihours([shift], now),
+      centihours,
       isApproved: shift.approvedAt !== null,
+      isInvoiced: shift.invoiceId !== null,
+      overtime: getOvertime(database, shift.id, centihours),
       flags: getShiftFlags({ shift, job, nearbyShifts, isWeekApproved, now }),
     };
   }
@@ -76,11 +83,20 @@ function getTimesheet(
 /** Returns each worker's own week that contains `date`. Archived workers appear only with shifts. */
 export function listTimesheets(context: OfficeContext, date: LocalDate): Timesheet[] {
   const lastSyncTimes = getLastSyncTimes(context.database);
+  const nearbyDeletedShifts = listDeletedShifts(
+    context.database,
+    addDays(date, -DAYS_PER_WEEK),
+    addDays(date, DAYS_PER_WEEK),
+  );
   return listWorkers(context.database).flatMap((worker) => {
     const timesheet = getTimesheet(context, worker, date);
-    if (worker.isArchived && timesheet.shifts.length === 0) {
+    const weekDates = listWeekDates(timesheet.weekStartDate);
+    const deletedShifts = nearbyDeletedShifts.filter(
+      ({ workerId, workDate }) => workerId === worker.id && weekDates.includes(workDate),
+    );
+    if (worker.isArchived && timesheet.shifts.length === 0 && deletedShifts.length === 0) {
       return [];
     }
-    return { ...timesheet, lastSyncAt: lastSyncTimes.get(worker.id) ?? null };
+    return { ...timesheet, deletedShifts, lastSyncAt: lastSyncTimes.get(worker.id) ?? null };
   });
 }

@@ -17,6 +17,10 @@ export interface ShiftFlagInput {
 
 const LONG_SHIFT_MINUTES = 12 * 60;
 
+export function isLongShift(shift: ShiftRow, now: string): boolean {
+  return getIntervalMinutes(shift, now) > LONG_SHIFT_MINUTES;
+}
+
 /** Returns what the owner should check before approving. An approved shift has no flags. */
 export function getShiftFlags(input: ShiftFlagInput): ShiftFlag[] {
   const { shift, job, nearbyShifts, isWeekApproved, now } = input;
@@ -24,7 +28,7 @@ export function getShiftFlags(input: ShiftFlagInput): ShiftFlag[] {
     return [];
   }
   const flags: ShiftFlag[] = [];
-  if (getIntervalMinutes(shift, now) > LONG_SHIFT_MINUTES) {
+  if (isLongShift(shift, now)) {
     flags.push("long");
   }
   if (

@@ -1,4 +1,5 @@
 import type { LocalDate } from "@utebook/domain/localDate";
+import type { Overtime } from "@utebook/domain/overtime";
 import { getShiftState } from "@utebook/domain/shiftRules";
 import { and, between, eq, sql } from "drizzle-orm";
 
@@ -8,18 +9,8 @@ import { defineStatement, defineUpsert } from "../database/statements";
 import { appendHistoryEntry, type ChangeSource, OFFICE_SOURCE } from "../history/service";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState, type RecordReference } from "../sync/recordVersions";
-import type { Shift } from "./schemas";
+import type { Shift, ShiftAction } from "./schemas";
 import { type ShiftRow, shifts } from "./tables";
-
-export type ShiftAction =
-  | "added"
-  | "edited"
-  | "deleted"
-  | "approved"
-  | "unlocked"
-  | "jobMerged"
-  | "invoiced"
-  | "invoiceVoided";
 
 export const SHIFT_ENTITY_KEY: EntityKey = { name: "shift", isShared: false };
 
@@ -77,9 +68,9 @@ export function listJobShifts(database: Database, jobId: string): ShiftRow[] {
     .all();
 }
 
-function recordShiftAction(
+export function recordShiftAction(
   context: OfficeContext,
-  shift: ShiftRow,
+  shift: ShiftRow & { overtime?: Overtime },
   action: ShiftAction,
   source: ChangeSource,
 ): void {

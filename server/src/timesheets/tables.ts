@@ -1,4 +1,5 @@
 import type { Interval } from "@utebook/domain/hours";
+import { isNull } from "drizzle-orm";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { jobs } from "../jobs/tables";
@@ -29,7 +30,19 @@ export const shifts = sqliteTable(
   (table) => [
     index("shifts_worker_date").on(table.workerId, table.workDate),
     index("shifts_job").on(table.jobId),
+    index("shifts_unapproved").on(table.workDate).where(isNull(table.approvedAt)),
   ],
 );
 
 export type ShiftRow = typeof shifts.$inferSelect;
+
+/** Office-only, so it is kept apart from the row that a phone replaces. */
+export const shiftOvertime = sqliteTable("shift_overtime", {
+  shiftId: text()
+    .primaryKey()
+    .references(() => shifts.id, { onDelete: "cascade" }),
+  /** The shift's worked time when the overtime was marked. */
+  shiftCentihours: integer().notNull(),
+  timeAndAHalfCentihours: integer().notNull(),
+  doubleTimeCentihours: integer().notNull(),
+});
