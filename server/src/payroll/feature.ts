@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { registerPayrollRoutes } from "./consoleRoutes";
 
-export const payrollFeature: Feature = {};
+export const payrollFeature: Feature = { registerConsoleRoutes: registerPayrollRoutes };

@@ -1,0 +1,80 @@
+import { z } from "zod";
+
+import type { OfficeContext } from "../context";
+import { sendDownload } from "../exports/downloads";
+import type { OfficeApp } from "../http/configureApp";
+import { localDateSchema, noContentSchema } from "../http/schemas";
+import { createExportFile, EXPORT_FORMATS } from "./exportFiles";
+import { listExportPage } from "./exportStore";
+import { exportPreviewSchema, exportSummarySchema, payrollSettingsSchema } from "./schemas";
+import { createExport, previewExport, summarizeExport } from "./service";
+import { getPayrollSettings, savePayrollSettings } from "./settings";
+
+const periodSchema = z.object({ toDate: localDateSchema });
+const ordinalSchema = z.coerce.number().int().min(1).max(1_000_000);
+
+export function registerPayrollRoutes(app: OfficeApp, context: OfficeContext): void {
+  const { database } = context;
+
+  app.get(
+    "/payroll/next-export",
+    { schema: { querystring: periodSchema, response: { 200: exportPreviewSchema } } },
+    (request) => previewExport(context, request.query.toDate),
+  );
+
+  app.post(
+    "/payroll/exports",
+    {
+      schema: {
+        description: "Stores the approved hours and leave up to `toDate` that no export holds yet.",
+        body: periodSchema,
+        response: { 201: exportSummarySchema },
+      },
+    },
+    (request, reply) =>
+      reply.code(201).send(summarizeExport(database, createExport(context, request.body.toDate))),
+  );
+
+  app.get(
+    "/payroll/exports",
+    {
+      schema: {
+        querystring: z.object({ page: ordinalSchema.default(1) }),
+        response: {
+          200: z.object({ exports: z.array(exportSummarySchema), pageCount: z.number() }),
+        },
+      },
+    },
+    (request) => {
+      const { rows, pageCount } = listExportPage(database, request.query.page);
+      return { exports: rows.map((row) => summarizeExport(database, row)), pageCount };
+    },
+  );
+
+  app.get(
+    "/payroll/exports/:number/:format",
+    {
+      schema: {
+        description: "Downloads the export as CSV or as a MYOB timesheet import file.",
+        params: z.object({ number: ordinalSchema, format: z.enum(EXPORT_FORMATS) }),
+      },
+    },
+    ({ params }, reply) => {
+      const { fileName, text } = createExportFile(database, params.number, params.format);
+      return sendDownload(reply, fileName, text);
+    },
+  );
+
+  app.get("/payroll/settings", { schema: { response: { 200: payrollSettingsSchema } } }, () =>
+    getPayrollSettings(database),
+  );
+
+  app.put(
+    "/payroll/settings",
+    { schema: { body: payrollSettingsSchema, response: { 204: noContentSchema } } },
+    (request, reply) => {
+      savePayrollSettings(database, request.body);
+      return reply.code(204).send();
+    },
+  );
+}

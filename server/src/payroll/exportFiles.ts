@@ -1,0 +1,71 @@
+import { formatCentihours } from "@utebook/domain/hours";
+
+import type { Database } from "../database/database";
+import { formatExportAmount, formatExportDate, formatTable } from "../exports/downloads";
+import { getExport, listExportLines } from "./exportStore";
+import { getCategoryNames, getEmployeeIds } from "./settings";
+import type { PayrollLine } from "./tables";
+
+export const EXPORT_FORMATS = ["csv", "myob"] as const;
+
+type FileLine = PayrollLine & { categoryName: string; employeeId: string };
+
+/** Each column's header, and the function that returns its cell. */
+type Columns = Record<string, (line: FileLine) => string>;
+
+const CSV_COLUMNS: Columns = {
+  Worker: (line) => line.workerName,
+  "Employee ID": (line) => line.employeeId,
+  Date: (line) => formatExportDate(line.date),
+  "Payroll category": (line) => line.categoryName,
+  Hours: (line) => formatCentihours(line.centihours),
+  "Base rate": (line) => (line.payRateCents === null ? "" : formatExportAmount(line.payRateCents)),
+  Job: (line) => line.jobNumber,
+  Customer: (line) => line.customerName,
+  Correction: (line) => (line.isCorrection ? "Yes" : ""),
+};
+
+// The job and customer columns refer to MYOB's own records, which need not exist for Utebook's jobs.
+const MYOB_COLUMNS: Columns = {
+  "Employee Co./Last Name": (line) => line.workerName.split(" ").at(-1) ?? "",
+  "Employee First Name": (line) => line.workerName.split(" ").slice(0, -1).join(" "),
+  "Payroll Category": (line) => line.categoryName,
+  Job: () => "",
+  "Customer Co./Last Name": () => "",
+  "Customer First Name": () => "",
+  Notes: (line) =>
+    [line.jobNumber, line.customerName, line.isCorrection ? "(correction)" : ""].join(" "),
+  Date: (line) => formatExportDate(line.date),
+  Units: (line) => formatCentihours(line.centihours),
+  "Employee Card ID": (line) => line.employeeId,
+};
+
+/** Collapses white space, so that no cell contains a tab or a line break. */
+function formatLines(lines: FileLine[], columns: Columns, delimiter: string): string {
+  const rows = lines.map((line) =>
+    Object.values(columns).map((getCell) => getCell(line).replace(/\s+/g, " ").trim()),
+  );
+  return formatTable([Object.keys(columns), ...rows], delimiter);
+}
+
+/**
+ * Formats the stored lines with the current category names and employee ids, so that a file which
+ * the payroll product refused can be downloaded again after those are corrected.
+ */
+export function createExportFile(
+  database: Database,
+  exportNumber: number,
+  format: (typeof EXPORT_FORMATS)[number],
+): { fileName: string; text: string } {
+  const fileStem = `payroll-${exportNumber}-to-${getExport(database, exportNumber).toDate}`;
+  const categoryNames = getCategoryNames(database);
+  const employeeIds = getEmployeeIds(database);
+  const lines = listExportLines(database, exportNumber).map((line) => ({
+    ...line,
+    categoryName: categoryNames[line.category],
+    employeeId: employeeIds.get(line.workerId) ?? "",
+  }));
+  return format === "csv"
+    ? { fileName: `${fileStem}.csv`, text: formatLines(lines, CSV_COLUMNS, ",") }
+    : { fileName: `${fileStem}-myob.txt`, text: `{}\r\n${formatLines(lines, MYOB_COLUMNS, "\t")}` };
+}

@@ -1,0 +1,75 @@
+import type { LocalDate } from "@utebook/domain/localDate";
+import { desc, eq, getTableColumns, max, type SQL } from "drizzle-orm";
+
+import type { OfficeContext } from "../context";
+import { type Database, runInTransaction } from "../database/database";
+import { historyEntries } from "../history/tables";
+import { requireRow } from "../http/errors";
+import { type PayrollExportRow, payrollExports, type PayrollLine, payrollLines } from "./tables";
+
+const PAGE_SIZE = 8;
+
+export function getExport(database: Database, exportNumber: number): PayrollExportRow {
+  return requireRow(
+    database.select().from(payrollExports).where(eq(payrollExports.number, exportNumber)).get(),
+    "export",
+  );
+}
+
+export function findLastExport(database: Database): PayrollExportRow | undefined {
+  return database.select().from(payrollExports).orderBy(desc(payrollExports.number)).get();
+}
+
+/** Returns the newest exports first. `page` starts at 1. */
+export function listExportPage(
+  database: Database,
+  page: number,
+): { rows: PayrollExportRow[]; pageCount: number } {
+  const rows = database
+    .select()
+    .from(payrollExports)
+    .orderBy(desc(payrollExports.number))
+    .limit(PAGE_SIZE)
+    .offset((page - 1) * PAGE_SIZE)
+    .all();
+  const exportCount = findLastExport(database)?.number ?? 0;
+  return { rows, pageCount: Math.ceil(exportCount / PAGE_SIZE) };
+}
+
+export function listLinesWhere(database: Database, condition: SQL | undefined): PayrollLine[] {
+  const { id, exportNumber, ...lineColumns } = getTableColumns(payrollLines);
+  return database.select(lineColumns).from(payrollLines).where(condition).orderBy(id).all();
+}
+
+export function listExportLines(database: Database, exportNumber: number): PayrollLine[] {
+  return listLinesWhere(database, eq(payrollLines.exportNumber, exportNumber));
+}
+
+export function insertExport(
+  { database, getCurrentTime }: OfficeContext,
+  toDate: LocalDate,
+  lines: PayrollLine[],
+): PayrollExportRow {
+  return runInTransaction(database, () => {
+    const lastHistoryEntry = database
+      .select({ id: max(historyEntries.id) })
+      .from(historyEntries)
+      .get();
+    const row = database
+      .insert(payrollExports)
+      .values({
+        toDate,
+        lastHistoryEntryId: lastHistoryEntry?.id ?? 0,
+        createdAt: getCurrentTime(),
+      })
+      .returning()
+      .get();
+    for (const line of lines) {
+      database
+        .insert(payrollLines)
+        .values({ ...line, exportNumber: row.number })
+        .run();
+    }
+    return row;
+  });
+}

@@ -1,0 +1,216 @@
+import { randomUUID } from "node:crypto";
+
+import fc from "fast-check";
+import Papa from "papaparse";
+import { describe, expect, it } from "vitest";
+
+import { createOfficeWithShift } from "../../test/officeShifts";
+import { createEditItem } from "../../test/syncItems";
+import { approveWeek } from "../../test/testOffice";
+import { createPairedOffice } from "../../test/testPhone";
+import { leaveRequests } from "../leave/tables";
+
+/** Creates an export and returns its CSV rows as `[date, category, hours]`; none if it is refused as empty. */
+async function exportRows(office, toDate = "2027-01-17") {
+  const { number, code } = (
+    await office.requestConsole("POST", "/api/payroll/exports", { toDate })
+  ).json();
+  if (code === "nothingToExport") {
+    return [];
+  }
+  const { body } = await office.requestConsole("GET", `/api/payroll/exports/${number}/csv`);
+  expect(body).toMatch(/^Worker,/);
+  const { data } = Papa.parse(body, { header: true, skipEmptyLines: true });
+  return data.map((row) => [row.Date, row["Payroll category"], row.Hours]);
+}
+
+async function createOfficeWithExportedShift() {
+  const fixture = await createOfficeWithShift();
+  await approveWeek(fixture.office);
+  await exportRows(fixture.office);
+  return fixture;
+}
+
+describe("exporting shifts", () => {
+  it("leaves out unapproved hours", async () => {
+    const { office } = await createOfficeWithShift();
+
+    expect(await exportRows(office)).toEqual([]);
+  });
+
+  it("puts overtime in its own categories", async () => {
+    const { office, markOvertime } = await createOfficeWithShift();
+    await markOvertime(200, 50);
+    await approveWeek(office);
+
+    expect(await exportRows(office)).toEqual([
+      ["11/01/2027", "Base Hourly", "5.50"],
+      ["11/01/2027", "Overtime (1.5x)", "2.00"],
+      ["11/01/2027", "Overtime (2x)", "0.50"],
+    ]);
+  });
+
+  it("puts a late shift in the next export exactly once", async () => {
+    const { office, addShift } = await createOfficeWithExportedShift();
+    await addShift({ workDate: "2027-01-12" });
+    await approveWeek(office);
+
+    expect(await exportRows(office, "2027-01-24")).toEqual([["12/01/2027", "Base Hourly", "8.00"]]);
+    expect(await exportRows(office, "2027-01-31")).toEqual([]);
+  });
+
+  it("keeps an approved shift after the last date for the next export", async () => {
+    const { office, addShift } = await createOfficeWithShift();
+    await addShift({ workDate: "2027-01-12" });
+    await approveWeek(office);
+    await exportRows(office, "2027-01-11");
+
+    expect(await exportRows(office)).toEqual([["12/01/2027", "Base Hourly", "8.00"]]);
+  });
+
+  it("previews each worker's totals and the shifts left out", async () => {
+    const { office, markOvertime, addShift } = await createOfficeWithShift();
+    await markOvertime(150);
+    await approveWeek(office);
+    await addShift({ workDate: "2027-01-12" });
+
+    const response = await office.requestConsole(
+      "GET",
+      "/api/payroll/next-export?toDate=2027-01-17",
+    );
+
+    expect(response.json()).toMatchObject({
+      workerTotals: [{ ordinaryCentihours: 650, overtimeCentihours: 150, leaveCentihours: 0 }],
+      unapprovedShiftCount: 1,
+    });
+  });
+});
+
+describe("an exported shift", () => {
+  it("adds nothing while it is unlocked", async () => {
+    const { office, phone, item, unlockShift } = await createOfficeWithExportedShift();
+    await unlockShift();
+    await phone.pushItems(createEditItem(item, { breaks: [] }));
+
+    expect(await exportRows(office)).toEqual([]);
+  });
+
+  it("adds nothing when it is approved again unchanged", async () => {
+    const { office, unlockShift } = await createOfficeWithExportedShift();
+    await unlockShift();
+    await approveWeek(office);
+
+    expect(await exportRows(office)).toEqual([]);
+  });
+
+  it("adds only the difference after a correction", async () => {
+    const { office, correctShift } = await createOfficeWithExportedShift();
+    await correctShift({ endTime: "17:00" });
+
+    expect(await exportRows(office)).toEqual([["11/01/2027", "Base Hourly", "0.50"]]);
+  });
+
+  it("is taken back after it is voided", async () => {
+    const { office, voidShift } = await createOfficeWithExportedShift();
+    await voidShift();
+
+    expect(await exportRows(office)).toEqual([["11/01/2027", "Base Hourly", "-8.00"]]);
+  });
+
+  it("moves to another date within one export", async () => {
+    const { office, correctShift } = await createOfficeWithExportedShift();
+    await correctShift({ workDate: "2027-01-13" });
+
+    expect(await exportRows(office, "2027-01-12")).toEqual([
+      ["11/01/2027", "Base Hourly", "-8.00"],
+      ["13/01/2027", "Base Hourly", "8.00"],
+    ]);
+  });
+
+  it("is paid exactly its final hours after any sequence of changes and exports", async () => {
+    const { office, correctShift, unlockShift, markOvertime, getTimesheet } =
+      await createOfficeWithShift();
+    let exportedCentihours = 0;
+    async function exportHours(toDate) {
+      for (const [, , hours] of await exportRows(office, toDate)) {
+        exportedCentihours += Math.round(hours * 100);
+      }
+    }
+    const actions = {
+      correct: (digit) => correctShift({ workDate: `2027-01-1${digit}`, endTime: `1${digit}:00` }),
+      markOvertime: (digit) => markOvertime(digit * 25),
+      unlock: unlockShift,
+      approve: () => approveWeek(office),
+      export: (digit) => exportHours(`2027-01-1${digit}`),
+    };
+    const step = fc.tuple(fc.constantFrom(...Object.keys(actions)), fc.integer({ min: 1, max: 4 }));
+
+    await fc.assert(
+      fc.asyncProperty(fc.array(step), async (steps) => {
+        for (const [actionName, digit] of steps) {
+          await actions[actionName](digit);
+        }
+        await approveWeek(office);
+        await exportHours("2027-01-17");
+
+        expect(exportedCentihours).toBe((await getTimesheet()).centihours);
+      }),
+      { numRuns: 25, seed: 1, endOnFailure: true },
+    );
+  });
+});
+
+describe("exporting leave", () => {
+  /** By default, annual leave from Friday 15 to Monday 18 January 2027. */
+  async function createOfficeWithLeave(overrides = {}) {
+    const { office, worker } = await createPairedOffice();
+    const request = {
+      id: randomUUID(),
+      workerId: worker.id,
+      kind: "timeOff",
+      type: "annual",
+      fromDate: "2027-01-15",
+      toDate: "2027-01-18",
+      centihours: 1520,
+      note: "",
+      status: "approved",
+      reply: "",
+      requestedAt: "2027-01-10T21:00:00.000Z",
+      ...overrides,
+    };
+    office.context.database.insert(leaveRequests).values(request).run();
+    return office;
+  }
+
+  it("puts each day in the export of its own period", async () => {
+    const office = await createOfficeWithLeave();
+
+    expect(await exportRows(office, "2027-01-17")).toEqual([
+      ["15/01/2027", "Annual Leave Pay", "7.60"],
+    ]);
+    expect(await exportRows(office, "2027-01-24")).toEqual([
+      ["18/01/2027", "Annual Leave Pay", "7.60"],
+    ]);
+  });
+
+  it("leaves out an undecided request", async () => {
+    expect(await exportRows(await createOfficeWithLeave({ status: "sent" }))).toEqual([]);
+  });
+
+  it("puts a cash-out in its own category", async () => {
+    const office = await createOfficeWithLeave({ kind: "cashOut", fromDate: null, toDate: null });
+
+    expect(await exportRows(office)).toEqual([["11/01/2027", "Annual Leave Cash Out", "15.20"]]);
+  });
+
+  it("takes back only the exported days of cancelled leave", async () => {
+    const office = await createOfficeWithLeave();
+    await exportRows(office, "2027-01-17");
+
+    office.context.database.update(leaveRequests).set({ status: "cancelled" }).run();
+
+    expect(await exportRows(office, "2027-01-24")).toEqual([
+      ["15/01/2027", "Annual Leave Pay", "-7.60"],
+    ]);
+  });
+});
