@@ -23,6 +23,17 @@ test("Timesheets passes axe", async ({ consolePage: page, consoleClient, server 
 
   await pressButton(page, "Review 1 shift");
   await expectNoViolations(page, "Unusually long.");
+
+  await pressButton(page, "Correct");
+  await expectNoViolations(page, "Correct shift");
+});
+
+test("Today and Payroll export pass axe", async ({ consolePage: page, consoleClient, server }) => {
+  await pushShift(consoleClient, { endAt: null });
+  await expectNoViolations(page, "No finish yet");
+
+  await page.goto(`${server.consoleUrl}/timesheets/export`);
+  await expectNoViolations(page, "Everyone");
 });
 
 test("Jobs passes axe", async ({ consolePage: page, consoleClient }) => {

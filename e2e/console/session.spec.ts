@@ -58,7 +58,7 @@ test("signs out", async ({ consolePage: page }) => {
 });
 
 test("returns to sign-in when the session ends", async ({ consolePage: page, context }) => {
-  await page.getByRole("heading", { name: "Timesheets" }).waitFor();
+  await page.getByRole("heading", { name: "Today" }).waitFor();
 
   await context.clearCookies();
 

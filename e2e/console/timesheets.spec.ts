@@ -1,5 +1,7 @@
+import { readFile } from "node:fs/promises";
+
 import { expect, pressButton, test } from "../fixtures";
-import { pressDialogButton } from "./navigation";
+import { openPage, pressDialogButton } from "./navigation";
 import { pushShift, WORK_DATE } from "./phoneClient";
 
 test.beforeEach(({ consolePage, server }) =>
@@ -66,4 +68,68 @@ test("keeps the week in the URL", async ({ page }) => {
   await pressButton(page, "Next week");
 
   await expect(page).toHaveURL(/\/timesheets\?date=2024-03-11$/);
+});
+
+test("adds a shift to an empty week", async ({ page }) => {
+  await pressButton(page, "Add shift");
+  await page.getByLabel("Worker", { exact: true }).selectOption("Jo Tran");
+  await page.getByRole("textbox", { name: "Job" }).fill("J-1042");
+  await page.getByRole("option", { name: "J-1042" }).click();
+  await page.getByLabel("Start").fill("22:00");
+  await page.getByLabel("Finish").fill("02:00");
+  await page.getByLabel("Reason").fill("Flat phone");
+  await pressDialogButton(page, "Save");
+
+  await expect(page.getByRole("button", { name: "Jo Tran, Mon 4 Mar" })).toHaveText("4.00");
+});
+
+test("leads from Today to finishing a shift left running", async ({ page, consoleClient }) => {
+  await pushShift(consoleClient, { endAt: null });
+  await openPage(page, "Today");
+
+  await page.getByRole("list", { name: "Clocked on" }).getByRole("link").click();
+  await pressButton(page, "Review 1 shift");
+  await pressButton(page, "Finish shift");
+  await page.getByLabel("Finish", { exact: true }).fill("16:30");
+  await page.getByLabel("Reason").fill("Forgot to clock off");
+  await pressDialogButton(page, "Save");
+
+  await expect(page.getByText("Nothing left to check")).toBeVisible();
+});
+
+test("keeps a voided shift and its reason in the history", async ({ page, consoleClient }) => {
+  await pushShift(consoleClient);
+  await page.getByRole("button", { name: "Sam Carter, Mon 4 Mar" }).click();
+
+  await pressButton(page, "Void");
+  await page.getByLabel("Reason").fill("Entered twice");
+  await pressButton(page, "Void shift");
+  await page.getByText("Voided in the office").waitFor();
+  await pressButton(page, "History");
+
+  await expect(page.getByRole("list", { name: "History" })).toContainText("Reason: Entered twice");
+});
+
+test("exports marked overtime in its own category", async ({ page, consoleClient }) => {
+  await pushShift(consoleClient);
+  await page.getByRole("button", { name: "Sam Carter, total" }).click();
+  await page.getByLabel("Time and a half").pressSequentially("1.05");
+  await pressDialogButton(page, "Save");
+  await pressButton(page, "Approve Sam Carter");
+
+  await page.getByRole("link", { name: "Export" }).click();
+  await pressButton(page, "Create export");
+  const downloadEvent = page.waitForEvent("download");
+  await page.getByRole("link", { name: "Download export 2 as MYOB" }).click();
+
+  const text = await readFile(await (await downloadEvent).path(), "utf8");
+  expect(text).toContain("Overtime (1.5x)\t\t\t\tJ-1042 Harbour View Cafe\t04/03/2024\t1.05");
+});
+
+test("fits the week grid in a window 1100 px wide", async ({ page, consoleClient }) => {
+  await pushShift(consoleClient, { endAt: "2024-03-04T11:30:00.000Z" });
+
+  await page.setViewportSize({ width: 1100, height: 1100 });
+
+  await expect(page.getByRole("table")).toBeInViewport({ ratio: 1 });
 });

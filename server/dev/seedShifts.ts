@@ -15,6 +15,7 @@ import { runInTransaction } from "../src/database/database";
 import { WORKER_SOURCE } from "../src/history/service";
 import { requireRow } from "../src/http/errors";
 import { listJobs } from "../src/jobs/store";
+import { createExport } from "../src/payroll/service";
 import { publishEdit } from "../src/sync/recordVersions";
 import { approveShifts } from "../src/timesheets/approval";
 import { getShiftReference, saveShift } from "../src/timesheets/shiftStore";
@@ -38,7 +39,7 @@ function seedShift(
   return shift;
 }
 
-/** Gives every worker the sample shifts. All but the last two weeks are approved. */
+/** Gives every worker the sample shifts. The last two weeks are unapproved; the last three, unexported. */
 export function seedShifts(context: OfficeContext): void {
   const now = new Date(context.getCurrentTime());
   const previousMonday = addDays(getWeekStartDate(getLocalDate(now), MONDAY), -DAYS_PER_WEEK);
@@ -58,5 +59,6 @@ export function seedShifts(context: OfficeContext): void {
       context,
       shifts.filter((shift) => shift.workDate < previousMonday),
     );
+    createExport(context, addDays(previousMonday, -DAYS_PER_WEEK - 1));
   });
 }

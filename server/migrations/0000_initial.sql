@@ -52,6 +52,7 @@ CREATE TABLE `history_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `history_entries_record` ON `history_entries` (`entity_id`);--> statement-breakpoint
+CREATE INDEX `history_entries_action` ON `history_entries` (`action`);--> statement-breakpoint
 CREATE TABLE `jobs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`number` text NOT NULL,
@@ -127,6 +128,44 @@ CREATE TABLE `office` (
 	`password_hash` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `payroll_category_names` (
+	`category` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `payroll_employees` (
+	`worker_id` text PRIMARY KEY NOT NULL,
+	`employee_id` text NOT NULL,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `payroll_exports` (
+	`number` integer PRIMARY KEY NOT NULL,
+	`to_date` text NOT NULL,
+	`last_history_entry_id` integer NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `payroll_lines` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`export_number` integer NOT NULL,
+	`source_type` text NOT NULL,
+	`source_id` text NOT NULL,
+	`worker_id` text NOT NULL,
+	`worker_name` text NOT NULL,
+	`date` text NOT NULL,
+	`category` text NOT NULL,
+	`centihours` integer NOT NULL,
+	`is_correction` integer NOT NULL,
+	`pay_rate_cents` integer,
+	`job_number` text NOT NULL,
+	`customer_name` text NOT NULL,
+	FOREIGN KEY (`export_number`) REFERENCES `payroll_exports`(`number`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `payroll_lines_export` ON `payroll_lines` (`export_number`);--> statement-breakpoint
+CREATE INDEX `payroll_lines_source` ON `payroll_lines` (`source_type`,`source_id`);--> statement-breakpoint
 CREATE TABLE `pairing_codes` (
 	`secret_hash` text PRIMARY KEY NOT NULL,
 	`worker_id` text NOT NULL,
@@ -217,6 +256,14 @@ CREATE TABLE `record_versions` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `record_versions_sequence_unique` ON `record_versions` (`sequence`);--> statement-breakpoint
+CREATE TABLE `shift_overtime` (
+	`shift_id` text PRIMARY KEY NOT NULL,
+	`shift_centihours` integer NOT NULL,
+	`time_and_a_half_centihours` integer NOT NULL,
+	`double_time_centihours` integer NOT NULL,
+	FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `shifts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`worker_id` text NOT NULL,
@@ -236,6 +283,7 @@ CREATE TABLE `shifts` (
 --> statement-breakpoint
 CREATE INDEX `shifts_worker_date` ON `shifts` (`worker_id`,`work_date`);--> statement-breakpoint
 CREATE INDEX `shifts_job` ON `shifts` (`job_id`);--> statement-breakpoint
+CREATE INDEX `shifts_unapproved` ON `shifts` (`work_date`) WHERE "shifts"."approved_at" is null;--> statement-breakpoint
 CREATE TABLE `workers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`display_name` text NOT NULL,

@@ -6,6 +6,7 @@ import type { ConsoleFeature } from "./feature";
 import { invoicesFeature } from "./invoices/feature";
 import { jobsFeature } from "./jobs/feature";
 import { leaveFeature } from "./leave/feature";
+import { payrollFeature } from "./payroll/feature";
 import { phonesFeature } from "./phones/feature";
 import { settingsFeature } from "./settings/feature";
 import { timesheetsFeature } from "./timesheets/feature";
@@ -17,6 +18,7 @@ import { workersFeature } from "./workers/feature";
 export const FEATURES: ConsoleFeature[] = [
   todayFeature,
   timesheetsFeature,
+  payrollFeature,
   jobsFeature,
   invoicesFeature,
   billsFeature,

@@ -31,8 +31,10 @@ export function registerPayrollRoutes(app: OfficeApp, context: OfficeContext): v
         response: { 201: exportSummarySchema },
       },
     },
-    (request, reply) =>
-      reply.code(201).send(summarizeExport(database, createExport(context, request.body.toDate))),
+    (request, reply) => {
+      reply.code(201);
+      return summarizeExport(database, createExport(context, request.body.toDate));
+    },
   );
 
   app.get(

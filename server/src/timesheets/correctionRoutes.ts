@@ -22,7 +22,10 @@ export function registerCorrectionRoutes(app: OfficeApp, context: OfficeContext)
         response: { 201: z.object({ id: z.string() }) },
       },
     },
-    ({ body }, reply) => reply.code(201).send({ id: addShift(context, body.workerId, body) }),
+    ({ body }, reply) => {
+      reply.code(201);
+      return { id: addShift(context, body.workerId, body) };
+    },
   );
 
   app.put(

@@ -5,6 +5,8 @@ import { Outlet, ScrollRestoration } from "react-router";
 
 import classes from "./AppLayout.module.css";
 import { Sidebar } from "./Sidebar";
+import { SIDEBAR_ITEMS } from "./sidebarItems";
+import { SidebarItemsContext } from "./sidebarItemsContext";
 
 export function AppLayout({ businessName }: { businessName: string }): ReactNode {
   return (
@@ -15,7 +17,9 @@ export function AppLayout({ businessName }: { businessName: string }): ReactNode
         </Button>
         <Sidebar businessName={businessName} />
         <Stack component="main" id="content" className={classes.content}>
-          <Outlet />
+          <SidebarItemsContext value={SIDEBAR_ITEMS}>
+            <Outlet />
+          </SidebarItemsContext>
         </Stack>
       </div>
       <ScrollRestoration />

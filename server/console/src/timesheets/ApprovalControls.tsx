@@ -1,5 +1,6 @@
 import { Button, Group, Stack } from "@mantine/core";
 import { LockKeyIcon, WarningIcon } from "@phosphor-icons/react";
+import { formatHours } from "@utebook/domain/hours";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
@@ -10,9 +11,15 @@ import { Notice } from "../ui/Notice";
 import { showError } from "../ui/notifications";
 import { StatusChip } from "../ui/StatusChip";
 import { SHIFT_FLAG_MESSAGES } from "./shiftFlags";
-import { isApprovable, isFlagged } from "./timesheetSummary";
+import { isApprovable, isFlagged, ORDINARY_WEEK_HOURS } from "./timesheetSummary";
+import { getUnmarkedCentihours, listOvertimeEntries } from "./weekOvertime";
 
-function FlagList({ shifts }: { shifts: Schemas["TimesheetShift"][] }): ReactNode {
+interface FlagListProps {
+  shifts: Schemas["TimesheetShift"][];
+  unmarkedCentihours: number;
+}
+
+function FlagList({ shifts, unmarkedCentihours }: FlagListProps): ReactNode {
   return (
     <Stack gap={8}>
       {shifts.map(({ id, workDate, startAt, flags }) => (
@@ -21,6 +28,12 @@ function FlagList({ shifts }: { shifts: Schemas["TimesheetShift"][] }): ReactNod
           {flags.map((flag) => SHIFT_FLAG_MESSAGES[flag]).join(" ")}
         </Notice>
       ))}
+      {unmarkedCentihours > 0 && (
+        <Notice tone="warning" icon={WarningIcon}>
+          {formatHours(unmarkedCentihours)} over {ORDINARY_WEEK_HOURS} isn’t marked as overtime, so
+          it goes to payroll as ordinary hours.
+        </Notice>
+      )}
     </Stack>
   );
 }
@@ -40,13 +53,14 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
 
   function requestApproval(): void {
     const flaggedShifts = approvableShifts.filter(isFlagged);
-    if (flaggedShifts.length === 0) {
+    const unmarkedCentihours = getUnmarkedCentihours(listOvertimeEntries(timesheet));
+    if (flaggedShifts.length === 0 && unmarkedCentihours === 0) {
       approveWeek();
       return;
     }
     confirmAction({
       title: `Approve ${workerName}’s week?`,
-      message: <FlagList shifts={flaggedShifts} />,
+      message: <FlagList shifts={flaggedShifts} unmarkedCentihours={unmarkedCentihours} />,
       confirmLabel: "Approve anyway",
       tone: "warning",
       onConfirm: approveWeek,
@@ -60,7 +74,6 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
           variant="subtle"
           size="sm"
           px="sm"
-
           aria-label={`Unlock ${workerName}`}
           loading={unlockShifts.isPending}
           onClick={() => unlockShifts.mutate({ body: { shiftIds: approvedShiftIds } })}
@@ -73,7 +86,6 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
         <Button
           variant="default"
           size="sm"
-
           aria-label={`Approve ${workerName}`}
           loading={approveShifts.isPending}
           onClick={requestApproval}

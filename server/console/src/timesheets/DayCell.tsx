@@ -1,15 +1,15 @@
-import { Drawer, Stack, Table, UnstyledButton } from "@mantine/core";
+import { Table } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { TimerIcon, WarningIcon } from "@phosphor-icons/react";
+import { ProhibitIcon, TimerIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatCentihours } from "@utebook/domain/hours";
 import type { LocalDate } from "@utebook/domain/localDate";
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { formatDate } from "../ui/formats";
-import { StatusChip } from "../ui/StatusChip";
-import classes from "./DayCell.module.css";
-import { ShiftCard } from "./ShiftCard";
+import { DayShifts } from "./DayShifts";
+import { HoursButton, type HoursStatus } from "./HoursButton";
+import { ShiftDrawer } from "./ShiftDrawer";
 import { isFlagged, listDayShifts, sumCentihours } from "./timesheetSummary";
 
 interface DayCellProps {
@@ -17,14 +17,16 @@ interface DayCellProps {
   date: LocalDate;
 }
 
-function getDayStatus(
-  shifts: Schemas["TimesheetShift"][],
-): ComponentProps<typeof StatusChip> | null {
+function getDayStatus(timesheet: Schemas["Timesheet"], date: LocalDate): HoursStatus | null {
+  const shifts = listDayShifts(timesheet, date);
   if (shifts.some(isFlagged)) {
     return { tone: "warning", icon: WarningIcon, label: "to check" };
   }
   if (shifts.some((shift) => shift.state !== "completed")) {
     return { tone: "info", icon: TimerIcon, label: "not clocked off" };
+  }
+  if (shifts.length === 0 && timesheet.deletedShifts.some((entry) => entry.workDate === date)) {
+    return { tone: "neutral", icon: ProhibitIcon, label: "shift removed" };
   }
   return null;
 }
@@ -32,35 +34,17 @@ function getDayStatus(
 export function DayCell({ timesheet, date }: DayCellProps): ReactNode {
   const [isOpen, drawer] = useDisclosure();
   const shifts = listDayShifts(timesheet, date);
-  if (shifts.length === 0) {
-    return (
-      <Table.Td px={8} ta="right" c="dimmed">
-        –
-      </Table.Td>
-    );
-  }
-
   const title = `${timesheet.workerName}, ${formatDate(date)}`;
   const hours = formatCentihours(sumCentihours(shifts));
-  const status = getDayStatus(shifts);
-  const summary = `${title}, ${hours} hours`;
+  const status = getDayStatus(timesheet, date);
   return (
     <Table.Td p={0} ta="right">
-      <UnstyledButton
-        className={classes.button}
-        px={status ? 0 : 8}
-        aria-label={status ? `${summary}, ${status.label}` : summary}
-        onClick={drawer.open}
-      >
-        {status ? <StatusChip {...status} label={hours} /> : hours}
-      </UnstyledButton>
-      <Drawer title={title} opened={isOpen} onClose={drawer.close}>
-        <Stack gap="sm">
-          {shifts.map((shift) => (
-            <ShiftCard key={shift.id} shift={shift} />
-          ))}
-        </Stack>
-      </Drawer>
+      <HoursButton label={`${title}, ${hours} hours`} status={status} onClick={drawer.open}>
+        {shifts.length > 0 || status ? hours : "–"}
+      </HoursButton>
+      <ShiftDrawer title={title} isOpen={isOpen} onClose={drawer.close}>
+        {(openDialog) => <DayShifts timesheet={timesheet} date={date} onOpenDialog={openDialog} />}
+      </ShiftDrawer>
     </Table.Td>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Drawer, Stack } from "@mantine/core";
+import { Button, Stack } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { CheckCircleIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
@@ -8,6 +8,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { formatCount, formatDate } from "../ui/formats";
 import { SectionLabel } from "../ui/SectionLabel";
 import { ShiftCard } from "./ShiftCard";
+import { ShiftDrawer } from "./ShiftDrawer";
 import { isFlagged } from "./timesheetSummary";
 
 export function FlaggedShiftReview({
@@ -24,24 +25,26 @@ export function FlaggedShiftReview({
       {entries.length > 0 && (
         <Button onClick={drawer.open}>Review {formatCount(entries.length, "shift")}</Button>
       )}
-      <Drawer title="Shifts to check" opened={isOpen} onClose={drawer.close}>
-        <Stack>
-          {entries.map(({ workerName, shift }) => (
-            <Stack key={shift.id} gap={8}>
-              <SectionLabel detail={formatDate(shift.workDate)}>{workerName}</SectionLabel>
-              <ShiftCard shift={shift} />
-            </Stack>
-          ))}
-          {entries.length === 0 && (
-            <EmptyState
-              icon={CheckCircleIcon}
-              tone="success"
-              title="Nothing left to check"
-              message="No shift in this week is flagged any more."
-            />
-          )}
-        </Stack>
-      </Drawer>
+      <ShiftDrawer title="Shifts to check" isOpen={isOpen} onClose={drawer.close}>
+        {(openDialog) => (
+          <>
+            {entries.map(({ workerName, shift }) => (
+              <Stack key={shift.id} gap={8}>
+                <SectionLabel detail={formatDate(shift.workDate)}>{workerName}</SectionLabel>
+                <ShiftCard shift={shift} onOpenDialog={openDialog} />
+              </Stack>
+            ))}
+            {entries.length === 0 && (
+              <EmptyState
+                icon={CheckCircleIcon}
+                tone="success"
+                title="Nothing left to check"
+                message="No shift in this week is flagged any more."
+              />
+            )}
+          </>
+        )}
+      </ShiftDrawer>
     </>
   );
 }

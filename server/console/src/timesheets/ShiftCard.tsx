@@ -1,7 +1,7 @@
-import { Anchor, Card, Group, SimpleGrid, Stack, Text } from "@mantine/core";
-import { LockKeyIcon, TimerIcon, WarningIcon } from "@phosphor-icons/react";
+import { Anchor, Button, Card, Group, SimpleGrid, Stack, Text } from "@mantine/core";
+import { ClockCountdownIcon, LockKeyIcon, TimerIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatHours, formatMinutes } from "@utebook/domain/hours";
-import dayjs from "dayjs";
+import { sumOvertime } from "@utebook/domain/overtime";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
@@ -10,18 +10,37 @@ import { Detail } from "../ui/Detail";
 import { formatTime, joinDetails } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { StatusChip } from "../ui/StatusChip";
+import { ShiftCardFooter } from "./ShiftCardFooter";
+import type { ShiftDialog } from "./ShiftDrawer";
 import { SHIFT_FLAG_MESSAGES } from "./shiftFlags";
+import { formatFinish, formatOvertime } from "./shiftFormats";
 
-function formatFinish({ startAt, endAt }: Schemas["TimesheetShift"]): string {
-  if (endAt === null) {
-    return "–";
-  }
-  return dayjs(endAt).isSame(startAt, "day")
-    ? formatTime(endAt)
-    : `${dayjs(endAt).format("ddd")} ${formatTime(endAt)}`;
+interface ShiftCardProps {
+  shift: Schemas["TimesheetShift"];
+  onOpenDialog: (dialog: ShiftDialog) => void;
 }
 
-export function ShiftCard({ shift }: { shift: Schemas["TimesheetShift"] }): ReactNode {
+function ShiftActions({ shift, onOpenDialog }: ShiftCardProps): ReactNode {
+  if (shift.isInvoiced) {
+    return (
+      <Text size="sm" c="dimmed">
+        Invoiced. Void the invoice to change it.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Button variant="default" size="sm" onClick={() => onOpenDialog({ kind: "correct", shift })}>
+        {shift.endAt === null ? "Finish shift" : "Correct"}
+      </Button>
+      <Button variant="default" size="sm" onClick={() => onOpenDialog({ kind: "void", shift })}>
+        Void
+      </Button>
+    </>
+  );
+}
+
+export function ShiftCard({ shift, onOpenDialog }: ShiftCardProps): ReactNode {
   return (
     <Card component="article">
       <Stack gap="sm">
@@ -42,9 +61,14 @@ export function ShiftCard({ shift }: { shift: Schemas["TimesheetShift"] }): Reac
             {shift.note}
           </Text>
         )}
+        {sumOvertime(shift.overtime) > 0 && (
+          <Notice tone="neutral" icon={ClockCountdownIcon}>
+            Includes {formatOvertime(shift.overtime)}.
+          </Notice>
+        )}
         {shift.state !== "completed" && (
           <Notice tone="info" icon={TimerIcon}>
-            Still clocked on when the phone last synced, so these hours are an estimate.
+            Still clocked on when the phone last synced, so these hours aren’t final.
           </Notice>
         )}
         {shift.flags.map((flag) => (
@@ -52,6 +76,9 @@ export function ShiftCard({ shift }: { shift: Schemas["TimesheetShift"] }): Reac
             {SHIFT_FLAG_MESSAGES[flag]}
           </Notice>
         ))}
+        <ShiftCardFooter shiftId={shift.id}>
+          <ShiftActions shift={shift} onOpenDialog={onOpenDialog} />
+        </ShiftCardFooter>
       </Stack>
     </Card>
   );

@@ -1,5 +1,4 @@
 import { Table, Text } from "@mantine/core";
-import { formatCentihours } from "@utebook/domain/hours";
 import { listWeekDates } from "@utebook/domain/localDate";
 import { formatCents } from "@utebook/domain/money";
 import type { ReactNode } from "react";
@@ -9,13 +8,14 @@ import { formatRelativeTime } from "../ui/formats";
 import { useCurrentTime } from "../ui/useCurrentTime";
 import { ApprovalControls } from "./ApprovalControls";
 import { DayCell } from "./DayCell";
+import { TotalCell } from "./TotalCell";
 
 export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] }): ReactNode {
   const now = useCurrentTime();
   const { lastSyncAt } = timesheet;
   return (
     <Table.Tr>
-      <Table.Th scope="row" py={10}>
+      <Table.Th scope="row" py={10} pr={0}>
         {timesheet.workerName}
         <Text size="xs" c="dimmed">
           {lastSyncAt === null ? "Never synced" : `Synced ${formatRelativeTime(lastSyncAt, now)}`}
@@ -24,11 +24,11 @@ export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] })
       {listWeekDates(timesheet.weekStartDate).map((date) => (
         <DayCell key={date} timesheet={timesheet} date={date} />
       ))}
-      <Table.Td ta="right" fw={700}>
-        {formatCentihours(timesheet.centihours)}
+      <TotalCell timesheet={timesheet} />
+      <Table.Td px={8} ta="right">
+        {formatCents(timesheet.payCents)}
       </Table.Td>
-      <Table.Td ta="right">{formatCents(timesheet.payCents)}</Table.Td>
-      <Table.Td py={8} data-sticky>
+      <Table.Td py={8} pl={0}>
         <ApprovalControls timesheet={timesheet} />
       </Table.Td>
     </Table.Tr>

@@ -1,4 +1,4 @@
-import { Stack, Table, VisuallyHidden } from "@mantine/core";
+import { Box, Stack, Table, VisuallyHidden } from "@mantine/core";
 import { getWeekday, listWeekDates } from "@utebook/domain/localDate";
 import dayjs from "dayjs";
 import type { ReactNode } from "react";
@@ -27,15 +27,18 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
       <TableCard label={`Hours for ${weekLabel}`} minWidth={720}>
         <Table.Thead>
           <Table.Tr>
-            <Table.Th miw={150}>Worker</Table.Th>
+            <Table.Th miw={120}>Worker</Table.Th>
             {listWeekDates(weekStartDate).map((date) => (
               <Table.Th key={date} w="6.5%" px={8} ta="right">
-                {dayjs(date).format("ddd D")}
+                {dayjs(date).format("ddd")}{" "}
+                <Box component="span" display={{ base: "block", lg: "inline" }}>
+                  {dayjs(date).date()}
+                </Box>
               </Table.Th>
             ))}
             <Table.Th ta="right">Total</Table.Th>
             <Table.Th ta="right">Base pay</Table.Th>
-            <Table.Th data-sticky>
+            <Table.Th>
               <VisuallyHidden>Approval</VisuallyHidden>
             </Table.Th>
           </Table.Tr>

@@ -1,9 +1,23 @@
 import { ClockIcon } from "@phosphor-icons/react";
+import { sumBy } from "@utebook/domain/arithmetic";
 
+import { api } from "../api/client";
 import type { ConsoleFeature } from "../feature";
+import { formatCount } from "../ui/formats";
 import { TimesheetsPage } from "./TimesheetsPage";
+
+function useUnapprovedTimesheetCount(): number {
+  const { data: weeks = [] } = api.useQuery("get", "/api/timesheets/unapproved-weeks");
+  return sumBy(weeks, (week) => week.workerCount);
+}
 
 export const timesheetsFeature: ConsoleFeature = {
   routes: [{ path: "/timesheets", Component: TimesheetsPage }],
-  sidebarItem: { label: "Timesheets", path: "/timesheets", icon: ClockIcon },
+  sidebarItem: {
+    label: "Timesheets",
+    path: "/timesheets",
+    icon: ClockIcon,
+    useCount: useUnapprovedTimesheetCount,
+    describeCount: (count) => `${formatCount(count, "timesheet")} to approve`,
+  },
 };

@@ -59,12 +59,16 @@ export function listJobTotals(shifts: Shift[]): JobTotal[] {
   return [...totals.values()].toSorted((left, right) => right.centihours - left.centihours);
 }
 
+export function isSyncRecent(lastSyncAt: string, now: Date): boolean {
+  return dayjs(now).diff(lastSyncAt, "hours") < STALE_SYNC_HOURS;
+}
+
 /** Returns true if the week has started and the last sync is a day old and precedes the week's end. */
 export function isSyncStale({ lastSyncAt, weekStartDate }: Timesheet, now: Date): boolean {
   return (
     lastSyncAt !== null &&
     weekStartDate <= getLocalDate(now) &&
     getLocalDate(new Date(lastSyncAt)) <= getWeekEndDate(weekStartDate) &&
-    dayjs(now).diff(lastSyncAt, "hours") >= STALE_SYNC_HOURS
+    !isSyncRecent(lastSyncAt, now)
   );
 }

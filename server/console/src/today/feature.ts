@@ -1,3 +1,9 @@
-import type { ConsoleFeature } from "../feature";
+import { HouseIcon } from "@phosphor-icons/react";
 
-export const todayFeature: ConsoleFeature = { routes: [] };
+import type { ConsoleFeature } from "../feature";
+import { TodayPage } from "./TodayPage";
+
+export const todayFeature: ConsoleFeature = {
+  routes: [{ path: "/today", Component: TodayPage }],
+  sidebarItem: { label: "Today", path: "/today", icon: HouseIcon },
+};

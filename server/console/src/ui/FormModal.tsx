@@ -7,6 +7,9 @@ import { useFocusRestore } from "./useFocusRestore";
 interface FormModalProps<TValues> extends Omit<FormProps<TValues>, "footer"> {
   title: string;
   submitLabel: string;
+  isDestructive?: boolean;
+  /** A CSS length. */
+  width?: string;
   onClose: () => void;
 }
 
@@ -14,6 +17,8 @@ interface FormModalProps<TValues> extends Omit<FormProps<TValues>, "footer"> {
 export function FormModal<TValues extends object>({
   title,
   submitLabel,
+  isDestructive = false,
+  width = "34rem",
   form,
   onSubmit,
   onClose,
@@ -53,14 +58,14 @@ export function FormModal<TValues extends object>({
       <Button variant="default" onClick={requestClose}>
         Cancel
       </Button>
-      <Button type="submit" loading={form.submitting}>
+      <Button type="submit" variant={isDestructive ? "danger" : "filled"} loading={form.submitting}>
         {submitLabel}
       </Button>
     </Group>
   );
 
   return (
-    <Modal opened title={title} size="34rem" onClose={requestClose}>
+    <Modal opened title={title} size={width} onClose={requestClose}>
       <Form
         form={form}
         onSubmit={submitAndClose}

@@ -9,7 +9,7 @@ export function SectionLabel({
   detail?: string;
 }): ReactNode {
   return (
-    <Group justify="space-between" px={4} c="dimmed">
+    <Group justify="space-between" px={4} mih={20} c="dimmed">
       <Title order={2} fz="xs" fw={600} tt="uppercase" lts="0.03em">
         {children}
       </Title>

@@ -1,0 +1,8 @@
+import { expect, test } from "../fixtures";
+
+test("opens on the work that waits for the owner", async ({ consolePage: page }) => {
+  await expect(page.getByRole("list", { name: "Waiting for you" })).toContainText(
+    "4 timesheets to approve",
+  );
+  await expect(page.getByText("Nothing is waiting")).toBeHidden();
+});

@@ -1,0 +1,67 @@
+import { openPage, pressDialogButton } from "../console/navigation";
+import { pressButton, test } from "../fixtures";
+import { captureConsole } from "./capture";
+
+function openDay(page, name) {
+  return page.getByRole("button", { name }).click();
+}
+
+test.beforeEach(async ({ consolePage: page }) => {
+  await openPage(page, "Timesheets");
+  await pressButton(page, "Previous week");
+});
+
+test("reviewing a week", async ({ page }) => {
+  await captureConsole(page, "timesheets-unapproved");
+  await pressButton(page, "Approve Jo Tran");
+  await captureConsole(page, "timesheets");
+  await page.setViewportSize({ width: 1100, height: 900 });
+  await captureConsole(page, "timesheets-narrow");
+  await pressButton(page, "Approve Lee Okafor");
+  await captureConsole(page, "timesheets-approve-flagged");
+  await pressDialogButton(page, "Cancel");
+  await pressButton(page, "Mark overtime for Lee Okafor");
+  await page.getByLabel("Time and a half, Wed").fill("2");
+  await captureConsole(page, "timesheets-overtime");
+});
+
+test("changing shifts", async ({ page }) => {
+  await openDay(page, "Lee Okafor, Wed");
+  await captureConsole(page, "shift-flagged");
+  await pressButton(page, "Correct");
+  await page.getByLabel("Finish").fill("16:30");
+  await page.getByLabel("Reason").fill("Forgot to clock off");
+  await captureConsole(page, "shift-correct");
+  await pressDialogButton(page, "Save");
+  await pressButton(page, "History");
+  await captureConsole(page, "shift-history");
+  await pressButton(page, "Void");
+  await page.getByLabel("Reason").fill("At trade school that day");
+  await captureConsole(page, "shift-void");
+  await pressButton(page, "Void shift");
+  await captureConsole(page, "shift-voided");
+  await pressButton(page, "Add a shift");
+  await pressDialogButton(page, "Save");
+  await captureConsole(page, "shift-add-errors");
+});
+
+test("exporting", async ({ page }) => {
+  await pressButton(page, "Previous week");
+  await pressButton(page, "Previous week");
+  await captureConsole(page, "timesheets-locked");
+  await openDay(page, "Mia Novak, Wed");
+  await pressButton(page, "Void");
+  await page.getByLabel("Reason").fill("Entered twice");
+  await pressButton(page, "Void shift");
+  await page.getByLabel("Reason").waitFor({ state: "detached" });
+  await pressDialogButton(page, "Close");
+  await pressButton(page, "Next week");
+  await pressButton(page, "Next week");
+  await page.getByRole("button", { name: "Approve Jo Tran" }).waitFor();
+  await page.getByRole("link", { name: "Export" }).click();
+  await captureConsole(page, "payroll");
+  await pressButton(page, "Create export");
+  await captureConsole(page, "payroll-exported");
+  await pressButton(page, "Payroll names");
+  await captureConsole(page, "payroll-names");
+});

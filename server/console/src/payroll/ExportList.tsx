@@ -1,0 +1,85 @@
+import { Button, Card, Pagination, Stack } from "@mantine/core";
+import { DownloadSimpleIcon, FileTextIcon } from "@phosphor-icons/react";
+import { keepPreviousData } from "@tanstack/react-query";
+import { formatHours } from "@utebook/domain/hours";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { EmptyState } from "../ui/EmptyState";
+import { formatCount, formatDate, formatRelativeTime, joinDetails } from "../ui/formats";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { Row, RowGroup } from "../ui/RowGroup";
+import { SectionLabel } from "../ui/SectionLabel";
+
+interface ExportListProps {
+  page: number;
+  onPageChange: (page: number) => void;
+}
+
+const FORMAT_LABELS = { csv: "CSV", myob: "MYOB" };
+
+function ExportRow({ payrollExport }: { payrollExport: Schemas["PayrollExport"] }): ReactNode {
+  const { number, toDate, workerCount, centihours, createdAt } = payrollExport;
+  return (
+    <Row
+      icon={FileTextIcon}
+      title={`Export ${number}, up to ${formatDate(toDate)}`}
+      subtitle={joinDetails(
+        formatHours(centihours),
+        formatCount(workerCount, "worker"),
+        `created ${formatRelativeTime(createdAt)}`,
+      )}
+    >
+      {Object.entries(FORMAT_LABELS).map(([format, label]) => (
+        <Button
+          key={format}
+          component="a"
+          href={`/api/payroll/exports/${number}/${format}`}
+          download
+          variant="default"
+          aria-label={`Download export ${number} as ${label}`}
+          leftSection={<DownloadSimpleIcon weight="bold" />}
+        >
+          {label}
+        </Button>
+      ))}
+    </Row>
+  );
+}
+
+export function ExportList({ page, onPageChange }: ExportListProps): ReactNode {
+  const query = api.useQuery(
+    "get",
+    "/api/payroll/exports",
+    { params: { query: { page } } },
+    { placeholderData: keepPreviousData },
+  );
+  return (
+    <Stack component="section" gap={8}>
+      <SectionLabel>Exports</SectionLabel>
+      <QueryBoundary query={query}>
+        {({ exports, pageCount }) =>
+          exports.length === 0 ? (
+            <Card p={0}>
+              <EmptyState
+                icon={FileTextIcon}
+                title="No exports yet"
+                message="Each export stays here, to download as CSV or for MYOB. Check that the payroll names match yours first."
+              />
+            </Card>
+          ) : (
+            <>
+              <RowGroup label="Exports">
+                {exports.map((payrollExport) => (
+                  <ExportRow key={payrollExport.number} payrollExport={payrollExport} />
+                ))}
+              </RowGroup>
+              <Pagination total={pageCount} value={page} onChange={onPageChange} />
+            </>
+          )
+        }
+      </QueryBoundary>
+    </Stack>
+  );
+}

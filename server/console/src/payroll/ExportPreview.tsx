@@ -1,0 +1,58 @@
+import { Stack, Text } from "@mantine/core";
+import { CheckCircleIcon, WarningIcon } from "@phosphor-icons/react";
+import { formatHours } from "@utebook/domain/hours";
+import type { ReactNode } from "react";
+
+import type { Schemas } from "../api/types";
+import { formatCount, formatDate, joinDetails } from "../ui/formats";
+import { Notice } from "../ui/Notice";
+import { Row, RowGroup } from "../ui/RowGroup";
+import { SectionLabel } from "../ui/SectionLabel";
+import { CATEGORY_LABELS } from "./categoryLabels";
+import { WorkerTotalsTable } from "./WorkerTotalsTable";
+
+export function ExportPreview({
+  preview,
+}: {
+  preview: Schemas["PayrollExportPreview"];
+}): ReactNode {
+  const { workerTotals, corrections, unapprovedShiftCount } = preview;
+  return (
+    <>
+      {unapprovedShiftCount > 0 && (
+        <Notice tone="warning" icon={WarningIcon}>
+          This leaves out {formatCount(unapprovedShiftCount, "shift")} that you haven’t approved.
+          Whatever you approve later goes into the next export.
+        </Notice>
+      )}
+      {workerTotals.length > 0 ? (
+        <WorkerTotalsTable totals={workerTotals} />
+      ) : (
+        <Notice tone="neutral" icon={CheckCircleIcon}>
+          No approved hours or leave are left to export up to this date.
+        </Notice>
+      )}
+      {corrections.length > 0 && (
+        <Stack gap={8} mt={8}>
+          <SectionLabel detail="Included above">Changes to earlier exports</SectionLabel>
+          <RowGroup label="Changes to earlier exports">
+            {corrections.map(
+              ({ sourceId, workerName, date, category, customerName, centihours }) => (
+                <Row
+                  key={`${sourceId} ${date} ${category}`}
+                  title={joinDetails(workerName, formatDate(date))}
+                  subtitle={joinDetails(CATEGORY_LABELS[category], customerName)}
+                >
+                  <Text fw={700}>
+                    {centihours > 0 ? "+" : "−"}
+                    {formatHours(Math.abs(centihours))}
+                  </Text>
+                </Row>
+              ),
+            )}
+          </RowGroup>
+        </Stack>
+      )}
+    </>
+  );
+}

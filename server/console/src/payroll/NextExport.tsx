@@ -1,0 +1,65 @@
+import { Button, Card, Group, Stack, TextInput } from "@mantine/core";
+import { keepPreviousData } from "@tanstack/react-query";
+import type { LocalDate } from "@utebook/domain/localDate";
+import { type ReactNode, useState } from "react";
+import { z } from "zod/mini";
+
+import { api } from "../api/client";
+import { showError, showSuccess } from "../ui/notifications";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { SectionLabel } from "../ui/SectionLabel";
+import { ExportPreview } from "./ExportPreview";
+
+interface NextExportProps {
+  initialToDate: LocalDate;
+  onCreated: () => void;
+}
+
+export function NextExport({ initialToDate, onCreated }: NextExportProps): ReactNode {
+  const [toDate, setToDate] = useState(initialToDate);
+  const isDateValid = z.iso.date().safeParse(toDate).success;
+  const previewQuery = api.useQuery(
+    "get",
+    "/api/payroll/next-export",
+    { params: { query: { toDate } } },
+    { enabled: isDateValid, placeholderData: keepPreviousData },
+  );
+  const createExport = api.useMutation("post", "/api/payroll/exports", {
+    onError: showError,
+    onSuccess({ number }) {
+      showSuccess(`Export ${number} is ready to download.`);
+      onCreated();
+    },
+  });
+  const hasLines = (previewQuery.data?.workerTotals.length ?? 0) > 0;
+
+  return (
+    <Stack component="section" gap={8}>
+      <SectionLabel>Next export</SectionLabel>
+      <Card>
+        <Group justify="space-between" align="flex-end">
+          <TextInput
+            label="Pay period ends"
+            type="date"
+            w="13rem"
+            value={toDate}
+            error={isDateValid ? null : "Enter a date."}
+            onChange={(event) => setToDate(event.currentTarget.value)}
+          />
+          <Button
+            disabled={!hasLines || previewQuery.isPlaceholderData}
+            loading={createExport.isPending}
+            onClick={() => createExport.mutate({ body: { toDate } })}
+          >
+            Create export
+          </Button>
+        </Group>
+      </Card>
+      {isDateValid && (
+        <QueryBoundary query={previewQuery}>
+          {(preview) => <ExportPreview preview={preview} />}
+        </QueryBoundary>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,44 @@
+import { Button } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { CaretLeftIcon } from "@phosphor-icons/react";
+import { type ReactNode, useState } from "react";
+import { Link } from "react-router";
+
+import { api } from "../api/client";
+import { useSelectedDate } from "../timesheets/useSelectedDate";
+import { PageHeader } from "../ui/PageHeader";
+import { ExportList } from "./ExportList";
+import { NextExport } from "./NextExport";
+import { PayrollNamesModal } from "./PayrollNamesModal";
+
+export function PayrollExportPage(): ReactNode {
+  const [date] = useSelectedDate();
+  const [page, setPage] = useState(1);
+  const [isEditingNames, namesModal] = useDisclosure();
+  const { data: settings } = api.useQuery("get", "/api/payroll/settings");
+  return (
+    <>
+      <PageHeader
+        title="Payroll export"
+        subtitle="Approved hours and leave. Each hour goes into one export only."
+      >
+        <Button
+          component={Link}
+          to={`/timesheets?date=${date}`}
+          variant="subtle"
+          leftSection={<CaretLeftIcon size={16} weight="bold" />}
+        >
+          Back to the week
+        </Button>
+        <Button variant="default" disabled={!settings} onClick={namesModal.open}>
+          Payroll names
+        </Button>
+      </PageHeader>
+      <NextExport initialToDate={date} onCreated={() => setPage(1)} />
+      <ExportList page={page} onPageChange={setPage} />
+      {isEditingNames && settings && (
+        <PayrollNamesModal settings={settings} onClose={namesModal.close} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { Box, UnstyledButton } from "@mantine/core";
+import type { Icon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+
+import { getToneProps, type Tone } from "../ui/theme";
+import classes from "./HoursButton.module.css";
+
+export interface HoursStatus {
+  tone: Tone;
+  icon: Icon;
+  /** Appended to the button's accessible name. */
+  label: string;
+}
+
+interface HoursButtonProps {
+  label: string;
+  status: HoursStatus | null;
+  onClick: () => void;
+  children: ReactNode;
+}
+
+/** A figure in the week grid. Its digits stay aligned with the column when it has a status. */
+export function HoursButton({ label, status, onClick, children }: HoursButtonProps): ReactNode {
+  return (
+    <UnstyledButton
+      className={classes.button}
+      aria-label={status ? `${label}, ${status.label}` : label}
+      onClick={onClick}
+    >
+      <Box component="span" className={classes.value} {...(status && getToneProps(status.tone))}>
+        {status && <status.icon size={14} weight="bold" />}
+        {children}
+      </Box>
+    </UnstyledButton>
+  );
+}
