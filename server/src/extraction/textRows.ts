@@ -62,12 +62,3 @@ export function groupIntoRows(fragments: readonly TextFragment[]): TextRow[] {
 export function getRowText(row: TextRow): string {
   return row.map((cell) => cell.text).join("  ");
 }
-
-/** Returns the cell of `row` that shares the most columns with `cell`. */
-export function findAlignedCell(row: TextRow | undefined, cell: TextCell): TextCell | undefined {
-  const getOverlap = (other: TextCell): number =>
-    Math.min(cell.right, other.right) - Math.max(cell.left, other.left);
-  return row
-    ?.filter((other) => getOverlap(other) > 0)
-    .sort((a, b) => getOverlap(b) - getOverlap(a))[0];
-}

@@ -1,4 +1,14 @@
-import type { TextRow } from "../textRows";
+import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
+
+import { isAddress, isInternetAddress, LEGAL_FORM_PATTERN, listDomainNames } from "../businessText";
+import { type LocatedCell, locateCells } from "../locateCells";
+import { getRowText, type TextRow } from "../textRows";
+import { findEmail, listPhones } from "./contactDetails";
+import { findCompany } from "./findCompany";
+import { findNameCell, formatPersonName } from "./personName";
+
+const ROLE_PATTERN =
+  /(?:manager|director|supervisor|estimator|representative|consultant|coordinator|technician|specialist|executive|administrator|electrician|\b(?:owner|operator|proprietor|founder|principal|partner|president|ceo|cfo|coo|head|lead|leader|officer|assistant|associate|advis[eo]r|agent|broker|rep|sales|buyer|foreman|architect|engineer|designer|planner|surveyor|certifier|inspector|accountant|bookkeeper|solicitor|analyst|contractor|apprentice|builder|plumber|(?:gas)?fitter|carpenter|joiner|(?:cabinet)?maker|painter|plasterer|tiler|roofer|glazier|bricklayer|concreter|landscaper|arborist|locksmith|mechanic|installer))\b/i;
 
 /** A field is null, and `phones` is empty, when the card does not establish it. */
 export interface CardFields {
@@ -10,6 +20,57 @@ export interface CardFields {
   email: string | null;
 }
 
-export function parseCard(rows: TextRow[]): CardFields {
-  return { name: rows[0]?.[0]?.text ?? null, company: null, role: null, phones: [], email: null };
+function isRole(text: string): boolean {
+  return (
+    ROLE_PATTERN.test(text) &&
+    !LEGAL_FORM_PATTERN.test(text) &&
+    !/^(?:your|the|we|our)\b/i.test(text)
+  );
+}
+
+/** Splits a cell such as "Priya Raman | Director" in two. */
+function splitNameFromRole(cell: LocatedCell): LocatedCell[] {
+  const [, name = "", role = ""] = /^(.+?)(?: ?[|,] ?| - )(.+)$/.exec(cell.text) ?? [];
+  return isRole(role) && !isRole(name)
+    ? [
+        { ...cell, text: name },
+        { ...cell, text: role },
+      ]
+    : [cell];
+}
+
+function isWording({ text }: LocatedCell): boolean {
+  return (
+    /\p{L}{2}/u.test(text) &&
+    !/\d{3}/.test(text) &&
+    text.length <= MAX_NAME_LENGTH &&
+    !isAddress(text) &&
+    !isInternetAddress(text)
+  );
+}
+
+export function parseCard(rows: readonly TextRow[]): CardFields {
+  const lines = rows.map(getRowText);
+  const email = findEmail(lines);
+  const domainNames = [email ?? "", ...lines].flatMap(listDomainNames);
+  const cells = locateCells(rows).flatMap(splitNameFromRole).filter(isWording);
+  const roleCells = cells.filter(({ text }) => isRole(text));
+  const nameCell = findNameCell(cells, { email, domainNames, roleCells });
+
+  // A role is usually on the row below the name.
+  const getRoleDistance = ({ rowIndex }: LocatedCell): number =>
+    Math.abs(rowIndex - (nameCell?.rowIndex ?? 0) - 0.5);
+  const [roleCell] = roleCells
+    .filter((cell) => nameCell && cell !== nameCell)
+    .sort((a, b) => getRoleDistance(a) - getRoleDistance(b));
+  return {
+    name: nameCell ? formatPersonName(nameCell.text) : null,
+    company: findCompany(
+      cells.filter((cell) => cell !== nameCell && cell !== roleCell),
+      domainNames,
+    ),
+    role: roleCell?.text ?? null,
+    phones: listPhones(lines),
+    email,
+  };
 }

@@ -1,7 +1,16 @@
 import type { LocalDate } from "@utebook/domain/localDate";
-import { parseDollars } from "@utebook/domain/money";
 
-import { getRowText, type TextRow } from "../textRows";
+import { locateCells } from "../locateCells";
+import type { TextRow } from "../textRows";
+import { excludeCustomerCells } from "./excludeCustomerCells";
+import { findAbn } from "./findAbn";
+import { findGst } from "./findGst";
+import { findInvoiceDate } from "./findInvoiceDate";
+import { findInvoiceNumber } from "./findInvoiceNumber";
+import { findJobNumber } from "./findJobNumber";
+import { findSupplierName } from "./findSupplierName";
+import { findTotal } from "./findTotal";
+import { listAmounts } from "./listAmounts";
 
 export const DOCKET_FIELD_NAMES = [
   "supplierName",
@@ -39,17 +48,36 @@ export interface DocketOptions {
   ownBusiness?: { name: string; abn: string | null };
 }
 
-export function parseDocket(rows: TextRow[], options: DocketOptions = {}): DocketFields {
-  const text = rows.map(getRowText).join("\n");
+export function parseDocket(
+  rows: readonly TextRow[],
+  { jobNumbers = [], ownBusiness }: DocketOptions = {},
+): DocketFields {
+  const cells = locateCells(rows);
+  const supplierCells = excludeCustomerCells(cells, ownBusiness?.name ?? "");
+  const supplierName = findSupplierName(supplierCells);
+  const amounts = listAmounts(rows);
+  const total = findTotal(amounts);
+  const gst = total && findGst(amounts, total.value);
+  const readings = {
+    supplierName,
+    abn: findAbn(supplierCells, supplierName?.cell, ownBusiness?.abn ?? ""),
+    invoiceNumber: findInvoiceNumber(cells),
+    invoiceDate: findInvoiceDate(cells),
+    // A printed subtotal may include GST or omit freight, so it is derived.
+    subtotalCents: total &&
+      gst && { value: total.value - gst.value, isDoubtful: total.isDoubtful || gst.isDoubtful },
+    gstCents: gst,
+    totalCents: total,
+  };
   return {
-    supplierName: rows[0]?.[0]?.text ?? null,
-    abn: null,
-    invoiceNumber: null,
-    invoiceDate: null,
-    subtotalCents: null,
-    gstCents: parseDollars(/^GST\D*([\d,.]+)$/im.exec(text)?.[1] ?? ""),
-    totalCents: parseDollars(/^Total\D*([\d,.]+)$/im.exec(text)?.[1] ?? ""),
-    doubtfulFields: [],
-    jobNumber: options.jobNumbers?.find((jobNumber) => text.includes(jobNumber)) ?? null,
+    supplierName: readings.supplierName?.value ?? null,
+    abn: readings.abn?.value ?? null,
+    invoiceNumber: readings.invoiceNumber?.value ?? null,
+    invoiceDate: readings.invoiceDate?.value ?? null,
+    subtotalCents: readings.subtotalCents?.value ?? null,
+    gstCents: readings.gstCents?.value ?? null,
+    totalCents: readings.totalCents?.value ?? null,
+    doubtfulFields: DOCKET_FIELD_NAMES.filter((fieldName) => readings[fieldName]?.isDoubtful),
+    jobNumber: findJobNumber(cells, jobNumbers),
   };
 }

@@ -1,0 +1,66 @@
+import {
+  BUSINESS_WORD_PATTERN,
+  LEGAL_FORM_PATTERN,
+  matchesDomainName,
+  toComparisonKey,
+} from "../businessText";
+import { getOverlapWidth, type LocatedCell } from "../locateCells";
+import { rankByScore, sumWeights } from "../scoring";
+
+const NAME_PATTERN =
+  /^\p{Lu}[\p{L}.'’-]*(?: (?:\p{Lu}[\p{L}.'’-]*|van|von|de[nr]?|d[ai]|l[ae]|bin|al)){1,3}$/u;
+const MIN_SCORE = 0;
+
+interface NameEvidence {
+  email: string | null;
+  domainNames: readonly string[];
+  roleCells: readonly LocatedCell[];
+}
+
+/** Removes qualifications, restores a dropped space and converts capitals to title case. */
+export function formatPersonName(text: string): string {
+  const name = text
+    .replace(/^(?:contact|call|name)[: ]+|,.*| ?\(.*?\)/gi, "")
+    .replace(/(?<=\p{Ll} \S*\p{Ll})(?: \p{Lu}{2}\p{L}*)+$/u, "")
+    .replace(/^(\p{Lu}\p{Ll}{2,})(?=\p{Lu}\S+$)/u, "$1 ");
+  return name === name.toUpperCase()
+    ? name.replace(/(?<=\p{L})\p{L}/gu, (letter) => letter.toLowerCase())
+    : name;
+}
+
+function matchesMailbox(name: string, email: string | null): boolean {
+  const mailbox = toComparisonKey(email?.split("@")[0] ?? "");
+  const words = name.split(" ").map(toComparisonKey);
+  return (
+    words.some((word) => word === mailbox || (word.length >= 3 && mailbox.includes(word))) ||
+    mailbox === words.map((word) => word[0]).join("")
+  );
+}
+
+export function findNameCell(
+  cells: readonly LocatedCell[],
+  { email, domainNames, roleCells }: NameEvidence,
+): LocatedCell | undefined {
+  const maxHeight = Math.max(...cells.map(({ height }) => height));
+  const candidates = cells
+    .filter(
+      ({ text }) => NAME_PATTERN.test(formatPersonName(text)) && !LEGAL_FORM_PATTERN.test(text),
+    )
+    .map((cell) => {
+      const precedesRole = roleCells.some(
+        (role) =>
+          role !== cell &&
+          (role.text === cell.below?.text ||
+            (role.rowIndex === cell.rowIndex && getOverlapWidth(role, cell) > 0)),
+      );
+      const score = sumWeights([
+        [email !== null && matchesMailbox(formatPersonName(cell.text), email), 4],
+        [precedesRole, 2.5],
+        [roleCells.includes(cell), -3],
+        [BUSINESS_WORD_PATTERN.test(cell.text), -5.5],
+        [matchesDomainName(cell.text, domainNames), -2],
+      ]);
+      return { cell, score: score + cell.height / maxHeight };
+    });
+  return rankByScore(candidates).find(({ score }) => score > MIN_SCORE)?.cell;
+}

@@ -1,0 +1,115 @@
+import { type LocatedCell, locateCells } from "../locateCells";
+import { getRowText, type TextRow } from "../textRows";
+import { type AmountKind, classifyLabel, normalizeLabel } from "./amountKinds";
+import { repairDigits } from "./reading";
+
+const DOLLARS = String.raw`\d{1,3}(?:, ?\d{3}){1,2}|(?<=\$)\d{1,3} \d{3}|\d{1,7}`;
+// Either dollars and cents that are no part of a date or percentage, or whole dollars after "$".
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`(?<!\d[.,/:]?)(${DOLLARS}|(?<=^|[ $])(?=\.\d)) ?[.,] ?(\d\d)(?![./-]?\d| ?%)|(?<=\$ ?)(${DOLLARS})(?! ?[.,]? ?\d)`,
+  "g",
+);
+// A faint decimal point is read as a space or a hyphen.
+const LOST_POINT_PATTERN = /(?<=^\$?\d{1,5})[ -](?=\d\d$)/;
+const ITEM_HEADING_PATTERN = /qty|quantity|price|description/i;
+
+export interface Amount {
+  /** The magnitude. */
+  cents: number;
+  isNegative: boolean;
+  kind: AmountKind | null;
+  rowIndex: number;
+  confidence: number;
+}
+
+/** `precedingTexts` are the texts between the row's previous amount and this one. */
+function classifyAmount(
+  precedingTexts: string[],
+  cell: LocatedCell,
+  rows: readonly TextRow[],
+): AmountKind | null {
+  const labels = precedingTexts.filter((text) => normalizeLabel(text) !== "");
+  if (labels.length > 0) {
+    // Another column's text may precede the label, and a wide space may split it.
+    const isSplitLabel = /^(?:sub|grand|total|gst)$/i.test(labels.at(-2) ?? "");
+    return (
+      classifyLabel(labels.slice(isSplitLabel ? -2 : -1).join(" ")) ??
+      classifyLabel(labels.join(" "))
+    );
+  }
+  const headingRow = rows[cell.rowIndex - 1] ?? [];
+  const headingText = getRowText(headingRow);
+  const isSummaryHeading =
+    headingText.search(AMOUNT_PATTERN) === -1 && !ITEM_HEADING_PATTERN.test(headingText);
+  return isSummaryHeading && cell.above && headingRow.includes(cell.above)
+    ? classifyLabel(cell.above.text)
+    : null;
+}
+
+function readAmounts(rows: readonly TextRow[]): Amount[] {
+  const amounts: Amount[] = [];
+  let precedingTexts: string[] = [];
+  for (const cell of locateCells(rows)) {
+    precedingTexts = cell.previous ? precedingTexts : [];
+    let offset = 0;
+    for (const match of repairDigits(cell.text)
+      .replace(LOST_POINT_PATTERN, ".")
+      .matchAll(AMOUNT_PATTERN)) {
+      const [text, dollars, fraction = "00", wholeDollars] = match;
+      const prefix = cell.text.slice(offset, match.index);
+      offset = match.index + text.length;
+      amounts.push({
+        cents: Number(`${dollars ?? wholeDollars}${fraction}`.replace(/\D/g, "")),
+        isNegative:
+          /(?<!-)[-−]\$?$/.test(prefix) ||
+          /^(?:-| ?CR)$/.test(cell.text.slice(offset)) ||
+          /^\(\$?[\d,.]+\)$/.test(cell.text),
+        kind: classifyAmount([...precedingTexts, prefix], cell, rows),
+        rowIndex: cell.rowIndex,
+        confidence: cell.confidence,
+      });
+      precedingTexts = [];
+    }
+    precedingTexts.push(cell.text.slice(offset));
+  }
+  return amounts;
+}
+
+/** A row of column totals lists the subtotal, the GST and optionally their sum after one label. */
+function classifyColumnTotals(amounts: Amount[]): void {
+  for (const [index, subtotal] of amounts.entries()) {
+    const [gst, total] = amounts
+      .slice(index + 1, index + 3)
+      .filter(({ rowIndex, kind }) => rowIndex === subtotal.rowIndex && kind === null);
+    if (subtotal.kind === "total" && gst && gst.cents * 9 < subtotal.cents) {
+      subtotal.kind = "subtotal";
+      gst.kind = "gst";
+      if (total?.cents === subtotal.cents + gst.cents) {
+        total.kind = "finalTotal";
+      }
+    }
+  }
+}
+
+function classifyTotalsOrGst(amounts: Amount[]): void {
+  const totals = filterByKind(amounts, "finalTotal", "total", "totalOrGst", "subtotal");
+  const largestCents = Math.max(...totals.map(({ cents }) => cents));
+  for (const amount of filterByKind(amounts, "totalOrGst")) {
+    const isEleventh = filterByKind(amounts, "payment", "balanceDue").some(
+      ({ cents }) => Math.round(cents / 11) === amount.cents,
+    );
+    amount.kind = isEleventh || amount.cents * 9 < largestCents ? "gst" : "finalTotal";
+  }
+}
+
+export function filterByKind(amounts: readonly Amount[], ...kinds: AmountKind[]): Amount[] {
+  return amounts.filter(({ kind }) => kind !== null && kinds.includes(kind));
+}
+
+/** Lists every sum of money in reading order, classified by its label. */
+export function listAmounts(rows: readonly TextRow[]): Amount[] {
+  const amounts = readAmounts(rows);
+  classifyColumnTotals(amounts);
+  classifyTotalsOrGst(amounts);
+  return amounts;
+}
