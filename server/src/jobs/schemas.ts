@@ -1,6 +1,7 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import { z } from "zod";
 
+import { pageInfoSchema, pageNumberSchema } from "../database/pagination";
 import { createTextSchema } from "../http/schemas";
 
 const DISTANCE_MESSAGE = "Enter a distance from 0 to 5,000 km.";
@@ -49,7 +50,7 @@ export const jobSearchSchema = z.object({
     .describe("Every word must occur in the number, customer, site or description."),
   status: jobStatusSchema.optional(),
   isProvisional: z.stringbool().optional(),
-  page: z.coerce.number().int().min(1).default(1).describe("Clamped to the last page."),
+  page: pageNumberSchema,
 });
 
 export type JobSearch = z.infer<typeof jobSearchSchema>;
@@ -57,9 +58,7 @@ export type JobSearch = z.infer<typeof jobSearchSchema>;
 export const jobSearchResultSchema = z
   .object({
     jobs: z.array(jobSchema),
-    totalCount: z.number(),
-    page: z.number(),
-    pageCount: z.number(),
+    ...pageInfoSchema.shape,
   })
   .meta({ id: "JobSearchResult" });
 

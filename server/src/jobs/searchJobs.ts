@@ -1,8 +1,9 @@
-import { and, count, desc, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
+import { getPageInfo } from "../database/pagination";
 import type { JobSearch, JobSearchResult } from "./schemas";
-import { toJob } from "./store";
+import { countJobs, toJob } from "./store";
 import { jobs } from "./tables";
 
 const PAGE_SIZE = 25;
@@ -22,17 +23,18 @@ function buildCondition({ text, status, isProvisional }: JobSearch): SQL | undef
 /** Returns one page of the matching jobs: provisional jobs first, then newest first. */
 export function searchJobs(database: Database, search: JobSearch): JobSearchResult {
   const condition = buildCondition(search);
-  const totalCount =
-    database.select({ value: count() }).from(jobs).where(condition).get()?.value ?? 0;
-  const pageCount = Math.max(1, Math.ceil(totalCount / PAGE_SIZE));
-  const page = Math.min(search.page, pageCount);
+  const { offset, ...pageInfo } = getPageInfo(
+    countJobs(database, condition),
+    search.page,
+    PAGE_SIZE,
+  );
   const rows = database
     .select()
     .from(jobs)
     .where(condition)
     .orderBy(desc(jobs.isProvisional), desc(jobs.createdAt), desc(jobs.number))
     .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE)
+    .offset(offset)
     .all();
-  return { jobs: rows.map(toJob), totalCount, page, pageCount };
+  return { ...pageInfo, jobs: rows.map(toJob) };
 }

@@ -48,6 +48,20 @@ function getUnmergedJob(database: Database, jobId: string): JobRow {
   return job;
 }
 
+/** Returns a confirmed, billable job, or throws a 409 that says why it cannot be invoiced. */
+export function getInvoiceableJob(database: Database, jobId: string): JobRow {
+  const job = getUnmergedJob(database, jobId);
+  if (job.isProvisional) {
+    const message = "Confirm this job before you invoice it.";
+    throw new RequestError(409, { code: "jobProvisional", message });
+  }
+  if (!job.isBillable) {
+    const message = "This job isn’t billable, so it can’t be invoiced.";
+    throw new RequestError(409, { code: "jobNotBillable", message });
+  }
+  return job;
+}
+
 export function createJob(
   context: OfficeContext,
   fields: Partial<JobFields> & Pick<JobFields, "customerName">,

@@ -1,4 +1,4 @@
-import { desc, eq, isNull, sql } from "drizzle-orm";
+import { count, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
@@ -62,6 +62,10 @@ export function listJobs(database: Database): JobRow[] {
     .where(isNull(jobs.mergedIntoJobId))
     .orderBy(desc(jobs.createdAt), desc(jobs.number))
     .all();
+}
+
+export function countJobs(database: Database, condition: SQL | undefined): number {
+  return database.select({ value: count() }).from(jobs).where(condition).get()?.value ?? 0;
 }
 
 export function saveJob(database: Database, job: JobRow): JobRow {

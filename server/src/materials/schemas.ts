@@ -55,3 +55,13 @@ export const materialLineSchema = z
   .meta({ id: "MaterialLine" });
 
 export type MaterialLine = z.infer<typeof materialLineSchema>;
+
+export const materialPricingSchema = materialLinePayloadSchema
+  .pick({ description: true, unit: true, unitsPerPrice: true })
+  .extend({
+    unitPriceCents: priceCentsSchema,
+    qty: quantitySchema.optional().describe("Omit to keep the worker’s latest quantity."),
+    shouldAddToCatalogue: z.boolean(),
+  });
+
+export type MaterialPricing = z.infer<typeof materialPricingSchema>;

@@ -25,7 +25,7 @@ interface OfficeLineFields {
   supplierName: string;
 }
 
-function requireUninvoiced(line: MaterialLineRow): void {
+export function requireUninvoiced(line: { description: string; invoiceId: string | null }): void {
   if (line.invoiceId !== null) {
     const message = `“${line.description}” is on an invoice. Void that invoice first.`;
     throw new RequestError(409, { code: "lineInvoiced", message });

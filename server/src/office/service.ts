@@ -5,18 +5,26 @@ import { z } from "zod";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { RequestError, requireRow } from "../http/errors";
+import { createFieldError, RequestError, requireRow } from "../http/errors";
 import { createTextSchema } from "../http/schemas";
-import { hashPassword } from "./password";
+import { hashPassword, verifyPassword } from "./password";
 import { office, type OfficeRow } from "./tables";
 
-export const setupInputSchema = z.object({
+const passwordSchema = z
+  .string()
+  .min(10, "Use 10 characters or more.")
+  .max(200, "Use 200 characters or fewer.");
+
+export const officeNamesSchema = z.object({
   businessName: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter your business name."),
   computerName: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter a name for this computer."),
-  password: z
-    .string()
-    .min(10, "Use 10 characters or more.")
-    .max(200, "Use 200 characters or fewer."),
+});
+
+export const setupInputSchema = officeNamesSchema.extend({ password: passwordSchema });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: z.string(),
+  newPassword: passwordSchema,
 });
 
 export function findOffice(database: Database): OfficeRow | undefined {
@@ -43,4 +51,19 @@ export async function setUpOffice(
       .run();
     events.emit("officeSetUp");
   });
+}
+
+export function renameOffice(database: Database, names: z.infer<typeof officeNamesSchema>): void {
+  database.update(office).set(names).run();
+}
+
+export async function changePassword(
+  database: Database,
+  { currentPassword, newPassword }: z.infer<typeof passwordChangeSchema>,
+): Promise<void> {
+  if (!(await verifyPassword(currentPassword, getOffice(database).passwordHash))) {
+    throw createFieldError("currentPassword", "That password isn’t right.");
+  }
+  const passwordHash = await hashPassword(newPassword);
+  database.update(office).set({ passwordHash }).run();
 }

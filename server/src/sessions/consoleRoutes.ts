@@ -18,7 +18,7 @@ const sessionSchema = z
   ])
   .meta({ id: "Session" });
 
-const PASSWORD_ROUTE_CONFIG = { rateLimit: { max: 10, timeWindow: "1 minute" } };
+export const PASSWORD_ROUTE_CONFIG = { rateLimit: { max: 10, timeWindow: "1 minute" } };
 
 /** Registers the only console routes that work without a session. */
 export function registerSessionRoutes(app: OfficeApp, context: OfficeContext): void {

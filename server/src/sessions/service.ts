@@ -1,8 +1,9 @@
 import dayjs from "dayjs";
-import { and, eq, gt, lte } from "drizzle-orm";
+import { and, eq, gt, lte, ne } from "drizzle-orm";
 import type { FastifyReply, FastifyRequest } from "fastify";
 
 import type { OfficeContext } from "../context";
+import type { Database } from "../database/database";
 import { RequestError } from "../http/errors";
 import { createToken, hashToken } from "../http/tokens";
 import { sessions } from "./tables";
@@ -35,6 +36,13 @@ export function endSession({ database }: OfficeContext, reply: FastifyReply): vo
     .where(eq(sessions.tokenHash, getTokenHash(reply.request)))
     .run();
   reply.clearCookie(COOKIE_NAME, COOKIE_OPTIONS);
+}
+
+export function endOtherSessions(database: Database, request: FastifyRequest): void {
+  database
+    .delete(sessions)
+    .where(ne(sessions.tokenHash, getTokenHash(request)))
+    .run();
 }
 
 export function hasSession(context: OfficeContext, request: FastifyRequest): boolean {

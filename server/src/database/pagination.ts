@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+export const pageNumberSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .default(1)
+  .describe("Clamped to the last page.");
+
+export const pageInfoSchema = z.object({
+  totalCount: z.number(),
+  page: z.number(),
+  pageCount: z.number(),
+});
+
+/** Returns the position of the 1-based `requestedPage`, or of the last page if it is beyond it. */
+export function getPageInfo(
+  totalCount: number,
+  requestedPage: number,
+  pageSize: number,
+): z.infer<typeof pageInfoSchema> & { offset: number } {
+  const pageCount = Math.max(1, Math.ceil(totalCount / pageSize));
+  const page = Math.min(requestedPage, pageCount);
+  return { totalCount, page, pageCount, offset: (page - 1) * pageSize };
+}

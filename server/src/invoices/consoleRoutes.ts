@@ -1,0 +1,90 @@
+import { z } from "zod";
+
+import type { OfficeContext } from "../context";
+import { sendDownload } from "../exports/downloads";
+import type { OfficeApp } from "../http/configureApp";
+import { RequestError } from "../http/errors";
+import { idParamsSchema } from "../http/schemas";
+import { getSettings } from "../settings/service";
+import {
+  invoicePeriodSchema,
+  invoiceSchema,
+  invoiceSearchResultSchema,
+  invoiceSearchSchema,
+  newInvoiceSchema,
+} from "./schemas";
+import { createInvoice, voidInvoice } from "./service";
+import {
+  countExportableInvoices,
+  getInvoice,
+  listExportableInvoices,
+  searchInvoices,
+} from "./store";
+import { formatXeroInvoices } from "./xeroExport";
+
+export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): void {
+  const { database } = context;
+
+  app.get(
+    "/invoices",
+    { schema: { querystring: invoiceSearchSchema, response: { 200: invoiceSearchResultSchema } } },
+    (request) => searchInvoices(database, request.query),
+  );
+
+  app.post(
+    "/invoices",
+    { schema: { body: newInvoiceSchema, response: { 201: invoiceSchema } } },
+    async (request, reply) => reply.code(201).send(createInvoice(context, request.body)),
+  );
+
+  app.get(
+    "/invoices/:id",
+    { schema: { params: idParamsSchema, response: { 200: invoiceSchema } } },
+    (request) => getInvoice(database, request.params.id),
+  );
+
+  app.post(
+    "/invoices/:id/void",
+    { schema: { params: idParamsSchema, response: { 200: invoiceSchema } } },
+    (request) => voidInvoice(context, request.params.id),
+  );
+
+  app.get(
+    "/invoices/:id/export",
+    { schema: { description: "Downloads a Xero sales CSV.", params: idParamsSchema } },
+    async (request, reply) => {
+      const invoice = getInvoice(database, request.params.id);
+      if (invoice.voidedAt !== null) {
+        const message = "A void invoice can’t be exported.";
+        throw new RequestError(409, { code: "invoiceVoid", message });
+      }
+      const text = formatXeroInvoices([invoice], getSettings(database));
+      return sendDownload(reply, `xero-invoice-${invoice.number}.csv`, text);
+    },
+  );
+
+  app.get(
+    "/invoices/export",
+    {
+      schema: {
+        description: "Downloads a Xero sales CSV of the period’s invoices that are not void.",
+        querystring: invoicePeriodSchema,
+      },
+    },
+    async ({ query }, reply) => {
+      const text = formatXeroInvoices(
+        listExportableInvoices(database, query),
+        getSettings(database),
+      );
+      return sendDownload(reply, `xero-invoices-${query.fromDate}-to-${query.toDate}.csv`, text);
+    },
+  );
+
+  app.get(
+    "/invoices/export/count",
+    {
+      schema: { querystring: invoicePeriodSchema, response: { 200: z.object({ count: z.int() }) } },
+    },
+    (request) => ({ count: countExportableInvoices(database, request.query) }),
+  );
+}

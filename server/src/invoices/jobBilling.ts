@@ -1,0 +1,123 @@
+import { indexById } from "@utebook/domain/collections";
+import { getShiftCentihours } from "@utebook/domain/hours";
+import type { InvoiceLine } from "@utebook/domain/invoice";
+
+import type { OfficeContext } from "../context";
+import type { Database } from "../database/database";
+import { requireRow } from "../http/errors";
+import { getJob, toJob } from "../jobs/store";
+import { listJobMaterialLines, toMaterialLine } from "../materials/store";
+import { getLastSyncTimes } from "../phones/service";
+import { getPhotoUrl } from "../photos/store";
+import type { Settings } from "../settings/schemas";
+import { getSettings } from "../settings/service";
+import { isLongShift } from "../timesheets/shiftFlags";
+import { listJobShifts } from "../timesheets/shiftStore";
+import { listWorkers } from "../workers/service";
+import type { BillingItem, JobBilling } from "./billingSchemas";
+import { listExtraLines } from "./extraLines";
+import { createExtraLine, createLabourLine, createMarkedUpLine } from "./lines";
+import { listJobInvoices } from "./store";
+import type { InvoiceRow } from "./tables";
+import { isWaived } from "./waivers";
+
+interface BillingScope {
+  database: Database;
+  jobId: string;
+  settings: Settings;
+  /** The items on the job's invoices that are not void, keyed by source id. */
+  invoicedItems: Map<string, BillingItem>;
+}
+
+function indexInvoicedItems(invoices: InvoiceRow[]): Map<string, BillingItem> {
+  const items = new Map<string, BillingItem>();
+  for (const { id, number, lines } of invoices.filter((invoice) => invoice.voidedAt === null)) {
+    for (const line of lines) {
+      items.set(line.sourceId, { status: "invoiced", line, invoice: { id, number } });
+    }
+  }
+  return items;
+}
+
+/** `status` applies unless the line's source is invoiced or waived. */
+function createItem(
+  scope: BillingScope,
+  line: InvoiceLine,
+  status: BillingItem["status"],
+): BillingItem {
+  return (
+    scope.invoicedItems.get(line.sourceId) ?? {
+      status: isWaived(scope.database, line.sourceId) ? "waived" : status,
+      line,
+      invoice: null,
+    }
+  );
+}
+
+function listLabourItems(scope: BillingScope, now: string): JobBilling["labour"] {
+  const workers = indexById(listWorkers(scope.database));
+  return listJobShifts(scope.database, scope.jobId).map((row) => {
+    const shift = {
+      ...row,
+      workerName: requireRow(workers.get(row.workerId), "worker").displayName,
+      centihours: row.endAt === null ? 0 : getShiftCentihours(row, now),
+      isLong: row.approvedAt === null && isLongShift(row, now),
+    };
+    const line = createLabourLine(shift, scope.settings.chargeOutRateCents ?? 0);
+    return { ...shift, ...createItem(scope, line, row.endAt === null ? "running" : "ready") };
+  });
+}
+
+function listMaterialItems(scope: BillingScope): JobBilling["materials"] {
+  return listJobMaterialLines(scope.database, scope.jobId).map((row) => {
+    const material = toMaterialLine(scope.database, row);
+    const line = createMarkedUpLine(material, scope.settings.markupBasisPoints);
+    return {
+      ...createItem(scope, line, row.unitPriceCents === null ? "unpriced" : "ready"),
+      material,
+      photoUrl: getPhotoUrl(scope.database, row.photoId),
+    };
+  });
+}
+
+function listWorkerSyncs(
+  database: Database,
+  workerIds: (string | null)[],
+): JobBilling["workerSyncs"] {
+  const lastSyncTimes = getLastSyncTimes(database);
+  return listWorkers(database).flatMap(({ id, displayName, isArchived }) => {
+    const lastSyncAt = lastSyncTimes.get(id);
+    return lastSyncAt && !isArchived && workerIds.includes(id)
+      ? { workerId: id, workerName: displayName, lastSyncAt }
+      : [];
+  });
+}
+
+/** Prices all of a job's work. The job page previews these lines, and an invoice copies them. */
+export function getJobBilling(
+  { database, getCurrentTime }: OfficeContext,
+  jobId: string,
+): JobBilling {
+  const job = toJob(getJob(database, jobId));
+  const settings = getSettings(database);
+  const invoices = listJobInvoices(database, jobId);
+  const invoicedItems = indexInvoicedItems(invoices);
+  const scope = { database, jobId, settings, invoicedItems };
+  const labour = listLabourItems(scope, getCurrentTime());
+  const materials = listMaterialItems(scope);
+  const extras = listExtraLines(database, jobId).map((row) =>
+    createItem(scope, createExtraLine(row), "ready"),
+  );
+  const workerSyncs = listWorkerSyncs(database, [
+    ...labour.map((item) => item.workerId),
+    ...materials.map((item) => item.material.addedByWorkerId),
+  ]);
+  return { job, settings, labour, materials, extras, invoices, workerSyncs };
+}
+
+/** Returns the lines that can be invoiced now, in printed order. */
+export function listReadyLines({ labour, materials, extras }: JobBilling): InvoiceLine[] {
+  return [...labour, ...materials, ...extras]
+    .filter((item) => item.status === "ready")
+    .map((item) => item.line);
+}
