@@ -1,3 +1,25 @@
-import type { ConsoleFeature } from "../feature";
+import { FileTextIcon } from "@phosphor-icons/react";
 
-export const invoicesFeature: ConsoleFeature = { routes: [] };
+import { api } from "../api/client";
+import type { ConsoleFeature } from "../feature";
+import { formatCount } from "../ui/formats";
+import { InvoicePage } from "./InvoicePage";
+import { InvoicesPage } from "./InvoicesPage";
+
+function useClosedReadyJobCount(): number {
+  return api.useQuery("get", "/api/ready-jobs/closed-count").data?.count ?? 0;
+}
+
+export const invoicesFeature: ConsoleFeature = {
+  routes: [
+    { path: "/invoices", Component: InvoicesPage },
+    { path: "/invoices/:id", Component: InvoicePage },
+  ],
+  sidebarItem: {
+    label: "Invoices",
+    path: "/invoices",
+    icon: FileTextIcon,
+    useCount: useClosedReadyJobCount,
+    describeCount: (count) => `${formatCount(count, "closed job")} to invoice`,
+  },
+};

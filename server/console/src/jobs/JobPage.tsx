@@ -11,11 +11,13 @@ import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { ConfirmedJobActions } from "./ConfirmedJobActions";
 import { JobAuthor } from "./JobAuthor";
+import { JobBilling } from "./JobBilling";
 import { JobDetails } from "./JobDetails";
 import { JobStatusChip } from "./JobStatusChip";
 import { ProvisionalJobActions } from "./ProvisionalJobActions";
 
-function JobContent({ job }: { job: Schemas["Job"] }): ReactNode {
+function JobContent({ billing }: { billing: Schemas["JobBilling"] }): ReactNode {
+  const { job } = billing;
   if (job.mergedIntoJobId !== null) {
     return <Navigate to={`/jobs/${job.mergedIntoJobId}`} replace />;
   }
@@ -37,6 +39,7 @@ function JobContent({ job }: { job: Schemas["Job"] }): ReactNode {
           <JobAuthor job={job} />. Confirm it as a new job, or merge it into one you already have.
         </Notice>
       )}
+      <JobBilling key={job.id} billing={billing} />
       <JobDetails job={job} />
     </>
   );
@@ -44,9 +47,11 @@ function JobContent({ job }: { job: Schemas["Job"] }): ReactNode {
 
 export function JobPage(): ReactNode {
   const { id = "" } = useParams();
-  const jobQuery = api.useQuery("get", "/api/jobs/{id}", { params: { path: { id } } });
+  const jobQuery = api.useQuery("get", "/api/jobs/{id}/billing", { params: { path: { id } } });
   if (jobQuery.error?.code === "notFound" || jobQuery.error?.code === "invalidInput") {
     return <NotFoundPage />;
   }
-  return <QueryBoundary query={jobQuery}>{(job) => <JobContent job={job} />}</QueryBoundary>;
+  return (
+    <QueryBoundary query={jobQuery}>{(billing) => <JobContent billing={billing} />}</QueryBoundary>
+  );
 }

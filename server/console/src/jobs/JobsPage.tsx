@@ -1,10 +1,10 @@
-import { Button, Group, Pagination, SegmentedControl, Text, TextInput } from "@mantine/core";
+import { Button, Group, SegmentedControl, TextInput } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { MagnifyingGlassIcon, PlusIcon } from "@phosphor-icons/react";
 import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
 import type { ReactNode } from "react";
 
-import { formatCount } from "../ui/formats";
+import { PageFooter } from "../ui/PageFooter";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { JobFormModal } from "./JobFormModal";
@@ -50,22 +50,17 @@ export function JobsPage(): ReactNode {
         />
       </Group>
       <QueryBoundary query={searchQuery}>
-        {({ jobs, totalCount, page, pageCount }) =>
-          totalCount === 0 ? (
+        {({ jobs, ...pageInfo }) =>
+          jobs.length === 0 ? (
             <NoMatchingJobsState filter={filter} onFilterChange={updateFilter} />
           ) : (
             <>
               <JobTable jobs={jobs} />
-              <Group justify="space-between" px={4}>
-                <Text role="status" size="sm" c="dimmed">
-                  {formatCount(totalCount, "job")}
-                </Text>
-                <Pagination
-                  total={pageCount}
-                  value={page}
-                  onChange={(nextPage) => updateFilter({ page: nextPage })}
-                />
-              </Group>
+              <PageFooter
+                pageInfo={pageInfo}
+                noun="job"
+                onPageChange={(page) => updateFilter({ page })}
+              />
               {hasOnlyDefaultJobs && <NoJobsState />}
             </>
           )

@@ -1,6 +1,7 @@
 import { WrenchIcon } from "@phosphor-icons/react";
 
 import type { ConsoleFeature } from "../feature";
+import { formatCount } from "../ui/formats";
 import { JobPage } from "./JobPage";
 import { JobsPage } from "./JobsPage";
 import { useProvisionalJobCount } from "./queries";
@@ -10,5 +11,11 @@ export const jobsFeature: ConsoleFeature = {
     { path: "/jobs", Component: JobsPage },
     { path: "/jobs/:id", Component: JobPage },
   ],
-  sidebarItem: { label: "Jobs", path: "/jobs", icon: WrenchIcon, useCount: useProvisionalJobCount },
+  sidebarItem: {
+    label: "Jobs",
+    path: "/jobs",
+    icon: WrenchIcon,
+    useCount: useProvisionalJobCount,
+    describeCount: (count) => `${formatCount(count, "new job")} to confirm`,
+  },
 };

@@ -1,3 +1,9 @@
-import type { ConsoleFeature } from "../feature";
+import { GearSixIcon } from "@phosphor-icons/react";
 
-export const settingsFeature: ConsoleFeature = { routes: [] };
+import type { ConsoleFeature } from "../feature";
+import { SettingsPage } from "./SettingsPage";
+
+export const settingsFeature: ConsoleFeature = {
+  routes: [{ path: "/settings", Component: SettingsPage }],
+  sidebarItem: { label: "Settings", path: "/settings", icon: GearSixIcon },
+};

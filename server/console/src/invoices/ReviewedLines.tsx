@@ -1,0 +1,51 @@
+import { Box, Card, Divider, Group, Text } from "@mantine/core";
+import { formatLineQuantity, getInvoiceTotals, type InvoiceLine } from "@utebook/domain/invoice";
+import { formatCents } from "@utebook/domain/money";
+import type { ReactNode } from "react";
+
+import { formatCount } from "../ui/formats";
+
+export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
+  return (
+    <Card p={0}>
+      <Box
+        component="ul"
+        aria-label="Lines"
+        tabIndex={0}
+        mah={156}
+        m={0}
+        px="md"
+        py={8}
+        style={{ overflowY: "auto" }}
+      >
+        {lines.map((line) => (
+          <Group
+            key={line.sourceId}
+            component="li"
+            gap="sm"
+            py={3}
+            wrap="nowrap"
+            align="flex-start"
+          >
+            <Text size="sm" flex={1} miw={0}>
+              {line.description}
+            </Text>
+            <Text size="sm" c="dimmed">
+              {formatLineQuantity(line)}
+            </Text>
+            <Text size="sm" miw={72} ta="right">
+              {formatCents(line.amountCents)}
+            </Text>
+          </Group>
+        ))}
+      </Box>
+      <Divider color="var(--color-border)" />
+      <Group justify="space-between" px="md" py="sm">
+        <Text c="dimmed">{formatCount(lines.length, "line")}, with GST</Text>
+        <Text size="lg" fw={800}>
+          {formatCents(getInvoiceTotals(lines).totalCents)}
+        </Text>
+      </Group>
+    </Card>
+  );
+}

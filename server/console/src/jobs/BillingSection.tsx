@@ -1,0 +1,77 @@
+import { Button, Card, Group, Stack, Text } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { Fragment, type ReactNode } from "react";
+
+import type { Schemas } from "../api/types";
+import { RowGroup } from "../ui/RowGroup";
+import { SectionLabel } from "../ui/SectionLabel";
+import type { LineSelection } from "./useLineSelection";
+
+/** Above this count, a section's invoiced items start collapsed. */
+const MAX_EXPANDED_INVOICED_COUNT = 3;
+
+interface BillingSectionProps<TItem> {
+  title: string;
+  detail?: string;
+  emptyMessage?: string;
+  items: TItem[];
+  selection: LineSelection;
+  renderItem: (item: TItem) => ReactNode;
+}
+
+export function BillingSection<TItem extends Schemas["BillingItem"]>({
+  title,
+  detail,
+  emptyMessage,
+  items,
+  selection,
+  renderItem,
+}: BillingSectionProps<TItem>): ReactNode {
+  const [isExpanded, expansion] = useDisclosure();
+  const readyItems = items.filter((item) => item.status === "ready");
+  const invoicedItems = items.filter((item) => item.status === "invoiced");
+  const isCollapsible = invoicedItems.length > MAX_EXPANDED_INVOICED_COUNT;
+  const isAllSelected = readyItems.every(selection.isSelected);
+  const visibleItems = [
+    ...items.filter((item) => item.status !== "invoiced"),
+    ...(isCollapsible && !isExpanded ? [] : invoicedItems),
+  ];
+  return (
+    <Stack component="section" aria-label={title} gap={8}>
+      <SectionLabel detail={detail}>{title}</SectionLabel>
+      {visibleItems.length === 0 ? (
+        <Card>
+          <Text c="dimmed">{items.length === 0 ? emptyMessage : "All invoiced."}</Text>
+        </Card>
+      ) : (
+        <RowGroup label={title}>
+          {visibleItems.map((item) => (
+            <Fragment key={item.line.sourceId}>{renderItem(item)}</Fragment>
+          ))}
+        </RowGroup>
+      )}
+      <Group gap={4}>
+        {selection.isEnabled && readyItems.length > 1 && (
+          <Button
+            variant="subtle"
+            size="sm"
+            onClick={() => selection.setSelected(readyItems, !isAllSelected)}
+          >
+            {isAllSelected ? "Untick all" : "Tick all"}
+          </Button>
+        )}
+        {isCollapsible && (
+          <Button
+            variant="subtle"
+            size="sm"
+            ml="auto"
+            aria-expanded={isExpanded}
+            onClick={expansion.toggle}
+          >
+            {isExpanded ? "Hide" : "Show"} {invoicedItems.length} invoiced
+          </Button>
+        )}
+      </Group>
+    </Stack>
+  );
+}

@@ -1,0 +1,23 @@
+import { Group, Pagination, Text } from "@mantine/core";
+import type { ReactNode } from "react";
+
+import { formatCount } from "./formats";
+
+interface PageFooterProps {
+  pageInfo: { totalCount: number; page: number; pageCount: number };
+  /** What the list holds, in the singular. */
+  noun: string;
+  onPageChange: (page: number) => void;
+}
+
+/** The row count and page controls beneath a paged list. */
+export function PageFooter({ pageInfo, noun, onPageChange }: PageFooterProps): ReactNode {
+  return (
+    <Group justify="space-between" px={4}>
+      <Text role="status" size="sm" c="dimmed">
+        {formatCount(pageInfo.totalCount, noun)}
+      </Text>
+      <Pagination total={pageInfo.pageCount} value={pageInfo.page} onChange={onPageChange} />
+    </Group>
+  );
+}
