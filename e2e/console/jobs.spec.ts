@@ -51,6 +51,17 @@ test("reopens a closed job", async ({ page }) => {
   await expect(page.getByText("Open", { exact: true })).toBeVisible();
 });
 
+test("prices an unpriced material, with the markup added", async ({ page }) => {
+  await page.getByRole("link", { name: "Harbour View Cafe" }).click();
+  await pressButton(page, "Set a price");
+
+  await page.getByLabel("Cost price").fill("6.50");
+  await page.getByLabel("Add its barcode to the catalogue").check();
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("2 each × $7.80")).toBeVisible();
+});
+
 test.describe("a provisional job", () => {
   test.beforeEach(({ consoleClient }) => pushProvisionalJob(consoleClient));
 

@@ -53,6 +53,49 @@ CREATE TABLE `history_entries` (
 --> statement-breakpoint
 CREATE INDEX `history_entries_record` ON `history_entries` (`entity_id`);--> statement-breakpoint
 CREATE INDEX `history_entries_action` ON `history_entries` (`action`);--> statement-breakpoint
+CREATE TABLE `extra_lines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`job_id` text NOT NULL,
+	`description` text NOT NULL,
+	`qty_thousandths` integer NOT NULL,
+	`unit_price_cents` integer NOT NULL,
+	`added_at` text NOT NULL,
+	`invoice_id` text,
+	FOREIGN KEY (`job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`invoice_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `extra_lines_job` ON `extra_lines` (`job_id`);--> statement-breakpoint
+CREATE TABLE `invoices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`number` integer NOT NULL,
+	`job_id` text NOT NULL,
+	`job_number` text NOT NULL,
+	`job_description` text NOT NULL,
+	`site_address` text NOT NULL,
+	`buyer_name` text NOT NULL,
+	`buyer_address` text NOT NULL,
+	`reference` text NOT NULL,
+	`issue_date` text NOT NULL,
+	`due_date` text NOT NULL,
+	`markup_basis_points` integer NOT NULL,
+	`subtotal_cents` integer NOT NULL,
+	`gst_cents` integer NOT NULL,
+	`total_cents` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`voided_at` text,
+	`seller` text NOT NULL,
+	`lines` text NOT NULL,
+	FOREIGN KEY (`job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `invoices_number_unique` ON `invoices` (`number`);--> statement-breakpoint
+CREATE INDEX `invoices_job` ON `invoices` (`job_id`);--> statement-breakpoint
+CREATE INDEX `invoices_issue_date` ON `invoices` (`issue_date`);--> statement-breakpoint
+CREATE TABLE `waivers` (
+	`source_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `jobs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`number` text NOT NULL,
@@ -238,6 +281,25 @@ CREATE TABLE `worker_tax_details` (
 CREATE TABLE `sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`expires_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`abn` text DEFAULT '' NOT NULL,
+	`address` text DEFAULT '' NOT NULL,
+	`phone` text DEFAULT '' NOT NULL,
+	`email` text DEFAULT '' NOT NULL,
+	`account_name` text DEFAULT '' NOT NULL,
+	`bsb` text DEFAULT '' NOT NULL,
+	`account_number` text DEFAULT '' NOT NULL,
+	`payment_terms_days` integer DEFAULT 14 NOT NULL,
+	`invoice_footer` text DEFAULT '' NOT NULL,
+	`next_invoice_number` integer DEFAULT 1001 NOT NULL,
+	`charge_out_rate_cents` integer,
+	`markup_basis_points` integer DEFAULT 0 NOT NULL,
+	`xero_labour_account_code` text DEFAULT '200' NOT NULL,
+	`xero_materials_account_code` text DEFAULT '200' NOT NULL,
+	`xero_purchases_account_code` text DEFAULT '310' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `epochs` (

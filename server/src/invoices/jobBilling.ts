@@ -1,4 +1,4 @@
-import { indexById } from "@utebook/domain/collections";
+import { groupBy, indexById } from "@utebook/domain/collections";
 import { getShiftCentihours } from "@utebook/domain/hours";
 import type { InvoiceLine } from "@utebook/domain/invoice";
 
@@ -6,12 +6,13 @@ import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
 import { requireRow } from "../http/errors";
 import { getJob, toJob } from "../jobs/store";
+import type { JobRow } from "../jobs/tables";
 import { listJobMaterialLines, toMaterialLine } from "../materials/store";
 import { getLastSyncTimes } from "../phones/service";
 import { getPhotoUrl } from "../photos/store";
 import type { Settings } from "../settings/schemas";
 import { getSettings } from "../settings/service";
-import { isLongShift } from "../timesheets/shiftFlags";
+import { getShiftFlags } from "../timesheets/shiftFlags";
 import { listJobShifts } from "../timesheets/shiftStore";
 import { listWorkers } from "../workers/service";
 import type { BillingItem, JobBilling } from "./billingSchemas";
@@ -23,7 +24,7 @@ import { isWaived } from "./waivers";
 
 interface BillingScope {
   database: Database;
-  jobId: string;
+  job: JobRow;
   settings: Settings;
   /** The items on the job's invoices that are not void, keyed by source id. */
   invoicedItems: Map<string, BillingItem>;
@@ -56,12 +57,21 @@ function createItem(
 
 function listLabourItems(scope: BillingScope, now: string): JobBilling["labour"] {
   const workers = indexById(listWorkers(scope.database));
-  return listJobShifts(scope.database, scope.jobId).map((row) => {
+  const rows = listJobShifts(scope.database, scope.job.id);
+  const rowsByWorkerId = groupBy(rows, (row) => row.workerId);
+  return rows.map((row) => {
+    const nearbyShifts = rowsByWorkerId.get(row.workerId) ?? [];
     const shift = {
       ...row,
       workerName: requireRow(workers.get(row.workerId), "worker").displayName,
       centihours: row.endAt === null ? 0 : getShiftCentihours(row, now),
-      isLong: row.approvedAt === null && isLongShift(row, now),
+      flags: getShiftFlags({
+        shift: row,
+        job: scope.job,
+        nearbyShifts,
+        isWeekApproved: false,
+        now,
+      }),
     };
     const line = createLabourLine(shift, scope.settings.chargeOutRateCents ?? 0);
     return { ...shift, ...createItem(scope, line, row.endAt === null ? "running" : "ready") };
@@ -69,7 +79,7 @@ function listLabourItems(scope: BillingScope, now: string): JobBilling["labour"]
 }
 
 function listMaterialItems(scope: BillingScope): JobBilling["materials"] {
-  return listJobMaterialLines(scope.database, scope.jobId).map((row) => {
+  return listJobMaterialLines(scope.database, scope.job.id).map((row) => {
     const material = toMaterialLine(scope.database, row);
     const line = createMarkedUpLine(material, scope.settings.markupBasisPoints);
     return {
@@ -98,11 +108,11 @@ export function getJobBilling(
   { database, getCurrentTime }: OfficeContext,
   jobId: string,
 ): JobBilling {
-  const job = toJob(getJob(database, jobId));
+  const job = getJob(database, jobId);
   const settings = getSettings(database);
   const invoices = listJobInvoices(database, jobId);
   const invoicedItems = indexInvoicedItems(invoices);
-  const scope = { database, jobId, settings, invoicedItems };
+  const scope = { database, job, settings, invoicedItems };
   const labour = listLabourItems(scope, getCurrentTime());
   const materials = listMaterialItems(scope);
   const extras = listExtraLines(database, jobId).map((row) =>
@@ -112,7 +122,7 @@ export function getJobBilling(
     ...labour.map((item) => item.workerId),
     ...materials.map((item) => item.material.addedByWorkerId),
   ]);
-  return { job, settings, labour, materials, extras, invoices, workerSyncs };
+  return { job: toJob(job), settings, labour, materials, extras, invoices, workerSyncs };
 }
 
 /** Returns the lines that can be invoiced now, in printed order. */

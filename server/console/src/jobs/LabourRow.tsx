@@ -29,8 +29,11 @@ export function LabourRow({ item, selection, hasRate }: LabourRowProps): ReactNo
       isAmountKnown={hasRate}
     >
       {isRunning && <StatusChip tone="info" icon={TimerIcon} label="Clocked on" />}
-      {item.status === "ready" && item.isLong && (
+      {item.status === "ready" && item.flags.includes("long") && (
         <StatusChip tone="warning" icon={WarningIcon} label="Unusually long" />
+      )}
+      {item.status === "ready" && item.flags.includes("overlapping") && (
+        <StatusChip tone="warning" icon={WarningIcon} label="Overlaps" />
       )}
     </BillingRow>
   );

@@ -1,0 +1,68 @@
+import { requireData } from "../../dev/consoleClient";
+import { expect, pressButton, test } from "../fixtures";
+import { openPage, pressDialogButton } from "./navigation";
+import { pushShift } from "./phoneClient";
+
+/** Opens a new job that has one 8 hour shift. */
+async function openWorkedJob(page, consoleClient) {
+  const job = await requireData(
+    consoleClient.POST("/api/jobs", { body: { customerName: "Corner Cafe" } }),
+  );
+  await pushShift(consoleClient, { jobId: job.id });
+  await openPage(page, "Invoices");
+  await page.getByRole("link", { name: "Corner Cafe" }).click();
+}
+
+test("invoices the previewed total, and releases it when voided", async ({
+  consolePage: page,
+  consoleClient,
+}) => {
+  await openWorkedJob(page, consoleClient);
+  await pressButton(page, "Add a line");
+  await page.getByLabel("Description").fill("<b>Camera</b> hire");
+  await page.getByLabel("Quantity").fill("1.5");
+  await page.getByLabel("Price (ex GST)").fill("80");
+  await pressButton(page, "Save");
+  await expect(page.getByRole("status", { name: "Total" })).toHaveText("$1,100.00");
+
+  await pressButton(page, "Create invoice");
+  await pressDialogButton(page, "Create invoice");
+  await expect(page.getByRole("article")).toContainText("Total inc GST$1,100.00");
+  await expect(page.getByRole("cell", { name: "<b>Camera</b> hire" })).toBeVisible();
+
+  await pressButton(page, "Void");
+  await pressDialogButton(page, "Void invoice");
+  await page.getByRole("link", { name: "Open job" }).click();
+  await expect(page.getByRole("status", { name: "Total" })).toHaveText("$1,100.00");
+});
+
+test("invoices a change made during the review only after showing it", async ({
+  consolePage: page,
+  consoleClient,
+}) => {
+  await openWorkedJob(page, consoleClient);
+  await pressButton(page, "Create invoice");
+  await consoleClient.PATCH("/api/settings", { body: { chargeOutRateCents: 12_000 } });
+
+  await pressDialogButton(page, "Create invoice");
+  await expect(page.getByRole("dialog")).toContainText("nothing was invoiced");
+
+  await pressDialogButton(page, "Show the latest lines");
+  await pressDialogButton(page, "Create invoice");
+  await expect(page.getByRole("article")).toContainText("Total inc GST$1,056.00");
+});
+
+test("keeps the selection across a visit to Settings", async ({
+  consolePage: page,
+  consoleClient,
+}) => {
+  await consoleClient.PATCH("/api/settings", { body: { abn: "" } });
+  await openWorkedJob(page, consoleClient);
+  await page.getByRole("checkbox", { name: "Sam Carter" }).uncheck();
+
+  await page.getByRole("link", { name: "Go to Settings" }).click();
+  await page.getByLabel("ABN").fill("11 223 491 505");
+  await pressButton(page, "Save settings");
+
+  await expect(page.getByRole("checkbox", { name: "Sam Carter" })).not.toBeChecked();
+});
