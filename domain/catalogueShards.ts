@@ -6,6 +6,9 @@
 
 export const SHARD_COUNT = 256;
 
+/** The id of the one synced record that names the current revision and its suppliers. */
+export const CATALOGUE_RECORD_ID = "catalogue";
+
 /** No text field contains a tab or a line break. */
 export interface PriceListItem {
   sku: string;

@@ -6,6 +6,7 @@ import { buffer } from "node:stream/consumers";
 import { generate as generateCertificate } from "selfsigned";
 
 import type { ApiSchemas } from "../src/api/types";
+import { createSampleCataloguePage } from "../src/sample/sampleMaterials";
 import { CAFE_JOB, DENTAL_JOB, WORKER } from "./factories";
 
 type Fault = "slow" | "unreachable" | "wrongCertificate" | "unauthorized" | "lostResponse";
@@ -92,6 +93,7 @@ export async function startFakeServer() {
     "GET /health": replyNoContent,
     "POST /pairing": replyNoContent,
     "DELETE /pairing": replyNoContent,
+    "GET /catalogue": () => ({ body: createSampleCataloguePage() }),
     ...syncRoutes,
   };
   const requestLog = [];

@@ -1,6 +1,7 @@
 import type { OfficeClient } from "./officeClient";
 import type { OfficeConnection } from "./officeConnection";
 import {
+  cataloguePageSchema,
   type ComputerDetails,
   parseResponse,
   pullResponseSchema,
@@ -24,6 +25,16 @@ export function createHttpsOfficeClient(
       const { computerName, addresses, ...page } = parseResponse(response, pullResponseSchema);
       await saveComputerDetails({ computerName, addresses });
       return page;
+    },
+
+    async pullCatalogue({ since, target, shardIndex }) {
+      const query = new URLSearchParams({
+        ...(since && { since }),
+        ...(target && { target }),
+        shardIndex: String(shardIndex),
+      });
+      const response = await connection.sendRequest("GET", `/catalogue?${query.toString()}`);
+      return parseResponse(response, cataloguePageSchema);
     },
 
     uploadFiles: (request, onProgress) => connection.uploadFiles(request, onProgress),

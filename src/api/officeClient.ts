@@ -1,5 +1,5 @@
 import type { ProgressListener, UploadFile } from "../device/transport";
-import type { PullResponse, PushResponse, SyncItem } from "./types";
+import type { CatalogueCursor, CataloguePage, PullResponse, PushResponse, SyncItem } from "./types";
 
 export interface UploadRequest<TFile = UploadFile> {
   method: "POST" | "PUT";
@@ -12,5 +12,6 @@ export interface UploadRequest<TFile = UploadFile> {
 export interface OfficeClient {
   pushItems(position: string | null, items: SyncItem[]): Promise<PushResponse>;
   pullChanges(position: string | null, cursor: number): Promise<PullResponse>;
+  pullCatalogue(cursor: CatalogueCursor): Promise<CataloguePage>;
   uploadFiles(request: UploadRequest, onProgress: ProgressListener): Promise<void>;
 }

@@ -3,7 +3,14 @@ import { z } from "zod";
 import type { PinnedResponse } from "../device/transport";
 import { parseJson } from "../storage/valueStore";
 import { OfficeError } from "./officeError";
-import type { ApiSchemas, PullResponse, PushResponse, RecordChange, Rejection } from "./types";
+import type {
+  ApiSchemas,
+  CataloguePage,
+  PullResponse,
+  PushResponse,
+  RecordChange,
+  Rejection,
+} from "./types";
 
 export type ComputerDetails = Pick<ApiSchemas["PullResponse"], "computerName" | "addresses">;
 
@@ -43,6 +50,13 @@ export const pullResponseSchema: z.ZodType<PullResponse & ComputerDetails> = z.o
   hasMore: z.boolean(),
   computerName: z.string(),
   addresses: z.array(z.ipv4()),
+});
+
+export const cataloguePageSchema: z.ZodType<CataloguePage> = z.object({
+  revision: z.string().nullable(),
+  isSnapshot: z.boolean(),
+  shards: z.array(z.object({ index: z.number(), lines: z.string() })),
+  nextShardIndex: z.number().nullable(),
 });
 
 /** Throws the office's refusal when `response` has no 2xx status. */

@@ -5,6 +5,16 @@ export type ApiSchemas = components["schemas"];
 export type EntityName = ApiSchemas["RecordChange"]["entity"];
 export type SyncItem = ApiSchemas["SyncItemInput"];
 export type Rejection = ApiSchemas["Rejection"];
+export type CataloguePage = ApiSchemas["CataloguePage"];
+
+/** How far the phone has pulled the catalogue. `since` equals `target` between pulls. */
+export interface CatalogueCursor {
+  /** The revision that every shard has reached. */
+  since: string | null;
+  /** The revision of the shards before `shardIndex`. No shard is newer. */
+  target: string | null;
+  shardIndex: number;
+}
 
 /** A change whose record is not yet parsed. A newer office can send entities unknown to this app. */
 export interface RecordChange extends Omit<ApiSchemas["RecordChange"], "entity" | "record"> {

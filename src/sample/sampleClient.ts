@@ -3,7 +3,7 @@ import type { SyncItem, SyncResult } from "../api/types";
 import type { Clock } from "../device/clock";
 import { pullSampleCaptures } from "./sampleCaptures";
 import { pullSampleLeave } from "./sampleLeave";
-import { pullSampleMaterials } from "./sampleMaterials";
+import { createSampleCataloguePage, pullSampleMaterials } from "./sampleMaterials";
 import { pullSamplePhotos } from "./samplePhotos";
 import { pullSampleProfile } from "./sampleProfile";
 import type { SamplePull, SampleSource } from "./sampleSource";
@@ -42,6 +42,8 @@ export function createSampleClient(clock: Clock, records: SamplePull["records"])
       const changes = SAMPLE_SOURCES.flatMap((pullSource) => pullSource(pull));
       return { position: SAMPLE_POSITION, changes, cursor: now.getTime(), hasMore: false };
     },
+
+    pullCatalogue: async () => createSampleCataloguePage(),
 
     uploadFiles: async (_request, onProgress) => onProgress(1),
   };

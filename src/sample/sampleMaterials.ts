@@ -1,5 +1,59 @@
-import type { RecordChange } from "../api/types";
+import { CATALOGUE_RECORD_ID, createShards, SHARD_COUNT } from "@utebook/domain/catalogueShards";
+import { SAMPLE_WORKER } from "@utebook/domain/sampleBusiness";
+import { SAMPLE_SUPPLIERS } from "@utebook/domain/sampleCatalogue";
+import { createSampleMaterialLines } from "@utebook/domain/sampleMaterialLines";
 
-export function pullSampleMaterials(): RecordChange[] {
-  return [];
+import type { CataloguePage, RecordChange } from "../api/types";
+import {
+  catalogueEntity,
+  type CatalogueRecord,
+  type MaterialLine,
+  materialLineEntity,
+} from "../entities/materials";
+import {
+  createSampleChange,
+  getSampleJobId,
+  SAMPLE_WORKER_ID,
+  type SamplePull,
+} from "./sampleSource";
+
+export const SAMPLE_CATALOGUE_RECORD: CatalogueRecord = {
+  id: CATALOGUE_RECORD_ID,
+  revision: "sample",
+  suppliers: SAMPLE_SUPPLIERS.map(({ name, items }, id) => ({ id, name, itemCount: items.length })),
+};
+
+export function createSampleCataloguePage(): CataloguePage {
+  const lists = SAMPLE_SUPPLIERS.map(({ items }, supplierId) => createShards(supplierId, items));
+  const shards = Array.from({ length: SHARD_COUNT }, (_, index) => ({
+    index,
+    lines: lists.map((list) => list[index]).join(""),
+  }));
+  const { revision } = SAMPLE_CATALOGUE_RECORD;
+  return { revision, isSnapshot: true, shards, nextShardIndex: null };
+}
+
+function createSampleLines(now: Date): MaterialLine[] {
+  return createSampleMaterialLines(now).map(
+    ({ jobNumber, workerName, isInvoiced, ...line }, index) => ({
+      ...line,
+      id: `sample-line-${index}`,
+      jobId: getSampleJobId(jobNumber),
+      photoId: null,
+      isPricedByOffice: false,
+      addedByWorkerId: workerName === SAMPLE_WORKER.displayName ? SAMPLE_WORKER_ID : workerName,
+      addedByName: workerName,
+      status: isInvoiced ? "invoiced" : "draft",
+    }),
+  );
+}
+
+export function pullSampleMaterials({ now, previousPullAt }: SamplePull): RecordChange[] {
+  if (previousPullAt) {
+    return [];
+  }
+  return [
+    createSampleChange(catalogueEntity, SAMPLE_CATALOGUE_RECORD),
+    ...createSampleLines(now).map((line) => createSampleChange(materialLineEntity, line)),
+  ];
 }

@@ -1,5 +1,10 @@
+import { CATALOGUE_RECORD_ID } from "@utebook/domain/catalogueShards";
+
 import type { OfficeClient } from "../api/officeClient";
+import { CatalogueStore } from "../catalogue/catalogueStore";
+import { syncCatalogue } from "../catalogue/syncCatalogue";
 import type { DeviceServices } from "../device/services";
+import { catalogueEntity } from "../entities/materials";
 import { ENTITIES } from "../entities/registry";
 import { type Namespace, openNamespace } from "../storage/namespace";
 import type { ReadonlyObservable } from "../storage/observable";
@@ -20,6 +25,7 @@ export interface Session {
   records: RecordStore;
   attachments: AttachmentFiles;
   uploadQueue: UploadQueue;
+  catalogue: CatalogueStore;
   checkpoint: ReadonlyObservable<Checkpoint>;
   sync: SyncEngine;
   close(): void;
@@ -28,6 +34,18 @@ export interface Session {
 export interface SessionOptions extends Pick<Session, "mode" | "workerId"> {
   namespaceName: string;
   createClient: (records: RecordStore) => OfficeClient;
+}
+
+/** Pulls the catalogue whenever the record loop reports a revision that the phone lacks. */
+function addCatalogueLoop(
+  { catalogue, records, sync }: Pick<Session, "catalogue" | "records" | "sync">,
+  client: OfficeClient,
+): void {
+  const loop = sync.addLoop(() => {
+    const revision = records.findRecord(catalogueEntity, CATALOGUE_RECORD_ID)?.revision ?? null;
+    return syncCatalogue(catalogue, client, revision);
+  });
+  records.getView(catalogueEntity).subscribe(() => void loop.requestPass());
 }
 
 /** Loads a namespace. Nothing is sent until `sync.start()` is called. */
@@ -59,11 +77,25 @@ export async function openSession(
   );
   await uploadQueue.deleteExpiredFiles(services.clock.getCurrentTime()).catch(services.logError);
 
+  const catalogue = await CatalogueStore.open(namespace.storage);
+  addCatalogueLoop({ catalogue, records, sync }, client);
+
   function close(): void {
     sync.stop();
     namespace.close();
   }
 
   const { checkpoint } = replica.checkpoints;
-  return { mode, workerId, namespace, records, attachments, uploadQueue, checkpoint, sync, close };
+  return {
+    mode,
+    workerId,
+    namespace,
+    records,
+    attachments,
+    uploadQueue,
+    catalogue,
+    checkpoint,
+    sync,
+    close,
+  };
 }

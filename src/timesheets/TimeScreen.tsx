@@ -9,6 +9,8 @@ import {
   listWeekDates,
 } from "@utebook/domain/localDate";
 import { formatCents, getPayCents } from "@utebook/domain/money";
+import { router } from "expo-router";
+import { BarcodeIcon } from "phosphor-react-native/src/icons/Barcode";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -27,12 +29,14 @@ import { Text } from "../ui/Text";
 import { PAGE_MARGIN } from "../ui/theme";
 import { ClockCard } from "./ClockCard";
 import { summarizeDay } from "./daySummary";
+import { useOpenShift } from "./useShifts";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTable } from "./WeekTable";
 
 export function TimeScreen(): ReactNode {
   const now = useCurrentTime();
   const shifts = useRecords(shiftEntity);
+  const openShift = useOpenShift();
   const { payRateCents, weekStartsOn } = useWorker();
   const [weekOffset, setWeekOffset] = useState(0);
 
@@ -43,11 +47,20 @@ export function TimeScreen(): ReactNode {
   const thisWeekButton = (
     <Button label="This week" variant="secondary" size="compact" onPress={() => setWeekOffset(0)} />
   );
+  const scanButton = openShift && (
+    <Button
+      label="Scan part"
+      variant="secondary"
+      size="compact"
+      icon={BarcodeIcon}
+      onPress={() => router.navigate(`/material/scan?jobId=${openShift.jobId}`)}
+    />
+  );
 
   return (
     <TabScreen
       title="Time"
-      headerAction={weekOffset !== 0 && thisWeekButton}
+      headerAction={weekOffset === 0 ? scanButton : thisWeekButton}
       footer={<ClockCard />}
     >
       <ScrollBody refreshControl={<SyncRefreshControl />}>

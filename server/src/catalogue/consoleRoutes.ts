@@ -20,7 +20,10 @@ export function registerCatalogueConsoleRoutes(app: OfficeApp, context: OfficeCo
   app.delete(
     "/catalogue/manual-items",
     {
-      schema: { querystring: z.object({ barcode: z.string() }), response: { 204: noContentSchema } },
+      schema: {
+        querystring: z.object({ barcode: z.string() }),
+        response: { 204: noContentSchema },
+      },
     },
     (request, reply) => {
       removeManualItem(database, request.query.barcode);

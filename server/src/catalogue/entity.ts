@@ -1,3 +1,4 @@
+import { CATALOGUE_RECORD_ID } from "@utebook/domain/catalogueShards";
 import { lte } from "drizzle-orm";
 
 import type { Database } from "../database/database";
@@ -7,7 +8,6 @@ import { type CatalogueRecord, catalogueRecordSchema } from "./schemas";
 import { listRevisionIds, listSuppliers } from "./store";
 import { catalogueRevisions } from "./tables";
 
-const CATALOGUE_RECORD_ID = "catalogue";
 // A phone that is further behind than this downloads a snapshot.
 const RETAINED_REVISION_COUNT = 30;
 

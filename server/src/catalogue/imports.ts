@@ -47,7 +47,9 @@ export function findSavedMapping(database: Database, supplierId: number): Column
   const row = database
     .select({ mapping: priceFileImports.mapping })
     .from(priceFileImports)
-    .where(and(eq(priceFileImports.supplierId, supplierId), eq(priceFileImports.status, "imported")))
+    .where(
+      and(eq(priceFileImports.supplierId, supplierId), eq(priceFileImports.status, "imported")),
+    )
     .orderBy(desc(priceFileImports.updatedAt), desc(sql`rowid`))
     .get();
   return row?.mapping ?? null;
@@ -92,7 +94,11 @@ export function deleteImport(database: Database, importId: string): void {
 }
 
 /** Replaces the supplier's list with the staged one, in one short transaction. */
-export function publishImport(context: OfficeContext, importId: string, report: ImportReport): void {
+export function publishImport(
+  context: OfficeContext,
+  importId: string,
+  report: ImportReport,
+): void {
   const { database } = context;
   runInTransaction(database, () => {
     const { supplierId } = getImport(database, importId);

@@ -5,10 +5,11 @@ const MAX_BARCODE_LENGTH = 48;
 const TEXT_MARKER_PATTERN = /^(?:'(\d.*)|="(.*)")$/;
 const NO_BARCODE_PATTERN = /^(?:[0.\s-]*|#?n\/?a|nan|nil|null|none|tb[ac]|no barcode)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
+const SPREADSHEET_ERROR_PATTERN = /^#[A-Z/0]{3,8}[!?]$/;
 const FORMATTED_NUMBER_PATTERN = /^(\d{8,}|\d{1,3}(?:[,.]\d{3}){2,})(?:[.,]0{1,2})?$/;
 
 const UNIT_PATTERNS: [unit: string, pattern: RegExp][] = [
-  ["each", /^(?:|e|ea\.?|each|pce?s?|unit|(?:per |\/)\d+)$/i],
+  ["each", /^(?:|e|ea|each|pce?s?|unit|(?:per |\/)\d+)$/i],
   ["m", /^(?:m|mt|mtr|lm|metres?|meters?)$/i],
   ["pack", /^(?:pk|pkt|pack)$/i],
 ];
@@ -22,16 +23,27 @@ export function cleanCell(cell: string): string {
 }
 
 export function parseUnit(text: string): string {
-  return UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? text.toLowerCase();
+  const unit = text.toLowerCase().replace(/\.$/, "");
+  return UNIT_PATTERNS.find(([, pattern]) => pattern.test(unit))?.[0] ?? unit;
 }
 
-export function parseBarcode(text: string): { barcode: string | null; warning?: string } {
+/** Rewrites `9.312345000012E+12`, which has lost no digit. Any other text is returned unchanged. */
+function expandExactExponent(text: string): string {
+  const [, firstDigit, otherDigits = "", exponent] = /^(\d)[.,](\d+)e\+?(\d+)$/i.exec(text) ?? [];
+  return otherDigits.length === Number(exponent) ? `${firstDigit}${otherDigits}` : text;
+}
+
+export function parseBarcode(cell: string): { barcode: string | null; warning?: string } {
+  const text = expandExactExponent(cell.normalize("NFKC"));
   if (NO_BARCODE_PATTERN.test(text)) {
     return { barcode: null };
   }
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     const warning = `Barcode left out: a spreadsheet shortened it to "${text}". Use the supplier’s original file.`;
     return { barcode: null, warning };
+  }
+  if (SPREADSHEET_ERROR_PATTERN.test(text)) {
+    return { barcode: null, warning: `Barcode left out: "${text}" is a spreadsheet error.` };
   }
   if (text.length > MAX_BARCODE_LENGTH) {
     const warning = `Barcode left out: it is longer than ${MAX_BARCODE_LENGTH} characters.`;

@@ -18,7 +18,9 @@ const HEADING_PATTERNS: Record<FieldName, RegExp[]> = {
     /^(?:(?:product|item|part) ?)?name$/,
     /^(?:product|item|details)$/,
   ],
-  barcode: [/^(?:(?:product|item|unit) ?)?(?:bar ?code|ean|gtin|upc|apn) ?(?:\d+|code|number|no)?$/],
+  barcode: [
+    /^(?:(?:product|item|unit) ?)?(?:bar ?code|ean|gtin|upc|apn) ?(?:\d+|code|number|no)?$/,
+  ],
   unit: [/^(?:u ?o ?m|units?(?: ?of ?(?:measure|sale))?|(?:sell|selling|order|buy) ?unit)$/],
   price: [
     /\b(?:nett?|buy|cost|your|account|contract|purchase|invoice) ?(?:price|cost)\b|^(?:unit )?(?:nett?|buy|cost)\b/,
@@ -27,7 +29,9 @@ const HEADING_PATTERNS: Record<FieldName, RegExp[]> = {
     /\b(?:sell|selling|wholesale)\b/,
     /price|\b(?:list|retail|rrp)\b/,
   ],
-  unitsPerPrice: [/^(?:per|priced? ?per|per qty|price (?:qty|quantity|basis|unit)|units per price)$/],
+  unitsPerPrice: [
+    /^(?:per|priced? ?per|per qty|price (?:qty|quantity|basis|unit)|units per price)$/,
+  ],
 };
 
 export const FIELD_NAMES = Object.keys(HEADING_PATTERNS) as FieldName[];

@@ -1,10 +1,19 @@
 import type { ColumnMapping } from "../schemas";
 import { cleanCell } from "./cells";
 import { type FieldName, getHeadingRank, normalizeHeading } from "./headers";
+import { parseMicros } from "./prices";
 import type { Table } from "./readTable";
 
 const GST_INCLUDED_PATTERN = /\b(?:inc|incl|including|inclusive|with) ?(?:of )?(?:gst|tax)?\b/;
 const UNITS_PER_PRICE_PATTERN = /\bper (10|100|1 ?000)\b/;
+
+function isPriceAboveZero(text: string): boolean {
+  return (parseMicros(text, ".") ?? parseMicros(text, ",") ?? 0) > 0;
+}
+
+function isNonZeroText(text: string): boolean {
+  return /[^0.]/.test(text);
+}
 
 /** Returns the best heading for the field, passing over columns that hold only blanks and zeros. */
 function findColumn(table: Table, fieldName: FieldName, usedName?: string | null): string | null {
@@ -12,9 +21,9 @@ function findColumn(table: Table, fieldName: FieldName, usedName?: string | null
     .map((name, index) => ({ name, index, rank: getHeadingRank(fieldName, name) }))
     .filter(({ name, rank }) => rank >= 0 && name !== usedName)
     .sort((left, right) => left.rank - right.rank || compareGst(left.name, right.name));
-  const valuePattern = fieldName === "price" ? /[1-9]/ : /[^0.]/;
+  const isValue = fieldName === "price" ? isPriceAboveZero : isNonZeroText;
   const filledColumn = candidates.find(({ index }) =>
-    table.rows.some((row) => valuePattern.test(cleanCell(row[index] ?? ""))),
+    table.rows.some((row) => isValue(cleanCell(row[index] ?? ""))),
   );
   return (filledColumn ?? candidates[0])?.name ?? null;
 }

@@ -24,7 +24,7 @@ const QUANTITY_WORDS = new Map([
 
 /** Returns an amount such as `$1,234.50` in millionths of a dollar, or null for any other text. */
 export function parseMicros(text: string, decimalMark: DecimalMark): number | null {
-  const amountText = text.replace(CURRENCY_PATTERN, "");
+  const amountText = text.normalize("NFKC").replace(CURRENCY_PATTERN, "");
   const [, whole = "", fraction = "", exponent = ""] =
     AMOUNT_PATTERNS[decimalMark].exec(amountText) ?? [];
   if (whole === "" && fraction === "") {
@@ -44,7 +44,10 @@ export function detectDecimalMark(priceTexts: string[]): DecimalMark {
 
 /** Reads `100`, `per 100`, `C` or `each`. Returns null for `M`, which means metre or thousand. */
 export function parseUnitsPerPrice(text: string): number | null {
-  const word = text.toLowerCase().replace(/^(?:per |\/) ?/, "");
+  const word = text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/^(?:per |\/) ?/, "");
   if (/^[a-z.]+$/.test(word)) {
     return word === "m" ? null : (QUANTITY_WORDS.get(word) ?? 1);
   }

@@ -58,7 +58,8 @@ function createTable(rows: string[][], warnings: RowWarning[] = []): Table {
   const headerIndex = findHeaderIndex(rows);
   const headings = rows[headerIndex];
   const columnCount =
-    headings?.length ?? Math.max(...rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.length));
+    headings?.length ??
+    Math.max(...rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.length));
   const columnNames: string[] = [];
   for (let index = 0; index < Math.min(columnCount, MAX_COLUMN_COUNT); index += 1) {
     const name = cleanCell(headings?.[index] ?? "") || `Column ${index + 1}`;

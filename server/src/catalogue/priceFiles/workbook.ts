@@ -52,7 +52,10 @@ function requireBoundedExpansion(bytes: Buffer): void {
   });
   archive.register(UnzipInflate);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    archive.push(bytes.subarray(offset, offset + CHUNK_BYTES), offset + CHUNK_BYTES >= bytes.length);
+    archive.push(
+      bytes.subarray(offset, offset + CHUNK_BYTES),
+      offset + CHUNK_BYTES >= bytes.length,
+    );
   }
 }
 

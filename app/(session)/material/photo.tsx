@@ -1,0 +1,1 @@
+export { PhotoLineScreen as default } from "../../../src/materials/PhotoLineScreen";

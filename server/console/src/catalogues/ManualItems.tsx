@@ -1,0 +1,53 @@
+import { Button, Pagination, Stack, Text } from "@mantine/core";
+import { BarcodeIcon } from "@phosphor-icons/react";
+import { formatUnitPrice } from "@utebook/domain/unitPrice";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { confirmAction } from "../ui/confirmAction";
+import { formatCount } from "../ui/formats";
+import { showError } from "../ui/notifications";
+import { Row, RowGroup } from "../ui/RowGroup";
+import { SectionLabel } from "../ui/SectionLabel";
+import { usePagedItems } from "./usePagedItems";
+
+const LABEL = "Priced by you on a job";
+
+export function ManualItems({ items }: { items: Schemas["PriceListItem"][] }): ReactNode {
+  const removeItem = api.useMutation("delete", "/api/catalogue/manual-items", {
+    onError: showError,
+  });
+  const { pageItems, paginationProps } = usePagedItems(items);
+
+  function confirmRemoval({ barcode, description }: Schemas["PriceListItem"]): void {
+    confirmAction({
+      title: `Remove ${description}?`,
+      message: "The next scan of it asks for a photo, and you can price it again then.",
+      confirmLabel: "Remove",
+      tone: "danger",
+      onConfirm: () => removeItem.mutate({ params: { query: { barcode: barcode ?? "" } } }),
+    });
+  }
+
+  return (
+    <Stack gap={8}>
+      <SectionLabel detail={formatCount(items.length, "item")}>{LABEL}</SectionLabel>
+      <RowGroup label={LABEL}>
+        {pageItems.map((item) => (
+          <Row key={item.barcode} icon={BarcodeIcon} title={item.description} subtitle={item.sku}>
+            <Text fw={600}>{formatUnitPrice(item)}</Text>
+            <Button
+              variant="subtle"
+              aria-label={`Remove ${item.description}`}
+              onClick={() => confirmRemoval(item)}
+            >
+              Remove
+            </Button>
+          </Row>
+        ))}
+      </RowGroup>
+      <Pagination {...paginationProps} />
+    </Stack>
+  );
+}

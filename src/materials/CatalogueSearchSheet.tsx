@@ -1,0 +1,116 @@
+import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
+import { type ReactNode, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { MAX_RESULT_COUNT } from "../catalogue/catalogueSearch";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { GroupedList } from "../ui/GroupedList";
+import { layout } from "../ui/layout";
+import { Row } from "../ui/Row";
+import { SearchField } from "../ui/SearchField";
+import { Sheet } from "../ui/Sheet";
+import { joinDetails } from "../ui/textFormats";
+import { PAGE_MARGIN, useColors } from "../ui/theme";
+import { CatalogueNotice } from "./CatalogueNotice";
+import { ItemPrice } from "./ItemPrice";
+import { type CatalogueItem, getProductKey } from "./products";
+import { type SearchStatus, useCatalogueSearch } from "./useCatalogue";
+
+interface SearchProps {
+  onSelect: (item: CatalogueItem) => void;
+  onTakePhoto: () => void;
+}
+
+interface NoItemsProps extends Pick<SearchProps, "onTakePhoto"> {
+  query: string;
+  status: SearchStatus;
+}
+
+function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
+  const color = useColors().muted;
+  if (status === "failed") {
+    return (
+      <EmptyState
+        icon={WarningIcon}
+        tone="warning"
+        title="The catalogues didn’t open"
+        message="Close the search and try again."
+      />
+    );
+  }
+  if (query.trim() === "") {
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title="Find a part"
+        message="Type a few words, like “copper 15”, or a product code. It works without signal."
+      />
+    );
+  }
+  if (status === "loading") {
+    return <ActivityIndicator aria-label="Searching" size="large" color={color} />;
+  }
+  return (
+    <EmptyState
+      icon={MagnifyingGlassIcon}
+      title="Nothing matches"
+      message="Try fewer words, or take a photo and the office will price it."
+    >
+      <Button label="Take a photo" variant="secondary" onPress={onTakePhoto} />
+    </EmptyState>
+  );
+}
+
+function CatalogueSearch({ onSelect, onTakePhoto }: SearchProps): ReactNode {
+  const [query, setQuery] = useState("");
+  const { status, items } = useCatalogueSearch(query);
+  const detail =
+    items.length < MAX_RESULT_COUNT ? String(items.length) : `First ${items.length}. Add a word.`;
+  return (
+    <>
+      <View style={[layout.column, styles.field]}>
+        <SearchField
+          label="Search catalogues"
+          placeholder="Words or product code"
+          value={query}
+          onChangeText={setQuery}
+          autoFocus
+        />
+        <CatalogueNotice />
+      </View>
+      <GroupedList
+        sections={[{ title: "Ex GST, as of last sync", detail, items }]}
+        getKey={getProductKey}
+        renderRow={(item) => (
+          <Row
+            title={item.description}
+            subtitle={joinDetails(item.supplierName, item.sku)}
+            trailing={<ItemPrice item={item} />}
+            onPress={() => onSelect(item)}
+          />
+        )}
+        emptyState={<NoItems query={query} status={status} onTakePhoto={onTakePhoto} />}
+        renderScrollComponent={useBottomSheetScrollableCreator()}
+      />
+    </>
+  );
+}
+
+export function CatalogueSearchSheet({
+  isOpen,
+  onClose,
+  ...searchProps
+}: SearchProps & { isOpen: boolean; onClose: () => void }): ReactNode {
+  return (
+    <Sheet title="Search the catalogues" size="tall" isOpen={isOpen} onClose={onClose}>
+      <CatalogueSearch {...searchProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: PAGE_MARGIN },
+});

@@ -1,0 +1,35 @@
+import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
+import type { ReactNode } from "react";
+import { useController } from "react-hook-form";
+
+import { Field } from "../ui/Field";
+import { FormTextField } from "../ui/FormTextField";
+import type { Product } from "./products";
+import { QuantityStepper } from "./QuantityStepper";
+import type { LineForm } from "./useLineForm";
+
+interface LineFieldsProps {
+  control: LineForm["control"];
+  product: Pick<Product, "unitPriceCents" | "unitsPerPrice">;
+}
+
+/** The quantity, and for an unpriced product the worker's description of it. */
+export function LineFields({ control, product }: LineFieldsProps): ReactNode {
+  const { field } = useController({ control, name: "qty" });
+  return (
+    <>
+      {product.unitPriceCents === null && (
+        <FormTextField
+          control={control}
+          name="description"
+          label="Description"
+          placeholder="Brass elbow 20 mm"
+          maxLength={MAX_DESCRIPTION_LENGTH}
+        />
+      )}
+      <Field label="Quantity">
+        <QuantityStepper text={field.value} onChangeText={field.onChange} product={product} />
+      </Field>
+    </>
+  );
+}

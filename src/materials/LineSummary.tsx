@@ -1,0 +1,27 @@
+import { formatBarcode } from "@utebook/domain/barcodes";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { MaterialLine } from "../entities/materials";
+import { Text } from "../ui/Text";
+import { joinDetails } from "../ui/textFormats";
+import { formatPriceNote } from "./lineLabels";
+
+export function LineSummary({ line }: { line: MaterialLine }): ReactNode {
+  const source = joinDetails(line.supplierName, line.sku || formatBarcode(line.barcode ?? ""));
+  return (
+    <View>
+      <Text role="heading" variant="heading">
+        {line.description}
+      </Text>
+      {source !== "" && (
+        <Text variant="secondary" color="muted">
+          {source}
+        </Text>
+      )}
+      <Text variant="secondary" color="muted">
+        {formatPriceNote(line)}
+      </Text>
+    </View>
+  );
+}

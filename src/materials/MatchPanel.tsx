@@ -1,0 +1,82 @@
+import { formatQuantity, parseQuantity } from "@utebook/domain/quantity";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { StorefrontIcon } from "phosphor-react-native/src/icons/Storefront";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { MaterialLine } from "../entities/materials";
+import { Button } from "../ui/Button";
+import { Chip } from "../ui/Chip";
+import { Columns } from "../ui/Columns";
+import { layout } from "../ui/layout";
+import { navigateBack } from "../ui/navigation";
+import { Text } from "../ui/Text";
+import { formatCount } from "../ui/textFormats";
+import { useAnnouncement } from "../ui/useAnnouncement";
+import { formatLineQuantity } from "./lineLabels";
+import { LineSummary } from "./LineSummary";
+import { QuantityStepper } from "./QuantityStepper";
+import { useLineActions } from "./useMaterials";
+
+interface MatchPanelProps {
+  line: MaterialLine;
+  offerCount: number;
+  /** The number of lines added or raised since the scanner opened. */
+  addedCount: number;
+  onChangeSupplier: () => void;
+}
+
+/** The line that the last scan saved. Each valid quantity is saved at once. */
+export function MatchPanel({
+  line,
+  offerCount,
+  addedCount,
+  onChangeSupplier,
+}: MatchPanelProps): ReactNode {
+  const { updateLine, removeLine } = useLineActions();
+  const [enteredText, setEnteredText] = useState<string | null>(null);
+  const quantityText = enteredText ?? formatQuantity(line.qty);
+  useAnnouncement(`${line.description}, ${formatLineQuantity(line)}`);
+
+  async function changeQuantity(text: string): Promise<void> {
+    setEnteredText(text);
+    const qty = parseQuantity(text);
+    if (qty !== null && !(await updateLine(line.id, { qty }))) {
+      setEnteredText(null);
+    }
+  }
+
+  return (
+    <>
+      <View style={[layout.wrappingRow, styles.status]}>
+        <Chip label={offerCount > 0 ? "In catalogue" : "Added"} icon={CheckIcon} tone="success" />
+        {offerCount > 1 && !line.isPricedByOffice && (
+          <Button
+            label="Change supplier"
+            variant="secondary"
+            size="compact"
+            icon={StorefrontIcon}
+            onPress={onChangeSupplier}
+          />
+        )}
+      </View>
+      <LineSummary line={line} />
+      <QuantityStepper text={quantityText} onChangeText={changeQuantity} product={line} />
+      <Columns minWidth={110}>
+        <Button label="Remove" variant="secondary" onPress={() => removeLine(line)} />
+        <Button
+          label="Done"
+          isDisabled={parseQuantity(quantityText) === null}
+          onPress={navigateBack}
+        />
+      </Columns>
+      <Text variant="secondary" color="muted" isCentered>
+        {formatCount(addedCount, "item")} added. Scan the next one any time.
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: "center", justifyContent: "space-between" },
+});

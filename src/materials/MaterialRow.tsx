@@ -1,0 +1,129 @@
+import { getLineTotalCents } from "@utebook/domain/lineTotal";
+import { formatCents } from "@utebook/domain/money";
+import { router } from "expo-router";
+import { BarcodeIcon } from "phosphor-react-native/src/icons/Barcode";
+import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
+import { PackageIcon } from "phosphor-react-native/src/icons/Package";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import type { LocalMaterialLine } from "../entities/materials";
+import { getPhotoFileName } from "../entities/photo";
+import { AttachmentThumbnail } from "../photos/AttachmentThumbnail";
+import { useSession } from "../session/contexts";
+import { Icon } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { layout } from "../ui/layout";
+import { Row } from "../ui/Row";
+import { SyncStateIcon } from "../ui/SyncStateChip";
+import { Text } from "../ui/Text";
+import { joinDetails } from "../ui/textFormats";
+import { useColors } from "../ui/theme";
+import { canEditLine } from "./jobMaterials";
+import { formatLineAuthor, formatLineQuantity } from "./lineLabels";
+import { UnpricedChip } from "./UnpricedChip";
+import { useLineActions } from "./useMaterials";
+
+interface LineProps {
+  line: LocalMaterialLine;
+}
+
+const ACTION_WIDTH = 112;
+
+function LineTile({ line }: LineProps): ReactNode {
+  if (line.status === "invoiced") {
+    return <IconTile icon={LockKeyIcon} />;
+  }
+  if (line.photoId !== null) {
+    return (
+      <AttachmentThumbnail fileName={getPhotoFileName(line.photoId)} fallbackIcon={CameraIcon} />
+    );
+  }
+  return <IconTile icon={line.barcode === null ? PackageIcon : BarcodeIcon} />;
+}
+
+function LineAmount({ line }: LineProps): ReactNode {
+  return (
+    <View style={[layout.tightRow, styles.amount]}>
+      <SyncStateIcon syncState={line.rejection ? "rejected" : line.syncState} />
+      <View style={layout.shrink}>
+        {line.unitPriceCents === null ? (
+          <UnpricedChip />
+        ) : (
+          <Text
+            variant="strong"
+            color={line.status === "invoiced" ? "muted" : "text"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatCents(getLineTotalCents(line))}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Screen readers skip this; they remove a line on its own screen. */
+function RemoveAction(): ReactNode {
+  const backgroundColor = useColors().dangerSurface;
+  return (
+    <View aria-hidden style={[layout.center, styles.action, { backgroundColor }]}>
+      <Icon icon={TrashIcon} color="danger" weight="bold" />
+      <Text variant="caption" color="danger">
+        Remove
+      </Text>
+    </View>
+  );
+}
+
+export function MaterialRow({ line }: LineProps): ReactNode {
+  const { workerId } = useSession();
+  const { removeLine } = useLineActions();
+  const backgroundColor = useColors().surface;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const row = (
+    <Row
+      title={line.description}
+      subtitle={joinDetails(
+        formatLineQuantity(line),
+        line.status === "invoiced" && "Invoiced",
+        line.addedByWorkerId !== workerId && `Added by ${formatLineAuthor(line)}`,
+      )}
+      leading={<LineTile line={line} />}
+      trailing={<LineAmount line={line} />}
+      onPress={() => router.navigate(`/material/${line.id}`)}
+    />
+  );
+
+  async function handleSwipe(): Promise<void> {
+    if (!(await removeLine(line))) {
+      swipeableRef.current?.close();
+    }
+  }
+
+  if (!canEditLine(line, workerId)) {
+    return row;
+  }
+  return (
+    // The list recycles rows, so the key stops a swipe from carrying over to another line.
+    <Swipeable
+      key={line.id}
+      ref={swipeableRef}
+      overshootRight={false}
+      childrenContainerStyle={{ backgroundColor }}
+      renderRightActions={() => <RemoveAction />}
+      onSwipeableOpen={handleSwipe}
+    >
+      {row}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { maxWidth: "45%" },
+  action: { width: ACTION_WIDTH, gap: 2 },
+});

@@ -1,0 +1,132 @@
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { CodeFormat, ScannedCode } from "../device/camera";
+import { useServices } from "../device/ServicesContext";
+import type { CameraPermission } from "../device/useCameraPermission";
+import { Button } from "../ui/Button";
+import { CameraDenied } from "../ui/CameraDenied";
+import { StackHeader } from "../ui/Header";
+import { IconButton } from "../ui/IconButton";
+import { layout } from "../ui/layout";
+import { ScanFrame } from "../ui/ScanFrame";
+import { type ColorName, GAP, PAGE_MARGIN, RADIUS, useColors } from "../ui/theme";
+import { ToastOutlet } from "../ui/Toast";
+
+interface ScannerLayoutProps {
+  title: string;
+  permission: CameraPermission;
+  frameColor: ColorName;
+  onCodeScanned: (code: ScannedCode) => void;
+  onSearch: () => void;
+  /** The content of the panel below the viewfinder. */
+  children: ReactNode;
+}
+
+const CODE_FORMATS: CodeFormat[] = ["ean13", "ean8", "upc_a", "upc_e", "itf14", "code128"];
+// About 2×, which lets a small code fill the frame from beyond the lens's closest focus.
+const CLOSE_UP_ZOOM = 0.2;
+
+export function isCameraDenied({ state }: CameraPermission): boolean {
+  return state === "blocked" || state === "requestable";
+}
+
+/** A full-screen camera with its controls, above a panel that stays clear of the keyboard. */
+export function ScannerLayout({
+  title,
+  permission,
+  frameColor,
+  onCodeScanned,
+  onSearch,
+  children,
+}: ScannerLayoutProps): ReactNode {
+  const { camera } = useServices();
+  const { background: backgroundColor, border: borderColor, scrim } = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isZoomedIn, setIsZoomedIn] = useState(false);
+  const hasCamera = permission.state === "granted";
+  const paddingTop = Math.max(insets.top, GAP);
+  const paddingBottom = Math.max(insets.bottom, GAP);
+
+  return (
+    <View style={[layout.fill, { backgroundColor }]}>
+      {isFocused && <StatusBar style="light" />}
+      {isFocused && hasCamera && (
+        <camera.View
+          codeFormats={CODE_FORMATS}
+          isTorchOn={isTorchOn}
+          zoom={isZoomedIn ? CLOSE_UP_ZOOM : 0}
+          onCodeScanned={onCodeScanned}
+        />
+      )}
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <View style={{ paddingTop, backgroundColor: hasCamera ? scrim : backgroundColor }}>
+          <StackHeader title={title} exit="close">
+            <IconButton icon={MagnifyingGlassIcon} label="Search by name" onPress={onSearch} />
+            {hasCamera && (
+              <IconButton
+                icon={FlashlightIcon}
+                label={isTorchOn ? "Turn torch off" : "Turn torch on"}
+                variant={isTorchOn ? "accent" : "filled"}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            )}
+          </StackHeader>
+        </View>
+        <View style={layout.fill}>
+          {isCameraDenied(permission) ? (
+            <ScrollView contentContainerStyle={styles.denied}>
+              <CameraDenied permission={permission} message="Utebook needs it to scan barcodes." />
+            </ScrollView>
+          ) : (
+            <View style={[layout.fill, layout.center, styles.viewfinder]}>
+              <ScanFrame aspectRatio={1.8} color={frameColor} />
+              <Button
+                label={isZoomedIn ? "2×" : "1×"}
+                accessibilityLabel={isZoomedIn ? "Zoom out" : "Zoom in"}
+                variant={isZoomedIn ? "primary" : "secondary"}
+                size="compact"
+                style={styles.zoom}
+                onPress={() => setIsZoomedIn(!isZoomedIn)}
+              />
+            </View>
+          )}
+          <View style={styles.toast}>
+            <ToastOutlet />
+          </View>
+        </View>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.panel, { backgroundColor, borderColor }]}
+          contentContainerStyle={[layout.column, styles.panelContent, { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  denied: { paddingHorizontal: PAGE_MARGIN, paddingBottom: GAP },
+  viewfinder: { overflow: "hidden" },
+  zoom: { position: "absolute", right: PAGE_MARGIN, bottom: GAP },
+  toast: { position: "absolute", left: PAGE_MARGIN, right: PAGE_MARGIN, bottom: 8 },
+  panel: {
+    flexGrow: 0,
+    maxHeight: "62%",
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  panelContent: { paddingHorizontal: PAGE_MARGIN, paddingTop: 20 },
+});

@@ -1,0 +1,109 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { useCameraPermission } from "../device/useCameraPermission";
+import { formatJobNumber } from "../jobs/jobLabels";
+import { PaletteContext } from "../ui/theme";
+import { CatalogueSearchSheet } from "./CatalogueSearchSheet";
+import { MatchPanel } from "./MatchPanel";
+import { NoMatchPanel } from "./NoMatchPanel";
+import type { CatalogueItem } from "./products";
+import { ReadyPanel } from "./ReadyPanel";
+import { isCameraDenied, ScannerLayout } from "./ScannerLayout";
+import { SupplierSheet } from "./SupplierSheet";
+import { useJobLines, useRouteJob } from "./useMaterials";
+import { useScanner } from "./useScanner";
+
+export function ScannerScreen(): ReactNode {
+  const job = useRouteJob();
+  const permission = useCameraPermission();
+  const scanner = useScanner(job.id);
+  const { addedLines, unknownBarcode } = scanner;
+  const [openSheet, setOpenSheet] = useState<"search" | "supplier" | null>(null);
+  const scannedLines = useJobLines(job.id).filter(
+    ({ id, status }) => status === "draft" && addedLines.some(({ lineId }) => lineId === id),
+  );
+  const line = scannedLines.find(({ id }) => id === addedLines.at(-1)?.lineId);
+  const offers = addedLines.at(-1)?.offers ?? [];
+  const openSearch = (): void => setOpenSheet("search");
+
+  function closeSheet(): void {
+    Keyboard.dismiss();
+    setOpenSheet(null);
+  }
+
+  function selectItem(item: CatalogueItem): void {
+    // A closing sheet can still be tapped, which would add the item twice.
+    if (openSheet === "search") {
+      closeSheet();
+      scanner.addItem(item);
+    }
+  }
+
+  function openPhotoForm(): void {
+    closeSheet();
+    scanner.clearUnknownBarcode();
+    const params = { jobId: job.id, barcode: unknownBarcode ?? "" };
+    router.navigate({ pathname: "/material/photo", params });
+  }
+
+  function renderPanel(): ReactNode {
+    if (unknownBarcode !== null) {
+      return (
+        <NoMatchPanel
+          barcode={unknownBarcode}
+          onTakePhoto={openPhotoForm}
+          onSearch={openSearch}
+          onScanAgain={scanner.clearUnknownBarcode}
+        />
+      );
+    }
+    return line ? (
+      <MatchPanel
+        key={addedLines.length}
+        line={line}
+        offerCount={offers.length}
+        addedCount={scannedLines.length}
+        onChangeSupplier={() => setOpenSheet("supplier")}
+      />
+    ) : (
+      <ReadyPanel
+        isCameraDenied={isCameraDenied(permission)}
+        onTakePhoto={openPhotoForm}
+        onSearch={openSearch}
+        onScan={scanner.addBarcode}
+      />
+    );
+  }
+
+  return (
+    <PaletteContext value="dark">
+      <ScannerLayout
+        title={`Add to ${formatJobNumber(job)}`}
+        permission={permission}
+        frameColor={unknownBarcode === null ? "accent" : "warning"}
+        onCodeScanned={(code) =>
+          scanner.handleCode(code, openSheet !== null || Keyboard.isVisible())
+        }
+        onSearch={openSearch}
+      >
+        {renderPanel()}
+      </ScannerLayout>
+      <CatalogueSearchSheet
+        isOpen={openSheet === "search"}
+        onClose={closeSheet}
+        onSelect={selectItem}
+        onTakePhoto={openPhotoForm}
+      />
+      {line && (
+        <SupplierSheet
+          line={line}
+          offers={offers}
+          isOpen={openSheet === "supplier"}
+          onClose={closeSheet}
+        />
+      )}
+    </PaletteContext>
+  );
+}

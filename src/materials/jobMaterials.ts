@@ -1,0 +1,122 @@
+import { CATALOGUE_RECORD_ID } from "@utebook/domain/catalogueShards";
+import { compareStrings } from "@utebook/domain/collections";
+import { addQuantity, MAX_QUANTITY } from "@utebook/domain/quantity";
+import { Mutex } from "async-mutex";
+
+import type { DeviceServices } from "../device/services";
+import { type Job, jobEntity } from "../entities/job";
+import { catalogueEntity, type MaterialLine, materialLineEntity } from "../entities/materials";
+import { workerEntity } from "../entities/worker";
+import { resolveJob } from "../jobs/jobLabels";
+import type { Session } from "../session/session";
+import {
+  type CatalogueItem,
+  compareUnitPrices,
+  getProductKey,
+  type Product,
+  toCatalogueItems,
+} from "./products";
+
+export interface AddedLine {
+  lineId: string;
+  /** Every supplier's item with the line's barcode, cheapest first. */
+  offers: CatalogueItem[];
+}
+
+type NewLine = Product & Pick<MaterialLine, "id" | "qty" | "photoId">;
+
+export function canEditLine(line: MaterialLine, workerId: string): boolean {
+  return line.status === "draft" && line.addedByWorkerId === workerId;
+}
+
+/** Returns the lines of a job and of the jobs merged into it, latest first. */
+export function listJobLines<TLine extends MaterialLine>(
+  lines: readonly TLine[],
+  jobs: ReadonlyMap<string, Job>,
+  jobId: string,
+): TLine[] {
+  return lines
+    .filter((line) => resolveJob(jobs, line.jobId).id === jobId)
+    .sort((left, right) => compareStrings(right.addedAt, left.addedAt));
+}
+
+/** Adds products to one job. Adding one again raises the quantity of the worker's draft line. */
+export class JobMaterials {
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly session: Pick<Session, "catalogue" | "records" | "workerId">,
+    private readonly services: Pick<DeviceServices, "clock" | "random">,
+    private readonly jobId: string,
+  ) {}
+
+  /** Adds the cheapest item with a normalised `barcode`. Returns null when it is unknown. */
+  addBarcode(barcode: string): Promise<AddedLine | null> {
+    return this.mutex.runExclusive(async () => {
+      const offers = await this.listOffers(barcode);
+      const [cheapestOffer] = offers;
+      const draftLine = this.listDraftLines().find(
+        (line) => line.barcode?.toLowerCase() === barcode.toLowerCase(),
+      );
+      if (draftLine) {
+        return { lineId: await this.raiseQuantity(draftLine), offers };
+      }
+      return cheapestOffer ? { lineId: await this.createLine(cheapestOffer), offers } : null;
+    });
+  }
+
+  addItem(item: CatalogueItem): Promise<AddedLine> {
+    return this.mutex.runExclusive(async () => {
+      const offers = item.barcode === null ? [] : await this.listOffers(item.barcode);
+      const draftLine = this.listDraftLines().find(
+        (line) => getProductKey(line) === getProductKey(item),
+      );
+      const lineId = await (draftLine ? this.raiseQuantity(draftLine) : this.createLine(item));
+      return { lineId, offers };
+    });
+  }
+
+  saveNewLine(line: NewLine): Promise<void> {
+    const { records, workerId } = this.session;
+    return records.saveRecord(materialLineEntity, {
+      ...line,
+      jobId: this.jobId,
+      addedAt: this.services.clock.getCurrentTime(),
+      addedByWorkerId: workerId,
+      addedByName: records.findRecord(workerEntity, workerId)?.displayName ?? "",
+      isPricedByOffice: false,
+      status: "draft",
+    });
+  }
+
+  private async listOffers(barcode: string): Promise<CatalogueItem[]> {
+    const { catalogue, records } = this.session;
+    return toCatalogueItems(
+      await catalogue.findItems(barcode),
+      records.findRecord(catalogueEntity, CATALOGUE_RECORD_ID),
+    ).sort(compareUnitPrices);
+  }
+
+  private listDraftLines(): MaterialLine[] {
+    const { records, workerId } = this.session;
+    return listJobLines(
+      records.listRecords(materialLineEntity).filter((line) => canEditLine(line, workerId)),
+      records.getView(jobEntity).getValue(),
+      this.jobId,
+    );
+  }
+
+  private async createLine(item: CatalogueItem): Promise<string> {
+    const id = this.services.random.createUuid();
+    await this.saveNewLine({ ...item, id, qty: 1, photoId: null });
+    return id;
+  }
+
+  private async raiseQuantity({ id }: MaterialLine): Promise<string> {
+    await this.session.records.updateRecord(materialLineEntity, id, (line) => ({
+      ...line,
+      qty: Math.min(addQuantity(line.qty, 1), MAX_QUANTITY),
+    }));
+    return id;
+  }
+}

@@ -1,0 +1,30 @@
+import { formatCents } from "@utebook/domain/money";
+import { formatQuantity } from "@utebook/domain/quantity";
+import { formatUnitPrice, isCountedUnit } from "@utebook/domain/unitPrice";
+
+import type { MaterialLine } from "../entities/materials";
+
+/** `3 × $14.50`, `3 m × $13.95`, `8 × $12.50 per 100`, or `2 each` without a price */
+export function formatLineQuantity(line: MaterialLine): string {
+  const { unit, unitPriceCents, unitsPerPrice } = line;
+  const quantity = formatQuantity(line.qty);
+  if (unitPriceCents === null) {
+    return `${quantity} ${unit}`;
+  }
+  const price =
+    unitsPerPrice === 1
+      ? formatCents(unitPriceCents)
+      : formatUnitPrice({ ...line, unitPriceCents });
+  return `${isCountedUnit(unit) ? quantity : `${quantity} ${unit}`} × ${price}`;
+}
+
+export function formatPriceNote(line: MaterialLine): string {
+  const { unitPriceCents } = line;
+  return unitPriceCents === null
+    ? "The office will price it."
+    : `${formatUnitPrice({ ...line, unitPriceCents })} ex GST, as of last sync`;
+}
+
+export function formatLineAuthor(line: MaterialLine): string {
+  return line.addedByWorkerId === null ? "the office" : line.addedByName;
+}

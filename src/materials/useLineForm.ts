@@ -1,0 +1,17 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { parseQuantity } from "@utebook/domain/quantity";
+import { useForm, type UseFormReturn } from "react-hook-form";
+import { z } from "zod";
+
+const lineFormSchema = z.object({
+  description: z.string().trim().min(1, "Say what it is, so that the office can price it."),
+  qty: z.string().transform(parseQuantity).pipe(z.number()),
+});
+
+export type LineFormValues = z.input<typeof lineFormSchema>;
+export type LineFormOutput = z.output<typeof lineFormSchema>;
+export type LineForm = UseFormReturn<LineFormValues, unknown, LineFormOutput>;
+
+export function useLineForm(defaultValues: LineFormValues): LineForm {
+  return useForm({ resolver: zodResolver(lineFormSchema), defaultValues, mode: "onTouched" });
+}
