@@ -1,0 +1,188 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { SAMPLE_CATALOGUE_RECORD } from "../../src/sample/sampleMaterials";
+import { CAFE_JOB, toInstant, WORKER } from "../factories";
+import {
+  enterText,
+  pressButton,
+  pressText,
+  scanCode,
+  setPhoneOffline,
+  setPhoneTime,
+} from "../screens/interactions";
+import { renderPairedApp, renderSampleApp, runSync } from "../screens/renderApp";
+
+const BALL_VALVE_BARCODE = "9312345000012";
+
+const TAPE_LINE = {
+  id: "0b0f6f0a-6a53-4f0e-9d6b-1c1f1f4a2001",
+  jobId: CAFE_JOB.id,
+  barcode: null,
+  photoId: null,
+  description: "Thread tape",
+  qty: 2,
+  unit: "each",
+  unitPriceCents: 120,
+  unitsPerPrice: 1,
+  supplierName: "Bayside Plumbing Supplies",
+  sku: "TT12",
+  addedAt: toInstant("07:30"),
+  isPricedByOffice: false,
+  addedByWorkerId: WORKER.id,
+  addedByName: WORKER.displayName,
+  status: "draft",
+};
+
+async function renderJob(records = {}) {
+  const app = await renderPairedApp({
+    records: { catalogue: [SAMPLE_CATALOGUE_RECORD], ...records },
+    initialUrl: `/job/${CAFE_JOB.id}`,
+  });
+  await runSync(app.phone);
+  return app;
+}
+
+async function renderScanner() {
+  const app = await renderJob();
+  await pressButton("Add material");
+  return app;
+}
+
+describe("the scanner", () => {
+  it("acceptance 5: prices a scan from the offline cache and updates the total", async () => {
+    const { phone } = await renderScanner();
+    await setPhoneOffline(phone, true);
+
+    await scanCode(phone, BALL_VALVE_BARCODE, "ean13");
+    expect(await screen.findByText("$14.50 each ex GST, as of last sync")).toBeVisible();
+    await enterText("Quantity", "3");
+    await pressButton("Done");
+
+    expect(await screen.findByRole("button", { name: "3 × $14.50" })).toHaveTextContent(/\$43\.50/);
+  });
+
+  it("acceptance 6: saves an unknown barcode with a photo and no price", async () => {
+    const { phone, server } = await renderScanner();
+    server.routes["PUT /photos/:id"] = () => ({ status: 204 });
+    phone.device.supplyPhoto({ uri: "data:image/jpeg;base64,AAAA", width: 4, height: 3 });
+
+    await scanCode(phone, "9312345678907", "ean13");
+    expect(await screen.findByText("Not in catalogues, take a photo?")).toBeVisible();
+    await pressButton("Photo instead");
+    await screen.findByRole("button", { name: "Retake" });
+    await enterText("Description", "Brass elbow");
+    await pressButton("Add to job");
+    await screen.findByText("Added Brass elbow");
+    await runSync(phone);
+    await runSync(phone);
+
+    const { payload } = server.receivedItems.at(-1);
+    expect(payload).toMatchObject({ barcode: "09312345678907", unitPriceCents: null });
+    expect(server.requestLog).toContain(`PUT /photos/${payload.photoId}`);
+  });
+
+  it("counts a held code once, and raises the same line when it is scanned later", async () => {
+    const { phone } = await renderScanner();
+
+    await scanCode(phone, BALL_VALVE_BARCODE);
+    await scanCode(phone, BALL_VALVE_BARCODE);
+    await setPhoneTime(phone, "08:01");
+    await scanCode(phone, `]C1010${BALL_VALVE_BARCODE}`);
+    await pressButton("Done");
+
+    expect(await screen.findByText("2 × $14.50")).toBeVisible();
+  });
+
+  it("lets the worker choose between suppliers", async () => {
+    const { phone } = await renderScanner();
+
+    await scanCode(phone, "9312345000043");
+    await pressButton("Change supplier");
+    await pressText("Westgate Trade Centre");
+
+    expect(await screen.findByText("$91.25 each ex GST, as of last sync")).toBeVisible();
+  });
+
+  it("adds an item by search when the camera is denied", async () => {
+    const { phone } = await renderJob();
+    phone.device.setCameraPermission("blocked");
+
+    await pressButton("Add material");
+    await screen.findByText("The camera is turned off");
+    await pressButton("Search");
+    await enterText("Search catalogues", "tube 15mm");
+    await pressText("Copper tube 15 mm");
+    await enterText("Quantity", "2.5");
+
+    expect(screen.getByText("$34.88")).toBeVisible();
+  });
+
+  it("opens from Time while clocked on, with sample barcodes in sample mode", async () => {
+    await renderSampleApp();
+
+    await pressButton("Clock on");
+    await pressButton("Scan part");
+    await pressButton("Saddle clip");
+    await enterText("Quantity", "8");
+
+    expect(screen.getByText("$12.50 per 100 ex GST, as of last sync")).toBeVisible();
+    expect(screen.getByText("$1.00")).toBeVisible();
+  });
+});
+
+describe("a job's materials", () => {
+  it("acceptance 7: disables the controls of an invoiced line", async () => {
+    await renderJob({ materialLine: [{ ...TAPE_LINE, status: "invoiced" }] });
+
+    await pressText("Thread tape");
+
+    expect(await screen.findByLabelText("Quantity")).toBeDisabled();
+    for (const name of ["Increase quantity", "Decrease quantity", "Save", "Remove from job"]) {
+      expect(screen.getByRole("button", { name })).toBeDisabled();
+    }
+  });
+
+  it("reloads a removed line with a notice when the office has invoiced it", async () => {
+    const { phone, server } = await renderJob({ materialLine: [TAPE_LINE] });
+    server.publishRecord("materialLine", { ...TAPE_LINE, status: "invoiced" });
+    server.refuseItems({ reason: "locked", message: "The office invoiced this line." });
+
+    await pressText("Thread tape");
+    await pressButton("Remove from job");
+    await runSync(phone);
+
+    expect(await screen.findByText("2 × $1.20 · Invoiced")).toBeVisible();
+    expect(screen.getByText("The office invoiced this line.")).toBeVisible();
+  });
+
+  it("restores a swiped line with Undo", async () => {
+    await renderJob({ materialLine: [TAPE_LINE] });
+    const swipeable = screen.UNSAFE_root.find((node) => node.props.onSwipeableOpen);
+
+    await act(() => swipeable.props.onSwipeableOpen());
+    await screen.findByText("No materials yet");
+    await pressButton("Undo");
+
+    expect(await screen.findByText("2 × $1.20")).toBeVisible();
+  });
+
+  it("refuses a quantity of zero", async () => {
+    const { phone, server } = await renderJob({ materialLine: [TAPE_LINE] });
+
+    await pressText("Thread tape");
+    await enterText("Quantity", "0");
+    await pressButton("Save");
+    await runSync(phone);
+
+    expect(screen.getByText(/^Enter a quantity above zero/)).toBeVisible();
+    expect(server.receivedItems).toEqual([]);
+  });
+
+  it("calls the customer", async () => {
+    const { phone } = await renderJob({ job: [{ ...CAFE_JOB, customerPhone: "(03) 5550 0142" }] });
+
+    await pressButton("Call (03) 5550 0142");
+
+    expect(phone.services.system.openUrl).toHaveBeenCalledWith("tel:0355500142");
+  });
+});
