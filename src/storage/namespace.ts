@@ -1,26 +1,34 @@
-import type { FileStore, KeyValueStorage } from "../device/persistence";
+import type { FileStore, KeyValueStorage, SecureStore } from "../device/persistence";
 import type { DeviceServices } from "../device/services";
+import { IndexedSecureStore } from "./indexedSecureStore";
 
-type PersistenceServices = Pick<DeviceServices, "storage" | "files">;
+type PersistenceServices = Pick<DeviceServices, "storage" | "secureStore" | "files">;
 
-/** The keys and files of one worker at one computer, or of sample mode. */
+/** The keys, secrets and files of one worker at one computer, or of sample mode. */
 export interface Namespace {
   name: string;
   storage: KeyValueStorage;
+  /** Write through `IndexedSecureStore`, or `deleteNamespace` cannot find the item. */
+  secureStore: SecureStore;
   files: FileStore;
   /** Makes every later call fail, so that a request still in flight cannot write. */
   close(): void;
 }
 
-export function openNamespace({ storage, files }: PersistenceServices, name: string): Namespace {
+export function openNamespace(
+  { storage, secureStore, files }: PersistenceServices,
+  name: string,
+): Namespace {
   const prefix = `${name}/`;
+  // A secure store key cannot contain a slash.
+  const securePrefix = `${name}.`;
   let isClosed = false;
 
-  function addPrefix(keyOrPath: string): string {
+  function addPrefix(keyOrPath: string, keyPrefix = prefix): string {
     if (isClosed) {
       throw new Error(`namespace ${name} is closed`);
     }
-    return prefix + keyOrPath;
+    return keyPrefix + keyOrPath;
   }
 
   // AsyncStorage rejects an empty batch, so each batch operation checks its length.
@@ -30,7 +38,8 @@ export function openNamespace({ storage, files }: PersistenceServices, name: str
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     },
     async multiGet(keys) {
-      const entries = keys.length > 0 ? await storage.multiGet(keys.map(addPrefix)) : [];
+      const entries =
+        keys.length > 0 ? await storage.multiGet(keys.map((key) => addPrefix(key))) : [];
       return entries.map(([key, text]) => [key.slice(prefix.length), text]);
     },
     async multiSet(entries) {
@@ -40,9 +49,15 @@ export function openNamespace({ storage, files }: PersistenceServices, name: str
     },
     async multiRemove(keys) {
       if (keys.length > 0) {
-        await storage.multiRemove(keys.map(addPrefix));
+        await storage.multiRemove(keys.map((key) => addPrefix(key)));
       }
     },
+  };
+
+  const namespacedSecureStore: SecureStore = {
+    getItem: async (key) => secureStore.getItem(addPrefix(key, securePrefix)),
+    setItem: async (key, value) => secureStore.setItem(addPrefix(key, securePrefix), value),
+    deleteItem: async (key) => secureStore.deleteItem(addPrefix(key, securePrefix)),
   };
 
   const namespacedFiles: FileStore = {
@@ -59,11 +74,18 @@ export function openNamespace({ storage, files }: PersistenceServices, name: str
     isClosed = true;
   }
 
-  return { name, storage: namespacedStorage, files: namespacedFiles, close };
+  return {
+    name,
+    storage: namespacedStorage,
+    secureStore: namespacedSecureStore,
+    files: namespacedFiles,
+    close,
+  };
 }
 
 export async function deleteNamespace(services: PersistenceServices, name: string): Promise<void> {
-  const { storage } = openNamespace(services, name);
+  const { storage, secureStore } = openNamespace(services, name);
+  await new IndexedSecureStore(secureStore).deleteItemsExcept([]);
   await services.files.deleteDirectory(name);
   await storage.multiRemove(await storage.getAllKeys());
 }

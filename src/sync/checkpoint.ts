@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { z } from "zod";
 
 import type { KeyValueStorage } from "../device/persistence";
@@ -12,6 +13,8 @@ const checkpointSchema = z.object({
   /** The entities that the app knew while it reached `cursor`. It skipped any others. */
   entityNames: z.array(z.string()),
   lastSyncAt: z.string().nullable(),
+  /** True from the recovery from a restored backup until the worker acknowledges it. */
+  hasUnacknowledgedRestore: z.boolean(),
 });
 
 export type Checkpoint = z.infer<typeof checkpointSchema>;
@@ -22,6 +25,7 @@ const CHECKPOINT_ID = "records";
 export class CheckpointStore {
   readonly checkpoint: Observable<Checkpoint>;
   private readonly store: ValueStore<Checkpoint>;
+  private readonly mutex = new Mutex();
 
   constructor(storage: KeyValueStorage, entities: EntityDefinition[]) {
     const entityNames = entities.map((entity) => entity.name);
@@ -30,6 +34,7 @@ export class CheckpointStore {
       cursor: 0,
       entityNames,
       lastSyncAt: null,
+      hasUnacknowledgedRestore: false,
     });
     this.store = new ValueStore({ storage, name: "checkpoint", schema: checkpointSchema });
   }
@@ -47,9 +52,11 @@ export class CheckpointStore {
     }
   }
 
-  async updateCheckpoint(changes: Partial<Checkpoint>): Promise<void> {
-    const checkpoint = { ...this.checkpoint.getValue(), ...changes };
-    await this.store.writeValues([[CHECKPOINT_ID, checkpoint]]);
-    this.checkpoint.setValue(checkpoint);
+  updateCheckpoint(changes: Partial<Checkpoint>): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const checkpoint = { ...this.checkpoint.getValue(), ...changes };
+      await this.store.writeValues([[CHECKPOINT_ID, checkpoint]]);
+      this.checkpoint.setValue(checkpoint);
+    });
   }
 }

@@ -4,6 +4,7 @@ import type { RecordChange } from "../api/types";
 import type { KeyValueStorage } from "../device/persistence";
 import { ValueStore } from "../storage/valueStore";
 import type { BaseRecord, EntityDefinition } from "./entityDefinition";
+import { splitSecureFields } from "./secureFields";
 
 /** The office's copy of a record. A null `record` is a tombstone. */
 export interface ConfirmedRecord extends Omit<RecordChange, "entity"> {
@@ -72,7 +73,7 @@ export class ConfirmedRecords {
       const shardIndex = this.shardIndexes.get(entityId) ?? lastShardIndex;
       this.shardIndexes.set(entityId, shardIndex);
       const shard = changedShards.get(shardIndex) ?? new Map(this.shards.get(shardIndex));
-      const parsedRecord = record === null ? null : this.entity.schema.parse(record);
+      const parsedRecord = record === null ? null : this.parseRecord(record);
       shard.set(entityId, { entityId, changeIds, isWritable, record: parsedRecord });
       changedShards.set(shardIndex, shard);
     }
@@ -83,6 +84,11 @@ export class ConfirmedRecords {
     for (const [index, shard] of changedShards) {
       this.setShard(index, shard);
     }
+  }
+
+  private parseRecord(record: unknown): BaseRecord {
+    const { schema, secureFields } = this.entity;
+    return splitSecureFields(schema.parse(record), secureFields).publicRecord;
   }
 
   private setShard(index: number, shard: Map<string, ConfirmedRecord>): void {

@@ -14,6 +14,11 @@ export interface EntityDefinition<TRecord extends BaseRecord = BaseRecord> {
   name: EntityName;
   /** Parses a record from the office, from storage or from a screen, and strips other fields. */
   schema: z.ZodType<TRecord>;
+  /**
+   * Optional fields that are kept only in the secure store, and only until the office accepts them.
+   * Screens never read them back. A save that omits one keeps the value that is still unsent.
+   */
+  secureFields?: readonly string[];
   /** Present when each record has files, which the upload loop sends after the record. */
   attachments?: {
     /** Returns when the office received the files, or null while it lacks them. */

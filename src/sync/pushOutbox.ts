@@ -1,12 +1,8 @@
 import type { OfficeClient } from "../api/officeClient";
-import type { SyncItem, SyncResult } from "../api/types";
+import type { SyncResult } from "../api/types";
 import { splitIntoBatches } from "./batches";
 import type { OutboxItem } from "./outbox";
 import type { Replica } from "./replica";
-
-function toSyncItem({ entity, entityId, op, changeIds, payload }: OutboxItem): SyncItem {
-  return { entity, entityId, op, changeIds, payload: op === "delete" ? null : payload };
-}
 
 /** Writes the office's records first: a crash before the outbox changes only repeats the push. */
 async function applyResults(
@@ -38,10 +34,8 @@ export async function pushOutbox(replica: Replica, client: OfficeClient): Promis
   const { checkpoints } = replica;
   const pendingItems = replica.outbox.listItems().filter((item) => item.rejection === null);
   for (const items of splitIntoBatches(pendingItems)) {
-    const response = await client.pushItems(
-      checkpoints.checkpoint.getValue().position,
-      items.map(toSyncItem),
-    );
+    const syncItems = await Promise.all(items.map((item) => replica.outbox.createSyncItem(item)));
+    const response = await client.pushItems(checkpoints.checkpoint.getValue().position, syncItems);
     await checkpoints.updateCheckpoint({ position: response.position });
     await replica.runWrite(items, () => applyResults(replica, items, response.results));
   }

@@ -87,6 +87,10 @@ export class RecordStore {
     return this.replica.runWrite([reference], () => this.replica.outbox.removeItems([reference]));
   }
 
+  acknowledgeRestore(): Promise<void> {
+    return this.replica.checkpoints.updateCheckpoint({ hasUnacknowledgedRestore: false });
+  }
+
   private getRecord<TRecord extends BaseRecord>(
     entity: EntityDefinition<TRecord>,
     id: string,

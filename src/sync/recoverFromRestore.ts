@@ -66,5 +66,5 @@ export async function recoverFromRestore(replica: Replica, client: OfficeClient)
 
   const allChanges = [...changes.values()];
   await replica.runWrite(allChanges, () => replica.saveConfirmed(allChanges));
-  await replica.checkpoints.updateCheckpoint({ position, cursor });
+  await replica.checkpoints.updateCheckpoint({ position, cursor, hasUnacknowledgedRestore: true });
 }

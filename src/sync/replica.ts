@@ -53,10 +53,11 @@ export class Replica {
   ) {}
 
   static async open(
-    services: Pick<DeviceServices, "storage" | "files" | "logError">,
+    services: Pick<DeviceServices, "storage" | "secureStore" | "files" | "logError">,
     entities: EntityDefinition[],
   ): Promise<Replica> {
-    const outbox = new Outbox(await openMirroredStorage(services, OUTBOX_STORE_NAME), entities);
+    const mirroredStorage = await openMirroredStorage(services, OUTBOX_STORE_NAME);
+    const outbox = new Outbox({ ...services, storage: mirroredStorage }, entities);
     await outbox.loadItems();
     const checkpoints = new CheckpointStore(services.storage, entities);
     await checkpoints.loadCheckpoint();

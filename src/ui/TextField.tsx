@@ -1,5 +1,10 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet, type TextInputProps, View } from "react-native";
+import { type ReactNode, type Ref, useState } from "react";
+import {
+  StyleSheet,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+  View,
+} from "react-native";
 
 import { Field, FIELD_PADDING, type FieldProps, useFieldBoxStyle } from "./Field";
 import { TextInput } from "./TextInput";
@@ -7,6 +12,7 @@ import { TextInput } from "./TextInput";
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
   /** A button at the end of the box. */
   trailing?: ReactNode;
+  ref?: Ref<NativeTextInput>;
 }
 
 export function TextField({

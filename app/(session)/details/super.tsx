@@ -1,0 +1,1 @@
+export { SuperFundScreen as default } from "../../../src/profile/SuperFundScreen";

@@ -1,0 +1,1 @@
+export { TaxDetailsScreen as default } from "../../../src/profile/TaxDetailsScreen";

@@ -1,0 +1,1 @@
+export { LeaveRequestScreen as default } from "../../../src/leave/LeaveRequestScreen";

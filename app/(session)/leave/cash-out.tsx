@@ -1,0 +1,1 @@
+export { CashOutScreen as default } from "../../../src/leave/CashOutScreen";

@@ -1,0 +1,1 @@
+export { TimeOffScreen as default } from "../../../src/leave/TimeOffScreen";

@@ -1,0 +1,89 @@
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import type { ReactNode } from "react";
+import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
+import { View } from "react-native";
+
+import { useServices } from "../device/ServicesContext";
+import { useSession } from "../session/contexts";
+import { RejectionBanner } from "../session/RejectionBanner";
+import { usePairing } from "../session/usePairing";
+import type { EntityDefinition } from "../sync/entityDefinition";
+import { Button } from "../ui/Button";
+import { StackHeader } from "../ui/Header";
+import { Icon } from "../ui/Icon";
+import { layout } from "../ui/layout";
+import { Screen, ScrollBody } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { useToast } from "../ui/Toast";
+import { useAction } from "../ui/useAction";
+import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
+import { useDetails } from "./useDetails";
+
+export interface DetailsRecord {
+  id: string;
+  updatedAt: string;
+}
+
+interface DetailsFormProps<TValues extends FieldValues, TRecord extends DetailsRecord> {
+  title: string;
+  entity: EntityDefinition<TRecord>;
+  form: UseFormReturn<TValues>;
+  createRecord: (values: TValues, baseRecord: DetailsRecord) => TRecord;
+  children: ReactNode;
+}
+
+/** The screen around one group's fields, which saves that group alone. */
+export function DetailsForm<TValues extends FieldValues, TRecord extends DetailsRecord>({
+  title,
+  entity,
+  form,
+  createRecord,
+  children,
+}: DetailsFormProps<TValues, TRecord>): ReactNode {
+  const { clock } = useServices();
+  const { records, workerId } = useSession();
+  const pairing = usePairing();
+  const runAction = useAction();
+  const showToast = useToast();
+  const rejection = useDetails(entity)?.rejection ?? null;
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const closeForm = useUnsavedChangesGuard(isDirty);
+
+  async function saveValues(values: TValues): Promise<void> {
+    // The office would flag an unchanged bank account as changed.
+    if (!isDirty) {
+      closeForm();
+      return;
+    }
+    const record = createRecord(values, { id: workerId, updatedAt: clock.getCurrentTime() });
+    if (await runAction(() => records.saveRecord(entity, record))) {
+      showToast({ message: `${title} saved` });
+      closeForm();
+    }
+  }
+
+  const footer = (
+    <>
+      <View style={[layout.tightRow, layout.center]}>
+        <Icon icon={LockSimpleIcon} size={16} color="muted" />
+        <Text variant="secondary" color="muted" numberOfLines={1} style={layout.shrink}>
+          {pairing ? `Goes only to ${pairing.computerName}` : "Sample only. It stays on this phone"}
+        </Text>
+      </View>
+      <Button
+        label="Save details"
+        size="large"
+        isBusy={isSubmitting}
+        onPress={form.handleSubmit(saveValues)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<StackHeader title={title} />} footer={footer}>
+      <ScrollBody>
+        <RejectionBanner rejection={rejection} />
+        {children}
+      </ScrollBody>
+    </Screen>
+  );
+}
