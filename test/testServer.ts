@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { createInterface } from "node:readline";
@@ -17,34 +17,75 @@ async function readAddresses(serverProcess) {
   throw new Error("The server process exited before it printed its addresses");
 }
 
+async function spawnServer({
+  entryPoint,
+  dataDirectory,
+  logChunks,
+  phonePort = 0,
+  consolePort = 0,
+}) {
+  const serverProcess = spawn(process.execPath, ["--import", "tsx", entryPoint], {
+    cwd: path.resolve("server"),
+    stdio: ["ignore", "pipe", "pipe"],
+    env: {
+      ...process.env,
+      TZ: "Australia/Sydney",
+      UTEBOOK_DATA_DIRECTORY: dataDirectory,
+      UTEBOOK_HOST: "127.0.0.1",
+      UTEBOOK_PHONE_PORT: String(phonePort),
+      UTEBOOK_CONSOLE_PORT: String(consolePort),
+    },
+  });
+  const exitEvent = once(serverProcess, "exit");
+  const recordOutput = (stream) =>
+    stream.on("data", (chunk) => logChunks.push(chunk)).pipe(process.stderr);
+  recordOutput(serverProcess.stderr);
+  const addresses = await readAddresses(serverProcess);
+  recordOutput(serverProcess.stdout);
+
+  async function stopProcess() {
+    serverProcess.kill();
+    await exitEvent;
+  }
+
+  return { addresses, stopProcess };
+}
+
 /**
  * Spawns the real server on free loopback ports with a new data directory. With `isSeeded` it runs
  * the development entry point, which adds the sample business and the test login.
  */
 export async function startTestServer({ isSeeded = false } = {}) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "utebook-test-"));
+  const snapshotDirectory = `${dataDirectory}-snapshot`;
   const entryPoint = isSeeded ? "dev/server.ts" : "src/server.ts";
-  const serverProcess = spawn(process.execPath, ["--import", "tsx", entryPoint], {
-    cwd: path.resolve("server"),
-    stdio: ["ignore", "pipe", "inherit"],
-    env: {
-      ...process.env,
-      TZ: "Australia/Sydney",
-      UTEBOOK_DATA_DIRECTORY: dataDirectory,
-      UTEBOOK_HOST: "127.0.0.1",
-      UTEBOOK_PHONE_PORT: "0",
-      UTEBOOK_CONSOLE_PORT: "0",
-    },
-  });
-  const exitEvent = once(serverProcess, "exit");
-  const addresses = await readAddresses(serverProcess);
-  serverProcess.stdout.pipe(process.stderr);
+  const options = { entryPoint, dataDirectory, logChunks: [] };
+  let server = await spawnServer(options);
+  const { consoleUrl, phonePort } = server.addresses;
 
-  async function stop() {
-    serverProcess.kill();
-    await exitEvent;
-    await rm(dataDirectory, { recursive: true, force: true });
+  /** Returns the server's stderr, and its stdout after the line with its addresses. */
+  function readLog() {
+    return Buffer.concat(options.logChunks).toString();
   }
 
-  return { ...addresses, dataDirectory, stop };
+  /** Copies the data directory. Call it while no request is in progress. */
+  function saveSnapshot() {
+    return cp(dataDirectory, snapshotDirectory, { recursive: true });
+  }
+
+  /** Restarts the server on the same ports with the data that `saveSnapshot` copied. */
+  async function restoreSnapshot() {
+    await server.stopProcess();
+    await rm(dataDirectory, { recursive: true });
+    await cp(snapshotDirectory, dataDirectory, { recursive: true });
+    server = await spawnServer({ ...options, phonePort, consolePort: new URL(consoleUrl).port });
+  }
+
+  async function stop() {
+    await server.stopProcess();
+    await rm(dataDirectory, { recursive: true, force: true });
+    await rm(snapshotDirectory, { recursive: true, force: true });
+  }
+
+  return { consoleUrl, phonePort, dataDirectory, readLog, saveSnapshot, restoreSnapshot, stop };
 }

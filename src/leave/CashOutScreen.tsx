@@ -18,11 +18,12 @@ import { useNewLeaveRequest } from "./useNewLeaveRequest";
 
 export function CashOutScreen(): ReactNode {
   const balances = useLeaveBalances();
-  const { control, formState, getFieldState, handleSubmit, setValue, trigger } = useForm<CashOutValues>({
-    defaultValues: { type: "annual", hours: "" },
-    resolver: zodResolver(createCashOutSchema((type) => balances.get(type)?.centihours ?? 0)),
-    mode: "onTouched",
-  });
+  const { control, formState, getFieldState, handleSubmit, setValue, trigger } =
+    useForm<CashOutValues>({
+      defaultValues: { type: "annual", hours: "" },
+      resolver: zodResolver(createCashOutSchema((type) => balances.get(type)?.centihours ?? 0)),
+      mode: "onTouched",
+    });
   const { otherRequests, sendRequest } = useNewLeaveRequest(formState.isDirty);
   const [type, hours] = useWatch({ control, name: ["type", "hours"] });
   const centihours = getEnteredCentihours(hours);
