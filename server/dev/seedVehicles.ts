@@ -1,3 +1,58 @@
-import type { OfficeContext } from "../src/context";
+import { randomUUID } from "node:crypto";
 
-export async function seedVehicles(_context: OfficeContext): Promise<void> {}
+import { SAMPLE_WORKERS } from "@utebook/domain/sampleBusiness";
+import {
+  createSampleLogBook,
+  SAMPLE_DEPOT_METRES,
+  SAMPLE_VEHICLES,
+} from "@utebook/domain/sampleVehicles";
+
+import type { OfficeContext } from "../src/context";
+import { type Database, runInTransaction } from "../src/database/database";
+import { requireRow } from "../src/http/errors";
+import { listJobs, saveJob } from "../src/jobs/store";
+import { assignVehicle } from "../src/vehicles/assignments";
+import { saveReadingEdit } from "../src/vehicles/readingService";
+import { saveTripState } from "../src/vehicles/tripStore";
+import { createVehicle } from "../src/vehicles/vehicleService";
+import { listWorkers } from "../src/workers/service";
+
+function seedJobDistances(database: Database): void {
+  for (const job of listJobs(database)) {
+    saveJob(database, { ...job, distanceFromDepotMetres: SAMPLE_DEPOT_METRES[job.number] ?? null });
+  }
+}
+
+function seedLogBooks(context: OfficeContext): void {
+  const { database } = context;
+  const now = new Date(context.getCurrentTime());
+  const jobIds = new Map(listJobs(database).map((job) => [job.number, job.id]));
+  const getJobId = (jobNumber: string): string => requireRow(jobIds.get(jobNumber), "job");
+
+  for (const [workerIndex, { id: workerId, displayName }] of listWorkers(database).entries()) {
+    const fields = SAMPLE_VEHICLES.find(
+      (_, index) => SAMPLE_WORKERS[index]?.displayName === displayName,
+    );
+    if (!fields) {
+      continue;
+    }
+    const logBook = createSampleLogBook(now, { workerId, workerIndex, getJobId });
+    const vehicle = createVehicle(database, { ...fields, logBookStartDate: logBook.startDate });
+    const owner = { workerId, vehicleId: vehicle.id };
+    assignVehicle(context, { ...owner, startLocation: "depot" });
+    for (const reading of logBook.readings) {
+      saveReadingEdit(database, { ...reading, ...owner, id: randomUUID() });
+    }
+    for (const trip of logBook.trips) {
+      saveTripState(database, { ...trip, ...owner, id: randomUUID() });
+    }
+  }
+}
+
+/** Gives two workers a usual vehicle, each with a log book that matches their sample shifts. */
+export function seedVehicles(context: OfficeContext): void {
+  runInTransaction(context.database, () => {
+    seedJobDistances(context.database);
+    seedLogBooks(context);
+  });
+}

@@ -1,3 +1,20 @@
 import type { Feature } from "../feature";
+import { assignmentEntity, readingEntity, vehicleEntity } from "./entities";
+import { registerLogBookRoutes } from "./logBookRoutes";
+import { enqueueWorkDay } from "./suggestionQueue";
+import { startTripSuggestions } from "./suggestTrips";
+import { moveJobTrips, tripEntity } from "./tripEntity";
+import { registerVehicleRoutes } from "./vehicleRoutes";
 
-export const vehiclesFeature: Feature = {};
+export const vehiclesFeature: Feature = {
+  entities: [vehicleEntity, assignmentEntity, readingEntity, tripEntity],
+  registerConsoleRoutes(app, context) {
+    registerVehicleRoutes(app, context);
+    registerLogBookRoutes(app, context);
+  },
+  subscribeToEvents({ database, events }) {
+    events.on("workDayChanged", (workDay) => enqueueWorkDay(database, workDay));
+    events.on("jobMerged", ({ sourceJobId }) => moveJobTrips(database, sourceJobId));
+  },
+  startBackgroundWork: startTripSuggestions,
+};

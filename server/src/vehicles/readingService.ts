@@ -1,0 +1,102 @@
+import { randomUUID } from "node:crypto";
+
+import { isLowerReading } from "@utebook/domain/odometer";
+import { count, eq } from "drizzle-orm";
+import { z } from "zod";
+
+import type { OfficeContext } from "../context";
+import { type Database, runInTransaction } from "../database/database";
+import { createFieldError, requireRow } from "../http/errors";
+import { getPhotoUrl } from "../photos/store";
+import { publishEdit } from "../sync/recordVersions";
+import {
+  deleteReading,
+  findReading,
+  getReadingReference,
+  listLatestReadings,
+  upsertReading,
+} from "./readingStore";
+import { type ReadingFields, readingSchema } from "./schemas";
+import { odometerReadings, type ReadingRow } from "./tables";
+import { getVehicle } from "./vehicleStore";
+
+const PAGE_SIZE = 25;
+
+const listedReadingSchema = z
+  .object({
+    ...readingSchema.shape,
+    photoUrl: z.string().nullable(),
+    isLower: z.boolean().describe("True when the reading before it in time is higher."),
+  })
+  .meta({ id: "ListedOdometerReading" });
+
+export const readingPageSchema = z
+  .object({ readings: z.array(listedReadingSchema), page: z.number(), pageCount: z.number() })
+  .meta({ id: "OdometerReadingPage" });
+
+export function getReadingPage(
+  database: Database,
+  vehicleId: string,
+  requestedPage: number,
+): z.infer<typeof readingPageSchema> {
+  const total = database
+    .select({ rowCount: count() })
+    .from(odometerReadings)
+    .where(eq(odometerReadings.vehicleId, vehicleId))
+    .get();
+  const pageCount = Math.max(1, Math.ceil((total?.rowCount ?? 0) / PAGE_SIZE));
+  const page = Math.min(requestedPage, pageCount);
+  // One extra row gives the page's last reading its predecessor.
+  const rows = listLatestReadings(database, vehicleId, {
+    limit: PAGE_SIZE + 1,
+    offset: (page - 1) * PAGE_SIZE,
+  });
+  const readings = rows.slice(0, PAGE_SIZE).map((reading, index) => ({
+    ...reading,
+    photoUrl: getPhotoUrl(database, reading.photoId),
+    isLower: isLowerReading(reading, rows[index + 1]),
+  }));
+  return { readings, page, pageCount };
+}
+
+export function saveReadingEdit(database: Database, reading: ReadingRow): ReadingRow {
+  runInTransaction(database, () => {
+    upsertReading(database, reading);
+    publishEdit(database, getReadingReference(reading));
+  });
+  return reading;
+}
+
+export function addOfficeReading(
+  { database, getCurrentTime }: OfficeContext,
+  vehicleId: string,
+  fields: ReadingFields,
+): ReadingRow {
+  if (fields.at > getCurrentTime()) {
+    throw createFieldError("at", "That time hasn’t happened yet.");
+  }
+  return saveReadingEdit(database, {
+    ...fields,
+    id: randomUUID(),
+    vehicleId: getVehicle(database, vehicleId).id,
+    workerId: null,
+    photoId: null,
+  });
+}
+
+export function correctReading(
+  database: Database,
+  readingId: string,
+  changes: Pick<ReadingFields, "km" | "note">,
+): ReadingRow {
+  const reading = requireRow(findReading(database, readingId), "reading");
+  return saveReadingEdit(database, { ...reading, ...changes });
+}
+
+export function removeReading(database: Database, readingId: string): void {
+  const reading = requireRow(findReading(database, readingId), "reading");
+  runInTransaction(database, () => {
+    deleteReading(database, readingId);
+    publishEdit(database, getReadingReference(reading));
+  });
+}
