@@ -1,0 +1,77 @@
+import { NativeSelect, SegmentedControl, Stack } from "@mantine/core";
+import { UserIcon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { showError } from "../ui/notifications";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { Row, RowGroup } from "../ui/RowGroup";
+import { SectionLabel } from "../ui/SectionLabel";
+import { NoWorkersState } from "../workers/NoWorkersState";
+import { useLastSyncText } from "./useLastSyncText";
+import { useVehicleOptions } from "./useVehicleOptions";
+
+const START_OPTIONS = [
+  { value: "depot", label: "From depot" },
+  { value: "home", label: "From home" },
+];
+
+function DriverRow({ driver }: { driver: Schemas["Driver"] }): ReactNode {
+  const vehicleOptions = useVehicleOptions((vehicle) => !vehicle.isArchived);
+  const assignVehicle = api.useMutation("put", "/api/drivers/{id}", { onError: showError });
+  const { vehicleId, startLocation } = assignVehicle.isPending
+    ? assignVehicle.variables.body
+    : driver;
+
+  function saveAssignment(changes: Partial<Omit<Schemas["VehicleAssignment"], "id">>): void {
+    const body = { vehicleId, startLocation, ...changes };
+    assignVehicle.mutate({ params: { path: { id: driver.id } }, body });
+  }
+
+  return (
+    <Row icon={UserIcon} title={driver.displayName} subtitle={useLastSyncText(driver.id)}>
+      {vehicleId !== null && (
+        <SegmentedControl
+          aria-label={`${driver.displayName}’s start location`}
+          data={START_OPTIONS}
+          value={startLocation}
+          onChange={(value) =>
+            saveAssignment({ startLocation: value === "home" ? "home" : "depot" })
+          }
+        />
+      )}
+      <NativeSelect
+        aria-label={`${driver.displayName}’s usual vehicle`}
+        w={220}
+        data={[{ value: "", label: "No usual vehicle" }, ...vehicleOptions]}
+        value={vehicleId ?? ""}
+        onChange={(event) => saveAssignment({ vehicleId: event.currentTarget.value || null })}
+      />
+    </Row>
+  );
+}
+
+export function DriverList(): ReactNode {
+  const driversQuery = api.useQuery("get", "/api/drivers");
+  return (
+    <Stack gap={8}>
+      <SectionLabel detail="Trips are suggested to workers who have a usual vehicle">
+        Drivers
+      </SectionLabel>
+      <QueryBoundary query={driversQuery}>
+        {(drivers) =>
+          drivers.length === 0 ? (
+            <NoWorkersState message="Then choose who drives each vehicle." />
+          ) : (
+            <RowGroup label="Drivers">
+              {drivers.map((driver) => (
+                <DriverRow key={driver.id} driver={driver} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryBoundary>
+    </Stack>
+  );
+}

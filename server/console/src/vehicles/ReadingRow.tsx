@@ -1,0 +1,109 @@
+import { Anchor, Button, Group, Image, Table, Text } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
+import { WarningIcon } from "@phosphor-icons/react";
+import { formatKm } from "@utebook/domain/odometer";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { confirmAction } from "../ui/confirmAction";
+import { formatDate, formatTime } from "../ui/formats";
+import { showError } from "../ui/notifications";
+import { StatusChip } from "../ui/StatusChip";
+import { useWorkerName } from "../workers/useWorkerName";
+import { ReadingFormModal } from "./ReadingFormModal";
+
+interface ReadingProps {
+  reading: Schemas["ListedOdometerReading"];
+}
+
+function ReadingPhoto({ reading: { km, photoId, photoUrl } }: ReadingProps): ReactNode {
+  if (photoUrl === null) {
+    return (
+      photoId !== null && (
+        <Text size="sm" c="dimmed">
+          Still on the phone
+        </Text>
+      )
+    );
+  }
+  return (
+    <Anchor href={photoUrl} target="_blank">
+      <Image
+        src={photoUrl}
+        alt={`Photo of the odometer at ${formatKm(km)}`}
+        loading="lazy"
+        w={64}
+        h={44}
+        radius="sm"
+      />
+    </Anchor>
+  );
+}
+
+export function ReadingRow({ reading }: ReadingProps): ReactNode {
+  const workerName = useWorkerName(reading.workerId);
+  const [isCorrecting, correctModal] = useDisclosure();
+  const deleteReading = api.useMutation("delete", "/api/odometer-readings/{id}", {
+    onError: showError,
+  });
+  const kmText = formatKm(reading.km);
+
+  function confirmDelete(): void {
+    confirmAction({
+      title: `Delete the reading of ${kmText}?`,
+      message: "It comes out of the log book here and on the phones.",
+      confirmLabel: "Delete",
+      tone: "danger",
+      onConfirm: () => deleteReading.mutate({ params: { path: { id: reading.id } } }),
+    });
+  }
+
+  return (
+    <Table.Tr>
+      <Table.Td>
+        {formatDate(reading.date)}, {formatTime(reading.at)}
+      </Table.Td>
+      <Table.Th scope="row">{kmText}</Table.Th>
+      <Table.Td>{reading.workerId === null ? "The office" : workerName}</Table.Td>
+      <Table.Td>
+        {reading.isLower && (
+          <StatusChip tone="warning" icon={WarningIcon} label="Odometer went down" />
+        )}
+        <Text size="sm" style={{ overflowWrap: "anywhere" }}>
+          {reading.note}
+        </Text>
+      </Table.Td>
+      <Table.Td>
+        <ReadingPhoto reading={reading} />
+      </Table.Td>
+      <Table.Td>
+        <Group gap={8} justify="flex-end" wrap="nowrap">
+          <Button
+            variant="subtle"
+            size="sm"
+            aria-label={`Delete ${kmText}`}
+            onClick={confirmDelete}
+          >
+            Delete
+          </Button>
+          <Button
+            variant="default"
+            size="sm"
+            aria-label={`Correct ${kmText}`}
+            onClick={correctModal.open}
+          >
+            Correct
+          </Button>
+        </Group>
+        {isCorrecting && (
+          <ReadingFormModal
+            vehicleId={reading.vehicleId}
+            reading={reading}
+            onClose={correctModal.close}
+          />
+        )}
+      </Table.Td>
+    </Table.Tr>
+  );
+}

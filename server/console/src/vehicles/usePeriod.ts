@@ -1,0 +1,18 @@
+import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
+import { getPeriodEnding, getPeriodStarting, type Period } from "@utebook/domain/logBook";
+import { useSearchParams } from "react-router";
+
+/** Keeps the period in the URL. It defaults to 12 weeks from `startDate`, or up to today. */
+export function usePeriod(
+  startDate: LocalDate | null,
+): [Period, (changes: Partial<Period>) => void] {
+  const [searchParams, setSearchParams] = useSearchParams();
+  const defaultPeriod = startDate
+    ? getPeriodStarting(startDate)
+    : getPeriodEnding(getLocalDate(new Date()));
+  const period = {
+    fromDate: searchParams.get("fromDate") ?? defaultPeriod.fromDate,
+    toDate: searchParams.get("toDate") ?? defaultPeriod.toDate,
+  };
+  return [period, (changes) => setSearchParams({ ...period, ...changes }, { replace: true })];
+}
