@@ -15,6 +15,7 @@ import { GAP, PAGE_MARGIN, PaletteContext, RADIUS, useColors, usePaletteName } f
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
   isOpen: boolean;
   onClose: () => void;
   /** A `fit` sheet pads its children and is as high as they are. A `tall` one holds a list. */
@@ -36,7 +37,14 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-export function Sheet({ title, isOpen, onClose, size = "fit", children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  subtitle,
+  isOpen,
+  onClose,
+  size = "fit",
+  children,
+}: SheetProps): ReactNode {
   const colors = useColors();
   const paletteName = usePaletteName();
   const insets = useSafeAreaInsets();
@@ -70,9 +78,16 @@ export function Sheet({ title, isOpen, onClose, size = "fit", children }: SheetP
   }
 
   const heading = (
-    <Text role="heading" variant="heading">
-      {title}
-    </Text>
+    <View>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="secondary" color="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
   );
   return (
     <BottomSheetModal

@@ -1,7 +1,78 @@
-import type { ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { type ReactNode, useCallback } from "react";
 
+import { assignmentEntity, vehicleEntity } from "../entities/vehicles";
+import { useSession } from "../session/contexts";
+import { SyncRefreshControl } from "../session/SyncRefreshControl";
 import { TabScreen } from "../session/TabScreen";
+import { useRecordMap, useRecords } from "../session/useRecords";
+import { IconTile } from "../ui/IconTile";
+import { Row, RowGroup } from "../ui/Row";
+import { ScrollBody } from "../ui/Screen";
+import { LogBookRow } from "./LogBookRow";
+import { NoVehicles } from "./NoVehicles";
+import { OdometerPromptRow } from "./OdometerPromptRow";
+import { PendingTrips } from "./PendingTrips";
+import { useVehiclePreferences } from "./useVehiclePreferences";
+import { VehicleCard } from "./VehicleCard";
+import { findSelectedVehicle, listVehicleOptions } from "./vehicleSelection";
+
+function VehicleContent(): ReactNode {
+  const { workerId } = useSession();
+  const vehicles = useRecords(vehicleEntity);
+  const usualVehicleId = useRecordMap(assignmentEntity).get(workerId)?.vehicleId;
+  const { preferences, savePreferences } = useVehiclePreferences();
+  const options = listVehicleOptions(vehicles);
+  if (!preferences) {
+    return null;
+  }
+  const vehicle = findSelectedVehicle(vehicles, preferences.chosenVehicleId, usualVehicleId);
+
+  const chooseVehicle = (vehicleId: string): Promise<void> =>
+    savePreferences({
+      ...preferences,
+      chosenVehicleId: vehicleId === usualVehicleId ? null : vehicleId,
+    });
+  const setPromptEnabled = (isOdometerPromptEnabled: boolean): Promise<void> =>
+    savePreferences({ ...preferences, isOdometerPromptEnabled });
+
+  return (
+    <>
+      {options.length === 0 ? (
+        <NoVehicles />
+      ) : (
+        <VehicleCard options={options} vehicleId={vehicle?.id ?? null} onChange={chooseVehicle} />
+      )}
+      <PendingTrips selectedVehicleId={vehicle?.id} hasUsualVehicle={Boolean(usualVehicleId)} />
+      {vehicle && (
+        <RowGroup>
+          <LogBookRow vehicle={vehicle} />
+          <Row
+            title="Add a trip"
+            subtitle="A supplier run, a quote or a tip run"
+            leading={<IconTile icon={PlusIcon} />}
+            onPress={() => router.navigate(`/trip/new?vehicleId=${vehicle.id}`)}
+          />
+          <OdometerPromptRow
+            isEnabled={preferences.isOdometerPromptEnabled}
+            onChange={setPromptEnabled}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
 
 export function VehicleScreen(): ReactNode {
-  return <TabScreen title="Vehicle">{null}</TabScreen>;
+  const { sync } = useSession();
+  // The office suggests trips just after a shift's sync has finished, so opening the tab asks again.
+  useFocusEffect(useCallback(() => void sync.recordLoop.requestPass(), [sync]));
+  return (
+    <TabScreen title="Vehicle">
+      <ScrollBody refreshControl={<SyncRefreshControl />}>
+        <VehicleContent />
+      </ScrollBody>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,1 @@
+export { LogBookScreen as default } from "../../../src/vehicles/LogBookScreen";

@@ -1,0 +1,1 @@
+export { NewReadingScreen as default } from "../../../src/vehicles/NewReadingScreen";

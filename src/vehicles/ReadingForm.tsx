@@ -1,0 +1,134 @@
+import { formatKm } from "@utebook/domain/odometer";
+import { router } from "expo-router";
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
+import { type ReactNode, useRef, useState } from "react";
+import { Keyboard, StyleSheet, type TextInput } from "react-native";
+
+import { useCurrentTime } from "../device/useCurrentTime";
+import type { LocalReading } from "../entities/vehicles";
+import { useSession } from "../session/contexts";
+import { RejectionBanner } from "../session/RejectionBanner";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { SummaryCard } from "../ui/Card";
+import { formatRecentInstant } from "../ui/dateFormats";
+import { FormTextField } from "../ui/FormTextField";
+import { StackHeader } from "../ui/Header";
+import { navigateBack } from "../ui/navigation";
+import { Screen, ScrollBody } from "../ui/Screen";
+import { SyncStateChip } from "../ui/SyncStateChip";
+import { Text } from "../ui/Text";
+import { joinDetails } from "../ui/textFormats";
+import { DeleteReadingButton } from "./DeleteReadingButton";
+import { OdometerInput } from "./OdometerInput";
+import { isLowerDraft, type NewReading } from "./readingDraft";
+import { ReadingPhoto } from "./ReadingPhoto";
+import { useReadingForm } from "./useReadingForm";
+import { useVehicle } from "./useVehicleRecords";
+
+interface ReadingFormProps {
+  reading: NewReading | LocalReading;
+  /** True when the clock opened the form, rather than the worker. */
+  isOffered?: boolean;
+}
+
+/** Corrects a stored reading, or logs one that has not been saved yet. */
+export function ReadingForm({ reading, isOffered = false }: ReadingFormProps): ReactNode {
+  const { workerId } = useSession();
+  const now = useCurrentTime();
+  const vehicle = useVehicle(reading.vehicleId);
+  const inputRef = useRef<TextInput>(null);
+  const { form, photo, previousReading, getFormHref, submitForm, leaveForm } =
+    useReadingForm(reading);
+  const storedReading = "syncState" in reading ? reading : null;
+  // Every number is lower until it is fully typed, so the warning waits for the worker to move on.
+  const [isTyping, setIsTyping] = useState(false);
+  const isLower = isLowerDraft(form.watch("km"), previousReading);
+  const hasWarning = isLower && !isTyping;
+
+  function startTyping(): void {
+    setIsTyping(true);
+    form.clearErrors("note");
+  }
+
+  function editNumber(): void {
+    startTyping();
+    inputRef.current?.focus();
+  }
+
+  async function saveReading(): Promise<void> {
+    Keyboard.dismiss();
+    setIsTyping(false);
+    // A note that was written before the warning appeared does not answer it.
+    await (isLower && !hasWarning ? form.trigger() : submitForm());
+  }
+
+  const header = (
+    <StackHeader title={storedReading ? "Correct reading" : "Log odometer"}>
+      {storedReading && <SyncStateChip syncState={storedReading.syncState} />}
+      {isOffered && (
+        <Button label="Not now" variant="plain" size="compact" onPress={navigateBack} />
+      )}
+    </StackHeader>
+  );
+  const footer = (
+    <>
+      {hasWarning && <Button label="Fix the number" size="large" onPress={editNumber} />}
+      <Button
+        label={hasWarning ? "Save with note" : "Save reading"}
+        variant={hasWarning ? "secondary" : "primary"}
+        size={hasWarning ? "regular" : "large"}
+        isBusy={form.formState.isSubmitting}
+        onPress={saveReading}
+      />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollBody>
+        {storedReading && <RejectionBanner rejection={storedReading.rejection} />}
+        <SummaryCard style={styles.card}>
+          <Text variant="secondary" color="muted">
+            {joinDetails(vehicle?.model, formatRecentInstant(reading.at, now))}
+          </Text>
+          <OdometerInput
+            ref={inputRef}
+            control={form.control}
+            autoFocus={!storedReading}
+            onChange={startTyping}
+            onBlur={() => setIsTyping(false)}
+          />
+          <Text variant="secondary" color="muted">
+            {previousReading
+              ? `Previous reading ${formatKm(previousReading.km)}`
+              : "First reading for this vehicle"}
+          </Text>
+        </SummaryCard>
+        {hasWarning && (
+          <Banner message="New vehicle/odometer replaced?" icon={WarningIcon} tone="warning" />
+        )}
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Note"
+          placeholder={hasWarning ? "What happened?" : "Optional"}
+          autoComplete="off"
+        />
+        <ReadingPhoto photoId={reading.photoId} draft={photo} getFormHref={getFormHref} />
+        {hasWarning && previousReading?.workerId === workerId && (
+          <Button
+            label="Correct the previous reading"
+            variant="plain"
+            size="compact"
+            onPress={() => router.push(`/odometer/${previousReading.id}`)}
+          />
+        )}
+        {storedReading && <DeleteReadingButton reading={storedReading} onDone={leaveForm} />}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4 },
+});

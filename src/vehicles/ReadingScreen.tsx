@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { readingEntity } from "../entities/vehicles";
+import { useRecordMap } from "../session/useRecords";
+import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { ReadingForm } from "./ReadingForm";
+
+export function ReadingScreen(): ReactNode {
+  const { readingId } = useLocalSearchParams<{ readingId: string }>();
+  const reading = useRecordMap(readingEntity).get(readingId);
+  return reading ? <ReadingForm reading={reading} /> : <MissingRecordScreen noun="Reading" />;
+}

@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { tripEntity } from "../entities/vehicles";
+import { useRecordMap } from "../session/useRecords";
+import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { TripForm } from "./TripForm";
+
+export function TripScreen(): ReactNode {
+  const { tripId } = useLocalSearchParams<{ tripId: string }>();
+  const trip = useRecordMap(tripEntity).get(tripId);
+  return trip ? <TripForm trip={trip} /> : <MissingRecordScreen noun="Trip" />;
+}

@@ -1,0 +1,51 @@
+import { MAX_NOTE_LENGTH } from "@utebook/domain/limits";
+import {
+  isLowerReading,
+  MAX_ODOMETER_KM,
+  ODOMETER_MESSAGE,
+  type ReadingValue,
+} from "@utebook/domain/odometer";
+import { z } from "zod";
+
+import type { OdometerReading } from "../entities/vehicles";
+
+export interface ReadingDraft {
+  km: string;
+  note: string;
+}
+
+/** A reading without the values that the form supplies. */
+export type NewReading = Omit<OdometerReading, keyof ReadingDraft>;
+
+/** Parses whole kilometres, with or without thousands separators. Returns null for other text. */
+export function parseOdometer(text: string): number | null {
+  const digits = text.trim().replace(/[\s,](?=\d{3}(\D|$))/g, "");
+  return /^\d+$/.test(digits) && Number(digits) <= MAX_ODOMETER_KM ? Number(digits) : null;
+}
+
+/** Returns the last of `sortedReadings` before `reading`, which is never the reading itself. */
+export function findPreviousReading<TReading extends OdometerReading>(
+  sortedReadings: readonly TReading[],
+  reading: NewReading,
+): TReading | undefined {
+  return sortedReadings.filter(({ id, at }) => id !== reading.id && at <= reading.at).at(-1);
+}
+
+export function isLowerDraft(kmText: string, previous: ReadingValue | undefined): boolean {
+  const km = parseOdometer(kmText);
+  return km !== null && isLowerReading({ km }, previous);
+}
+
+export function createReadingSchema(
+  previous: ReadingValue | undefined,
+): z.ZodType<ReadingDraft, ReadingDraft> {
+  return z
+    .object({
+      km: z.string().refine((text) => parseOdometer(text) !== null, ODOMETER_MESSAGE),
+      note: z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`),
+    })
+    .refine(({ km, note }) => note !== "" || !isLowerDraft(km, previous), {
+      path: ["note"],
+      message: "Add a note to save a lower reading.",
+    });
+}

@@ -1,0 +1,64 @@
+import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@utebook/domain/limits";
+import {
+  hasRequiredPurpose,
+  MAX_TRIP_KM,
+  TRIP_DISTANCE_MESSAGE,
+  TRIP_PURPOSE_MESSAGE,
+} from "@utebook/domain/trips";
+import { z } from "zod";
+
+import type { Trip } from "../entities/vehicles";
+
+// Some keypads have only a decimal comma. `1,200` could mean either distance, so it is refused.
+const DISTANCE_PATTERN = /^\d*(\.\d{0,3}|,\d{0,2})?$/;
+
+function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+function parseDistance(text: string): number {
+  return Number(text.replace(",", "."));
+}
+
+function isValidDistance(text: string): boolean {
+  const km = parseDistance(text);
+  return DISTANCE_PATTERN.test(text) && km > 0 && km <= MAX_TRIP_KM;
+}
+
+export const tripDraftSchema = z
+  .object({
+    vehicleId: z.string(),
+    date: z.string(),
+    fromLabel: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter where you started."),
+    toLabel: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter where you went."),
+    decision: z.enum(["business", "private"]),
+    purpose: createTextSchema(MAX_DESCRIPTION_LENGTH),
+    km: z.string().trim().refine(isValidDistance, TRIP_DISTANCE_MESSAGE),
+  })
+  .refine(hasRequiredPurpose, { path: ["purpose"], message: TRIP_PURPOSE_MESSAGE });
+
+export type TripDraft = z.infer<typeof tripDraftSchema>;
+
+export function createTripDraft({
+  vehicleId,
+  date,
+  fromLabel,
+  toLabel,
+  decision,
+  purpose,
+  km,
+}: Trip): TripDraft {
+  return {
+    vehicleId,
+    date,
+    fromLabel,
+    toLabel,
+    decision: decision === "private" ? "private" : "business",
+    purpose,
+    km: String(km ?? ""),
+  };
+}
+
+export function applyTripDraft(trip: Trip, draft: TripDraft): Trip {
+  return { ...trip, ...draft, km: parseDistance(draft.km) };
+}

@@ -1,0 +1,91 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { formatKm, isImplausibleJump } from "@utebook/domain/odometer";
+import { useLocalSearchParams, usePathname } from "expo-router";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import { useServices } from "../device/ServicesContext";
+import { type LocalReading, type OdometerReading, readingEntity } from "../entities/vehicles";
+import { savePhoto } from "../photos/savePhoto";
+import { type PhotoDraft, usePhotoDraft } from "../photos/usePhotoDraft";
+import { useSession } from "../session/contexts";
+import { usePrompt } from "../ui/PromptProvider";
+import { useAction } from "../ui/useAction";
+import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
+import {
+  createReadingSchema,
+  findPreviousReading,
+  type NewReading,
+  parseOdometer,
+  type ReadingDraft,
+} from "./readingDraft";
+import { useReadings } from "./useVehicleRecords";
+
+interface ReadingFormState {
+  form: UseFormReturn<ReadingDraft>;
+  photo: PhotoDraft;
+  previousReading: LocalReading | undefined;
+  getFormHref: () => string;
+  submitForm: () => Promise<void>;
+  leaveForm: () => void;
+}
+
+export function useReadingForm(reading: NewReading | LocalReading): ReadingFormState {
+  const services = useServices();
+  const session = useSession();
+  const runAction = useAction();
+  const showPrompt = usePrompt();
+  const photo = usePhotoDraft();
+  const pathname = usePathname();
+  const previousReading = findPreviousReading(useReadings(reading.vehicleId), reading);
+  const stored = "km" in reading ? reading : { km: "", note: "" };
+  // The route holds the form's text when Android has killed the app behind the camera.
+  const { km = String(stored.km), note = stored.note } = useLocalSearchParams<{
+    km?: string;
+    note?: string;
+  }>();
+  const form = useForm({
+    defaultValues: { km, note },
+    resolver: zodResolver(createReadingSchema(previousReading)),
+    mode: "onChange",
+  });
+  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
+
+  function getFormHref(): string {
+    return `${pathname}?${new URLSearchParams({ vehicleId: reading.vehicleId, ...form.getValues() })}`;
+  }
+
+  async function saveReading(editedReading: OdometerReading): Promise<void> {
+    const isSaved = await runAction(async () => {
+      const photoId =
+        photo.uri === null ? reading.photoId : await savePhoto(session, services, photo.uri);
+      await session.records.saveRecord(readingEntity, { ...editedReading, photoId });
+    });
+    if (isSaved) {
+      services.system.playHaptic("success");
+      leaveForm();
+    }
+  }
+
+  function confirmJump(editedReading: OdometerReading, previous: OdometerReading): void {
+    showPrompt({
+      title: `Is ${formatKm(editedReading.km)} right?`,
+      message: `That’s ${formatKm(editedReading.km - previous.km)} more than the reading before it, ${formatKm(previous.km)}. Check for an extra digit.`,
+      actions: [
+        { label: "Fix the number" },
+        { label: "Save anyway", variant: "secondary", onPress: () => saveReading(editedReading) },
+      ],
+    });
+  }
+
+  async function submitDraft(draft: ReadingDraft): Promise<void> {
+    const editedReading = { ...reading, km: Number(parseOdometer(draft.km)), note: draft.note };
+    if (previousReading && isImplausibleJump(editedReading, previousReading)) {
+      confirmJump(editedReading, previousReading);
+    } else {
+      await saveReading(editedReading);
+    }
+  }
+
+  const submitForm = form.handleSubmit(submitDraft, () => services.system.playHaptic("error"));
+  return { form, photo, previousReading, getFormHref, submitForm, leaveForm };
+}
