@@ -346,6 +346,68 @@ CREATE TABLE `shifts` (
 CREATE INDEX `shifts_worker_date` ON `shifts` (`worker_id`,`work_date`);--> statement-breakpoint
 CREATE INDEX `shifts_job` ON `shifts` (`job_id`);--> statement-breakpoint
 CREATE INDEX `shifts_unapproved` ON `shifts` (`work_date`) WHERE "shifts"."approved_at" is null;--> statement-breakpoint
+CREATE TABLE `odometer_readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`worker_id` text,
+	`km` integer NOT NULL,
+	`at` text NOT NULL,
+	`date` text NOT NULL,
+	`note` text NOT NULL,
+	`photo_id` text,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `odometer_readings_vehicle_time` ON `odometer_readings` (`vehicle_id`,`at`,`km`);--> statement-breakpoint
+CREATE INDEX `odometer_readings_vehicle_date` ON `odometer_readings` (`vehicle_id`,`date`);--> statement-breakpoint
+CREATE TABLE `trip_suggestion_queue` (
+	`worker_id` text NOT NULL,
+	`work_date` text NOT NULL,
+	PRIMARY KEY(`work_date`, `worker_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`worker_id` text NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`date` text NOT NULL,
+	`leg_index` integer,
+	`from_location_id` text,
+	`to_location_id` text,
+	`from_label` text NOT NULL,
+	`to_label` text NOT NULL,
+	`km` real,
+	`decision` text NOT NULL,
+	`purpose` text NOT NULL,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `trips_worker_date` ON `trips` (`worker_id`,`date`);--> statement-breakpoint
+CREATE INDEX `trips_vehicle_date` ON `trips` (`vehicle_id`,`date`);--> statement-breakpoint
+CREATE INDEX `trips_route` ON `trips` (`from_location_id`,`to_location_id`,`decision`);--> statement-breakpoint
+CREATE TABLE `vehicle_assignments` (
+	`worker_id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text,
+	`start_location` text NOT NULL,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `vehicles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`make` text NOT NULL,
+	`model` text NOT NULL,
+	`registration` text NOT NULL,
+	`engine_capacity` text NOT NULL,
+	`log_book_start_date` text,
+	`is_archived` integer NOT NULL,
+	`is_placeholder` integer NOT NULL,
+	`merged_into_vehicle_id` text,
+	FOREIGN KEY (`merged_into_vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `workers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`display_name` text NOT NULL,

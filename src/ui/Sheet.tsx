@@ -110,12 +110,11 @@ export function Sheet({
       <PaletteContext value={paletteName}>
         <InsideSheetContext value>
           {size === "fit" ? (
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[layout.column, styles.padded, { paddingBottom }]}
-            >
-              {heading}
-              {children}
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[layout.column, styles.padded, { paddingBottom }]}>
+                {heading}
+                {children}
+              </View>
             </BottomSheetScrollView>
           ) : (
             <View style={[layout.fill, layout.column, { paddingBottom }]}>

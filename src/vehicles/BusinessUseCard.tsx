@@ -11,6 +11,7 @@ import { formatDateRange } from "../ui/dateFormats";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
 import { joinDetails } from "../ui/textFormats";
+import { LargeFigure } from "./LargeFigure";
 import type { LogBookState } from "./useLogBook";
 
 interface BusinessUseCardProps extends Omit<LogBookState, "trips"> {
@@ -45,12 +46,7 @@ export function BusinessUseCard({
         </>
       ) : (
         <>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {businessPercent}%{" "}
-            <Text variant="heading" color="muted">
-              business
-            </Text>
-          </Text>
+          <LargeFigure value={`${businessPercent}%`} unit="business" />
           <ProgressBar label="Business use" fraction={businessPercent / 100} />
           <Text variant="label">
             {formatKm(businessKm)} of {formatKm(odometerKm)} on the odometer

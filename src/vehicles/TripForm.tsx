@@ -13,17 +13,17 @@ import { RejectionBanner } from "../session/RejectionBanner";
 import { Button } from "../ui/Button";
 import { SummaryCard } from "../ui/Card";
 import { Columns } from "../ui/Columns";
-import { formatLongDate } from "../ui/dateFormats";
+import { formatShortDate } from "../ui/dateFormats";
 import { DateTimeField } from "../ui/DateTimeField";
 import { FormTextField } from "../ui/FormTextField";
 import { StackHeader } from "../ui/Header";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
+import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import { applyTripDraft, createTripDraft, type TripDraft, tripDraftSchema } from "./tripDraft";
 import { TripFields } from "./TripFields";
 import { useTripActions } from "./useTripActions";
-import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 
 function SuggestedRoute({ trip }: { trip: Trip }): ReactNode {
   return (
@@ -31,7 +31,7 @@ function SuggestedRoute({ trip }: { trip: Trip }): ReactNode {
       <View>
         <Text variant="heading">{formatRoute(trip)}</Text>
         <Text variant="secondary" color="muted">
-          Suggested from your shifts on {formatLongDate(trip.date)}
+          Suggested from your shifts on {formatShortDate(trip.date)}
         </Text>
       </View>
     </SummaryCard>

@@ -10,11 +10,14 @@ import { useSession } from "../session/contexts";
 import { Button } from "../ui/Button";
 import { SummaryCard } from "../ui/Card";
 import { formatRecentInstant } from "../ui/dateFormats";
-import { IconButton } from "../ui/IconButton";
+import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
+import { ScalePressable } from "../ui/ScalePressable";
 import { type Option, TitleSelect } from "../ui/SelectField";
 import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
+import { MIN_TOUCH_SIZE } from "../ui/theme";
+import { LargeFigure } from "./LargeFigure";
 import { useReadings } from "./useVehicleRecords";
 
 interface VehicleCardProps {
@@ -31,29 +34,27 @@ function LastReading({ vehicleId }: { vehicleId: string }): ReactNode {
     return <Text color="muted">No readings yet. The first one opens this vehicle’s log book.</Text>;
   }
   return (
-    <View style={layout.row}>
-      <View style={layout.fill}>
-        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-          {formatInteger(reading.km)}{" "}
-          <Text variant="heading" color="muted">
-            km
-          </Text>
+    <>
+      <LargeFigure value={formatInteger(reading.km)} unit="km" />
+      <View style={[layout.tightRow, styles.caption]}>
+        <SyncStateIcon syncState={reading.syncState} />
+        <Text variant="secondary" color="muted" style={layout.fill}>
+          Last reading {formatRecentInstant(reading.at, now)}
         </Text>
-        <View style={layout.tightRow}>
-          <Text variant="secondary" color="muted" style={layout.shrink}>
-            Last reading {formatRecentInstant(reading.at, now)}
-          </Text>
-          <SyncStateIcon syncState={reading.syncState} />
-        </View>
+        {reading.workerId === workerId && (
+          <ScalePressable
+            accessibilityLabel="Correct last reading"
+            onPress={() => router.navigate(`/odometer/${reading.id}`)}
+            style={[layout.tightRow, styles.correctButton]}
+          >
+            <Icon icon={PencilSimpleIcon} size={16} color="accentText" weight="bold" />
+            <Text variant="label" color="accentText">
+              Correct
+            </Text>
+          </ScalePressable>
+        )}
       </View>
-      {reading.workerId === workerId && (
-        <IconButton
-          icon={PencilSimpleIcon}
-          label="Correct last reading"
-          onPress={() => router.navigate(`/odometer/${reading.id}`)}
-        />
-      )}
-    </View>
+    </>
   );
 }
 
@@ -87,4 +88,6 @@ export function VehicleCard({ options, vehicleId, onChange }: VehicleCardProps):
 
 const styles = StyleSheet.create({
   card: { paddingTop: 8 },
+  caption: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10 },
+  correctButton: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -50,7 +50,7 @@ function VehicleContent(): ReactNode {
           <LogBookRow vehicle={vehicle} />
           <Row
             title="Add a trip"
-            subtitle="A supplier run, a quote or a tip run"
+            subtitle="To a supplier, a quote or the tip"
             leading={<IconTile icon={PlusIcon} />}
             onPress={() => router.navigate(`/trip/new?vehicleId=${vehicle.id}`)}
           />

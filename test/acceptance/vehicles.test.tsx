@@ -49,7 +49,7 @@ describe("the odometer", () => {
     await enterText("Note", "Instrument cluster replaced");
     await pressButton("Save with note");
 
-    expect(await screen.findByText("8,460 km")).toBeVisible();
+    expect(await screen.findByLabelText("8,460 km")).toBeVisible();
     expect(listReadings(phone)[1]).toMatchObject({ km: 8460, note: "Instrument cluster replaced" });
   });
 
@@ -66,7 +66,7 @@ describe("the odometer", () => {
     await pressButton("Correct last reading");
     await saveOdometer("199105");
 
-    expect(await screen.findByText("199,105 km")).toBeVisible();
+    expect(await screen.findByLabelText("199,105 km")).toBeVisible();
     expect(listReadings(phone).map((reading) => reading.km)).toEqual([198900, 199105]);
   });
 

@@ -13,6 +13,10 @@ import { TableCard } from "../ui/TableCard";
 import { formatFullDate } from "./formats";
 import classes from "./JourneyTable.module.css";
 
+function formatDayKm(km: number): string | null {
+  return km > 0 ? km.toLocaleString("en-AU", { minimumFractionDigits: 1 }) : null;
+}
+
 function NumberCell({ text }: { text: string | null }): ReactNode {
   return (
     <Table.Td ta="right" c={text === null ? "dimmed" : undefined}>
@@ -52,8 +56,8 @@ function JourneyRow({ day }: { day: Schemas["LogBookDay"] }): ReactNode {
       {/* A day's only reading could be its start or its end, so it is shown as neither. */}
       <NumberCell text={closingReading && openingReading && formatInteger(openingReading.km)} />
       <NumberCell text={closingReading && formatInteger(closingReading.km)} />
-      <NumberCell text={day.businessKm > 0 ? String(day.businessKm) : null} />
-      <NumberCell text={day.privateKm > 0 ? String(day.privateKm) : null} />
+      <NumberCell text={formatDayKm(day.businessKm)} />
+      <NumberCell text={formatDayKm(day.privateKm)} />
     </Table.Tr>
   );
 }
