@@ -10,8 +10,12 @@
   }
 }
 
-.document {
+/* On the body, because a sibling with another page name would print a blank page. */
+body:has(.document) {
   page: invoice;
+}
+
+.document {
   max-width: 56rem;
   padding: clamp(1rem, 4vw, 3rem);
   overflow-x: auto;

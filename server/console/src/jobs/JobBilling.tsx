@@ -11,6 +11,7 @@ import { BillingSummary } from "./BillingSummary";
 import { ExtraLineModal } from "./ExtraLineModal";
 import { ExtraRow } from "./ExtraRow";
 import classes from "./JobBilling.module.css";
+import { JobDetails } from "./JobDetails";
 import { JobInvoices } from "./JobInvoices";
 import { LabourRow } from "./LabourRow";
 import { MaterialRow } from "./MaterialRow";
@@ -60,6 +61,7 @@ export function JobBilling({ billing }: { billing: Schemas["JobBilling"] }): Rea
           </Group>
         )}
         {billing.invoices.length > 0 && <JobInvoices invoices={billing.invoices} />}
+        <JobDetails job={job} />
       </Stack>
       <Stack
         component="aside"

@@ -12,7 +12,7 @@ import { SectionLabel } from "../ui/SectionLabel";
 
 export function JobInvoices({ invoices }: { invoices: Schemas["InvoiceSummary"][] }): ReactNode {
   return (
-    <Stack gap={8} mt={8}>
+    <Stack gap={8} my={8}>
       <SectionLabel>Invoices</SectionLabel>
       <RowGroup label="Invoices">
         {invoices.map((invoice) => (

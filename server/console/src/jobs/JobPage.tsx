@@ -12,7 +12,6 @@ import { QueryBoundary } from "../ui/QueryBoundary";
 import { ConfirmedJobActions } from "./ConfirmedJobActions";
 import { JobAuthor } from "./JobAuthor";
 import { JobBilling } from "./JobBilling";
-import { JobDetails } from "./JobDetails";
 import { JobStatusChip } from "./JobStatusChip";
 import { ProvisionalJobActions } from "./ProvisionalJobActions";
 
@@ -40,7 +39,6 @@ function JobContent({ billing }: { billing: Schemas["JobBilling"] }): ReactNode 
         </Notice>
       )}
       <JobBilling key={job.id} billing={billing} />
-      <JobDetails job={job} />
     </>
   );
 }
