@@ -1,14 +1,21 @@
 import { openPage, pressDialogButton } from "../console/navigation";
-import { pressButton, test } from "../fixtures";
+import { expect, pressButton, test } from "../fixtures";
 import { captureConsole } from "./capture";
 
 function openDay(page, name) {
   return page.getByRole("button", { name }).click();
 }
 
+async function changeWeek(page, buttonName) {
+  const grid = page.getByRole("table");
+  const previousLabel = await grid.getAttribute("aria-label");
+  await pressButton(page, buttonName);
+  await expect(grid).not.toHaveAttribute("aria-label", previousLabel);
+}
+
 test.beforeEach(async ({ consolePage: page }) => {
   await openPage(page, "Timesheets");
-  await pressButton(page, "Previous week");
+  await changeWeek(page, "Previous week");
 });
 
 test("reviewing a week", async ({ page }) => {
@@ -46,8 +53,8 @@ test("changing shifts", async ({ page }) => {
 });
 
 test("exporting", async ({ page }) => {
-  await pressButton(page, "Previous week");
-  await pressButton(page, "Previous week");
+  await changeWeek(page, "Previous week");
+  await changeWeek(page, "Previous week");
   await captureConsole(page, "timesheets-locked");
   await openDay(page, "Mia Novak, Wed");
   await pressButton(page, "Void");
@@ -55,9 +62,8 @@ test("exporting", async ({ page }) => {
   await pressButton(page, "Void shift");
   await page.getByLabel("Reason").waitFor({ state: "detached" });
   await pressDialogButton(page, "Close");
-  await pressButton(page, "Next week");
-  await pressButton(page, "Next week");
-  await page.getByRole("button", { name: "Approve Jo Tran" }).waitFor();
+  await changeWeek(page, "Next week");
+  await changeWeek(page, "Next week");
   await page.getByRole("link", { name: "Export" }).click();
   await captureConsole(page, "payroll");
   await pressButton(page, "Create export");

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { getShiftCentihours } from "@utebook/domain/hours";
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -18,6 +19,8 @@ import { listJobs } from "../src/jobs/store";
 import { createExport } from "../src/payroll/service";
 import { publishEdit } from "../src/sync/recordVersions";
 import { approveShifts } from "../src/timesheets/approval";
+import { markOvertime } from "../src/timesheets/overtime";
+import { isLongShift } from "../src/timesheets/shiftFlags";
 import { getShiftReference, saveShift } from "../src/timesheets/shiftStore";
 import type { ShiftRow } from "../src/timesheets/tables";
 import { listWorkers } from "../src/workers/service";
@@ -39,6 +42,19 @@ function seedShift(
   return shift;
 }
 
+/** Marks a long shift's hours after eight: two at time and a half, and the rest at double time. */
+function seedOvertime(context: OfficeContext, shifts: ShiftRow[]): void {
+  const now = context.getCurrentTime();
+  const entries = shifts
+    .filter((shift) => isLongShift(shift, now))
+    .map((shift) => ({
+      id: shift.id,
+      timeAndAHalfCentihours: 200,
+      doubleTimeCentihours: getShiftCentihours(shift, now) - 1000,
+    }));
+  markOvertime(context, entries);
+}
+
 /** Gives every worker the sample shifts. The last two weeks are unapproved; the last three, unexported. */
 export function seedShifts(context: OfficeContext): void {
   const now = new Date(context.getCurrentTime());
@@ -55,10 +71,9 @@ export function seedShifts(context: OfficeContext): void {
         }),
       );
     });
-    approveShifts(
-      context,
-      shifts.filter((shift) => shift.workDate < previousMonday),
-    );
+    const pastShifts = shifts.filter((shift) => shift.workDate < previousMonday);
+    seedOvertime(context, pastShifts);
+    approveShifts(context, pastShifts);
     createExport(context, addDays(previousMonday, -DAYS_PER_WEEK - 1));
   });
 }

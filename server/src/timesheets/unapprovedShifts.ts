@@ -10,7 +10,7 @@ import { isLongShift } from "./shiftFlags";
 import { toShift } from "./shiftStore";
 import { shifts } from "./tables";
 
-// Every query here includes this condition, which selects the partial index `shifts_unapproved`.
+// Matches the partial index `shifts_unapproved`.
 const IS_UNAPPROVED = isNull(shifts.approvedAt);
 
 /** Returns the weeks that have ended with unapproved shifts, oldest first. */

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { z } from "zod/mini";
 
 import { api } from "../api/client";
+import { formatDate } from "../ui/formats";
 import { showError, showSuccess } from "../ui/notifications";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -37,11 +38,12 @@ export function NextExport({ initialToDate, onCreated }: NextExportProps): React
     <Stack component="section" gap={8}>
       <SectionLabel>Next export</SectionLabel>
       <Card>
-        <Group justify="space-between" align="flex-end">
+        <Group justify="space-between">
           <TextInput
             label="Pay period ends"
             type="date"
             w="13rem"
+            description={isDateValid && formatDate(toDate)}
             value={toDate}
             error={isDateValid ? null : "Enter a date."}
             onChange={(event) => setToDate(event.currentTarget.value)}

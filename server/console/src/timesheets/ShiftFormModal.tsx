@@ -10,6 +10,7 @@ import { JobSelect } from "../jobs/JobSelect";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
 import { showSuccess } from "../ui/notifications";
+import { useWorkerName } from "../workers/useWorkerName";
 import { ReasonInput } from "./ReasonInput";
 import {
   createEmptyValues,
@@ -40,6 +41,7 @@ export function ShiftFormModal({
   onClose,
 }: ShiftFormModalProps): ReactNode {
   const { data: workers = [] } = api.useQuery("get", "/api/workers");
+  const workerName = useWorkerName(shift?.workerId ?? null);
   const addShift = api.useMutation("post", "/api/shifts");
   const correctShift = api.useMutation("put", "/api/shifts/{id}");
   const form = useForm({
@@ -69,12 +71,15 @@ export function ShiftFormModal({
       onClose={onClose}
     >
       <SimpleGrid cols={2}>
-        <NativeSelect
-          label="Worker"
-          disabled={shift !== undefined}
-          data={[{ value: "", label: "Choose a worker" }, ...workerOptions]}
-          {...form.getInputProps("workerId")}
-        />
+        {shift ? (
+          <TextInput label="Worker" readOnly value={workerName ?? ""} />
+        ) : (
+          <NativeSelect
+            label="Worker"
+            data={[{ value: "", label: "Choose a worker" }, ...workerOptions]}
+            {...form.getInputProps("workerId")}
+          />
+        )}
         <TextInput label="Date" type="date" {...form.getInputProps("workDate")} />
       </SimpleGrid>
       <JobSelect label="Job" {...form.getInputProps("jobId")} />

@@ -1,4 +1,4 @@
-/* Each row decides for itself whether to render, so the last row, the empty state, shows only when it is alone. */
+/* The last row is the empty state. Only each task row knows whether it has anything to show. */
 .section li:last-child:not(:only-child) {
   display: none;
 }

@@ -1,16 +1,31 @@
 import { Button, Stack } from "@mantine/core";
-import { CheckCircleIcon, HourglassIcon } from "@phosphor-icons/react";
+import { CheckCircleIcon, HourglassIcon, WarningIcon } from "@phosphor-icons/react";
 import { useIsFetching } from "@tanstack/react-query";
 import { type ReactNode, useContext } from "react";
 import { Link } from "react-router";
 
 import type { SidebarItem } from "../feature";
 import { SidebarItemsContext } from "../shell/sidebarItemsContext";
+import { formatCount } from "../ui/formats";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";
 import classes from "./PendingTaskList.module.css";
 
-function PendingTaskRow({
+interface TaskRowProps extends Pick<SidebarItem, "icon" | "path"> {
+  title: string;
+}
+
+function TaskRow({ icon, title, path }: TaskRowProps): ReactNode {
+  return (
+    <Row icon={icon} title={title}>
+      <Button component={Link} to={path} variant="default" size="sm" aria-label={`Open ${title}`}>
+        Open
+      </Button>
+    </Row>
+  );
+}
+
+function SidebarTaskRow({
   item,
   useCount,
 }: {
@@ -18,35 +33,28 @@ function PendingTaskRow({
   useCount: () => number;
 }): ReactNode {
   const count = useCount();
-  if (count === 0) {
-    return null;
-  }
-  return (
-    <Row icon={item.icon} title={item.describeCount?.(count) ?? `${item.label}: ${count} to check`}>
-      <Button
-        component={Link}
-        to={item.path}
-        variant="default"
-        size="sm"
-        aria-label={`Open ${item.label}`}
-      >
-        Open
-      </Button>
-    </Row>
-  );
+  const title = item.describeCount?.(count) ?? `${item.label}: ${count} to check`;
+  return count > 0 && <TaskRow icon={item.icon} title={title} path={item.path} />;
 }
 
-export function PendingTaskList(): ReactNode {
+export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: number }): ReactNode {
   const items = useContext(SidebarItemsContext);
   const isLoading = useIsFetching({ predicate: (query) => query.state.data === undefined }) > 0;
   return (
     <Stack component="section" gap={8} className={classes.section}>
       <SectionLabel>Waiting for you</SectionLabel>
       <RowGroup label="Waiting for you">
+        {flaggedShiftCount > 0 && (
+          <TaskRow
+            icon={WarningIcon}
+            title={`${formatCount(flaggedShiftCount, "shift")} to check this week`}
+            path="/timesheets"
+          />
+        )}
         {items.map(
           (item) =>
             item.useCount && (
-              <PendingTaskRow key={item.path} item={item} useCount={item.useCount} />
+              <SidebarTaskRow key={item.path} item={item} useCount={item.useCount} />
             ),
         )}
         <Row
