@@ -1,5 +1,5 @@
 import { Stack, Text } from "@mantine/core";
-import { CheckCircleIcon, WarningIcon } from "@phosphor-icons/react";
+import { CheckCircleIcon, InfoIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatHours } from "@utebook/domain/hours";
 import type { ReactNode } from "react";
 
@@ -51,6 +51,9 @@ export function ExportPreview({
               ),
             )}
           </RowGroup>
+          <Notice tone="info" icon={InfoIcon}>
+            These keep their original dates. After importing, check that your pay run includes them.
+          </Notice>
         </Stack>
       )}
     </>
