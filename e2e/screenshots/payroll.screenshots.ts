@@ -1,4 +1,6 @@
+import { requireData } from "../../dev/consoleClient";
 import { openPage, pressDialogButton } from "../console/navigation";
+import { pushShift, WORK_DATE } from "../console/phoneClient";
 import { expect, pressButton, test } from "../fixtures";
 import { captureConsole } from "./capture";
 
@@ -52,19 +54,24 @@ test("changing shifts", async ({ page }) => {
   await captureConsole(page, "shift-add-errors");
 });
 
-test("exporting", async ({ page }) => {
-  await changeWeek(page, "Previous week");
+test("exporting", async ({ page, consoleClient }) => {
+  const id = await pushShift(consoleClient);
+  const timesheets = await requireData(
+    consoleClient.GET("/api/timesheets", { params: { query: { date: WORK_DATE } } }),
+  );
+  const shifts = timesheets.flatMap((timesheet) => timesheet.shifts);
+  await consoleClient.POST("/api/shifts/approve", { body: { shifts } });
+  await consoleClient.POST("/api/payroll/exports", { body: { toDate: WORK_DATE } });
+  await consoleClient.POST("/api/shifts/{id}/void", {
+    params: { path: { id } },
+    body: { receivedAt: shifts[0].receivedAt, reason: "Entered twice" },
+  });
+
   await changeWeek(page, "Previous week");
   await captureConsole(page, "timesheets-locked");
-  await openDay(page, "Mia Novak, Wed");
-  await pressButton(page, "Void");
-  await page.getByLabel("Reason").fill("Entered twice");
-  await pressButton(page, "Void shift");
-  await page.getByLabel("Reason").waitFor({ state: "detached" });
-  await pressDialogButton(page, "Close");
-  await changeWeek(page, "Next week");
   await changeWeek(page, "Next week");
   await page.getByRole("link", { name: "Export" }).click();
+  await page.getByText("Changes to earlier exports").waitFor();
   await captureConsole(page, "payroll");
   await pressButton(page, "Create export");
   await captureConsole(page, "payroll-exported");

@@ -1,7 +1,8 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { formatHours, getShiftCentihours } from "@utebook/domain/hours";
 import { NO_OVERTIME, type Overtime, sumOvertime } from "@utebook/domain/overtime";
 import { eq, sql } from "drizzle-orm";
-import { isDeepStrictEqual } from "node:util";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
