@@ -10,10 +10,12 @@ import extraBoldFont from "../assets/fonts/AtkinsonHyperlegibleNext-ExtraBold.tt
 import regularFont from "../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf";
 import semiBoldFont from "../assets/fonts/AtkinsonHyperlegibleNext-SemiBold.ttf";
 import { AppRoot } from "../src/AppRoot";
+import { SAMPLE_IMAGES } from "../src/sample/sampleCaptures";
 import { createAppRuntime } from "../src/shell/createAppRuntime";
 import { FONTS } from "../src/ui/theme";
 import { PreviewPage } from "./panel/PreviewPage";
 import { createPreviewServices } from "./previewServices";
+import { createSamplePdf } from "./samplePdf";
 import { SimulatedDevice } from "./standIns/simulatedDevice";
 
 declare global {
@@ -38,6 +40,8 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 
 function createPhone(): ReactNode {
   const device = new SimulatedDevice();
+  device.supplyPhoto(SAMPLE_IMAGES.docket);
+  device.supplyDocument(createSamplePdf());
   window.parent.previewControls = device;
   return <AppRoot runtime={createAppRuntime(createPreviewServices(device))} />;
 }

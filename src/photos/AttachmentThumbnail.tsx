@@ -9,16 +9,19 @@ import { MIN_TOUCH_SIZE, RADIUS } from "../ui/theme";
 
 interface AttachmentThumbnailProps {
   fileName: string;
-  /** Shown when the image is not on this phone. */
+  /** Shown when the file is not on this phone. */
+  fallbackUri?: string | null;
+  /** Shown when there is no image at all. */
   fallbackIcon: IconComponent;
 }
 
 /** An attached image at the start of a row. */
 export function AttachmentThumbnail({
   fileName,
+  fallbackUri,
   fallbackIcon,
 }: AttachmentThumbnailProps): ReactNode {
-  const uri = useAttachmentUri(fileName);
+  const uri = useAttachmentUri(fileName) ?? fallbackUri;
   return uri ? (
     <Image source={{ uri }} alt="Photo" recyclingKey={fileName} style={styles.thumbnail} />
   ) : (

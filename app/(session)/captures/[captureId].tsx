@@ -1,0 +1,1 @@
+export { CaptureDetailScreen as default } from "../../../src/captures/CaptureDetailScreen";

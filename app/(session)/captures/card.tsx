@@ -1,0 +1,1 @@
+export { CardScanScreen as default } from "../../../src/captures/CardScanScreen";

@@ -1,0 +1,1 @@
+export { DocketScanScreen as default } from "../../../src/captures/DocketScanScreen";

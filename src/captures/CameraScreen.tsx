@@ -1,0 +1,108 @@
+import { useIsFocused } from "expo-router";
+import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight";
+import { type ReactNode, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { CameraHandle } from "../device/camera";
+import type { ImageFile } from "../device/images";
+import { useServices } from "../device/ServicesContext";
+import { useCameraPermission } from "../device/useCameraPermission";
+import type { Capture } from "../entities/captures";
+import { SAMPLE_IMAGES } from "../sample/sampleCaptures";
+import { useSession } from "../session/contexts";
+import { Button } from "../ui/Button";
+import { CameraDenied } from "../ui/CameraDenied";
+import { Columns } from "../ui/Columns";
+import { StackHeader } from "../ui/Header";
+import { IconButton } from "../ui/IconButton";
+import { Screen, ScrollBody } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { RADIUS, useColors } from "../ui/theme";
+import { ShutterButton } from "./ShutterButton";
+import { useExclusiveAction } from "./useExclusiveAction";
+
+interface CameraScreenProps {
+  kind: Capture["kind"];
+  title: string;
+  onPhoto: (photo: ImageFile) => Promise<void>;
+  /** Present when there are pages to return to. */
+  onCancel?: () => void;
+}
+
+const HINTS = {
+  docket: "Lay it flat and fit the whole page in.",
+  card: "Get close, so the card fills the picture.",
+};
+
+export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenProps): ReactNode {
+  const { camera, system } = useServices();
+  const colors = useColors();
+  const isSample = useSession().mode === "sample";
+  const permission = useCameraPermission();
+  const isFocused = useIsFocused();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isBusy, runAction } = useExclusiveAction();
+  const isDenied = permission.state === "blocked" || permission.state === "requestable";
+
+  function submitPhoto(getPhoto: () => Promise<ImageFile | undefined>): Promise<boolean> {
+    return runAction(async () => {
+      const photo = await getPhoto();
+      if (photo) {
+        await onPhoto(photo);
+        system.playHaptic("success");
+      }
+    }, "The photo didn’t save. Try taking it again.");
+  }
+
+  const header = (
+    <StackHeader title={title} exit="close">
+      {!isDenied && (
+        <IconButton
+          icon={FlashlightIcon}
+          label={isTorchOn ? "Turn torch off" : "Turn torch on"}
+          variant={isTorchOn ? "accent" : "filled"}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      )}
+    </StackHeader>
+  );
+  const footer = (
+    <>
+      {!isDenied && (
+        <ShutterButton isReady={isReady} isBusy={isBusy} onPress={() => submitPhoto(async () => cameraRef.current?.takePicture())} />
+      )}
+      <Columns minWidth={160}>
+        {onCancel && <Button label="Back to pages" variant="secondary" size="compact" onPress={onCancel} />}
+        {isSample && (
+          <Button label={`Use sample ${kind}`} variant="secondary" size="compact" onPress={() => submitPhoto(async () => SAMPLE_IMAGES[kind])} />
+        )}
+      </Columns>
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollBody>
+        {isDenied ? (
+          <CameraDenied permission={permission} message={`Utebook needs it to photograph the ${kind}.`} />
+        ) : (
+          <>
+            <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
+              {permission.state === "granted" && isFocused && (
+                <camera.View ref={cameraRef} isTorchOn={isTorchOn} onReady={() => setIsReady(true)} />
+              )}
+            </View>
+            <Text variant="secondary" color="muted" isCentered>
+              {HINTS[kind]}
+            </Text>
+          </>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: { flex: 1, minHeight: 200, borderRadius: RADIUS.card, overflow: "hidden" },
+});

@@ -1,0 +1,19 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { isAwaitingOffice } from "./captureState";
+import { CardResultScreen } from "./CardResultScreen";
+import { DocketScreen } from "./DocketScreen";
+import { useCaptureEntries } from "./useCaptureEntries";
+import { useResultPolling } from "./useResultPolling";
+
+export function CaptureDetailScreen(): ReactNode {
+  const { captureId } = useLocalSearchParams<{ captureId: string }>();
+  const entry = useCaptureEntries().find(({ capture }) => capture.id === captureId);
+  useResultPolling(entry !== undefined && isAwaitingOffice(entry));
+  if (!entry) {
+    return <MissingRecordScreen noun="Capture" />;
+  }
+  return entry.capture.kind === "card" ? <CardResultScreen key={captureId} entry={entry} /> : <DocketScreen entry={entry} />;
+}

@@ -1,0 +1,67 @@
+import { formatCents } from "@utebook/domain/money";
+import { router } from "expo-router";
+import moment from "moment";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { getCaptureFileName } from "../entities/captures";
+import { AttachmentThumbnail } from "../photos/AttachmentThumbnail";
+import { findSampleImageUri } from "../sample/sampleCaptures";
+import { formatShortDate, formatTime } from "../ui/dateFormats";
+import { IconTile } from "../ui/IconTile";
+import { layout } from "../ui/layout";
+import { SyncStateIcon } from "../ui/SyncStateChip";
+import { Text } from "../ui/Text";
+import { PAGE_MARGIN, useColors } from "../ui/theme";
+import { CaptureChip } from "./CaptureChip";
+import { type CaptureEntry, findFailureMessage, getCaptureTitle } from "./captureState";
+import { getCaptureIcon } from "./presenters";
+import { UploadProgress } from "./UploadProgress";
+
+export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string }): ReactNode {
+  const colors = useColors();
+  const { capture, contact, upload } = entry;
+  const { capturedAt } = capture;
+  const totalCents = capture.bill?.totalCents ?? null;
+  const failureMessage = contact ? null : findFailureMessage(entry);
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate(`/captures/${capture.id}`)}
+      style={({ pressed }) => [layout.row, styles.row, pressed && { backgroundColor: colors.raised }]}
+    >
+      {capture.mime === "application/pdf" ? (
+        <IconTile icon={getCaptureIcon(capture)} />
+      ) : (
+        <AttachmentThumbnail fileName={getCaptureFileName(capture, 0)} fallbackUri={findSampleImageUri(capture)} fallbackIcon={getCaptureIcon(capture)} />
+      )}
+      <View style={styles.content}>
+        <View style={layout.tightRow}>
+          <Text variant="rowTitle" numberOfLines={1} style={layout.fill}>
+            {getCaptureTitle(capture, contact)}
+          </Text>
+          {totalCents !== null && <Text variant="strong">{formatCents(totalCents)}</Text>}
+          {contact && <SyncStateIcon syncState={contact.syncState} />}
+        </View>
+        <View style={[layout.wrappingRow, styles.status]}>
+          <CaptureChip entry={entry} />
+          <Text variant="secondary" color="muted">
+            {moment(capturedAt).isSame(now, "day") ? `Today ${formatTime(capturedAt)}` : formatShortDate(capturedAt)}
+          </Text>
+        </View>
+        {failureMessage !== null && (
+          <Text variant="secondary" color="muted">
+            {failureMessage}
+          </Text>
+        )}
+        <UploadProgress upload={upload} />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 10 },
+  content: { flex: 1, gap: 4 },
+  status: { alignItems: "center", justifyContent: "space-between", rowGap: 2 },
+});

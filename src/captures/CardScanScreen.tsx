@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import type { ImageFile } from "../device/images";
+import { useServices } from "../device/ServicesContext";
+import { useSession } from "../session/contexts";
+import { PaletteContext } from "../ui/theme";
+import { CameraScreen } from "./CameraScreen";
+import { queueCapture } from "./queueCapture";
+
+export function CardScanScreen(): ReactNode {
+  const { clock, imageEditor, random } = useServices();
+  const session = useSession();
+  const [id] = useState(() => random.createUuid());
+
+  async function sendCard(photo: ImageFile): Promise<void> {
+    const { uri } = await imageEditor.exportJpeg(photo.uri);
+    await queueCapture(session, { id, kind: "card", capturedAt: clock.getCurrentTime() }, [uri]);
+    router.replace(`/captures/${id}`);
+  }
+
+  return (
+    <PaletteContext value="dark">
+      <CameraScreen kind="card" title="Scan business card" onPhoto={sendCard} />
+    </PaletteContext>
+  );
+}

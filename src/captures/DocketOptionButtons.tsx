@@ -1,0 +1,78 @@
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
+import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
+import { WrenchIcon } from "phosphor-react-native/src/icons/Wrench";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatJobNumber, formatJobTitle } from "../jobs/jobLabels";
+import { JobPickerSheet } from "../jobs/JobPickerSheet";
+import { useJobLookup } from "../jobs/useJobs";
+import { useRecentJobIds } from "../timesheets/useShifts";
+import { Button } from "../ui/Button";
+import { Icon } from "../ui/Icon";
+import { layout } from "../ui/layout";
+import { ScalePressable } from "../ui/ScalePressable";
+import { Text } from "../ui/Text";
+import { GAP, MIN_TOUCH_SIZE, RADIUS, useColors } from "../ui/theme";
+import type { DocketOptions } from "./scanStore";
+
+interface DocketOptionButtonsProps {
+  options: DocketOptions;
+  onChange: (changes: Partial<DocketOptions>) => void;
+}
+
+export function DocketOptionButtons({ options: { jobId, isPaidByWorker }, onChange }: DocketOptionButtonsProps): ReactNode {
+  const colors = useColors();
+  const getJob = useJobLookup();
+  const recentJobIds = useRecentJobIds();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const job = jobId === null ? null : getJob(jobId);
+
+  function selectJob(selectedJobId: string | null): void {
+    setIsPickerOpen(false);
+    onChange({ jobId: selectedJobId });
+  }
+
+  return (
+    <View style={layout.wrappingRow}>
+      <Button
+        label={job ? formatJobNumber(job) : "Add job"}
+        accessibilityLabel={job ? `Job, ${formatJobTitle(job)}` : "Add job"}
+        variant="secondary"
+        size="compact"
+        icon={WrenchIcon}
+        iconWeight="fill"
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.option}
+      />
+      <ScalePressable
+        role="checkbox"
+        accessibilityLabel="I paid for this"
+        aria-checked={isPaidByWorker}
+        onPress={() => onChange({ isPaidByWorker: !isPaidByWorker })}
+        style={[layout.tightRow, layout.center, styles.option, styles.checkbox, { backgroundColor: colors.raised }]}
+      >
+        {isPaidByWorker ? (
+          <Icon icon={CheckCircleIcon} size={22} color="accentText" weight="fill" />
+        ) : (
+          <Icon icon={CircleIcon} size={22} color="muted" weight="bold" />
+        )}
+        <Text variant="strong">I paid for this</Text>
+      </ScalePressable>
+      <JobPickerSheet
+        title="Which job is it for?"
+        isOpen={isPickerOpen}
+        selectedJobId={job?.id ?? null}
+        recentJobIds={recentJobIds}
+        onSelect={({ id }) => selectJob(id)}
+        onClose={() => setIsPickerOpen(false)}
+        footer={<Button label="Not for a job" variant="secondary" onPress={() => selectJob(null)} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, maxWidth: "100%" },
+  checkbox: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: GAP, borderRadius: RADIUS.full },
+});

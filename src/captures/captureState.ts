@@ -1,0 +1,47 @@
+import { getContactTitle } from "@utebook/domain/contactRules";
+
+import type { Capture, CardContact, LocalCapture } from "../entities/captures";
+import type { LocalRecord } from "../sync/entityDefinition";
+import type { Upload } from "../sync/uploadQueue";
+import { formatCount } from "../ui/textFormats";
+
+/** A capture with the other records that decide how it is shown. */
+export interface CaptureEntry {
+  capture: LocalCapture;
+  upload?: Upload;
+  contact?: LocalRecord<CardContact>;
+}
+
+export type CaptureState = "queued" | "sending" | "sent" | "failed" | "draft" | "approved" | "discarded" | "cardRead" | "contactSaved";
+
+/** Returns why the office could not take or open the capture, or null. */
+export function findFailureMessage({ capture, upload }: CaptureEntry): string | null {
+  const recordRejection = capture.status === "queued" ? capture.rejection : null;
+  return (recordRejection ?? upload?.rejection)?.message ?? capture.error;
+}
+
+export function getCaptureState(entry: CaptureEntry): CaptureState {
+  const { capture, upload, contact } = entry;
+  if (contact) {
+    return "contactSaved";
+  }
+  if (findFailureMessage(entry) !== null) {
+    return "failed";
+  }
+  if (capture.status === "processed") {
+    return capture.bill?.status ?? "cardRead";
+  }
+  return upload && upload.progress !== null ? "sending" : capture.status;
+}
+
+export function isAwaitingOffice(entry: CaptureEntry): boolean {
+  return ["queued", "sending", "sent"].includes(getCaptureState(entry));
+}
+
+export function getCaptureTitle(capture: Capture, contact?: CardContact): string {
+  if (capture.kind === "card") {
+    const fields = contact ?? capture.card;
+    return (fields && getContactTitle(fields)) || "Business card";
+  }
+  return capture.bill?.supplierName || capture.documentName || `Docket, ${formatCount(capture.fileCount, "page")}`;
+}

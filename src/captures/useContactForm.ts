@@ -1,0 +1,74 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ContactFields, EMPTY_CONTACT } from "@utebook/domain/contactRules";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import { useServices } from "../device/ServicesContext";
+import { cardContactEntity } from "../entities/captures";
+import { useSession } from "../session/contexts";
+import { useToast } from "../ui/Toast";
+import { useAction } from "../ui/useAction";
+import { useOpenSettings } from "../ui/useOpenSettings";
+import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
+import type { CaptureEntry } from "./captureState";
+import { contactFormSchema, type ContactFormValues, toContactFields, toFormValues } from "./contactForm";
+import { useExclusiveAction } from "./useExclusiveAction";
+
+interface ContactFormState {
+  form: UseFormReturn<ContactFormValues>;
+  isSaving: boolean;
+  saveToBooks: () => void;
+  saveToBooksAndPhone: () => void;
+  leaveForm: () => void;
+}
+
+/** The form keeps the values that it opened with, so a late result never replaces typed text. */
+export function useContactForm({ capture, contact }: CaptureEntry): ContactFormState {
+  const { contacts, system } = useServices();
+  const { mode, records } = useSession();
+  const openSettings = useOpenSettings();
+  const runAction = useAction();
+  const saving = useExclusiveAction();
+  const showToast = useToast();
+  const form = useForm({
+    defaultValues: toFormValues(contact ?? capture.card ?? EMPTY_CONTACT),
+    resolver: zodResolver(contactFormSchema),
+    mode: "onTouched",
+  });
+  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function addPhoneContact(fields: ContactFields): Promise<void> {
+    if (mode === "sample") {
+      showToast({ message: "Saved to the sample books. Your phone’s contacts aren’t changed." });
+    } else if ((await contacts.requestPermission()) === "granted") {
+      await contacts.addContact(fields);
+      showToast({ message: "Saved to your contacts and the office books." });
+    } else {
+      showToast({
+        message: "Saved to the office books only. Contacts are turned off for Utebook.",
+        action: { label: "Settings", onPress: openSettings },
+      });
+    }
+  }
+
+  function createSubmitHandler(onSaved: (fields: ContactFields) => unknown): () => void {
+    async function saveContact(fields: ContactFields): Promise<void> {
+      await records.saveRecord(cardContactEntity, { id: capture.id, ...fields });
+      await onSaved(fields);
+      leaveForm();
+    }
+    return form.handleSubmit(
+      (values) => saving.runAction(() => saveContact(toContactFields(values))),
+      () => system.playHaptic("error"),
+    );
+  }
+
+  return {
+    form,
+    isSaving: saving.isBusy,
+    saveToBooks: createSubmitHandler(() => showToast({ message: "Saved to the office books." })),
+    saveToBooksAndPhone: createSubmitHandler((fields) =>
+      runAction(() => addPhoneContact(fields), "Saved to the office books only. Your phone didn’t take the contact."),
+    ),
+    leaveForm,
+  };
+}
