@@ -46,6 +46,21 @@ export const SAMPLE_HIRE_DOCKET: SampleDocket = {
   totalCents: 46750,
 };
 
+export const SAMPLE_HARDWARE_DOCKET: SampleDocket = {
+  supplierName: "Stony Creek Hardware",
+  abn: "71999000582",
+  invoiceNumber: "004-55120",
+  invoiceDate: "2027-01-06",
+  jobNumber: "J-1041",
+  items: [
+    ["Roof silicone x 4", 4720],
+    ["Sealed rivets, 100", 1380],
+  ],
+  subtotalCents: 6100,
+  gstCents: 610,
+  totalCents: 6710,
+};
+
 export const SAMPLE_CARD: ContactFields = {
   name: "Priya Raman",
   company: "Westgate Builders",

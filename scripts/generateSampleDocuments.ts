@@ -3,7 +3,7 @@ import path from "node:path";
 
 import type { ContactFields } from "@utebook/domain/contactRules";
 import { formatDocketLines, SAMPLE_CARD, SAMPLE_DOCKET, SAMPLE_HIRE_DOCKET, type SampleDocket } from "@utebook/domain/sampleDocuments";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 import type { ImageFile } from "../src/device/images";
 
@@ -38,11 +38,12 @@ function drawCard({ name, role, company, phones, email }: ContactFields): string
   </svg>`;
 }
 
-async function writeJpeg(fileStem: string, svg: string): Promise<ImageFile> {
-  const { data, info } = await sharp(Buffer.from(svg))
-    .jpeg({ quality: 70, mozjpeg: true })
-    .toBuffer({ resolveWithObject: true });
-  await writeFile(path.join(OUTPUT_DIRECTORY, `${fileStem}.jpg`), data);
+function renderJpeg(svg: string): Sharp {
+  return sharp(Buffer.from(svg)).jpeg({ quality: 70, mozjpeg: true });
+}
+
+async function renderImageFile(svg: string): Promise<ImageFile> {
+  const { data, info } = await renderJpeg(svg).toBuffer({ resolveWithObject: true });
   return { uri: `data:image/jpeg;base64,${data.toString("base64")}`, width: info.width, height: info.height };
 }
 
@@ -52,10 +53,11 @@ async function writeJpeg(fileStem: string, svg: string): Promise<ImageFile> {
  */
 async function generateSampleDocuments(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await writeJpeg("hire-docket", drawDocket(SAMPLE_HIRE_DOCKET));
+  await renderJpeg(drawDocket(SAMPLE_HIRE_DOCKET)).toFile(path.join(OUTPUT_DIRECTORY, "hire-docket.jpg"));
+  await renderJpeg(drawDocket(SAMPLE_HARDWARE_DOCKET)).toFile(path.join(OUTPUT_DIRECTORY, "hardware-docket.jpg"));
   const images = {
-    docket: await writeJpeg("docket", drawDocket(SAMPLE_DOCKET)),
-    card: await writeJpeg("card", drawCard(SAMPLE_CARD)),
+    docket: await renderImageFile(drawDocket(SAMPLE_DOCKET)),
+    card: await renderImageFile(drawCard(SAMPLE_CARD)),
   };
   await writeFile(path.join(OUTPUT_DIRECTORY, "images.json"), `${JSON.stringify(images, null, 2)}\n`);
 }

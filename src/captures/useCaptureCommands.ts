@@ -40,7 +40,7 @@ export function useCaptureCommands({ capture, upload }: CaptureEntry, leaveScree
   }
 
   return {
-    setOptions: (options) => runAction(() => records.updateRecord(captureEntity, capture.id, (record) => ({ ...record, ...options }))),
+    setOptions: (options) => runAction(() => records.updateRecord(captureEntity, capture.id, (record) => ({ ...record, ...options, jobChangeCount: record.jobChangeCount + ("jobId" in options ? 1 : 0) }))),
     retryCapture: () => runAction(repeatFailedStep),
     confirmDiscard: () =>
       showPrompt({

@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { registerBillRoutes } from "./consoleRoutes";
 
-export const billsFeature: Feature = {};
+export const billsFeature: Feature = { registerConsoleRoutes: registerBillRoutes };

@@ -1,0 +1,75 @@
+import { getLocalDate } from "@utebook/domain/localDate";
+import { eq } from "drizzle-orm";
+import { z } from "zod";
+
+import type { OfficeContext } from "../context";
+import { countRows } from "../database/search";
+import { sendDownload } from "../exports/downloads";
+import type { OfficeApp } from "../http/configureApp";
+import { idParamsSchema } from "../http/schemas";
+import { findDuplicateBill } from "./duplicates";
+import { getBillReview, searchBills } from "./queries";
+import { approvedFieldsSchema, billFieldsSchema, billReviewSchema, billSchema, billSearchResultSchema, billSearchSchema, duplicateQuerySchema } from "./schemas";
+import { approveBill, discardBill, reopenBill, saveDraftBill } from "./service";
+import { toBill } from "./store";
+import { bills } from "./tables";
+import { createBillExport, formatBillExport, UNEXPORTED_CONDITION } from "./xeroExport";
+
+export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void {
+  const { database } = context;
+  const reviewRoute = { params: idParamsSchema, response: { 200: billReviewSchema } };
+
+  app.get("/bills", { schema: { querystring: billSearchSchema, response: { 200: billSearchResultSchema } } }, ({ query }) => searchBills(database, query));
+
+  app.get("/bills/counts", { schema: { response: { 200: z.object({ draftCount: z.int(), unexportedCount: z.int() }) } } }, () => ({
+    draftCount: countRows(database, bills, eq(bills.status, "draft")),
+    unexportedCount: countRows(database, bills, UNEXPORTED_CONDITION),
+  }));
+
+  app.get("/bills/:id", { schema: { ...reviewRoute } }, ({ params }) => getBillReview(database, params.id));
+
+  app.get(
+    "/bills/:id/duplicate",
+    {
+      schema: {
+        description: "Finds another bill that matches the values in the query, which need not be saved.",
+        params: idParamsSchema,
+        querystring: duplicateQuerySchema,
+        response: { 200: z.object({ duplicate: billSchema.nullable() }) },
+      },
+    },
+    ({ params, query }) => {
+      const row = findDuplicateBill(database, { ...params, ...query });
+      return { duplicate: row ? toBill(database, row) : null };
+    },
+  );
+
+  app.put("/bills/:id", { schema: { ...reviewRoute, body: billFieldsSchema } }, ({ params, body }) => {
+    saveDraftBill(database, params.id, body);
+    return getBillReview(database, params.id);
+  });
+
+  app.post("/bills/:id/approve", { schema: { ...reviewRoute, body: approvedFieldsSchema } }, ({ params, body }) => {
+    approveBill(context, params.id, body);
+    return getBillReview(database, params.id);
+  });
+
+  app.post("/bills/:id/discard", { schema: { ...reviewRoute } }, ({ params }) => {
+    discardBill(context, params.id);
+    return getBillReview(database, params.id);
+  });
+
+  app.post("/bills/:id/reopen", { schema: { ...reviewRoute } }, ({ params }) => {
+    reopenBill(context, params.id);
+    return getBillReview(database, params.id);
+  });
+
+  app.post("/bill-exports", { schema: { response: { 201: z.object({ id: z.string() }) } } }, async (_request, reply) =>
+    reply.code(201).send({ id: createBillExport(context) }),
+  );
+
+  app.get("/bill-exports/:id", { schema: { description: "Downloads a Xero bills CSV, with amounts ex GST.", params: idParamsSchema } }, ({ params }, reply) => {
+    const fileName = `xero-bills-${getLocalDate(new Date(context.getCurrentTime()))}.csv`;
+    return sendDownload(reply, fileName, formatBillExport(database, params.id));
+  });
+}

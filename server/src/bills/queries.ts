@@ -1,0 +1,44 @@
+import { asc, desc, eq, and } from "drizzle-orm";
+
+import type { Database } from "../database/database";
+import { countRows, locatePage, matchWords, PAGE_SIZE } from "../database/search";
+import { findDuplicateBill } from "./duplicates";
+import type { BillReview, BillSearch, BillSearchResult } from "./schemas";
+import { getBill, toBill } from "./store";
+import { bills } from "./tables";
+
+/** Returns one page: drafts oldest first, as they are checked, and other bills newest first. */
+export function searchBills(database: Database, search: BillSearch): BillSearchResult {
+  const isDraft = search.status === "draft";
+  const condition = and(eq(bills.status, search.status), matchWords([bills.supplierName, bills.invoiceNumber, bills.abn], search.text));
+  const { offset, ...page } = locatePage(countRows(database, bills, condition), search.page);
+  const rows = database
+    .select()
+    .from(bills)
+    .where(condition)
+    .orderBy(isDraft ? asc(bills.createdAt) : desc(bills.createdAt), bills.id)
+    .limit(PAGE_SIZE)
+    .offset(offset)
+    .all();
+  return {
+    ...page,
+    bills: rows.map((row) => ({ ...toBill(database, row), hasDuplicate: isDraft && findDuplicateBill(database, row) !== undefined })),
+  };
+}
+
+export function getBillReview(database: Database, billId: string): BillReview {
+  const draftIds = database
+    .select({ id: bills.id })
+    .from(bills)
+    .where(eq(bills.status, "draft"))
+    .orderBy(bills.createdAt, bills.id)
+    .all()
+    .map(({ id }) => id);
+  const draftIndex = draftIds.indexOf(billId);
+  return {
+    bill: toBill(database, getBill(database, billId)),
+    draftIndex,
+    draftCount: draftIds.length,
+    nextDraftId: draftIds[draftIndex + 1] ?? draftIds.find((id) => id !== billId) ?? null,
+  };
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from "node:crypto";
+
+import { getDueDate, getTaxableCents } from "@utebook/domain/billRules";
+import { and, eq, isNull } from "drizzle-orm";
+
+import type { OfficeContext } from "../context";
+import type { Database } from "../database/database";
+import { formatExportAmount, formatExportDate } from "../exports/downloads";
+import { formatXeroTable, XERO_ACCOUNT_COLUMNS, XERO_CONTACT_COLUMNS } from "../exports/xero";
+import { RequestError } from "../http/errors";
+import { approvedFieldsSchema, type Bill } from "./schemas";
+import { getSignedCents, toBill } from "./store";
+import { bills } from "./tables";
+
+const COLUMNS = [
+  ...XERO_CONTACT_COLUMNS,
+  "*InvoiceNumber",
+  "*InvoiceDate",
+  "*DueDate",
+  "InventoryItemCode",
+  "Description",
+  "*Quantity",
+  "*UnitAmount",
+  ...XERO_ACCOUNT_COLUMNS,
+] as const;
+
+type XeroRow = Partial<Record<(typeof COLUMNS)[number], string>>;
+
+export const UNEXPORTED_CONDITION = and(eq(bills.status, "approved"), isNull(bills.exportId));
+
+/** Returns a bill's taxable line and its GST-free line, ex GST, omitting one that is zero. */
+function listXeroRows(bill: Bill): XeroRow[] {
+  const { invoiceDate, subtotalCents, gstCents } = approvedFieldsSchema.parse(bill);
+  const taxableCents = getTaxableCents(subtotalCents, gstCents);
+  const description = bill.jobNumber ? `${bill.supplierName}, job ${bill.jobNumber}` : bill.supplierName;
+  // The supplier has been paid when the worker paid, so the business owes the worker instead.
+  const creditorColumns: XeroRow = bill.isPaidByWorker
+    ? { "*ContactName": bill.workerName, "*DueDate": formatExportDate(invoiceDate), Description: `Reimbursement: ${description}` }
+    : { "*ContactName": bill.supplierName, "*DueDate": formatExportDate(getDueDate(invoiceDate, bill.terms)), Description: description };
+  return [
+    { cents: taxableCents, taxType: "GST on Expenses" },
+    { cents: subtotalCents - taxableCents, taxType: "GST Free Expenses" },
+  ]
+    .filter(({ cents }) => cents > 0)
+    .map(({ cents, taxType }) => ({
+      ...creditorColumns,
+      "*InvoiceNumber": bill.invoiceNumber || `DOCKET-${bill.id.slice(0, 8).toUpperCase()}`,
+      "*InvoiceDate": formatExportDate(invoiceDate),
+      "*Quantity": "1",
+      "*UnitAmount": formatExportAmount(getSignedCents(bill, cents)),
+      "*AccountCode": bill.accountCode,
+      "*TaxType": taxType,
+      Currency: "AUD",
+    }));
+}
+
+/** Assigns every approved bill that no export holds to a new one, and returns its id. */
+export function createBillExport({ database, getCurrentTime }: OfficeContext): string {
+  const exportId = randomUUID();
+  const { changes } = database.update(bills).set({ exportId, exportedAt: getCurrentTime() }).where(UNEXPORTED_CONDITION).run();
+  if (changes === 0) {
+    throw new RequestError(409, { code: "nothingToExport", message: "Every approved bill has already been exported." });
+  }
+  return exportId;
+}
+
+export function formatBillExport(database: Database, exportId: string): string {
+  const rows = database.select().from(bills).where(eq(bills.exportId, exportId)).orderBy(bills.invoiceDate).all();
+  return formatXeroTable(COLUMNS, rows.flatMap((row) => listXeroRows(toBill(database, row))));
+}

@@ -1,0 +1,63 @@
+import { eq, sql } from "drizzle-orm";
+
+import type { OfficeContext } from "../context";
+import { type Database, runInTransaction } from "../database/database";
+import { defineStatement } from "../database/statements";
+import { requireRow } from "../http/errors";
+import type { EntityKey } from "../sync/entityDefinition";
+import { publishState, type RecordReference } from "../sync/recordVersions";
+import { deleteCaptureFiles } from "./files";
+import { type CaptureRow, captures } from "./tables";
+
+declare module "../context" {
+  interface OfficeEvents {
+    /** A capture joined the extraction queue. */
+    captureSent: [];
+  }
+}
+
+export const CAPTURE_ENTITY_KEY: EntityKey = { name: "capture", isShared: false };
+
+const getCaptureStatement = defineStatement((database) =>
+  database.select().from(captures).where(eq(captures.id, sql.placeholder("captureId"))).prepare(),
+);
+
+export function findCapture(database: Database, captureId: string): CaptureRow | undefined {
+  return getCaptureStatement(database).get({ captureId });
+}
+
+export function getCapture(database: Database, captureId: string): CaptureRow {
+  return requireRow(findCapture(database, captureId), "capture");
+}
+
+export function getCaptureReference({ id, workerId }: CaptureRow): RecordReference {
+  return { entity: CAPTURE_ENTITY_KEY, entityId: id, ownerWorkerId: workerId };
+}
+
+/** Saves and publishes office state, which never conflicts with a phone's edit. */
+export function updateCapture(database: Database, captureId: string, changes: Partial<CaptureRow>): void {
+  runInTransaction(database, () => {
+    const updatedRows = database.update(captures).set(changes).where(eq(captures.id, captureId)).returning().all();
+    for (const capture of updatedRows) {
+      publishState(database, getCaptureReference(capture));
+    }
+  });
+}
+
+/** Adds a capture whose files are stored to the extraction queue. */
+export function enqueueCapture({ database, events }: OfficeContext, captureId: string, changes: Partial<CaptureRow> = {}): void {
+  updateCapture(database, captureId, { ...changes, status: "sent", error: null });
+  events.emit("captureSent");
+}
+
+/** Deletes a capture with its files and bill. The caller publishes the change. */
+export function deleteCapture({ config, database, logger }: OfficeContext, capture: CaptureRow): void {
+  database.delete(captures).where(eq(captures.id, capture.id)).run();
+  deleteCaptureFiles(config, capture).catch((error: unknown) => logger.error(error));
+}
+
+export function moveJobCaptures(database: Database, sourceJobId: string, targetJobId: string): void {
+  for (const { id } of database.select().from(captures).where(eq(captures.jobId, sourceJobId)).all()) {
+    updateCapture(database, id, { jobId: targetJobId });
+  }
+}

@@ -1,0 +1,18 @@
+import { createReadStream } from "node:fs";
+import { text } from "node:stream/consumers";
+
+import { findPdfError } from "@utebook/domain/pdfRules";
+
+import { RequestError } from "../http/errors";
+import type { ReceivedFile } from "./receiveUpload";
+
+const HEADER_BYTES = 1_024;
+
+/** Refuses a file unless its content starts as a PDF's does. Nothing is parsed. */
+export async function requirePdf({ temporaryPath, byteCount }: ReceivedFile): Promise<void> {
+  const header = await text(createReadStream(temporaryPath, { end: HEADER_BYTES - 1 }));
+  const message = findPdfError({ byteCount, header });
+  if (message !== null) {
+    throw new RequestError(415, { code: "invalidPdf", message });
+  }
+}
