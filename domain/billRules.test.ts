@@ -16,9 +16,12 @@ it.each([
   [10000, 0, 10000, null],
   [17175, 1718, 18993, "Ex GST and GST add up to $188.93, not $189.93."],
   [1718, 17175, 18893, "The GST is more than 10% of the amount before GST."],
-])("findAmountsError for %i + %i = %i returns %s", (subtotalCents, gstCents, totalCents, expected) => {
-  expect(findAmountsError({ subtotalCents, gstCents, totalCents })).toBe(expected);
-});
+])(
+  "findAmountsError for %i + %i = %i returns %s",
+  (subtotalCents, gstCents, totalCents, expected) => {
+    expect(findAmountsError({ subtotalCents, gstCents, totalCents })).toBe(expected);
+  },
+);
 
 it.each([
   [17175, 1716, 17175],

@@ -26,7 +26,11 @@ export function getDueDate(invoiceDate: LocalDate, terms: PaymentTerms): LocalDa
 }
 
 /** Returns why the amounts cannot all be right, or null. */
-export function findAmountsError({ subtotalCents, gstCents, totalCents }: BillAmounts): string | null {
+export function findAmountsError({
+  subtotalCents,
+  gstCents,
+  totalCents,
+}: BillAmounts): string | null {
   const sumCents = subtotalCents + gstCents;
   if (sumCents !== totalCents) {
     return `Ex GST and GST add up to ${formatCents(sumCents)}, not ${formatCents(totalCents)}.`;
@@ -38,6 +42,7 @@ export function findAmountsError({ subtotalCents, gstCents, totalCents }: BillAm
 
 /** Returns the part of the subtotal on which GST was charged. The rest is GST-free. */
 export function getTaxableCents(subtotalCents: number, gstCents: number): number {
-  const isFullyTaxed = gstCents > 0 && gstCents >= scaleInteger(subtotalCents, 1, 10) - GST_TOLERANCE_CENTS;
+  const isFullyTaxed =
+    gstCents > 0 && gstCents >= scaleInteger(subtotalCents, 1, 10) - GST_TOLERANCE_CENTS;
   return isFullyTaxed ? subtotalCents : gstCents * 10;
 }

@@ -13,7 +13,13 @@ interface ContactIssue {
   message: string;
 }
 
-export const EMPTY_CONTACT: ContactFields = { name: "", company: "", role: "", phones: [], email: "" };
+export const EMPTY_CONTACT: ContactFields = {
+  name: "",
+  company: "",
+  role: "",
+  phones: [],
+  email: "",
+};
 export const MAX_CONTACT_PHONE_COUNT = 5;
 
 const PHONE_PATTERN = /^(?=(\D*\d){6})[\d ()+.-]{6,30}$/;
@@ -32,7 +38,10 @@ export function findContactIssues(contact: ContactFields): ContactIssue[] {
   }
   for (const [index, phone] of contact.phones.entries()) {
     if (index >= MAX_CONTACT_PHONE_COUNT) {
-      issues.push({ path: ["phones", index], message: `Keep up to ${MAX_CONTACT_PHONE_COUNT} numbers.` });
+      issues.push({
+        path: ["phones", index],
+        message: `Keep up to ${MAX_CONTACT_PHONE_COUNT} numbers.`,
+      });
     } else if (phone !== "" && !PHONE_PATTERN.test(phone)) {
       issues.push({ path: ["phones", index], message: "Enter a number like 0491 570 156." });
     }

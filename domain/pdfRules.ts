@@ -3,7 +3,13 @@ import { MAX_PDF_BYTES } from "./limits";
 const BYTES_PER_MEGABYTE = 1024 ** 2;
 
 /** Returns why a file cannot be sent as a PDF, or null. `header` is the start of its content. */
-export function findPdfError({ byteCount, header }: { byteCount: number; header: string }): string | null {
+export function findPdfError({
+  byteCount,
+  header,
+}: {
+  byteCount: number;
+  header: string;
+}): string | null {
   if (byteCount === 0) {
     return "That file is empty.";
   }

@@ -2,7 +2,14 @@ import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { ContactFields } from "@utebook/domain/contactRules";
-import { formatDocketLines, SAMPLE_CARD, SAMPLE_DOCKET, SAMPLE_HIRE_DOCKET, type SampleDocket } from "@utebook/domain/sampleDocuments";
+import {
+  formatDocketLines,
+  SAMPLE_CARD,
+  SAMPLE_DOCKET,
+  SAMPLE_HARDWARE_DOCKET,
+  SAMPLE_HIRE_DOCKET,
+  type SampleDocket,
+} from "@utebook/domain/sampleDocuments";
 import sharp, { type Sharp } from "sharp";
 
 import type { ImageFile } from "../src/device/images";
@@ -44,7 +51,11 @@ function renderJpeg(svg: string): Sharp {
 
 async function renderImageFile(svg: string): Promise<ImageFile> {
   const { data, info } = await renderJpeg(svg).toBuffer({ resolveWithObject: true });
-  return { uri: `data:image/jpeg;base64,${data.toString("base64")}`, width: info.width, height: info.height };
+  return {
+    uri: `data:image/jpeg;base64,${data.toString("base64")}`,
+    width: info.width,
+    height: info.height,
+  };
 }
 
 /**
@@ -53,13 +64,20 @@ async function renderImageFile(svg: string): Promise<ImageFile> {
  */
 async function generateSampleDocuments(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await renderJpeg(drawDocket(SAMPLE_HIRE_DOCKET)).toFile(path.join(OUTPUT_DIRECTORY, "hire-docket.jpg"));
-  await renderJpeg(drawDocket(SAMPLE_HARDWARE_DOCKET)).toFile(path.join(OUTPUT_DIRECTORY, "hardware-docket.jpg"));
+  await renderJpeg(drawDocket(SAMPLE_HIRE_DOCKET)).toFile(
+    path.join(OUTPUT_DIRECTORY, "hire-docket.jpg"),
+  );
+  await renderJpeg(drawDocket(SAMPLE_HARDWARE_DOCKET)).toFile(
+    path.join(OUTPUT_DIRECTORY, "hardware-docket.jpg"),
+  );
   const images = {
     docket: await renderImageFile(drawDocket(SAMPLE_DOCKET)),
     card: await renderImageFile(drawCard(SAMPLE_CARD)),
   };
-  await writeFile(path.join(OUTPUT_DIRECTORY, "images.json"), `${JSON.stringify(images, null, 2)}\n`);
+  await writeFile(
+    path.join(OUTPUT_DIRECTORY, "images.json"),
+    `${JSON.stringify(images, null, 2)}\n`,
+  );
 }
 
 void generateSampleDocuments();

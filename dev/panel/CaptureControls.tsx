@@ -56,7 +56,12 @@ function SourceControl({ label, sources }: { label: string; sources: Sources }):
   const options = sourceLabels.map((value) => ({ label: value, value }));
   return (
     <Field label={label} error={error}>
-      <SegmentedControl label={label} options={options} value={selectedLabel} onChange={selectSource} />
+      <SegmentedControl
+        label={label}
+        options={options}
+        value={selectedLabel}
+        onChange={selectSource}
+      />
     </Field>
   );
 }
@@ -71,7 +76,9 @@ export function CaptureControls(): ReactNode {
         label="Contacts permission"
         offLabel="Contacts allowed"
         onLabel="Contacts denied"
-        onChange={(isDenied) => window.previewControls?.setContactsPermission(isDenied ? "blocked" : "granted")}
+        onChange={(isDenied) =>
+          window.previewControls?.setContactsPermission(isDenied ? "blocked" : "granted")
+        }
       />
     </>
   );

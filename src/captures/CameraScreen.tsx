@@ -71,12 +71,23 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
   const footer = (
     <>
       {!isDenied && (
-        <ShutterButton isReady={isReady} isBusy={isBusy} onPress={() => submitPhoto(async () => cameraRef.current?.takePicture())} />
+        <ShutterButton
+          isReady={isReady}
+          isBusy={isBusy}
+          onPress={() => submitPhoto(async () => cameraRef.current?.takePicture())}
+        />
       )}
       <Columns minWidth={160}>
-        {onCancel && <Button label="Back to pages" variant="secondary" size="compact" onPress={onCancel} />}
+        {onCancel && (
+          <Button label="Back to pages" variant="secondary" size="compact" onPress={onCancel} />
+        )}
         {isSample && (
-          <Button label={`Use sample ${kind}`} variant="secondary" size="compact" onPress={() => submitPhoto(async () => SAMPLE_IMAGES[kind])} />
+          <Button
+            label={`Use sample ${kind}`}
+            variant="secondary"
+            size="compact"
+            onPress={() => submitPhoto(async () => SAMPLE_IMAGES[kind])}
+          />
         )}
       </Columns>
     </>
@@ -85,12 +96,19 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
     <Screen header={header} footer={footer}>
       <ScrollBody>
         {isDenied ? (
-          <CameraDenied permission={permission} message={`Utebook needs it to photograph the ${kind}.`} />
+          <CameraDenied
+            permission={permission}
+            message={`Utebook needs it to photograph the ${kind}.`}
+          />
         ) : (
           <>
             <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
               {permission.state === "granted" && isFocused && (
-                <camera.View ref={cameraRef} isTorchOn={isTorchOn} onReady={() => setIsReady(true)} />
+                <camera.View
+                  ref={cameraRef}
+                  isTorchOn={isTorchOn}
+                  onReady={() => setIsReady(true)}
+                />
               )}
             </View>
             <Text variant="secondary" color="muted" isCentered>

@@ -61,7 +61,10 @@ export function CaptureActions(): ReactNode {
 
   return (
     <View style={layout.column}>
-      <ScalePressable accessibilityLabel={scanLabel} onPress={() => router.navigate("/captures/docket")}>
+      <ScalePressable
+        accessibilityLabel={scanLabel}
+        onPress={() => router.navigate("/captures/docket")}
+      >
         <SummaryCard style={[layout.row, styles.scanCard]}>
           <View style={[layout.center, styles.scanIcon, { backgroundColor: colors.accent }]}>
             <Icon icon={ReceiptIcon} size={30} color="onAccent" weight="fill" />
@@ -69,18 +72,29 @@ export function CaptureActions(): ReactNode {
           <View style={layout.fill}>
             <Text variant="heading">{scanLabel}</Text>
             <Text variant="secondary" color="muted">
-              {pageCount > 0 ? `${formatCount(pageCount, "page")} so far` : `Up to ${MAX_DOCKET_PAGE_COUNT} pages`}
+              {pageCount > 0
+                ? `${formatCount(pageCount, "page")} so far`
+                : `Up to ${MAX_DOCKET_PAGE_COUNT} pages`}
             </Text>
           </View>
           <Icon icon={CaretRightIcon} weight="bold" />
         </SummaryCard>
       </ScalePressable>
       {pageCount > 0 && (
-        <Banner message="This docket hasn’t been sent." icon={WarningIcon} tone="warning" actions={[{ label: "Discard", onPress: confirmDiscard }]} />
+        <Banner
+          message="This docket hasn’t been sent."
+          icon={WarningIcon}
+          tone="warning"
+          actions={[{ label: "Discard", onPress: confirmDiscard }]}
+        />
       )}
       <Columns>
         <ActionTile icon={FilePdfIcon} label="Pick PDF" onPress={pickPdf} />
-        <ActionTile icon={IdentificationCardIcon} label="Scan business card" onPress={() => router.navigate("/captures/card")} />
+        <ActionTile
+          icon={IdentificationCardIcon}
+          label="Scan business card"
+          onPress={() => router.navigate("/captures/card")}
+        />
       </Columns>
     </View>
   );

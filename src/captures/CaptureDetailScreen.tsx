@@ -15,5 +15,9 @@ export function CaptureDetailScreen(): ReactNode {
   if (!entry) {
     return <MissingRecordScreen noun="Capture" />;
   }
-  return entry.capture.kind === "card" ? <CardResultScreen key={captureId} entry={entry} /> : <DocketScreen entry={entry} />;
+  return entry.capture.kind === "card" ? (
+    <CardResultScreen key={captureId} entry={entry} />
+  ) : (
+    <DocketScreen entry={entry} />
+  );
 }

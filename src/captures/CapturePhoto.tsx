@@ -18,7 +18,12 @@ interface CapturePhotoProps {
   minAspectRatio?: number;
 }
 
-export function CapturePhoto({ capture, fileIndex, label, minAspectRatio = 0 }: CapturePhotoProps): ReactNode {
+export function CapturePhoto({
+  capture,
+  fileIndex,
+  label,
+  minAspectRatio = 0,
+}: CapturePhotoProps): ReactNode {
   const { attachments } = useSession();
   const fileName = getCaptureFileName(capture, fileIndex);
   const uri = useAttachmentUri(fileName) ?? findSampleImageUri(capture);
@@ -34,7 +39,11 @@ export function CapturePhoto({ capture, fileIndex, label, minAspectRatio = 0 }: 
           style={{ aspectRatio: Math.max(aspectRatio, minAspectRatio) }}
         />
       ) : (
-        <Row title={label} subtitle="The photo isn’t on this phone." leading={<IconTile icon={ImageIcon} />} />
+        <Row
+          title={label}
+          subtitle="The photo isn’t on this phone."
+          leading={<IconTile icon={ImageIcon} />}
+        />
       )}
     </Card>
   );

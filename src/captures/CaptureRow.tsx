@@ -28,12 +28,20 @@ export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string })
     <Pressable
       role="button"
       onPress={() => router.navigate(`/captures/${capture.id}`)}
-      style={({ pressed }) => [layout.row, styles.row, pressed && { backgroundColor: colors.raised }]}
+      style={({ pressed }) => [
+        layout.row,
+        styles.row,
+        pressed && { backgroundColor: colors.raised },
+      ]}
     >
       {capture.mime === "application/pdf" ? (
         <IconTile icon={getCaptureIcon(capture)} />
       ) : (
-        <AttachmentThumbnail fileName={getCaptureFileName(capture, 0)} fallbackUri={findSampleImageUri(capture)} fallbackIcon={getCaptureIcon(capture)} />
+        <AttachmentThumbnail
+          fileName={getCaptureFileName(capture, 0)}
+          fallbackUri={findSampleImageUri(capture)}
+          fallbackIcon={getCaptureIcon(capture)}
+        />
       )}
       <View style={styles.content}>
         <View style={layout.tightRow}>
@@ -46,7 +54,9 @@ export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string })
         <View style={[layout.wrappingRow, styles.status]}>
           <CaptureChip entry={entry} />
           <Text variant="secondary" color="muted">
-            {moment(capturedAt).isSame(now, "day") ? `Today ${formatTime(capturedAt)}` : formatShortDate(capturedAt)}
+            {moment(capturedAt).isSame(now, "day")
+              ? `Today ${formatTime(capturedAt)}`
+              : formatShortDate(capturedAt)}
           </Text>
         </View>
         {failureMessage !== null && (

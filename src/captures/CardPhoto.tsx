@@ -10,8 +10,17 @@ const CARD_ASPECT_RATIO = 90 / 55;
 export function CardPhoto({ capture }: { capture: Capture }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <ScalePressable accessibilityLabel="Whole photo of the card" aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
-      <CapturePhoto capture={capture} fileIndex={0} label="Business card" minAspectRatio={isExpanded ? 0 : CARD_ASPECT_RATIO} />
+    <ScalePressable
+      accessibilityLabel="Whole photo of the card"
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <CapturePhoto
+        capture={capture}
+        fileIndex={0}
+        label="Business card"
+        minAspectRatio={isExpanded ? 0 : CARD_ASPECT_RATIO}
+      />
     </ScalePressable>
   );
 }

@@ -34,7 +34,12 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
   );
   const footer = (
     <>
-      <Button label="Type it now" size="large" variant={isOffline ? "primary" : "secondary"} onPress={() => setIsTyping(true)} />
+      <Button
+        label="Type it now"
+        size="large"
+        variant={isOffline ? "primary" : "secondary"}
+        onPress={() => setIsTyping(true)}
+      />
       <Button label="Check it later" variant="plain" onPress={navigateBack} />
     </>
   );
@@ -43,9 +48,18 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
       <ScrollBody>
         <CardPhoto capture={entry.capture} />
         {isOffline ? (
-          <EmptyState icon={CloudSlashIcon} title="Saved on your phone" message="The office computer reads the card when it’s back in reach." />
+          <EmptyState
+            icon={CloudSlashIcon}
+            title="Saved on your phone"
+            message="The office computer reads the card when it’s back in reach."
+          />
         ) : (
-          <EmptyState icon={ScanIcon} tone="info" title="Reading the card" message="The office computer takes a few seconds.">
+          <EmptyState
+            icon={ScanIcon}
+            tone="info"
+            title="Reading the card"
+            message="The office computer takes a few seconds."
+          >
             <ActivityIndicator aria-label="Reading" color={colors.muted} />
           </EmptyState>
         )}

@@ -28,19 +28,27 @@ export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode
 
   const header = (
     <StackHeader title={contact ? "Contact" : "Check contact"}>
-      {contact ? <SyncStateChip syncState={contact.syncState} /> : <IconButton icon={TrashIcon} label="Discard" onPress={confirmDiscard} />}
+      {contact ? (
+        <SyncStateChip syncState={contact.syncState} />
+      ) : (
+        <IconButton icon={TrashIcon} label="Discard" onPress={confirmDiscard} />
+      )}
     </StackHeader>
   );
   const footer =
     contact && !isSaving ? (
       <>
         <Button label="Save changes" size="large" onPress={saveToBooks} />
-        {!isSample && <Button label="Add to phone contacts" variant="plain" onPress={saveToBooksAndPhone} />}
+        {!isSample && (
+          <Button label="Add to phone contacts" variant="plain" onPress={saveToBooksAndPhone} />
+        )}
       </>
     ) : (
       <>
         <Text variant="secondary" color="muted" isCentered>
-          {isSample ? "Saves to the sample books only." : "Saves to your contacts and the office books."}
+          {isSample
+            ? "Saves to the sample books only."
+            : "Saves to your contacts and the office books."}
         </Text>
         <Button label="Save contact" size="large" isBusy={isSaving} onPress={saveToBooksAndPhone} />
       </>
@@ -51,7 +59,13 @@ export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode
         <RejectionBanner rejection={contact?.rejection ?? null} />
         <SampleResultBanner capture={capture} />
         <CardPhoto capture={capture} />
-        {isUnreadable && <Banner message="This card couldn’t be read. Type its details from the photo." icon={PencilSimpleIcon} tone="warning" />}
+        {isUnreadable && (
+          <Banner
+            message="This card couldn’t be read. Type its details from the photo."
+            icon={PencilSimpleIcon}
+            tone="warning"
+          />
+        )}
         <ContactInputs control={form.control} />
       </ScrollBody>
     </Screen>

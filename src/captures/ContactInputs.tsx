@@ -28,12 +28,31 @@ export function ContactInputs({ control }: { control: Control<ContactFormValues>
           name={`phones.${index}.number`}
           label={index === 0 ? "Phone" : `Phone ${index + 1}`}
           inputMode="tel"
-          trailing={<IconButton icon={XCircleIcon} label={`Remove number ${index + 1}`} variant="plain" onPress={() => phones.remove(index)} />}
+          trailing={
+            <IconButton
+              icon={XCircleIcon}
+              label={`Remove number ${index + 1}`}
+              variant="plain"
+              onPress={() => phones.remove(index)}
+            />
+          }
         />
       ))}
-      <FormTextField {...inputProps} name="email" label="Email" inputMode="email" autoCapitalize="none" />
+      <FormTextField
+        {...inputProps}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoCapitalize="none"
+      />
       {phones.fields.length < MAX_CONTACT_PHONE_COUNT && (
-        <Button label="Add a number" variant="plain" size="compact" icon={PlusIcon} onPress={() => phones.append({ number: "" })} />
+        <Button
+          label="Add a number"
+          variant="plain"
+          size="compact"
+          icon={PlusIcon}
+          onPress={() => phones.append({ number: "" })}
+        />
       )}
     </>
   );

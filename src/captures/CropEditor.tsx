@@ -48,7 +48,9 @@ export function CropEditor({ page, onChange }: CropEditorProps): ReactNode {
       <View style={styles.handleArea}>
         <View>
           <PageImage page={page} size={imageSize} />
-          <Animated.View style={[StyleSheet.absoluteFill, { borderColor: colors.scrim }, maskStyle]}>
+          <Animated.View
+            style={[StyleSheet.absoluteFill, { borderColor: colors.scrim }, maskStyle]}
+          >
             <View style={[styles.outline, { borderColor: colors.accent }]} />
           </Animated.View>
         </View>

@@ -1,7 +1,11 @@
 import type { ReactNode } from "react";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { type SharedValue, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { CropArea } from "../device/images";
@@ -22,7 +26,10 @@ export const HANDLE_SIZE = 48;
 
 const STEP_FRACTION = 0.05;
 
-function listMoveActions({ horizontalEdge, verticalEdge }: Corner): { name: string; label: string; stepX: number; stepY: number }[] {
+function listMoveActions({
+  horizontalEdge,
+  verticalEdge,
+}: Corner): { name: string; label: string; stepX: number; stepY: number }[] {
   const inwardX = horizontalEdge === "left" ? 1 : -1;
   const inwardY = verticalEdge === "top" ? 1 : -1;
   return [
@@ -35,7 +42,13 @@ function listMoveActions({ horizontalEdge, verticalEdge }: Corner): { name: stri
   ];
 }
 
-export function CropHandle({ corner, savedCrop, liveCrop, imageSize: { width, height }, onChange }: CropHandleProps): ReactNode {
+export function CropHandle({
+  corner,
+  savedCrop,
+  liveCrop,
+  imageSize: { width, height },
+  onChange,
+}: CropHandleProps): ReactNode {
   const colors = useColors();
   const { horizontalEdge, verticalEdge } = corner;
   const startCrop = useSharedValue(savedCrop);
@@ -47,7 +60,9 @@ export function CropHandle({ corner, savedCrop, liveCrop, imageSize: { width, he
       startCrop.set(liveCrop.get());
     })
     .onUpdate(({ translationX, translationY }) => {
-      liveCrop.set(moveCorner(startCrop.get(), corner, translationX / width, translationY / height));
+      liveCrop.set(
+        moveCorner(startCrop.get(), corner, translationX / width, translationY / height),
+      );
     })
     .onEnd(() => {
       scheduleOnRN(onChange, liveCrop.get());
@@ -63,7 +78,9 @@ export function CropHandle({ corner, savedCrop, liveCrop, imageSize: { width, he
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const action = moveActions.find(({ name }) => name === nativeEvent.actionName);
     if (action) {
-      onChange(moveCorner(savedCrop, corner, action.stepX * STEP_FRACTION, action.stepY * STEP_FRACTION));
+      onChange(
+        moveCorner(savedCrop, corner, action.stepX * STEP_FRACTION, action.stepY * STEP_FRACTION),
+      );
     }
   }
 
@@ -79,7 +96,9 @@ export function CropHandle({ corner, savedCrop, liveCrop, imageSize: { width, he
         onAccessibilityAction={handleAccessibilityAction}
         style={[layout.center, styles.handle, positionStyle]}
       >
-        <View style={[styles.knob, { backgroundColor: colors.accent, borderColor: colors.onAccent }]} />
+        <View
+          style={[styles.knob, { backgroundColor: colors.accent, borderColor: colors.onAccent }]}
+        />
       </Animated.View>
     </GestureDetector>
   );

@@ -21,7 +21,10 @@ interface DocketOptionButtonsProps {
   onChange: (changes: Partial<DocketOptions>) => void;
 }
 
-export function DocketOptionButtons({ options: { jobId, isPaidByWorker }, onChange }: DocketOptionButtonsProps): ReactNode {
+export function DocketOptionButtons({
+  options: { jobId, isPaidByWorker },
+  onChange,
+}: DocketOptionButtonsProps): ReactNode {
   const colors = useColors();
   const getJob = useJobLookup();
   const recentJobIds = useRecentJobIds();
@@ -50,7 +53,13 @@ export function DocketOptionButtons({ options: { jobId, isPaidByWorker }, onChan
         accessibilityLabel="I paid for this"
         aria-checked={isPaidByWorker}
         onPress={() => onChange({ isPaidByWorker: !isPaidByWorker })}
-        style={[layout.tightRow, layout.center, styles.option, styles.checkbox, { backgroundColor: colors.raised }]}
+        style={[
+          layout.tightRow,
+          layout.center,
+          styles.option,
+          styles.checkbox,
+          { backgroundColor: colors.raised },
+        ]}
       >
         {isPaidByWorker ? (
           <Icon icon={CheckCircleIcon} size={22} color="accentText" weight="fill" />
@@ -66,7 +75,9 @@ export function DocketOptionButtons({ options: { jobId, isPaidByWorker }, onChan
         recentJobIds={recentJobIds}
         onSelect={({ id }) => selectJob(id)}
         onClose={() => setIsPickerOpen(false)}
-        footer={<Button label="Not for a job" variant="secondary" onPress={() => selectJob(null)} />}
+        footer={
+          <Button label="Not for a job" variant="secondary" onPress={() => selectJob(null)} />
+        }
       />
     </View>
   );

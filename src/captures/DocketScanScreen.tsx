@@ -24,7 +24,15 @@ function ScanSteps({ scan, store }: { scan: Scan; store: ScanStore }): ReactNode
   }
 
   if (page && cameraPageIndex === null) {
-    return <PageReviewScreen scan={scan} store={store} page={page} onSelectPage={setSelectedIndex} onOpenCamera={setCameraPageIndex} />;
+    return (
+      <PageReviewScreen
+        scan={scan}
+        store={store}
+        page={page}
+        onSelectPage={setSelectedIndex}
+        onOpenCamera={setCameraPageIndex}
+      />
+    );
   }
   return (
     <CameraScreen
@@ -42,7 +50,11 @@ export function DocketScanScreen(): ReactNode {
     <PaletteContext value="dark">
       {/* The swipe back would take over drags of the crop handles. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      {scan ? <ScanSteps scan={scan} store={store} /> : <Screen header={<StackHeader title="Scan docket" exit="close" />}>{null}</Screen>}
+      {scan ? (
+        <ScanSteps scan={scan} store={store} />
+      ) : (
+        <Screen header={<StackHeader title="Scan docket" exit="close" />}>{null}</Screen>
+      )}
     </PaletteContext>
   );
 }

@@ -27,7 +27,10 @@ function LockedOptions({ capture: { jobId, isPaidByWorker } }: { capture: Captur
     <RowGroup>
       <Row
         title={jobId === null ? "Not for a job" : formatJobTitle(getJob(jobId))}
-        subtitle={joinDetails(isPaidByWorker && "You paid for this", "Only the office can change it now")}
+        subtitle={joinDetails(
+          isPaidByWorker && "You paid for this",
+          "Only the office can change it now",
+        )}
         leading={<IconTile icon={LockSimpleIcon} />}
       />
     </RowGroup>
@@ -50,7 +53,12 @@ function DocketFiles({ capture }: { capture: Capture }): ReactNode {
     <>
       <SectionLabel title="Pages" detail={String(capture.fileCount)} />
       {fileIndexes.map((fileIndex) => (
-        <CapturePhoto key={fileIndex} capture={capture} fileIndex={fileIndex} label={`Page ${fileIndex + 1}`} />
+        <CapturePhoto
+          key={fileIndex}
+          capture={capture}
+          fileIndex={fileIndex}
+          label={`Page ${fileIndex + 1}`}
+        />
       ))}
     </>
   );
@@ -72,7 +80,11 @@ export function DocketScreen({ entry }: { entry: CaptureEntry }): ReactNode {
         {state !== "failed" && <RejectionBanner rejection={capture.rejection} />}
         <SampleResultBanner capture={capture} />
         <DocketSummary entry={entry} />
-        {state === "approved" || state === "discarded" ? <LockedOptions capture={capture} /> : <DocketOptionButtons options={capture} onChange={setOptions} />}
+        {state === "approved" || state === "discarded" ? (
+          <LockedOptions capture={capture} />
+        ) : (
+          <DocketOptionButtons options={capture} onChange={setOptions} />
+        )}
         <DocketFiles capture={capture} />
       </ScrollBody>
     </Screen>

@@ -38,7 +38,9 @@ export function DocketSummary({ entry }: { entry: CaptureEntry }): ReactNode {
   const { capture, upload } = entry;
   const { bill } = capture;
   const waitingMessage =
-    capture.status === "sent" ? "The office computer is reading it." : "Saved on this phone. It goes to the office when the computer is in reach.";
+    capture.status === "sent"
+      ? "The office computer is reading it."
+      : "Saved on this phone. It goes to the office when the computer is in reach.";
   return (
     <SummaryCard style={styles.card}>
       <View style={[layout.wrappingRow, styles.line]}>
@@ -52,7 +54,10 @@ export function DocketSummary({ entry }: { entry: CaptureEntry }): ReactNode {
       {bill ? (
         <>
           <BillField label="Invoice" value={bill.invoiceNumber} />
-          <BillField label="Date" value={bill.invoiceDate && moment(bill.invoiceDate).format("D MMM YYYY")} />
+          <BillField
+            label="Date"
+            value={bill.invoiceDate && moment(bill.invoiceDate).format("D MMM YYYY")}
+          />
           <BillField label="GST" value={formatAmount(bill.gstCents)} />
           <Divider />
           <BillField label="Total" value={formatAmount(bill.totalCents)} />

@@ -11,7 +11,12 @@ export function PageImage({ page, size }: { page: ScanPage; size: Size }): React
   const { uri, rotationDegrees } = page;
   return (
     <View aria-hidden style={[layout.center, size]}>
-      <View style={[rotateSize(size, rotationDegrees), { transform: [{ rotate: `${rotationDegrees}deg` }] }]}>
+      <View
+        style={[
+          rotateSize(size, rotationDegrees),
+          { transform: [{ rotate: `${rotationDegrees}deg` }] },
+        ]}
+      >
         <Image source={{ uri }} alt="" style={layout.fill} />
       </View>
     </View>

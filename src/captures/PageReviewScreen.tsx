@@ -28,7 +28,13 @@ interface PageReviewScreenProps {
   onOpenCamera: (pageIndex: number) => void;
 }
 
-export function PageReviewScreen({ scan, store, page, onSelectPage, onOpenCamera }: PageReviewScreenProps): ReactNode {
+export function PageReviewScreen({
+  scan,
+  store,
+  page,
+  onSelectPage,
+  onOpenCamera,
+}: PageReviewScreenProps): ReactNode {
   const runAction = useAction();
   const sending = useExclusiveAction();
   const showPrompt = usePrompt();
@@ -41,7 +47,11 @@ export function PageReviewScreen({ scan, store, page, onSelectPage, onOpenCamera
       message: "Its photo is removed from this docket.",
       actions: [
         { label: "Keep it" },
-        { label: "Delete", variant: "destructive", onPress: () => runAction(() => store.deletePage(page.id)) },
+        {
+          label: "Delete",
+          variant: "destructive",
+          onPress: () => runAction(() => store.deletePage(page.id)),
+        },
       ],
     });
   }
@@ -55,20 +65,46 @@ export function PageReviewScreen({ scan, store, page, onSelectPage, onOpenCamera
 
   const header = (
     <StackHeader title={`Page ${pageIndex + 1} of ${scan.pages.length}`} exit="close">
-      <IconButton icon={ArrowClockwiseIcon} label="Rotate page" onPress={() => runAction(() => store.editPage(page.id, rotateClockwise))} />
+      <IconButton
+        icon={ArrowClockwiseIcon}
+        label="Rotate page"
+        onPress={() => runAction(() => store.editPage(page.id, rotateClockwise))}
+      />
       <IconButton icon={TrashIcon} label="Delete page" onPress={confirmDelete} />
     </StackHeader>
   );
   return (
     <View style={[layout.fill, { pointerEvents: sending.isBusy ? "none" : "auto" }]}>
-      <Screen header={header} footer={<Button label="Send to office" size="large" isBusy={sending.isBusy} onPress={sendScan} />}>
+      <Screen
+        header={header}
+        footer={
+          <Button label="Send to office" size="large" isBusy={sending.isBusy} onPress={sendScan} />
+        }
+      >
         <ScrollBody>
-          <CropEditor page={page} onChange={(crop) => void runAction(() => store.editPage(page.id, () => ({ crop })))} />
+          <CropEditor
+            page={page}
+            onChange={(crop) => void runAction(() => store.editPage(page.id, () => ({ crop })))}
+          />
           <View style={layout.row}>
-            <PageStrip pages={scan.pages} selectedIndex={pageIndex} onSelect={onSelectPage} onAdd={() => onOpenCamera(scan.pages.length)} />
-            <Button label="Retake" variant="secondary" size="compact" icon={CameraIcon} onPress={() => onOpenCamera(pageIndex)} />
+            <PageStrip
+              pages={scan.pages}
+              selectedIndex={pageIndex}
+              onSelect={onSelectPage}
+              onAdd={() => onOpenCamera(scan.pages.length)}
+            />
+            <Button
+              label="Retake"
+              variant="secondary"
+              size="compact"
+              icon={CameraIcon}
+              onPress={() => onOpenCamera(pageIndex)}
+            />
           </View>
-          <DocketOptionButtons options={scan} onChange={(options) => runAction(() => store.setOptions(options))} />
+          <DocketOptionButtons
+            options={scan}
+            onChange={(options) => runAction(() => store.setOptions(options))}
+          />
         </ScrollBody>
       </Screen>
     </View>

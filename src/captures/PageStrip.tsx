@@ -47,17 +47,28 @@ export function PageStrip({ pages, selectedIndex, onSelect, onAdd }: PageStripPr
             accessibilityLabel={`Page ${pageIndex + 1}`}
             aria-selected={pageIndex === selectedIndex}
             onPress={() => onSelect(pageIndex)}
-            style={[styles.tile, { borderColor: pageIndex === selectedIndex ? colors.accent : colors.border }]}
+            style={[
+              styles.tile,
+              { borderColor: pageIndex === selectedIndex ? colors.accent : colors.border },
+            ]}
           >
             <PageImage page={page} size={THUMBNAIL_SIZE} />
-            <Text variant="caption" allowFontScaling={false} style={[styles.pageNumber, { backgroundColor: colors.scrim }]}>
+            <Text
+              variant="caption"
+              allowFontScaling={false}
+              style={[styles.pageNumber, { backgroundColor: colors.scrim }]}
+            >
               {pageIndex + 1}
             </Text>
           </ScalePressable>
         ))}
       </ScrollView>
       {pages.length < MAX_DOCKET_PAGE_COUNT && (
-        <ScalePressable accessibilityLabel="Add page" onPress={onAdd} style={[styles.tile, styles.addTile, { borderColor: colors.muted }]}>
+        <ScalePressable
+          accessibilityLabel="Add page"
+          onPress={onAdd}
+          style={[styles.tile, styles.addTile, { borderColor: colors.muted }]}
+        >
           <View style={[layout.center, THUMBNAIL_SIZE]}>
             <Icon icon={PlusIcon} size={22} weight="bold" />
           </View>

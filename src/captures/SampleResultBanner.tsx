@@ -8,6 +8,12 @@ import { Banner } from "../ui/Banner";
 export function SampleResultBanner({ capture }: { capture: Capture }): ReactNode {
   const isSampleResult = useSession().mode === "sample" && capture.status === "processed";
   return (
-    isSampleResult && <Banner message={`Sample result. Pair with a computer to read a real ${capture.kind}.`} icon={FlaskIcon} tone="info" />
+    isSampleResult && (
+      <Banner
+        message={`Sample result. Pair with a computer to read a real ${capture.kind}.`}
+        icon={FlaskIcon}
+        tone="info"
+      />
+    )
   );
 }

@@ -21,7 +21,13 @@ export function ShutterButton({ isReady, isBusy, onPress }: ShutterButtonProps):
       onPress={onPress}
       style={[styles.ring, { borderColor: colors.text }]}
     >
-      <View style={[layout.center, styles.disc, { backgroundColor: isReady ? colors.accent : colors.raised }]}>
+      <View
+        style={[
+          layout.center,
+          styles.disc,
+          { backgroundColor: isReady ? colors.accent : colors.raised },
+        ]}
+      >
         {isBusy && <ActivityIndicator aria-hidden color={colors.onAccent} />}
       </View>
     </ScalePressable>
@@ -29,6 +35,14 @@ export function ShutterButton({ isReady, isBusy, onPress }: ShutterButtonProps):
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: "center", width: 80, height: 80, marginBottom: 4, padding: 4, borderWidth: 3, borderRadius: RADIUS.full },
+  ring: {
+    alignSelf: "center",
+    width: 80,
+    height: 80,
+    marginBottom: 4,
+    padding: 4,
+    borderWidth: 3,
+    borderRadius: RADIUS.full,
+  },
   disc: { flex: 1, borderRadius: RADIUS.full },
 });

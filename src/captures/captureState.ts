@@ -12,7 +12,16 @@ export interface CaptureEntry {
   contact?: LocalRecord<CardContact>;
 }
 
-export type CaptureState = "queued" | "sending" | "sent" | "failed" | "draft" | "approved" | "discarded" | "cardRead" | "contactSaved";
+export type CaptureState =
+  | "queued"
+  | "sending"
+  | "sent"
+  | "failed"
+  | "draft"
+  | "approved"
+  | "discarded"
+  | "cardRead"
+  | "contactSaved";
 
 /** Returns why the office could not take or open the capture, or null. */
 export function findFailureMessage({ capture, upload }: CaptureEntry): string | null {
@@ -43,5 +52,9 @@ export function getCaptureTitle(capture: Capture, contact?: CardContact): string
     const fields = contact ?? capture.card;
     return (fields && getContactTitle(fields)) || "Business card";
   }
-  return capture.bill?.supplierName || capture.documentName || `Docket, ${formatCount(capture.fileCount, "page")}`;
+  return (
+    capture.bill?.supplierName ||
+    capture.documentName ||
+    `Docket, ${formatCount(capture.fileCount, "page")}`
+  );
 }

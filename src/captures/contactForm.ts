@@ -15,17 +15,30 @@ export const contactFormSchema = z
   .superRefine((values, context) => {
     const phones = values.phones.map(({ number }) => number);
     for (const { path, message } of findContactIssues({ ...values, phones })) {
-      context.addIssue({ code: "custom", message, path: path[0] === "phones" ? [...path, "number"] : path });
+      context.addIssue({
+        code: "custom",
+        message,
+        path: path[0] === "phones" ? [...path, "number"] : path,
+      });
     }
   });
 
 export type ContactFormValues = z.infer<typeof contactFormSchema>;
 
-export function toFormValues({ name, company, role, phones, email }: ContactFields): ContactFormValues {
+export function toFormValues({
+  name,
+  company,
+  role,
+  phones,
+  email,
+}: ContactFields): ContactFormValues {
   const numbers = phones.length > 0 ? phones : [""];
   return { name, company, role, email, phones: numbers.map((number) => ({ number })) };
 }
 
 export function toContactFields(values: ContactFormValues): ContactFields {
-  return { ...values, phones: values.phones.map(({ number }) => number).filter((number) => number !== "") };
+  return {
+    ...values,
+    phones: values.phones.map(({ number }) => number).filter((number) => number !== ""),
+  };
 }

@@ -6,7 +6,12 @@ const TOP_LEFT = { horizontalEdge: "left", verticalEdge: "top" };
 
 describe("moveCorner", () => {
   it("moves only the corner's own edges", () => {
-    expect(moveCorner(NO_EDITS.crop, TOP_LEFT, 0.25, 0.5)).toEqual({ left: 0.25, top: 0.5, right: 1, bottom: 1 });
+    expect(moveCorner(NO_EDITS.crop, TOP_LEFT, 0.25, 0.5)).toEqual({
+      left: 0.25,
+      top: 0.5,
+      right: 1,
+      bottom: 1,
+    });
   });
 
   it("stops at the image's edge", () => {
@@ -21,9 +26,15 @@ describe("moveCorner", () => {
 it("rotateClockwise turns a crop at the top left into one at the top right", () => {
   const edits = { rotationDegrees: 270, crop: { left: 0, top: 0, right: 0.5, bottom: 0.25 } };
 
-  expect(rotateClockwise(edits)).toEqual({ rotationDegrees: 0, crop: { left: 0.75, top: 0, right: 1, bottom: 0.5 } });
+  expect(rotateClockwise(edits)).toEqual({
+    rotationDegrees: 0,
+    crop: { left: 0.75, top: 0, right: 1, bottom: 0.5 },
+  });
 });
 
 it("fitSize keeps the aspect ratio", () => {
-  expect(fitSize({ width: 3000, height: 4000 }, { width: 300, height: 200 })).toEqual({ width: 150, height: 200 });
+  expect(fitSize({ width: 3000, height: 4000 }, { width: 300, height: 200 })).toEqual({
+    width: 150,
+    height: 200,
+  });
 });

@@ -18,7 +18,12 @@ export const NO_EDITS: Required<ImageEdits> = {
 const MIN_CROP_FRACTION = 0.15;
 
 /** Moves a corner by fractions of the image, within the image and short of the opposite edges. */
-export function moveCorner(crop: CropArea, corner: Corner, deltaX: number, deltaY: number): CropArea {
+export function moveCorner(
+  crop: CropArea,
+  corner: Corner,
+  deltaX: number,
+  deltaY: number,
+): CropArea {
   "worklet";
   const movedEdges = {
     left: Math.max(0, Math.min(crop.left + deltaX, crop.right - MIN_CROP_FRACTION)),
@@ -34,7 +39,10 @@ export function moveCorner(crop: CropArea, corner: Corner, deltaX: number, delta
 }
 
 /** Adds a quarter turn clockwise. The crop turns too, so it keeps the same content. */
-export function rotateClockwise({ rotationDegrees, crop }: Required<ImageEdits>): Required<ImageEdits> {
+export function rotateClockwise({
+  rotationDegrees,
+  crop,
+}: Required<ImageEdits>): Required<ImageEdits> {
   return {
     rotationDegrees: (rotationDegrees + 90) % 360,
     crop: { left: 1 - crop.bottom, top: crop.left, right: 1 - crop.top, bottom: crop.right },

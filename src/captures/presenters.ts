@@ -3,7 +3,12 @@ import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
 import { IdentificationCardIcon } from "phosphor-react-native/src/icons/IdentificationCard";
 import { ReceiptIcon } from "phosphor-react-native/src/icons/Receipt";
 
-import { type Capture, captureEntity, type CardContact, cardContactEntity } from "../entities/captures";
+import {
+  type Capture,
+  captureEntity,
+  type CardContact,
+  cardContactEntity,
+} from "../entities/captures";
 import type { RecordPresenter } from "../session/recordPresenter";
 import { formatShortDate, formatTime } from "../ui/dateFormats";
 import type { IconComponent } from "../ui/Icon";

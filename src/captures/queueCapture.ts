@@ -1,4 +1,9 @@
-import { type Capture, captureEntity, createCapture, getCaptureFileName } from "../entities/captures";
+import {
+  type Capture,
+  captureEntity,
+  createCapture,
+  getCaptureFileName,
+} from "../entities/captures";
 import type { Session } from "../session/session";
 
 /** Stores the temporary files at `fileUris`, then the record that queues them for the office. */

@@ -50,9 +50,16 @@ export class ScanStore {
 
   constructor(
     private readonly session: Pick<Session, "namespace" | "records" | "attachments">,
-    private readonly services: Pick<DeviceServices, "clock" | "random" | "imageEditor" | "logError">,
+    private readonly services: Pick<
+      DeviceServices,
+      "clock" | "random" | "imageEditor" | "logError"
+    >,
   ) {
-    this.values = new ValueStore({ storage: session.namespace.storage, name: STORE_NAME, schema: scanSchema });
+    this.values = new ValueStore({
+      storage: session.namespace.storage,
+      name: STORE_NAME,
+      schema: scanSchema,
+    });
   }
 
   async loadScan(): Promise<void> {
@@ -62,7 +69,8 @@ export class ScanStore {
       pages.push(...(await this.locatePage(page)));
     }
     // The app can be killed after a scan is queued and before it is deleted.
-    const isUnfinished = stored && pages.length > 0 && !this.session.records.findRecord(captureEntity, stored.id);
+    const isUnfinished =
+      stored && pages.length > 0 && !this.session.records.findRecord(captureEntity, stored.id);
     this.scan.setValue(isUnfinished ? { ...stored, pages } : this.createScan());
   }
 
@@ -99,7 +107,11 @@ export class ScanStore {
       for (const { uri, rotationDegrees, crop } of pages) {
         fileUris.push((await imageEditor.exportJpeg(uri, { rotationDegrees, crop })).uri);
       }
-      await queueCapture(this.session, { ...values, kind: "docket", capturedAt: clock.getCurrentTime() }, fileUris);
+      await queueCapture(
+        this.session,
+        { ...values, kind: "docket", capturedAt: clock.getCurrentTime() },
+        fileUris,
+      );
       await this.deleteScan().catch(logError);
     });
   }

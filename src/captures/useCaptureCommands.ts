@@ -12,7 +12,10 @@ interface CaptureCommands {
   confirmDiscard: () => void;
 }
 
-export function useCaptureCommands({ capture, upload }: CaptureEntry, leaveScreen = navigateBack): CaptureCommands {
+export function useCaptureCommands(
+  { capture, upload }: CaptureEntry,
+  leaveScreen = navigateBack,
+): CaptureCommands {
   const { records, uploadQueue } = useSession();
   const runAction = useAction();
   const showPrompt = usePrompt();
@@ -40,13 +43,23 @@ export function useCaptureCommands({ capture, upload }: CaptureEntry, leaveScree
   }
 
   return {
-    setOptions: (options) => runAction(() => records.updateRecord(captureEntity, capture.id, (record) => ({ ...record, ...options, jobChangeCount: record.jobChangeCount + ("jobId" in options ? 1 : 0) }))),
+    setOptions: (options) =>
+      runAction(() =>
+        records.updateRecord(captureEntity, capture.id, (record) => ({
+          ...record,
+          ...options,
+          jobChangeCount: record.jobChangeCount + ("jobId" in options ? 1 : 0),
+        })),
+      ),
     retryCapture: () => runAction(repeatFailedStep),
     confirmDiscard: () =>
       showPrompt({
         title: `Discard this ${capture.kind}?`,
         message: "It’s removed from this phone and the office, and can’t be brought back.",
-        actions: [{ label: "Keep it" }, { label: `Discard ${capture.kind}`, variant: "destructive", onPress: discardCapture }],
+        actions: [
+          { label: "Keep it" },
+          { label: `Discard ${capture.kind}`, variant: "destructive", onPress: discardCapture },
+        ],
       }),
   };
 }

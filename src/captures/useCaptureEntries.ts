@@ -18,6 +18,10 @@ export function useCaptureEntries(): CaptureEntry[] {
   );
   return useMemo(() => {
     const uploadsById = new Map(uploads.map((upload) => [upload.entityId, upload]));
-    return sortedCaptures.map((capture) => ({ capture, upload: uploadsById.get(capture.id), contact: contacts.get(capture.id) }));
+    return sortedCaptures.map((capture) => ({
+      capture,
+      upload: uploadsById.get(capture.id),
+      contact: contacts.get(capture.id),
+    }));
   }, [sortedCaptures, contacts, uploads]);
 }

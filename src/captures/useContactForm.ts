@@ -10,7 +10,12 @@ import { useAction } from "../ui/useAction";
 import { useOpenSettings } from "../ui/useOpenSettings";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import type { CaptureEntry } from "./captureState";
-import { contactFormSchema, type ContactFormValues, toContactFields, toFormValues } from "./contactForm";
+import {
+  contactFormSchema,
+  type ContactFormValues,
+  toContactFields,
+  toFormValues,
+} from "./contactForm";
 import { useExclusiveAction } from "./useExclusiveAction";
 
 interface ContactFormState {
@@ -67,7 +72,10 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
     isSaving: saving.isBusy,
     saveToBooks: createSubmitHandler(() => showToast({ message: "Saved to the office books." })),
     saveToBooksAndPhone: createSubmitHandler((fields) =>
-      runAction(() => addPhoneContact(fields), "Saved to the office books only. Your phone didn’t take the contact."),
+      runAction(
+        () => addPhoneContact(fields),
+        "Saved to the office books only. Your phone didn’t take the contact.",
+      ),
     ),
     leaveForm,
   };

@@ -58,5 +58,6 @@ export function usePdfPicker(): () => void {
     });
   }
 
-  return () => runAction(pickPdf, "That file didn’t open or save. Download it to this phone and try again.");
+  return () =>
+    runAction(pickPdf, "That file didn’t open or save. Download it to this phone and try again.");
 }

@@ -11,6 +11,8 @@ export function useScan(): { scan: Scan | null; store: ScanStore } {
   const services = useServices();
   const session = useSession();
   const store = useMemo(() => new ScanStore(session, services), [session, services]);
-  useFocusEffect(useCallback(() => void store.loadScan().catch(services.logError), [store, services]));
+  useFocusEffect(
+    useCallback(() => void store.loadScan().catch(services.logError), [store, services]),
+  );
   return { scan: useObservable(store.scan), store };
 }

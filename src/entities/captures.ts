@@ -15,7 +15,9 @@ const contactFieldsSchema = z.object({
   email: z.string(),
 });
 
-export function createCapture(values: Partial<Capture> & Pick<Capture, "id" | "kind" | "capturedAt">): Capture {
+export function createCapture(
+  values: Partial<Capture> & Pick<Capture, "id" | "kind" | "capturedAt">,
+): Capture {
   return {
     mime: "image/jpeg",
     fileCount: 1,

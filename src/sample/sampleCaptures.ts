@@ -45,7 +45,10 @@ export function findSampleImageUri({ id, kind }: Capture): string | null {
 
 function createInitialCaptures(now: Date): Capture[] {
   return INITIAL_CAPTURES.map((values, index) => {
-    const capturedAt = moment(now).subtract(index + 1, "days").set({ hour: 13 - index, minute: 5 + 7 * index }).toISOString();
+    const capturedAt = moment(now)
+      .subtract(index + 1, "days")
+      .set({ hour: 13 - index, minute: 5 + 7 * index })
+      .toISOString();
     return createCapture({ ...values, id: ID_PREFIX + index, capturedAt, uploadedAt: capturedAt });
   });
 }

@@ -9,7 +9,15 @@ import type { OfficeApp } from "../http/configureApp";
 import { idParamsSchema } from "../http/schemas";
 import { findDuplicateBill } from "./duplicates";
 import { getBillReview, searchBills } from "./queries";
-import { approvedFieldsSchema, billFieldsSchema, billReviewSchema, billSchema, billSearchResultSchema, billSearchSchema, duplicateQuerySchema } from "./schemas";
+import {
+  approvedFieldsSchema,
+  billFieldsSchema,
+  billReviewSchema,
+  billSchema,
+  billSearchResultSchema,
+  billSearchSchema,
+  duplicateQuerySchema,
+} from "./schemas";
 import { approveBill, discardBill, reopenBill, saveDraftBill } from "./service";
 import { toBill } from "./store";
 import { bills } from "./tables";
@@ -19,20 +27,31 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
   const { database } = context;
   const reviewRoute = { params: idParamsSchema, response: { 200: billReviewSchema } };
 
-  app.get("/bills", { schema: { querystring: billSearchSchema, response: { 200: billSearchResultSchema } } }, ({ query }) => searchBills(database, query));
+  app.get(
+    "/bills",
+    { schema: { querystring: billSearchSchema, response: { 200: billSearchResultSchema } } },
+    ({ query }) => searchBills(database, query),
+  );
 
-  app.get("/bills/counts", { schema: { response: { 200: z.object({ draftCount: z.int(), unexportedCount: z.int() }) } } }, () => ({
-    draftCount: countRows(database, bills, eq(bills.status, "draft")),
-    unexportedCount: countRows(database, bills, UNEXPORTED_CONDITION),
-  }));
+  app.get(
+    "/bills/counts",
+    { schema: { response: { 200: z.object({ draftCount: z.int(), unexportedCount: z.int() }) } } },
+    () => ({
+      draftCount: countRows(database, bills, eq(bills.status, "draft")),
+      unexportedCount: countRows(database, bills, UNEXPORTED_CONDITION),
+    }),
+  );
 
-  app.get("/bills/:id", { schema: { ...reviewRoute } }, ({ params }) => getBillReview(database, params.id));
+  app.get("/bills/:id", { schema: { ...reviewRoute } }, ({ params }) =>
+    getBillReview(database, params.id),
+  );
 
   app.get(
     "/bills/:id/duplicate",
     {
       schema: {
-        description: "Finds another bill that matches the values in the query, which need not be saved.",
+        description:
+          "Finds another bill that matches the values in the query, which need not be saved.",
         params: idParamsSchema,
         querystring: duplicateQuerySchema,
         response: { 200: z.object({ duplicate: billSchema.nullable() }) },
@@ -44,15 +63,23 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
     },
   );
 
-  app.put("/bills/:id", { schema: { ...reviewRoute, body: billFieldsSchema } }, ({ params, body }) => {
-    saveDraftBill(database, params.id, body);
-    return getBillReview(database, params.id);
-  });
+  app.put(
+    "/bills/:id",
+    { schema: { ...reviewRoute, body: billFieldsSchema } },
+    ({ params, body }) => {
+      saveDraftBill(database, params.id, body);
+      return getBillReview(database, params.id);
+    },
+  );
 
-  app.post("/bills/:id/approve", { schema: { ...reviewRoute, body: approvedFieldsSchema } }, ({ params, body }) => {
-    approveBill(context, params.id, body);
-    return getBillReview(database, params.id);
-  });
+  app.post(
+    "/bills/:id/approve",
+    { schema: { ...reviewRoute, body: approvedFieldsSchema } },
+    ({ params, body }) => {
+      approveBill(context, params.id, body);
+      return getBillReview(database, params.id);
+    },
+  );
 
   app.post("/bills/:id/discard", { schema: { ...reviewRoute } }, ({ params }) => {
     discardBill(context, params.id);
@@ -64,12 +91,23 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
     return getBillReview(database, params.id);
   });
 
-  app.post("/bill-exports", { schema: { response: { 201: z.object({ id: z.string() }) } } }, async (_request, reply) =>
-    reply.code(201).send({ id: createBillExport(context) }),
+  app.post(
+    "/bill-exports",
+    { schema: { response: { 201: z.object({ id: z.string() }) } } },
+    async (_request, reply) => reply.code(201).send({ id: createBillExport(context) }),
   );
 
-  app.get("/bill-exports/:id", { schema: { description: "Downloads a Xero bills CSV, with amounts ex GST.", params: idParamsSchema } }, ({ params }, reply) => {
-    const fileName = `xero-bills-${getLocalDate(new Date(context.getCurrentTime()))}.csv`;
-    return sendDownload(reply, fileName, formatBillExport(database, params.id));
-  });
+  app.get(
+    "/bill-exports/:id",
+    {
+      schema: {
+        description: "Downloads a Xero bills CSV, with amounts ex GST.",
+        params: idParamsSchema,
+      },
+    },
+    ({ params }, reply) => {
+      const fileName = `xero-bills-${getLocalDate(new Date(context.getCurrentTime()))}.csv`;
+      return sendDownload(reply, fileName, formatBillExport(database, params.id));
+    },
+  );
 }

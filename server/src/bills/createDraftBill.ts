@@ -24,11 +24,16 @@ function removeSign(cents: number | null = null): number | null {
 }
 
 /** Creates a docket's bill from whichever fields were read, and marks the capture as processed. */
-export function createDraftBill({ database, getCurrentTime }: OfficeContext, capture: CaptureRow, fields: Partial<DocketFields> = {}): void {
+export function createDraftBill(
+  { database, getCurrentTime }: OfficeContext,
+  capture: CaptureRow,
+  fields: Partial<DocketFields> = {},
+): void {
   const abn = fields.abn ?? "";
   const invoiceNumber = fields.invoiceNumber ?? "";
   const supplier = database.select().from(billSuppliers).where(eq(billSuppliers.abn, abn)).get();
-  const jobId = listOpenJobs(database).find((job) => job.number === fields.jobNumber)?.id ?? capture.jobId;
+  const jobId =
+    listOpenJobs(database).find((job) => job.number === fields.jobNumber)?.id ?? capture.jobId;
   const isJobDoubtful = capture.jobId !== null && capture.jobId !== jobId;
   runInTransaction(database, () => {
     database

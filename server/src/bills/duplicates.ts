@@ -3,7 +3,8 @@ import { and, eq, or } from "drizzle-orm";
 import type { Database } from "../database/database";
 import { type BillRow, bills } from "./tables";
 
-type BillIdentity = Pick<BillRow, "id" | "supplierName" | "abn" | "invoiceNumber"> & Partial<Pick<BillRow, "invoiceDate" | "totalCents">>;
+type BillIdentity = Pick<BillRow, "id" | "supplierName" | "abn" | "invoiceNumber"> &
+  Partial<Pick<BillRow, "invoiceDate" | "totalCents">>;
 
 /** Drops case, spaces and punctuation, which OCR and typing vary. */
 export function toMatchKey(text: string): string {
@@ -14,7 +15,9 @@ function isSameSupplier(bill: BillIdentity, other: BillRow): boolean {
   if (bill.abn !== "" && other.abn !== "") {
     return bill.abn === other.abn;
   }
-  return bill.supplierName !== "" && toMatchKey(bill.supplierName) === toMatchKey(other.supplierName);
+  return (
+    bill.supplierName !== "" && toMatchKey(bill.supplierName) === toMatchKey(other.supplierName)
+  );
 }
 
 /** Finds another bill, not discarded, with the same supplier and either its number or its date and total. */
@@ -23,8 +26,12 @@ export function findDuplicateBill(database: Database, bill: BillIdentity): BillR
   const invoiceKey = toMatchKey(bill.invoiceNumber);
   const condition = or(
     invoiceKey ? eq(bills.invoiceKey, invoiceKey) : undefined,
-    invoiceDate && totalCents ? and(eq(bills.invoiceDate, invoiceDate), eq(bills.totalCents, totalCents)) : undefined,
+    invoiceDate && totalCents
+      ? and(eq(bills.invoiceDate, invoiceDate), eq(bills.totalCents, totalCents))
+      : undefined,
   );
   const candidates = condition ? database.select().from(bills).where(condition).all() : [];
-  return candidates.find((other) => other.id !== bill.id && other.status !== "discarded" && isSameSupplier(bill, other));
+  return candidates.find(
+    (other) => other.id !== bill.id && other.status !== "discarded" && isSameSupplier(bill, other),
+  );
 }

@@ -10,7 +10,10 @@ import { bills } from "./tables";
 /** Returns one page: drafts oldest first, as they are checked, and other bills newest first. */
 export function searchBills(database: Database, search: BillSearch): BillSearchResult {
   const isDraft = search.status === "draft";
-  const condition = and(eq(bills.status, search.status), matchWords([bills.supplierName, bills.invoiceNumber, bills.abn], search.text));
+  const condition = and(
+    eq(bills.status, search.status),
+    matchWords([bills.supplierName, bills.invoiceNumber, bills.abn], search.text),
+  );
   const { offset, ...page } = locatePage(countRows(database, bills, condition), search.page);
   const rows = database
     .select()
@@ -22,7 +25,10 @@ export function searchBills(database: Database, search: BillSearch): BillSearchR
     .all();
   return {
     ...page,
-    bills: rows.map((row) => ({ ...toBill(database, row), hasDuplicate: isDraft && findDuplicateBill(database, row) !== undefined })),
+    bills: rows.map((row) => ({
+      ...toBill(database, row),
+      hasDuplicate: isDraft && findDuplicateBill(database, row) !== undefined,
+    })),
   };
 }
 

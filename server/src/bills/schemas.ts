@@ -11,7 +11,10 @@ import { bills } from "./tables";
 const MAX_AMOUNT_CENTS = 100_000_000;
 
 function createAmountSchema(missingMessage: string, minimumCents = 0): z.ZodInt {
-  return z.int(missingMessage).min(minimumCents, missingMessage).max(MAX_AMOUNT_CENTS, "Enter up to $1,000,000.");
+  return z
+    .int(missingMessage)
+    .min(minimumCents, missingMessage)
+    .max(MAX_AMOUNT_CENTS, "Enter up to $1,000,000.");
 }
 
 const billStatusSchema = z.enum(bills.status.enumValues);
@@ -37,7 +40,7 @@ export const billFieldsSchema = z.object({
 
 export type BillFields = z.infer<typeof billFieldsSchema>;
 
-export const approvedFieldsSchema = billFieldsSchema
+const completeFieldsSchema = billFieldsSchema
   .extend({
     supplierName: billFieldsSchema.shape.supplierName.min(1, "Enter the supplier’s name."),
     invoiceDate: localDateSchema,
@@ -52,6 +55,9 @@ export const approvedFieldsSchema = billFieldsSchema
       context.addIssue({ code: "custom", path: ["totalCents"], message });
     }
   });
+
+/** Takes a draft's fields, and reports each one that approval needs and it lacks. */
+export const approvedFieldsSchema = billFieldsSchema.pipe(completeFieldsSchema);
 
 export type ApprovedFields = z.infer<typeof approvedFieldsSchema>;
 
@@ -92,7 +98,9 @@ export const billReviewSchema = z
 
 export type BillReview = z.infer<typeof billReviewSchema>;
 
-export const billSearchSchema = searchQuerySchema.extend({ status: billStatusSchema.default("draft") });
+export const billSearchSchema = searchQuerySchema.extend({
+  status: billStatusSchema.default("draft"),
+});
 
 export type BillSearch = z.infer<typeof billSearchSchema>;
 

@@ -17,7 +17,10 @@ const upsertSupplier = defineUpsert(billSuppliers, [billSuppliers.abn]);
 function getDraftBill(database: Database, billId: string): BillRow {
   const bill = getBill(database, billId);
   if (bill.status !== "draft") {
-    throw new RequestError(409, { code: "billNotDraft", message: `This bill has already been ${bill.status}.` });
+    throw new RequestError(409, {
+      code: "billNotDraft",
+      message: `This bill has already been ${bill.status}.`,
+    });
   }
   return bill;
 }
@@ -30,8 +33,14 @@ export function saveDraftBill(database: Database, billId: string, fields: BillFi
   const doubtfulFields = bill.doubtfulFields.filter((name) => oldValues[name] === newValues[name]);
   const { jobId, ...columns } = fields;
   runInTransaction(database, () => {
-    updateCapture(database, billId, { jobId: jobId && (getJob(database, jobId).mergedIntoJobId ?? jobId) });
-    updateBill(database, billId, { ...columns, invoiceKey: toMatchKey(fields.invoiceNumber), doubtfulFields });
+    updateCapture(database, billId, {
+      jobId: jobId && (getJob(database, jobId).mergedIntoJobId ?? jobId),
+    });
+    updateBill(database, billId, {
+      ...columns,
+      invoiceKey: toMatchKey(fields.invoiceNumber),
+      doubtfulFields,
+    });
   });
 }
 
@@ -79,6 +88,12 @@ export function reopenBill(context: OfficeContext, billId: string): void {
     if (materialLineId !== null) {
       removeOfficeMaterialLine(context, materialLineId);
     }
-    updateBill(database, billId, { status: "draft", decidedAt: null, materialLineId: null, exportId: null, exportedAt: null });
+    updateBill(database, billId, {
+      status: "draft",
+      decidedAt: null,
+      materialLineId: null,
+      exportId: null,
+      exportedAt: null,
+    });
   });
 }

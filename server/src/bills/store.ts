@@ -12,7 +12,11 @@ import type { Bill } from "./schemas";
 import { type BillRow, bills } from "./tables";
 
 const getBillStatement = defineStatement((database) =>
-  database.select().from(bills).where(eq(bills.id, sql.placeholder("billId"))).prepare(),
+  database
+    .select()
+    .from(bills)
+    .where(eq(bills.id, sql.placeholder("billId")))
+    .prepare(),
 );
 
 export function findBill(database: Database, billId: string): BillRow | undefined {

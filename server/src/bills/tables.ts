@@ -7,7 +7,9 @@ import { captures } from "../captures/tables";
 export const bills = sqliteTable(
   "bills",
   {
-    id: text().primaryKey().references(() => captures.id, { onDelete: "cascade" }),
+    id: text()
+      .primaryKey()
+      .references(() => captures.id, { onDelete: "cascade" }),
     status: text({ enum: ["draft", "approved", "discarded"] }).notNull(),
     supplierName: text().notNull(),
     abn: text().notNull(),

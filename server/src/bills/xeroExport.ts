@@ -32,11 +32,21 @@ export const UNEXPORTED_CONDITION = and(eq(bills.status, "approved"), isNull(bil
 function listXeroRows(bill: Bill): XeroRow[] {
   const { invoiceDate, subtotalCents, gstCents } = approvedFieldsSchema.parse(bill);
   const taxableCents = getTaxableCents(subtotalCents, gstCents);
-  const description = bill.jobNumber ? `${bill.supplierName}, job ${bill.jobNumber}` : bill.supplierName;
+  const description = bill.jobNumber
+    ? `${bill.supplierName}, job ${bill.jobNumber}`
+    : bill.supplierName;
   // The supplier has been paid when the worker paid, so the business owes the worker instead.
   const creditorColumns: XeroRow = bill.isPaidByWorker
-    ? { "*ContactName": bill.workerName, "*DueDate": formatExportDate(invoiceDate), Description: `Reimbursement: ${description}` }
-    : { "*ContactName": bill.supplierName, "*DueDate": formatExportDate(getDueDate(invoiceDate, bill.terms)), Description: description };
+    ? {
+        "*ContactName": bill.workerName,
+        "*DueDate": formatExportDate(invoiceDate),
+        Description: `Reimbursement: ${description}`,
+      }
+    : {
+        "*ContactName": bill.supplierName,
+        "*DueDate": formatExportDate(getDueDate(invoiceDate, bill.terms)),
+        Description: description,
+      };
   return [
     { cents: taxableCents, taxType: "GST on Expenses" },
     { cents: subtotalCents - taxableCents, taxType: "GST Free Expenses" },
@@ -57,14 +67,29 @@ function listXeroRows(bill: Bill): XeroRow[] {
 /** Assigns every approved bill that no export holds to a new one, and returns its id. */
 export function createBillExport({ database, getCurrentTime }: OfficeContext): string {
   const exportId = randomUUID();
-  const { changes } = database.update(bills).set({ exportId, exportedAt: getCurrentTime() }).where(UNEXPORTED_CONDITION).run();
+  const { changes } = database
+    .update(bills)
+    .set({ exportId, exportedAt: getCurrentTime() })
+    .where(UNEXPORTED_CONDITION)
+    .run();
   if (changes === 0) {
-    throw new RequestError(409, { code: "nothingToExport", message: "Every approved bill has already been exported." });
+    throw new RequestError(409, {
+      code: "nothingToExport",
+      message: "Every approved bill has already been exported.",
+    });
   }
   return exportId;
 }
 
 export function formatBillExport(database: Database, exportId: string): string {
-  const rows = database.select().from(bills).where(eq(bills.exportId, exportId)).orderBy(bills.invoiceDate).all();
-  return formatXeroTable(COLUMNS, rows.flatMap((row) => listXeroRows(toBill(database, row))));
+  const rows = database
+    .select()
+    .from(bills)
+    .where(eq(bills.exportId, exportId))
+    .orderBy(bills.invoiceDate)
+    .all();
+  return formatXeroTable(
+    COLUMNS,
+    rows.flatMap((row) => listXeroRows(toBill(database, row))),
+  );
 }

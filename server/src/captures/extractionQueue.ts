@@ -27,7 +27,10 @@ function findNextCapture(database: Database): CaptureRow | undefined {
 /** Processes sent captures one at a time, starting with those that an earlier run left. */
 export function startExtractionQueue(context: OfficeContext): StopBackgroundWork {
   const { database, events, logger } = context;
-  const taskProcess = new TaskProcess<ExtractionTask, ExtractionResult>(TASK_MODULE_URL, TASK_TIMEOUT_MS);
+  const taskProcess = new TaskProcess<ExtractionTask, ExtractionResult>(
+    TASK_MODULE_URL,
+    TASK_TIMEOUT_MS,
+  );
   const mutex = new Mutex();
   const stopController = new AbortController();
   const { signal } = stopController;
@@ -40,7 +43,11 @@ export function startExtractionQueue(context: OfficeContext): StopBackgroundWork
 
   async function processCapture(capture: CaptureRow): Promise<void> {
     try {
-      await saveExtractionResult(context, capture.id, await extractCapture(context, capture, runTask));
+      await saveExtractionResult(
+        context,
+        capture.id,
+        await extractCapture(context, capture, runTask),
+      );
     } catch (error) {
       if (!signal.aborted) {
         logger.error(error);
@@ -50,7 +57,11 @@ export function startExtractionQueue(context: OfficeContext): StopBackgroundWork
   }
 
   async function drainQueue(): Promise<void> {
-    for (let next = findNextCapture(database); next && !signal.aborted; next = findNextCapture(database)) {
+    for (
+      let next = findNextCapture(database);
+      next && !signal.aborted;
+      next = findNextCapture(database)
+    ) {
       await processCapture(next);
     }
   }

@@ -18,8 +18,13 @@ export interface ExtractionResult {
   failureMessage?: string;
 }
 
-function toResult<TValue>(outcome: ExtractionOutcome<TValue>, wrapValue: (value: TValue) => ExtractionResult): ExtractionResult {
-  return outcome.status === "failed" ? { failureMessage: outcome.message } : wrapValue(outcome.value);
+function toResult<TValue>(
+  outcome: ExtractionOutcome<TValue>,
+  wrapValue: (value: TValue) => ExtractionResult,
+): ExtractionResult {
+  return outcome.status === "failed"
+    ? { failureMessage: outcome.message }
+    : wrapValue(outcome.value);
 }
 
 serveTasks<ExtractionTask, ExtractionResult>(async (task) => {

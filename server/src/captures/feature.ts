@@ -10,7 +10,9 @@ export const capturesFeature: Feature = {
   registerPhoneRoutes: registerCapturePhoneRoutes,
   registerConsoleRoutes: registerCaptureFileRoutes,
   subscribeToEvents({ database, events }) {
-    events.on("jobMerged", ({ sourceJobId, targetJobId }) => moveJobCaptures(database, sourceJobId, targetJobId));
+    events.on("jobMerged", ({ sourceJobId, targetJobId }) =>
+      moveJobCaptures(database, sourceJobId, targetJobId),
+    );
   },
   startBackgroundWork: startExtractionQueue,
 };

@@ -19,7 +19,10 @@ export function getUploadFileName({ id, mime }: CaptureRow, fileIndex: number): 
 
 /** Returns where the console loads each page. */
 export function listPageUrls({ id, pageCount }: CaptureRow): string[] {
-  return Array.from({ length: pageCount }, (_, pageIndex) => `/api/captures/${id}/pages/${pageIndex}`);
+  return Array.from(
+    { length: pageCount },
+    (_, pageIndex) => `/api/captures/${id}/pages/${pageIndex}`,
+  );
 }
 
 export function getPdfUrl({ id, mime }: CaptureRow): string | null {
@@ -27,7 +30,10 @@ export function getPdfUrl({ id, mime }: CaptureRow): string | null {
 }
 
 export async function deleteCaptureFiles(config: Config, capture: CaptureRow): Promise<void> {
-  for (const fileName of [getUploadFileName(capture, 0), ...listPageFileNames(capture.id, capture.pageCount)]) {
+  for (const fileName of [
+    getUploadFileName(capture, 0),
+    ...listPageFileNames(capture.id, capture.pageCount),
+  ]) {
     await rm(getStoredFilePath(config, fileName), { force: true });
   }
 }

@@ -18,9 +18,16 @@ import type { CaptureRow } from "./tables";
 
 const UPLOAD_LIMITS = { maxFileCount: MAX_DOCKET_PAGE_COUNT, maxFileBytes: MAX_PDF_BYTES };
 
-async function storeCaptureFiles(context: OfficeContext, capture: CaptureRow, files: ReceivedFile[]): Promise<void> {
+async function storeCaptureFiles(
+  context: OfficeContext,
+  capture: CaptureRow,
+  files: ReceivedFile[],
+): Promise<void> {
   if (files.length !== capture.fileCount) {
-    throw createFieldError("file", `The office received ${files.length} of ${capture.fileCount} files.`);
+    throw createFieldError(
+      "file",
+      `The office received ${files.length} of ${capture.fileCount} files.`,
+    );
   }
   const isPdf = capture.mime === "application/pdf";
   for (const file of files) {
@@ -31,7 +38,10 @@ async function storeCaptureFiles(context: OfficeContext, capture: CaptureRow, fi
   }
   // A concurrent upload of the same capture may have finished during the awaits.
   if (findCapture(context.database, capture.id)?.status === "queued") {
-    enqueueCapture(context, capture.id, { uploadedAt: context.getCurrentTime(), pageCount: isPdf ? 0 : files.length });
+    enqueueCapture(context, capture.id, {
+      uploadedAt: context.getCurrentTime(),
+      pageCount: isPdf ? 0 : files.length,
+    });
   }
 }
 
@@ -63,7 +73,9 @@ export function registerCapturePhoneRoutes(app: OfficeApp, context: OfficeContex
       }),
   );
 
-  app.get("/captures/:id", { schema: { params: idParamsSchema, response: { 200: captureSchema } } }, (request) =>
-    toCapture(database, getOwnCapture(request, request.params.id)),
+  app.get(
+    "/captures/:id",
+    { schema: { params: idParamsSchema, response: { 200: captureSchema } } },
+    (request) => toCapture(database, getOwnCapture(request, request.params.id)),
   );
 }

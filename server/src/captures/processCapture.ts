@@ -23,7 +23,9 @@ function createReadTask(context: OfficeContext, capture: CaptureRow): Extraction
   const { businessName, abn } = getSettings(context.database);
   return {
     type: "readDocket",
-    filePaths: Array.from({ length: capture.fileCount }, (_, fileIndex) => getUploadPath(context, capture, fileIndex)),
+    filePaths: Array.from({ length: capture.fileCount }, (_, fileIndex) =>
+      getUploadPath(context, capture, fileIndex),
+    ),
     options: {
       jobNumbers: listOpenJobs(context.database).map((job) => job.number),
       ownBusiness: { name: businessName, abn: abn || null },
@@ -32,8 +34,15 @@ function createReadTask(context: OfficeContext, capture: CaptureRow): Extraction
 }
 
 /** Renders a PDF's pages, then reads the fields. A read that crashes or times out yields no fields. */
-export async function extractCapture(context: OfficeContext, capture: CaptureRow, runTask: RunTask): Promise<ExtractionResult> {
-  const renderResult = capture.mime === "application/pdf" ? await runTask({ type: "renderPdf", filePath: getUploadPath(context, capture) }) : {};
+export async function extractCapture(
+  context: OfficeContext,
+  capture: CaptureRow,
+  runTask: RunTask,
+): Promise<ExtractionResult> {
+  const renderResult =
+    capture.mime === "application/pdf"
+      ? await runTask({ type: "renderPdf", filePath: getUploadPath(context, capture) })
+      : {};
   if (renderResult.failureMessage !== undefined) {
     return renderResult;
   }
@@ -57,7 +66,9 @@ export async function saveExtractionResult(
   const { config, database } = context;
   if (pages && findCapture(database, captureId)) {
     for (const [pageIndex, jpeg] of pages.entries()) {
-      await writeFile(getStoredFilePath(config, getPageFileName(captureId, pageIndex)), jpeg, { flush: true });
+      await writeFile(getStoredFilePath(config, getPageFileName(captureId, pageIndex)), jpeg, {
+        flush: true,
+      });
     }
     updateCapture(database, captureId, { pageCount: pages.length });
   }

@@ -9,12 +9,18 @@ import { captures } from "./tables";
 const phoneFieldsSchema = z.object({
   kind: z.enum(captures.kind.enumValues),
   mime: z.enum(captures.mime.enumValues),
-  fileCount: z.int().min(1).max(MAX_DOCKET_PAGE_COUNT, `A docket has at most ${MAX_DOCKET_PAGE_COUNT} pages.`),
+  fileCount: z
+    .int()
+    .min(1)
+    .max(MAX_DOCKET_PAGE_COUNT, `A docket has at most ${MAX_DOCKET_PAGE_COUNT} pages.`),
   documentName: createTextSchema(MAX_DESCRIPTION_LENGTH).describe("A PDF’s name, for display."),
   capturedAt: instantSchema,
   jobId: z.uuid().nullable(),
   isPaidByWorker: z.boolean(),
-  jobChangeCount: z.int().min(0).describe("An edit changes `jobId` only if it increases this count."),
+  jobChangeCount: z
+    .int()
+    .min(0)
+    .describe("An edit changes `jobId` only if it increases this count."),
   retryCount: z.int().min(0).describe("An edit that increases it queues a failed capture again."),
 });
 

@@ -19,7 +19,11 @@ declare module "../context" {
 export const CAPTURE_ENTITY_KEY: EntityKey = { name: "capture", isShared: false };
 
 const getCaptureStatement = defineStatement((database) =>
-  database.select().from(captures).where(eq(captures.id, sql.placeholder("captureId"))).prepare(),
+  database
+    .select()
+    .from(captures)
+    .where(eq(captures.id, sql.placeholder("captureId")))
+    .prepare(),
 );
 
 export function findCapture(database: Database, captureId: string): CaptureRow | undefined {
@@ -35,9 +39,18 @@ export function getCaptureReference({ id, workerId }: CaptureRow): RecordReferen
 }
 
 /** Saves and publishes office state, which never conflicts with a phone's edit. */
-export function updateCapture(database: Database, captureId: string, changes: Partial<CaptureRow>): void {
+export function updateCapture(
+  database: Database,
+  captureId: string,
+  changes: Partial<CaptureRow>,
+): void {
   runInTransaction(database, () => {
-    const updatedRows = database.update(captures).set(changes).where(eq(captures.id, captureId)).returning().all();
+    const updatedRows = database
+      .update(captures)
+      .set(changes)
+      .where(eq(captures.id, captureId))
+      .returning()
+      .all();
     for (const capture of updatedRows) {
       publishState(database, getCaptureReference(capture));
     }
@@ -45,19 +58,34 @@ export function updateCapture(database: Database, captureId: string, changes: Pa
 }
 
 /** Adds a capture whose files are stored to the extraction queue. */
-export function enqueueCapture({ database, events }: OfficeContext, captureId: string, changes: Partial<CaptureRow> = {}): void {
+export function enqueueCapture(
+  { database, events }: OfficeContext,
+  captureId: string,
+  changes: Partial<CaptureRow> = {},
+): void {
   updateCapture(database, captureId, { ...changes, status: "sent", error: null });
   events.emit("captureSent");
 }
 
 /** Deletes a capture with its files and bill. The caller publishes the change. */
-export function deleteCapture({ config, database, logger }: OfficeContext, capture: CaptureRow): void {
+export function deleteCapture(
+  { config, database, logger }: OfficeContext,
+  capture: CaptureRow,
+): void {
   database.delete(captures).where(eq(captures.id, capture.id)).run();
   deleteCaptureFiles(config, capture).catch((error: unknown) => logger.error(error));
 }
 
-export function moveJobCaptures(database: Database, sourceJobId: string, targetJobId: string): void {
-  for (const { id } of database.select().from(captures).where(eq(captures.jobId, sourceJobId)).all()) {
+export function moveJobCaptures(
+  database: Database,
+  sourceJobId: string,
+  targetJobId: string,
+): void {
+  for (const { id } of database
+    .select()
+    .from(captures)
+    .where(eq(captures.jobId, sourceJobId))
+    .all()) {
     updateCapture(database, id, { jobId: targetJobId });
   }
 }

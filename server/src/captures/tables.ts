@@ -8,7 +8,9 @@ export const captures = sqliteTable(
   "captures",
   {
     id: text().primaryKey(),
-    workerId: text().notNull().references(() => workers.id),
+    workerId: text()
+      .notNull()
+      .references(() => workers.id),
     kind: text({ enum: ["docket", "card"] }).notNull(),
     mime: text({ enum: ["image/jpeg", "application/pdf"] }).notNull(),
     fileCount: integer().notNull(),

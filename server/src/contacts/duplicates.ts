@@ -17,14 +17,22 @@ function listMatchKeys({ name, company, phones, email }: ContactFields): string[
 
 export function saveMatchKeys(database: Database, contact: ContactRow): void {
   database.delete(contactMatchKeys).where(eq(contactMatchKeys.contactId, contact.id)).run();
-  database.insert(contactMatchKeys).values(listMatchKeys(contact).map((matchKey) => ({ contactId: contact.id, matchKey }))).run();
+  database
+    .insert(contactMatchKeys)
+    .values(listMatchKeys(contact).map((matchKey) => ({ contactId: contact.id, matchKey })))
+    .run();
 }
 
-export function findDuplicateContact(database: Database, contact: ContactRow): ContactRow | undefined {
+export function findDuplicateContact(
+  database: Database,
+  contact: ContactRow,
+): ContactRow | undefined {
   return database
     .select()
     .from(contactMatchKeys)
     .innerJoin(contacts, eq(contacts.id, contactMatchKeys.contactId))
-    .where(and(inArray(contactMatchKeys.matchKey, listMatchKeys(contact)), ne(contacts.id, contact.id)))
+    .where(
+      and(inArray(contactMatchKeys.matchKey, listMatchKeys(contact)), ne(contacts.id, contact.id)),
+    )
     .get()?.contacts;
 }

@@ -2,4 +2,7 @@ import type { Feature } from "../feature";
 import { registerContactRoutes } from "./consoleRoutes";
 import { cardContactEntity } from "./entity";
 
-export const contactsFeature: Feature = { entities: [cardContactEntity], registerConsoleRoutes: registerContactRoutes };
+export const contactsFeature: Feature = {
+  entities: [cardContactEntity],
+  registerConsoleRoutes: registerContactRoutes,
+};

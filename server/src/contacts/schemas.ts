@@ -21,7 +21,10 @@ export const contactInputSchema = contactFieldsSchema.superRefine((fields, conte
 });
 
 export const cardContactSchema = z
-  .object({ id: z.string().describe("The id of the card’s capture."), ...contactFieldsSchema.shape })
+  .object({
+    id: z.string().describe("The id of the card’s capture."),
+    ...contactFieldsSchema.shape,
+  })
   .meta({ id: "CardContact" });
 
 export type CardContact = z.infer<typeof cardContactSchema>;
@@ -38,6 +41,9 @@ const contactSchema = z
 
 export type Contact = z.infer<typeof contactSchema>;
 
-export const contactSearchResultSchema = z.object({ contacts: z.array(contactSchema), ...pageShape });
+export const contactSearchResultSchema = z.object({
+  contacts: z.array(contactSchema),
+  ...pageShape,
+});
 
 export type ContactSearchResult = z.infer<typeof contactSearchResultSchema>;

@@ -9,7 +9,13 @@ import type { Contact, ContactSearchResult } from "./schemas";
 import { findContactCard } from "./service";
 import { type ContactRow, contacts } from "./tables";
 
-const SEARCHABLE_VALUES = [contacts.name, contacts.company, contacts.role, contacts.email, sql`replace(${contacts.phones}, ' ', '')`];
+const SEARCHABLE_VALUES = [
+  contacts.name,
+  contacts.company,
+  contacts.role,
+  contacts.email,
+  sql`replace(${contacts.phones}, ' ', '')`,
+];
 
 function toContact(database: Database, row: ContactRow): Contact {
   const card = findContactCard(database, row);
@@ -29,7 +35,11 @@ export function searchContacts(database: Database, search: SearchQuery): Contact
     .select()
     .from(contacts)
     .where(condition)
-    .orderBy(sql`(${contacts.name} || ${contacts.company}) collate nocase`, contacts.addedAt, contacts.id)
+    .orderBy(
+      sql`(${contacts.name} || ${contacts.company}) collate nocase`,
+      contacts.addedAt,
+      contacts.id,
+    )
     .limit(PAGE_SIZE)
     .offset(offset)
     .all();

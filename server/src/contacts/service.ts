@@ -17,7 +17,11 @@ export const CONTACT_ENTITY_KEY: EntityKey = { name: "cardContact", isShared: fa
 const upsertContact = defineUpsert(contacts, [contacts.id]);
 
 const getContactStatement = defineStatement((database) =>
-  database.select().from(contacts).where(eq(contacts.id, sql.placeholder("contactId"))).prepare(),
+  database
+    .select()
+    .from(contacts)
+    .where(eq(contacts.id, sql.placeholder("contactId")))
+    .prepare(),
 );
 
 export function findContact(database: Database, contactId: string): ContactRow | undefined {
@@ -27,7 +31,9 @@ export function findContact(database: Database, contactId: string): ContactRow |
 /** Returns the capture of the contact's card, which must be from the worker who added it. */
 export function findContactCard(database: Database, contact: ContactRow): CaptureRow | undefined {
   const capture = findCapture(database, contact.id);
-  return capture?.kind === "card" && capture.workerId === contact.addedByWorkerId ? capture : undefined;
+  return capture?.kind === "card" && capture.workerId === contact.addedByWorkerId
+    ? capture
+    : undefined;
 }
 
 /** Adds or replaces a contact. The caller publishes the change. */
@@ -37,7 +43,11 @@ export function saveContact(database: Database, contact: ContactRow): void {
 }
 
 function publishContactEdit(database: Database, { id, addedByWorkerId }: ContactRow): void {
-  publishEdit(database, { entity: CONTACT_ENTITY_KEY, entityId: id, ownerWorkerId: addedByWorkerId });
+  publishEdit(database, {
+    entity: CONTACT_ENTITY_KEY,
+    entityId: id,
+    ownerWorkerId: addedByWorkerId,
+  });
 }
 
 export function updateContact(database: Database, contactId: string, fields: ContactFields): void {

@@ -10,7 +10,9 @@ export const contacts = sqliteTable("contacts", {
   role: text().notNull(),
   phones: text({ mode: "json" }).$type<string[]>().notNull(),
   email: text().notNull(),
-  addedByWorkerId: text().notNull().references(() => workers.id),
+  addedByWorkerId: text()
+    .notNull()
+    .references(() => workers.id),
   addedAt: text().notNull(),
 });
 
@@ -20,8 +22,13 @@ export type ContactRow = typeof contacts.$inferSelect;
 export const contactMatchKeys = sqliteTable(
   "contact_match_keys",
   {
-    contactId: text().notNull().references(() => contacts.id, { onDelete: "cascade" }),
+    contactId: text()
+      .notNull()
+      .references(() => contacts.id, { onDelete: "cascade" }),
     matchKey: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.contactId, table.matchKey] }), index("contact_match_keys_key").on(table.matchKey)],
+  (table) => [
+    primaryKey({ columns: [table.contactId, table.matchKey] }),
+    index("contact_match_keys_key").on(table.matchKey),
+  ],
 );

@@ -24,11 +24,18 @@ export function matchWords(columns: (SQLiteColumn | SQL)[], text: string): SQL |
   return and(...words.map((word) => sql`instr(${searchableText}, lower(${word})) > 0`));
 }
 
-export function countRows(database: Database, table: SQLiteTable, condition: SQL | undefined): number {
+export function countRows(
+  database: Database,
+  table: SQLiteTable,
+  condition: SQL | undefined,
+): number {
   return database.select({ value: count() }).from(table).where(condition).get()?.value ?? 0;
 }
 
-export function locatePage(totalCount: number, requestedPage: number): { totalCount: number; page: number; pageCount: number; offset: number } {
+export function locatePage(
+  totalCount: number,
+  requestedPage: number,
+): { totalCount: number; page: number; pageCount: number; offset: number } {
   const pageCount = Math.max(1, Math.ceil(totalCount / PAGE_SIZE));
   const page = Math.min(requestedPage, pageCount);
   return { totalCount, page, pageCount, offset: (page - 1) * PAGE_SIZE };

@@ -1,3 +1,21 @@
-import type { ConsoleFeature } from "../feature";
+import { ReceiptIcon } from "@phosphor-icons/react";
 
-export const billsFeature: ConsoleFeature = { routes: [] };
+import type { ConsoleFeature } from "../feature";
+import { formatCount } from "../ui/formats";
+import { BillPage } from "./BillPage";
+import { BillsPage } from "./BillsPage";
+import { useDraftBillCount } from "./queries";
+
+export const billsFeature: ConsoleFeature = {
+  routes: [
+    { path: "/bills", Component: BillsPage },
+    { path: "/bills/:id", Component: BillPage },
+  ],
+  sidebarItem: {
+    label: "Bills",
+    path: "/bills",
+    icon: ReceiptIcon,
+    useCount: useDraftBillCount,
+    describeCount: (count) => `${formatCount(count, "bill")} to check`,
+  },
+};

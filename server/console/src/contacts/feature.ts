@@ -1,3 +1,9 @@
-import type { ConsoleFeature } from "../feature";
+import { AddressBookIcon } from "@phosphor-icons/react";
 
-export const contactsFeature: ConsoleFeature = { routes: [] };
+import type { ConsoleFeature } from "../feature";
+import { ContactsPage } from "./ContactsPage";
+
+export const contactsFeature: ConsoleFeature = {
+  routes: [{ path: "/contacts", Component: ContactsPage }],
+  sidebarItem: { label: "Contacts", path: "/contacts", icon: AddressBookIcon },
+};

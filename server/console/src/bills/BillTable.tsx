@@ -1,0 +1,85 @@
+import { Anchor, Group, Image, Table, Text } from "@mantine/core";
+import { CopyIcon } from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+import { Link } from "react-router";
+
+import type { Schemas } from "../api/types";
+import rowClasses from "../jobs/JobTable.module.css";
+import { formatDate } from "../ui/formats";
+import { StatusChip } from "../ui/StatusChip";
+import { TableCard } from "../ui/TableCard";
+import { formatBillAmount } from "./billLabels";
+import { BillStatusChip } from "./BillStatusChip";
+
+type ListedBill = Schemas["BillSearchResult"]["bills"][number];
+
+function BillRow({ bill }: { bill: ListedBill }): ReactNode {
+  return (
+    <Table.Tr className={rowClasses.row}>
+      <Table.Th scope="row">
+        <Group gap="sm" wrap="nowrap">
+          <Image
+            src={bill.pageUrls[0]}
+            alt=""
+            loading="lazy"
+            w={44}
+            h={44}
+            radius="md"
+            bd="1px solid var(--color-border)"
+            flex="none"
+          />
+          <div>
+            <Anchor component={Link} to={`/bills/${bill.id}`} fw={700} className={rowClasses.link}>
+              {bill.supplierName || "Supplier not read"}
+            </Anchor>
+            <Text size="sm" c="dimmed">
+              {bill.invoiceNumber}
+            </Text>
+          </div>
+        </Group>
+      </Table.Th>
+      <Table.Td>{bill.invoiceDate && formatDate(bill.invoiceDate)}</Table.Td>
+      <Table.Td>{bill.jobNumber}</Table.Td>
+      <Table.Td>
+        {bill.workerName}
+        {bill.isPaidByWorker && (
+          <Text size="sm" c="dimmed">
+            Paid with own money
+          </Text>
+        )}
+      </Table.Td>
+      <Table.Td>
+        {bill.hasDuplicate ? (
+          <StatusChip tone="warning" icon={CopyIcon} label="Possible duplicate" />
+        ) : (
+          <BillStatusChip bill={bill} />
+        )}
+      </Table.Td>
+      <Table.Td ta="right" fw={700}>
+        {formatBillAmount(bill, bill.totalCents)}
+      </Table.Td>
+    </Table.Tr>
+  );
+}
+
+export function BillTable({ bills }: { bills: ListedBill[] }): ReactNode {
+  return (
+    <TableCard label="Bills" minWidth={860}>
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th w="34%">Supplier</Table.Th>
+          <Table.Th>Date</Table.Th>
+          <Table.Th>Job</Table.Th>
+          <Table.Th>From</Table.Th>
+          <Table.Th>Status</Table.Th>
+          <Table.Th ta="right">Total</Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {bills.map((bill) => (
+          <BillRow key={bill.id} bill={bill} />
+        ))}
+      </Table.Tbody>
+    </TableCard>
+  );
+}

@@ -1,0 +1,90 @@
+import { Group, SegmentedControl } from "@mantine/core";
+import {
+  CheckCircleIcon,
+  MagnifyingGlassIcon,
+  ReceiptIcon,
+  TrashIcon,
+} from "@phosphor-icons/react";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import { keepPreviousData } from "@tanstack/react-query";
+import { EmptyState } from "../ui/EmptyState";
+import { ListFooter, ListSearchInput, useListParams } from "../ui/listControls";
+import { PageHeader } from "../ui/PageHeader";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { BillTable } from "./BillTable";
+import { ExportBillsButton } from "./ExportBillsButton";
+
+const STATUS_OPTIONS = [
+  { value: "draft", label: "To check" },
+  { value: "approved", label: "Approved" },
+  { value: "discarded", label: "Discarded" },
+] as const;
+
+const EMPTY_STATES = {
+  draft: {
+    icon: CheckCircleIcon,
+    title: "No bills to check",
+    message:
+      "When a worker scans a docket or sends a PDF from the Capture tab, it appears here as a draft.",
+  },
+  approved: {
+    icon: ReceiptIcon,
+    title: "No approved bills yet",
+    message: "Approve a draft and it’s kept here, ready to export to Xero.",
+  },
+  discarded: {
+    icon: TrashIcon,
+    title: "No discarded bills",
+    message: "A draft that you discard is kept here, so you can reopen it.",
+  },
+  noMatch: {
+    icon: MagnifyingGlassIcon,
+    title: "No bills match",
+    message: "Check the spelling, or look under another status.",
+  },
+};
+
+export function BillsPage(): ReactNode {
+  const { text, page, searchParams, updateParams } = useListParams();
+  const status =
+    STATUS_OPTIONS.find(({ value }) => value === searchParams.get("status"))?.value ?? "draft";
+  const billsQuery = api.useQuery(
+    "get",
+    "/api/bills",
+    { params: { query: { text, page, status } } },
+    { placeholderData: keepPreviousData },
+  );
+  return (
+    <>
+      <PageHeader title="Bills">
+        <ExportBillsButton />
+      </PageHeader>
+      <Group gap="sm" data-print="hidden">
+        <ListSearchInput
+          label="Search bills"
+          placeholder="Search by supplier, invoice number or ABN"
+        />
+        <SegmentedControl
+          aria-label="Bill status"
+          data={[...STATUS_OPTIONS]}
+          value={status}
+          onChange={(value) => updateParams({ status: value })}
+        />
+      </Group>
+      <QueryBoundary query={billsQuery}>
+        {({ bills, ...pageInfo }) =>
+          bills.length === 0 ? (
+            <EmptyState {...EMPTY_STATES[text === "" ? status : "noMatch"]} />
+          ) : (
+            <>
+              <BillTable bills={bills} />
+              <ListFooter noun="bill" {...pageInfo} />
+            </>
+          )
+        }
+      </QueryBoundary>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { Anchor, Button, SimpleGrid, Stack } from "@mantine/core";
+import { ChecksIcon, WrenchIcon } from "@phosphor-icons/react";
+import { getDueDate } from "@utebook/domain/billRules";
+import type { ReactNode } from "react";
+import { Link } from "react-router";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { confirmAction } from "../ui/confirmAction";
+import { Detail } from "../ui/Detail";
+import { formatDate, formatRelativeTime } from "../ui/formats";
+import { Notice } from "../ui/Notice";
+import { showError } from "../ui/notifications";
+import { PageHeader } from "../ui/PageHeader";
+import { BillDetails } from "./BillDetails";
+import { BillDocument } from "./BillDocument";
+import { formatBillSource, TERMS_LABELS } from "./billLabels";
+import { BillStatusChip } from "./BillStatusChip";
+import { ReimbursementNotice } from "./ReimbursementNotice";
+
+const LINK_PROPS = { inherit: true, c: "inherit", underline: "always" } as const;
+
+/** An approved or discarded bill. */
+export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
+  const reopenBill = api.useMutation("post", "/api/bills/{id}/reopen", { onError: showError });
+  const isOnJob = bill.status === "approved" && bill.jobId !== null;
+
+  function confirmReopen(): void {
+    const sentences = [
+      "It becomes a draft again.",
+      isOnJob && bill.isChargedToCustomer && "Its charge comes off the job until you approve it.",
+      bill.exportId !== null && "It will be in a later export, so delete the old bill in Xero.",
+    ];
+    confirmAction({
+      title: "Reopen this bill?",
+      message: sentences.filter(Boolean).join(" "),
+      confirmLabel: "Reopen",
+      tone: bill.exportId === null ? "neutral" : "warning",
+      onConfirm: () => reopenBill.mutate({ params: { path: { id: bill.id } } }),
+    });
+  }
+
+  return (
+    <>
+      <PageHeader
+        title={bill.supplierName || "Bill"}
+        subtitle={formatBillSource(bill)}
+        status={<BillStatusChip bill={bill} />}
+      >
+        <Button variant="default" loading={reopenBill.isPending} onClick={confirmReopen}>
+          Reopen
+        </Button>
+      </PageHeader>
+      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
+        <BillDocument bill={bill} />
+        <Stack>
+          <BillDetails bill={bill}>
+            <Detail label="Terms" value={TERMS_LABELS[bill.terms]} />
+            <Detail
+              label="Due"
+              value={bill.invoiceDate ? formatDate(getDueDate(bill.invoiceDate, bill.terms)) : ""}
+            />
+            <Detail label="Account code" value={bill.accountCode} />
+          </BillDetails>
+          {isOnJob && (
+            <Notice tone="neutral" icon={WrenchIcon}>
+              {bill.isChargedToCustomer
+                ? "Charged to the customer on"
+                : "Its parts were already on"}{" "}
+              <Anchor {...LINK_PROPS} component={Link} to={`/jobs/${bill.jobId}`}>
+                job {bill.jobNumber}
+              </Anchor>
+              .
+            </Notice>
+          )}
+          <ReimbursementNotice bill={bill} />
+          {bill.exportedAt !== null && (
+            <Notice tone="success" icon={ChecksIcon}>
+              Exported {formatRelativeTime(bill.exportedAt)}.{" "}
+              <Anchor {...LINK_PROPS} href={`/api/bill-exports/${bill.exportId}`} download>
+                Download that file again
+              </Anchor>
+            </Notice>
+          )}
+        </Stack>
+      </SimpleGrid>
+    </>
+  );
+}

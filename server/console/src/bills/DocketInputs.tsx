@@ -1,0 +1,79 @@
+import { SimpleGrid, TextInput } from "@mantine/core";
+import type { UseFormReturnType } from "@mantine/form";
+import { CheckCircleIcon } from "@phosphor-icons/react";
+import { isValidAbn } from "@utebook/domain/abn";
+import { removeSeparators } from "@utebook/domain/bankAccount";
+import type { ReactNode } from "react";
+
+import { JobSelect } from "../jobs/JobSelect";
+import { MoneyInput } from "../ui/MoneyInput";
+import type { BillFormValues } from "./billFormValues";
+import classes from "./DocketInputs.module.css";
+
+type BillForm = UseFormReturnType<BillFormValues>;
+type FieldProps = ReturnType<BillForm["getInputProps"]> & {
+  className?: string;
+  description?: string;
+};
+
+/** The fields that are printed on a docket. A doubtful one is marked until it is edited. */
+export function DocketInputs({
+  form,
+  doubtfulFields,
+}: {
+  form: BillForm;
+  doubtfulFields: string[];
+}): ReactNode {
+  function getFieldProps(name: keyof BillFormValues, warning = "Check this one"): FieldProps {
+    const isDoubtful = doubtfulFields.includes(name) && !form.isDirty(name);
+    return {
+      ...form.getInputProps(name),
+      ...(isDoubtful && { className: classes.doubtful, description: warning }),
+    };
+  }
+
+  function fillEmptySubtotal(): void {
+    const { subtotalCents, gstCents, totalCents } = form.getValues();
+    if (
+      subtotalCents === null &&
+      gstCents !== null &&
+      totalCents !== null &&
+      totalCents > gstCents
+    ) {
+      form.setFieldValue("subtotalCents", totalCents - gstCents);
+    }
+  }
+
+  return (
+    <>
+      <TextInput label="Supplier" {...getFieldProps("supplierName")} />
+      <SimpleGrid cols={2} spacing="sm" verticalSpacing="md">
+        <TextInput
+          label="ABN"
+          inputMode="numeric"
+          rightSection={isValidAbn(removeSeparators(form.values.abn)) && <CheckCircleIcon />}
+          {...getFieldProps("abn")}
+        />
+        <TextInput label="Invoice number" {...getFieldProps("invoiceNumber")} />
+        <TextInput label="Date" type="date" {...getFieldProps("invoiceDate")} />
+        <JobSelect
+          label="Job"
+          placeholder="Not for a job"
+          clearable
+          clearButtonProps={{ "aria-label": "Remove the job" }}
+          {...getFieldProps("jobId", "The worker chose another job")}
+        />
+      </SimpleGrid>
+      <SimpleGrid cols={3} spacing="sm">
+        <MoneyInput label="Ex GST" {...getFieldProps("subtotalCents")} />
+        <MoneyInput label="GST" {...getFieldProps("gstCents")} onBlur={fillEmptySubtotal} />
+        <MoneyInput
+          label="Total"
+          styles={{ input: { fontWeight: 700 } }}
+          {...getFieldProps("totalCents")}
+          onBlur={fillEmptySubtotal}
+        />
+      </SimpleGrid>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useForm, type UseFormReturnType } from "@mantine/form";
+import { useDidUpdate } from "@mantine/hooks";
+import { useNavigate } from "react-router";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { mapFormErrors } from "../ui/formErrors";
+import { showError, showSuccess } from "../ui/notifications";
+import { useLeaveConfirmation } from "../ui/useLeaveConfirmation";
+import { type BillFormValues, createBillFormValues } from "./billFormValues";
+
+interface DraftBillState {
+  form: UseFormReturnType<BillFormValues>;
+  isDeciding: boolean;
+  saveDraft: (values: BillFormValues) => Promise<void>;
+  approveBill: () => Promise<void>;
+  discardBill: () => Promise<void>;
+}
+
+export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): DraftBillState {
+  const navigate = useNavigate();
+  const saveMutation = api.useMutation("put", "/api/bills/{id}");
+  const approveMutation = api.useMutation("post", "/api/bills/{id}/approve");
+  const discardMutation = api.useMutation("post", "/api/bills/{id}/discard");
+  const form = useForm({ initialValues: createBillFormValues(bill) });
+  const params = { path: { id: bill.id } };
+  useLeaveConfirmation(() => form.isDirty());
+  // The worker can change the job from the phone while this page is open.
+  useDidUpdate(() => {
+    if (!form.isDirty("jobId")) {
+      form.setInitialValues({ ...form.getInitialValues(), jobId: bill.jobId });
+      form.setFieldValue("jobId", bill.jobId);
+    }
+  }, [bill.jobId]);
+
+  async function saveDraft(values: BillFormValues): Promise<void> {
+    await saveMutation.mutateAsync({
+      params,
+      body: { ...values, invoiceDate: values.invoiceDate || null },
+    });
+    form.resetDirty(values);
+    showSuccess("Saved the draft.");
+  }
+
+  /** Opens the next draft after `request` succeeds, and otherwise shows its errors. */
+  async function finishDecision(request: Promise<unknown>, successMessage: string): Promise<void> {
+    try {
+      await request;
+      form.resetDirty();
+      showSuccess(successMessage);
+      await navigate(nextDraftId === null ? "/bills" : `/bills/${nextDraftId}`);
+    } catch (error) {
+      const { fieldErrors, formError } = mapFormErrors(error, Object.keys(form.values));
+      form.setErrors(fieldErrors);
+      form.getInputNode(Object.keys(fieldErrors)[0] ?? "")?.focus();
+      if (formError !== null) {
+        showError({ message: formError });
+      }
+    }
+  }
+
+  function approveBill(): Promise<void> {
+    const values = form.getValues();
+    const body = {
+      ...values,
+      invoiceDate: values.invoiceDate || null,
+      isChargedToCustomer: values.jobId !== null && values.isChargedToCustomer,
+    };
+    return finishDecision(
+      approveMutation.mutateAsync({ params, body }),
+      `Approved the bill from ${values.supplierName}.`,
+    );
+  }
+
+  return {
+    form,
+    isDeciding: approveMutation.isPending || discardMutation.isPending,
+    saveDraft,
+    approveBill,
+    discardBill: () =>
+      finishDecision(discardMutation.mutateAsync({ params }), "Moved the bill to Discarded."),
+  };
+}

@@ -1,0 +1,114 @@
+import { ActionIcon, Anchor, Button, Group, Table, Text, VisuallyHidden } from "@mantine/core";
+import { CopyIcon, TrashIcon } from "@phosphor-icons/react";
+import { getContactTitle } from "@utebook/domain/contactRules";
+import type { ReactNode } from "react";
+
+import { api } from "../api/client";
+import type { Schemas } from "../api/types";
+import { confirmAction } from "../ui/confirmAction";
+import { formatDate, joinDetails } from "../ui/formats";
+import { showError, showSuccess } from "../ui/notifications";
+import { StatusChip } from "../ui/StatusChip";
+import { TableCard } from "../ui/TableCard";
+
+type Contact = Schemas["Contact"];
+type EditHandler = (contact: Contact) => void;
+
+function ContactRow({ contact, onEdit }: { contact: Contact; onEdit: EditHandler }): ReactNode {
+  const title = getContactTitle(contact);
+  const deleteContact = api.useMutation("delete", "/api/contacts/{id}", {
+    onSuccess: () => showSuccess(`Deleted ${title}.`),
+    onError: showError,
+  });
+
+  function confirmDelete(): void {
+    confirmAction({
+      title: `Delete ${title}?`,
+      message:
+        "The contact and the photo of the card are deleted for good. A copy in a phone’s own contacts stays there.",
+      confirmLabel: "Delete contact",
+      tone: "danger",
+      onConfirm: () => deleteContact.mutate({ params: { path: { id: contact.id } } }),
+    });
+  }
+
+  return (
+    <Table.Tr>
+      <Table.Th scope="row">
+        <Group gap={8}>
+          <Text fw={700}>{title}</Text>
+          {contact.duplicate && (
+            <StatusChip tone="warning" icon={CopyIcon} label="Possible duplicate" />
+          )}
+        </Group>
+        <Text size="sm" c="dimmed">
+          {joinDetails(contact.role, contact.name && contact.company)}
+        </Text>
+      </Table.Th>
+      <Table.Td style={{ whiteSpace: "pre" }}>{contact.phones.join("\n")}</Table.Td>
+      <Table.Td style={{ overflowWrap: "anywhere" }}>
+        {contact.email && (
+          <Anchor href={`mailto:${contact.email.split("@").map(encodeURIComponent).join("@")}`}>
+            {contact.email}
+          </Anchor>
+        )}
+      </Table.Td>
+      <Table.Td>
+        {contact.addedByName}
+        <Text size="sm" c="dimmed">
+          {formatDate(contact.addedAt)}
+        </Text>
+      </Table.Td>
+      <Table.Td data-sticky data-print="hidden">
+        <Group gap={4} justify="flex-end" wrap="nowrap">
+          <Button
+            variant="default"
+            size="sm"
+            aria-label={`Edit ${title}`}
+            onClick={() => onEdit(contact)}
+          >
+            Edit
+          </Button>
+          <ActionIcon
+            variant="subtle"
+            size={36}
+            radius="xl"
+            aria-label={`Delete ${title}`}
+            onClick={confirmDelete}
+          >
+            <TrashIcon />
+          </ActionIcon>
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}
+
+export function ContactTable({
+  contacts,
+  onEdit,
+}: {
+  contacts: Contact[];
+  onEdit: EditHandler;
+}): ReactNode {
+  return (
+    <TableCard label="Contacts" minWidth={860}>
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th w="33%">Name</Table.Th>
+          <Table.Th>Phone</Table.Th>
+          <Table.Th>Email</Table.Th>
+          <Table.Th>Added by</Table.Th>
+          <Table.Th data-sticky data-print="hidden">
+            <VisuallyHidden>Actions</VisuallyHidden>
+          </Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {contacts.map((contact) => (
+          <ContactRow key={contact.id} contact={contact} onEdit={onEdit} />
+        ))}
+      </Table.Tbody>
+    </TableCard>
+  );
+}

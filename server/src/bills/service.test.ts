@@ -1,0 +1,140 @@
+import { describe, expect, it } from "vitest";
+
+import { addDraftBill, approveBill } from "../../test/captures";
+import { addJob } from "../../test/testOffice";
+import { createPairedOffice } from "../../test/testPhone";
+
+async function createOfficeWithDraft() {
+  const paired = await createPairedOffice();
+  return { ...paired, ...(await addDraftBill(paired, { jobNumber: paired.job.number })) };
+}
+
+describe("a draft bill", () => {
+  it("marks the job as doubtful when the docket and the worker disagree", async () => {
+    const paired = await createPairedOffice();
+    const otherJob = await addJob(paired.office);
+
+    const { bill } = await addDraftBill(
+      paired,
+      { jobNumber: paired.job.number },
+      { jobId: otherJob.id },
+    );
+
+    expect(bill).toMatchObject({ jobId: paired.job.id, doubtfulFields: ["jobId"] });
+  });
+
+  it("takes the name, terms and account code last approved for its ABN", async () => {
+    const paired = await createOfficeWithDraft();
+    const supplier = { supplierName: "Bayside Trade", terms: "endOfNextMonth", accountCode: "315" };
+    await approveBill(paired.office, paired.bill, supplier);
+
+    const { bill } = await addDraftBill(paired, {
+      supplierName: "8AYSIDE",
+      doubtfulFields: ["supplierName"],
+    });
+
+    expect(bill).toMatchObject({ ...supplier, doubtfulFields: [] });
+  });
+
+  it("keeps only its unchanged doubtful fields when saved", async () => {
+    const paired = await createPairedOffice();
+    const { bill } = await addDraftBill(paired, {
+      doubtfulFields: ["invoiceNumber", "totalCents"],
+    });
+
+    const response = await paired.office.requestConsole("PUT", `/api/bills/${bill.id}`, {
+      ...bill,
+      invoiceNumber: "7",
+    });
+
+    expect(response.json().bill.doubtfulFields).toEqual(["totalCents"]);
+  });
+});
+
+describe("approving a bill", () => {
+  it("sends the corrected fields to the phone", async () => {
+    const { office, phone, bill } = await createOfficeWithDraft();
+    const { cursor } = await phone.pullChanges();
+
+    await approveBill(office, bill, { supplierName: "Bayside Trade" });
+
+    expect((await phone.pullChanges(cursor)).changes).toMatchObject([
+      { record: { bill: { status: "approved", supplierName: "Bayside Trade" } } },
+    ]);
+  });
+
+  it.each([
+    [{ totalCents: null }, { totalCents: "Enter the total." }],
+    [{ totalCents: 18993 }, { totalCents: "Ex GST and GST add up to $188.93, not $189.93." }],
+    [{ invoiceDate: null }, { invoiceDate: "Enter a date." }],
+    [{ abn: "11 223 493 504" }, { abn: "That isn’t a valid ABN. Check its 11 digits." }],
+    [{ jobId: null, isChargedToCustomer: true }, { jobId: "Choose a customer’s job to charge." }],
+  ])("refuses %o", async (changes, expectedErrors) => {
+    const { office, bill } = await createOfficeWithDraft();
+
+    const response = await approveBill(office, bill, changes);
+
+    expect(response.json().fieldErrors).toEqual(expectedErrors);
+  });
+
+  it("adds no material line when the parts are already on the job", async () => {
+    const { office, phone, bill } = await createOfficeWithDraft();
+
+    await approveBill(office, bill);
+
+    expect(await phone.pullRecords("materialLine")).toEqual([]);
+  });
+
+  it("charges the customer once, ex GST, even when repeated", async () => {
+    const { office, phone, job, bill } = await createOfficeWithDraft();
+
+    await approveBill(office, bill, { isChargedToCustomer: true });
+    await approveBill(office, bill, { isChargedToCustomer: true });
+
+    expect(await phone.pullRecords("materialLine")).toMatchObject([
+      { jobId: job.id, unitPriceCents: 17175 },
+    ]);
+  });
+
+  it("is undone by reopening, which removes the charge", async () => {
+    const { office, phone, bill } = await createOfficeWithDraft();
+    await approveBill(office, bill, { isChargedToCustomer: true });
+
+    await office.requestConsole("POST", `/api/bills/${bill.id}/reopen`);
+
+    expect(await phone.pullRecords("materialLine")).toEqual([null]);
+  });
+});
+
+describe("the duplicate warning", () => {
+  it.each([
+    ["the same number in another spelling", { invoiceNumber: "inv 88213", totalCents: 1 }, true],
+    ["the same date and total", { invoiceNumber: null }, true],
+    ["the same name and no ABN", { abn: null, supplierName: "BAYSIDE PLUMBING SUPPLIES" }, true],
+    ["another supplier's ABN", { abn: "21999000417" }, false],
+    ["another number and total", { invoiceNumber: "INV-88214", totalCents: 1 }, false],
+    [
+      "no number, date or total",
+      { invoiceNumber: null, invoiceDate: null, totalCents: null },
+      false,
+    ],
+  ])("for %s", async (_description, fields, expected) => {
+    const paired = await createOfficeWithDraft();
+
+    await addDraftBill(paired, fields);
+
+    const { bills } = (await paired.office.requestConsole("GET", "/api/bills")).json();
+    expect(bills.map((bill) => bill.hasDuplicate)).toEqual([expected, expected]);
+  });
+
+  it("ignores a discarded bill", async () => {
+    const paired = await createOfficeWithDraft();
+    await addDraftBill(paired);
+
+    await paired.office.requestConsole("POST", `/api/bills/${paired.bill.id}/discard`);
+
+    expect((await paired.office.requestConsole("GET", "/api/bills")).json().bills).toMatchObject([
+      { hasDuplicate: false },
+    ]);
+  });
+});
