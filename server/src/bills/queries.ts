@@ -1,7 +1,8 @@
 import { asc, desc, eq, and } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { countRows, locatePage, matchWords, PAGE_SIZE } from "../database/search";
+import { getPageInfo } from "../database/pagination";
+import { countRows, matchWords, PAGE_SIZE } from "../database/search";
 import { findDuplicateBill } from "./duplicates";
 import type { BillReview, BillSearch, BillSearchResult } from "./schemas";
 import { getBill, toBill } from "./store";
@@ -14,7 +15,11 @@ export function searchBills(database: Database, search: BillSearch): BillSearchR
     eq(bills.status, search.status),
     matchWords([bills.supplierName, bills.invoiceNumber, bills.abn], search.text),
   );
-  const { offset, ...page } = locatePage(countRows(database, bills, condition), search.page);
+  const { offset, ...page } = getPageInfo(
+    countRows(database, bills, condition),
+    search.page,
+    PAGE_SIZE,
+  );
   const rows = database
     .select()
     .from(bills)

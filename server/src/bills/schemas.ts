@@ -5,7 +5,8 @@ import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import { z } from "zod";
 
 import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
-import { pageShape, searchQuerySchema } from "../database/search";
+import { pageInfoSchema } from "../database/pagination";
+import { searchQuerySchema } from "../database/search";
 import { bills } from "./tables";
 
 const MAX_AMOUNT_CENTS = 100_000_000;
@@ -105,7 +106,10 @@ export const billSearchSchema = searchQuerySchema.extend({
 export type BillSearch = z.infer<typeof billSearchSchema>;
 
 export const billSearchResultSchema = z
-  .object({ bills: z.array(billSchema.extend({ hasDuplicate: z.boolean() })), ...pageShape })
+  .object({
+    bills: z.array(billSchema.extend({ hasDuplicate: z.boolean() })),
+    ...pageInfoSchema.shape,
+  })
   .meta({ id: "BillSearchResult" });
 
 export type BillSearchResult = z.infer<typeof billSearchResultSchema>;

@@ -1,7 +1,7 @@
 import { findContactIssues } from "@utebook/domain/contactRules";
 import { z } from "zod";
 
-import { pageShape } from "../database/search";
+import { pageInfoSchema } from "../database/pagination";
 import { instantSchema } from "../http/schemas";
 
 const textSchema = z.string().trim();
@@ -43,7 +43,7 @@ export type Contact = z.infer<typeof contactSchema>;
 
 export const contactSearchResultSchema = z.object({
   contacts: z.array(contactSchema),
-  ...pageShape,
+  ...pageInfoSchema.shape,
 });
 
 export type ContactSearchResult = z.infer<typeof contactSearchResultSchema>;

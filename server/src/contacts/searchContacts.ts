@@ -2,7 +2,8 @@ import { sql } from "drizzle-orm";
 
 import { listPageUrls } from "../captures/files";
 import type { Database } from "../database/database";
-import { countRows, locatePage, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
+import { getPageInfo } from "../database/pagination";
+import { countRows, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
 import { getWorker } from "../workers/service";
 import { findDuplicateContact } from "./duplicates";
 import type { Contact, ContactSearchResult } from "./schemas";
@@ -30,7 +31,11 @@ function toContact(database: Database, row: ContactRow): Contact {
 /** Returns one page of the matching contacts in alphabetical order. */
 export function searchContacts(database: Database, search: SearchQuery): ContactSearchResult {
   const condition = matchWords(SEARCHABLE_VALUES, search.text);
-  const { offset, ...page } = locatePage(countRows(database, contacts, condition), search.page);
+  const { offset, ...page } = getPageInfo(
+    countRows(database, contacts, condition),
+    search.page,
+    PAGE_SIZE,
+  );
   const rows = database
     .select()
     .from(contacts)
