@@ -80,7 +80,7 @@ test("captures with an office", async ({ phonePage, consolePage, consoleClient }
   await consolePage.getByText("Enter the total.").waitFor();
   await captureConsole(consolePage, "bill-invalid");
   await consolePage.getByRole("navigation").getByRole("link", { name: "Bills" }).click();
-  await pressDialogButton(consolePage, "Discard changes");
+  await pressDialogButton(consolePage, "Discard");
   await consolePage.getByText("Approved", { exact: true }).click();
   await consolePage.getByRole("link", { name: "Kororoit Equipment Hire" }).click();
   await captureConsole(consolePage, "bill-approved");

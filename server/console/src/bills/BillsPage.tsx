@@ -10,9 +10,11 @@ import type { ReactNode } from "react";
 import { api } from "../api/client";
 import { keepPreviousData } from "@tanstack/react-query";
 import { EmptyState } from "../ui/EmptyState";
-import { ListFooter, ListSearchInput, useListParams } from "../ui/listControls";
+import { ListSearchInput } from "../ui/ListSearchInput";
+import { PageFooter } from "../ui/PageFooter";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
+import { useListParams } from "../ui/useListParams";
 import { BillTable } from "./BillTable";
 import { ExportBillsButton } from "./ExportBillsButton";
 
@@ -80,7 +82,11 @@ export function BillsPage(): ReactNode {
           ) : (
             <>
               <BillTable bills={bills} />
-              <ListFooter noun="bill" {...pageInfo} />
+              <PageFooter
+                noun="bill"
+                pageInfo={pageInfo}
+                onPageChange={(nextPage) => updateParams({ page: String(nextPage) })}
+              />
             </>
           )
         }

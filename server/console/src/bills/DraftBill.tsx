@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
+import { UnsavedChangesGuard } from "../settings/UnsavedChangesGuard";
 import { confirmAction } from "../ui/confirmAction";
 import { Form } from "../ui/Form";
 import { Notice } from "../ui/Notice";
@@ -87,6 +88,7 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
           <BookkeepingInputs form={form} />
         </Form>
       </SimpleGrid>
+      <UnsavedChangesGuard hasChanges={() => form.isDirty()} />
       {isComparing && duplicate && (
         <DuplicateModal
           bill={bill}

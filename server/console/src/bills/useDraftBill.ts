@@ -6,7 +6,6 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { mapFormErrors } from "../ui/formErrors";
 import { showError, showSuccess } from "../ui/notifications";
-import { useLeaveConfirmation } from "../ui/useLeaveConfirmation";
 import { type BillFormValues, createBillFormValues } from "./billFormValues";
 
 interface DraftBillState {
@@ -24,7 +23,6 @@ export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): Draf
   const discardMutation = api.useMutation("post", "/api/bills/{id}/discard");
   const form = useForm({ initialValues: createBillFormValues(bill) });
   const params = { path: { id: bill.id } };
-  useLeaveConfirmation(() => form.isDirty());
   // The worker can change the job from the phone while this page is open.
   useDidUpdate(() => {
     if (!form.isDirty("jobId")) {

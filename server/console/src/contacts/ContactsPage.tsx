@@ -6,9 +6,11 @@ import { type ReactNode, useState } from "react";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
-import { ListFooter, ListSearchInput, useListParams } from "../ui/listControls";
+import { ListSearchInput } from "../ui/ListSearchInput";
+import { PageFooter } from "../ui/PageFooter";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
+import { useListParams } from "../ui/useListParams";
 import { ContactFormModal } from "./ContactFormModal";
 import { ContactTable } from "./ContactTable";
 
@@ -25,7 +27,7 @@ const NO_MATCH_STATE = {
 };
 
 export function ContactsPage(): ReactNode {
-  const { text, page } = useListParams();
+  const { text, page, updateParams } = useListParams();
   const contactsQuery = api.useQuery(
     "get",
     "/api/contacts",
@@ -49,7 +51,11 @@ export function ContactsPage(): ReactNode {
           ) : (
             <>
               <ContactTable contacts={contacts} onEdit={setEditedContact} />
-              <ListFooter noun="contact" {...pageInfo} />
+              <PageFooter
+                noun="contact"
+                pageInfo={pageInfo}
+                onPageChange={(nextPage) => updateParams({ page: String(nextPage) })}
+              />
             </>
           )
         }
