@@ -17,7 +17,7 @@ export interface SampleDocket {
 
 export const SAMPLE_DOCKET: SampleDocket = {
   supplierName: "Bayside Plumbing Supplies",
-  abn: "11223491505",
+  abn: "42999000263",
   invoiceNumber: "INV-88213",
   invoiceDate: "2027-01-07",
   jobNumber: "J-1042",

@@ -26,7 +26,7 @@ import { useScan } from "./useScan";
 function ActionTile({ icon, label, onPress }: LabelledAction & { icon: IconComponent }): ReactNode {
   return (
     <ScalePressable accessibilityLabel={label} onPress={() => onPress()} style={styles.tile}>
-      <Card style={styles.tile}>
+      <Card style={styles.tileCard}>
         <IconTile icon={icon} />
         <Text variant="strong">{label}</Text>
       </Card>
@@ -104,4 +104,5 @@ const styles = StyleSheet.create({
   scanCard: { padding: 20 },
   scanIcon: { width: 64, height: 64, borderRadius: RADIUS.full },
   tile: { flexGrow: 1 },
+  tileCard: { flexGrow: 1, paddingRight: 4 },
 });

@@ -13,7 +13,7 @@ import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
-import { GAP, MIN_TOUCH_SIZE, RADIUS, useColors } from "../ui/theme";
+import { MIN_TOUCH_SIZE, RADIUS, useColors } from "../ui/theme";
 import type { DocketOptions } from "./scanStore";
 
 interface DocketOptionButtonsProps {
@@ -84,6 +84,6 @@ export function DocketOptionButtons({
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, maxWidth: "100%" },
-  checkbox: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: GAP, borderRadius: RADIUS.full },
+  option: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: 8 },
+  checkbox: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.full },
 });

@@ -1,5 +1,4 @@
 import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwise";
-import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -97,7 +96,6 @@ export function PageReviewScreen({
               label="Retake"
               variant="secondary"
               size="compact"
-              icon={CameraIcon}
               onPress={() => onOpenCamera(pageIndex)}
             />
           </View>

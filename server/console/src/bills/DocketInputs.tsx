@@ -3,6 +3,7 @@ import type { UseFormReturnType } from "@mantine/form";
 import { CheckCircleIcon } from "@phosphor-icons/react";
 import { isValidAbn } from "@utebook/domain/abn";
 import { removeSeparators } from "@utebook/domain/bankAccount";
+import dayjs from "dayjs";
 import type { ReactNode } from "react";
 
 import { JobSelect } from "../jobs/JobSelect";
@@ -44,6 +45,9 @@ export function DocketInputs({
     }
   }
 
+  // A date input orders day and month by the browser's locale, which may not be the docket's.
+  const { invoiceDate } = form.values;
+  const spelledDate = invoiceDate && dayjs(invoiceDate).format("D MMMM YYYY");
   return (
     <>
       <TextInput label="Supplier" {...getFieldProps("supplierName")} />
@@ -55,7 +59,12 @@ export function DocketInputs({
           {...getFieldProps("abn")}
         />
         <TextInput label="Invoice number" {...getFieldProps("invoiceNumber")} />
-        <TextInput label="Date" type="date" {...getFieldProps("invoiceDate")} />
+        <TextInput
+          label="Date"
+          type="date"
+          description={spelledDate}
+          {...getFieldProps("invoiceDate")}
+        />
         <JobSelect
           label="Job"
           placeholder="Not for a job"
