@@ -1,3 +1,61 @@
+CREATE TABLE `bill_suppliers` (
+	`abn` text PRIMARY KEY NOT NULL,
+	`supplier_name` text NOT NULL,
+	`terms` text NOT NULL,
+	`account_code` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `bills` (
+	`id` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`supplier_name` text NOT NULL,
+	`abn` text NOT NULL,
+	`invoice_number` text NOT NULL,
+	`invoice_key` text NOT NULL,
+	`invoice_date` text,
+	`subtotal_cents` integer,
+	`gst_cents` integer,
+	`total_cents` integer,
+	`is_credit` integer NOT NULL,
+	`terms` text NOT NULL,
+	`account_code` text NOT NULL,
+	`is_charged_to_customer` integer NOT NULL,
+	`material_line_id` text,
+	`doubtful_fields` text NOT NULL,
+	`created_at` text NOT NULL,
+	`decided_at` text,
+	`export_id` text,
+	`exported_at` text,
+	FOREIGN KEY (`id`) REFERENCES `captures`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `bills_status` ON `bills` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `bills_export` ON `bills` (`export_id`,`status`);--> statement-breakpoint
+CREATE INDEX `bills_invoice_key` ON `bills` (`invoice_key`);--> statement-breakpoint
+CREATE INDEX `bills_invoice_date` ON `bills` (`invoice_date`);--> statement-breakpoint
+CREATE TABLE `captures` (
+	`id` text PRIMARY KEY NOT NULL,
+	`worker_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`mime` text NOT NULL,
+	`file_count` integer NOT NULL,
+	`page_count` integer NOT NULL,
+	`document_name` text NOT NULL,
+	`captured_at` text NOT NULL,
+	`job_id` text,
+	`is_paid_by_worker` integer NOT NULL,
+	`job_change_count` integer NOT NULL,
+	`retry_count` integer NOT NULL,
+	`status` text NOT NULL,
+	`uploaded_at` text,
+	`error` text,
+	`card` text,
+	FOREIGN KEY (`worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `captures_status` ON `captures` (`status`);--> statement-breakpoint
+CREATE INDEX `captures_job` ON `captures` (`job_id`);--> statement-breakpoint
 CREATE TABLE `catalogue_changes` (
 	`revision_id` text NOT NULL,
 	`shard_index` integer NOT NULL,
@@ -40,6 +98,26 @@ CREATE TABLE `price_file_imports` (
 );
 --> statement-breakpoint
 CREATE INDEX `price_file_imports_status` ON `price_file_imports` (`status`);--> statement-breakpoint
+CREATE TABLE `contact_match_keys` (
+	`contact_id` text NOT NULL,
+	`match_key` text NOT NULL,
+	PRIMARY KEY(`contact_id`, `match_key`),
+	FOREIGN KEY (`contact_id`) REFERENCES `contacts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `contact_match_keys_key` ON `contact_match_keys` (`match_key`);--> statement-breakpoint
+CREATE TABLE `contacts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`company` text NOT NULL,
+	`role` text NOT NULL,
+	`phones` text NOT NULL,
+	`email` text NOT NULL,
+	`added_by_worker_id` text NOT NULL,
+	`added_at` text NOT NULL,
+	FOREIGN KEY (`added_by_worker_id`) REFERENCES `workers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
 CREATE TABLE `history_entries` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`entity` text NOT NULL,

@@ -1,6 +1,6 @@
+import { SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
 import { vi } from "vitest";
 
-import { SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
 import { saveExtractionResult } from "../src/captures/processCapture";
 import { createItem } from "./syncItems";
 import { createMultipartBody } from "./uploads";

@@ -4,9 +4,9 @@ import { findAmountsError, PAYMENT_TERMS } from "@utebook/domain/billRules";
 import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import { z } from "zod";
 
-import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
 import { pageInfoSchema } from "../database/pagination";
 import { searchQuerySchema } from "../database/search";
+import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
 import { bills } from "./tables";
 
 const MAX_AMOUNT_CENTS = 100_000_000;

@@ -2,13 +2,13 @@ import type { ContactFields } from "@utebook/domain/contactRules";
 import { eq, sql } from "drizzle-orm";
 
 import { deleteCapture, findCapture, getCaptureReference } from "../captures/store";
+import type { CaptureRow } from "../captures/tables";
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { defineStatement, defineUpsert } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishEdit } from "../sync/recordVersions";
-import type { CaptureRow } from "../captures/tables";
 import { saveMatchKeys } from "./duplicates";
 import { type ContactRow, contacts } from "./tables";
 

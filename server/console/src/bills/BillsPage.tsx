@@ -5,10 +5,10 @@ import {
   ReceiptIcon,
   TrashIcon,
 } from "@phosphor-icons/react";
+import { keepPreviousData } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
-import { keepPreviousData } from "@tanstack/react-query";
 import { EmptyState } from "../ui/EmptyState";
 import { ListSearchInput } from "../ui/ListSearchInput";
 import { PageFooter } from "../ui/PageFooter";
