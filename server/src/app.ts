@@ -44,8 +44,17 @@ export async function startServer(server: OfficeServer): Promise<void> {
     host: LOOPBACK_ADDRESS,
     port: config.consolePort,
   });
+  const stopFunctions = FEATURES.flatMap(
+    (feature) => feature.startAfterListening?.(server.context) ?? [],
+  );
+
+  async function stopServer(): Promise<void> {
+    await Promise.all(stopFunctions.map((stopWork) => stopWork()));
+    await server.close();
+  }
+
   for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => void server.close());
+    process.once(signal, () => void stopServer());
   }
   console.log(
     `Utebook Office is running. Open ${consoleUrl} (phones use port ${config.phonePort})`,

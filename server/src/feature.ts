@@ -14,4 +14,6 @@ export interface Feature {
   registerConsoleRoutes?: (app: OfficeApp, context: OfficeContext) => void;
   subscribeToEvents?: (context: OfficeContext) => void;
   startBackgroundWork?: (context: OfficeContext) => StopBackgroundWork;
+  /** Runs once the phone API accepts connections, when `config.phonePort` is the assigned port. */
+  startAfterListening?: (context: OfficeContext) => StopBackgroundWork;
 }
