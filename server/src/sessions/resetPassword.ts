@@ -1,0 +1,13 @@
+import { type Database, runInTransaction } from "../database/database";
+import { hashPassword } from "../office/password";
+import { office } from "../office/tables";
+import { sessions } from "./tables";
+
+/** Replaces the owner's password and ends every console session. Phones stay paired. */
+export async function resetPassword(database: Database, password: string): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  runInTransaction(database, () => {
+    database.update(office).set({ passwordHash }).run();
+    database.delete(sessions).run();
+  });
+}
