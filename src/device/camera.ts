@@ -31,6 +31,6 @@ export interface CameraViewProps {
 export interface Camera {
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
-  /** Fills its parent, and holds the camera for as long as it is mounted. */
+  /** Fills its parent, and holds the camera while it is mounted on the focused screen. */
   View: ComponentType<CameraViewProps>;
 }

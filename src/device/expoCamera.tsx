@@ -1,9 +1,11 @@
-import { Camera as CameraPermissions, CameraView } from "expo-camera";
+import { type BarcodeScanningResult, Camera as CameraPermissions, CameraView } from "expo-camera";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Camera, CameraViewProps } from "./camera";
 import { toPermissionState } from "./expoPermission";
+import { useServices } from "./ServicesContext";
 
 function ExpoCameraView({
   ref,
@@ -13,6 +15,8 @@ function ExpoCameraView({
   onCodeScanned,
   onReady,
 }: CameraViewProps): ReactNode {
+  const { logError } = useServices();
+  const isFocused = useIsFocused();
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePicture() {
@@ -22,6 +26,16 @@ function ExpoCameraView({
       return cameraRef.current.takePictureAsync();
     },
   }));
+
+  // Android's `data` is a display value that can omit part of the code; `raw` is complete.
+  function reportCode({ raw, data, type }: BarcodeScanningResult): void {
+    onCodeScanned?.({ text: raw ?? data, format: type });
+  }
+
+  // A covered screen stays mounted, and only one view at a time can hold the camera.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <CameraView
       ref={cameraRef}
@@ -30,12 +44,10 @@ function ExpoCameraView({
       enableTorch={isTorchOn}
       zoom={zoom}
       onCameraReady={onReady}
+      onMountError={logError}
       barcodeScannerSettings={{ barcodeTypes: codeFormats }}
-      // Android's `data` is a display value that can omit part of the code; `raw` is complete.
-      onBarcodeScanned={
-        onCodeScanned &&
-        (({ raw, data, type }) => onCodeScanned({ text: raw ?? data, format: type }))
-      }
+      // Android restarts the camera when this prop comes or goes, so it ignores `onCodeScanned`.
+      onBarcodeScanned={codeFormats.length > 0 ? reportCode : undefined}
     />
   );
 }

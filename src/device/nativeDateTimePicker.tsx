@@ -3,9 +3,11 @@ import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
 import type { DateTimePicker, DateTimePickerProps } from "./dateTimePicker";
+import { useServices } from "./ServicesContext";
 
 /** The library's own component resets the open dialog whenever a callback changes identity. */
 function AndroidDialog({ mode, value, onChange, onDismiss }: DateTimePickerProps): ReactNode {
+  const { logError } = useServices();
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -13,12 +15,17 @@ function AndroidDialog({ mode, value, onChange, onDismiss }: DateTimePickerProps
       is24Hour: true,
       onDismiss,
       onValueChange: (_event, date) => onChange(date),
+      // The library otherwise drops the error, and the field would wait for the dialog for ever.
+      onError(error) {
+        logError(error);
+        onDismiss();
+      },
     }),
   );
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
-  }, [mode]);
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(logError);
+  }, [logError, mode]);
   return null;
 }
 

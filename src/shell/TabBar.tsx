@@ -1,5 +1,5 @@
 import { BlurView } from "expo-blur";
-import { GlassView, isLiquidGlassAvailable } from "expo-glass-effect";
+import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from "expo-glass-effect";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -29,16 +29,24 @@ export function useTabBarOffset(): number {
 
 function Backdrop(): ReactNode {
   const colors = useColors();
-  if (isLiquidGlassAvailable()) {
+  // Android blurs only a view that is named as its target, so there the bar is opaque.
+  if (Platform.OS === "android") {
+    return <View style={[styles.backdrop, { backgroundColor: colors.surface }]} />;
+  }
+  // Some builds of iOS 26 have the design but not the API, and crash on a GlassView.
+  if (isLiquidGlassAvailable() && isGlassEffectAPIAvailable()) {
     return <GlassView tintColor={colors.glass} style={styles.backdrop} />;
   }
-  // Android blurs only a view that is named as its target, so there the bar is opaque.
-  const backgroundColor = Platform.OS === "android" ? colors.surface : colors.glass;
   return (
     <BlurView intensity={60} style={styles.backdrop}>
-      <View style={[layout.fill, { backgroundColor }]} />
+      <View style={[layout.fill, { backgroundColor: colors.glass }]} />
     </BlurView>
   );
+}
+
+/** React Native maps the `tab` role to no iOS trait, so VoiceOver would read only the label. */
+function describeTabPosition(index: number): string | undefined {
+  return Platform.OS === "ios" ? `tab, ${index + 1} of ${TABS.length}` : undefined;
 }
 
 export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
@@ -68,7 +76,11 @@ export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
             key={routeName}
             role="tab"
             aria-selected={isSelected}
+            aria-valuetext={describeTabPosition(index)}
             accessibilityLabel={label}
+            // The label does not scale, so at large text sizes a long press shows it enlarged.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => onSelect(routeName)}
             style={[layout.fill, layout.center]}
           >

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, Modal, ScrollView, StyleSheet } from "react-native";
 
 import { Card } from "./Card";
 import { Text } from "./Text";
@@ -7,13 +7,15 @@ import { PAGE_MARGIN, RADIUS, useColors } from "./theme";
 
 interface DialogProps {
   title: string;
-  /** Called by Android's back button. */
+  /** Called by Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** A centred modal card, open for as long as it is mounted. */
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -25,10 +27,11 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
     >
       <ScrollView
         bounces={false}
+        keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: useColors().scrim }}
         contentContainerStyle={styles.backdrop}
       >
-        <Card style={styles.card}>
+        <Card onAccessibilityEscape={onDismiss} style={styles.card}>
           <Text role="heading" variant="heading">
             {title}
           </Text>

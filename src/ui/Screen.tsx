@@ -15,6 +15,9 @@ export const TabBarInsetContext = createContext<number | null>(null);
 /** The height at the bottom of a screen that its scrolling content must be able to clear. */
 export const ContentInsetContext = createContext(0);
 
+// The scroll view measures from the caret, so this clears the rest of the field and its error.
+const CARET_CLEARANCE = 64;
+
 export interface ScreenProps {
   header?: ReactNode;
   /** Docked at the bottom, above the tab bar, home bar and keyboard. */
@@ -26,16 +29,21 @@ export interface ScreenProps {
 export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const backgroundColor = useColors().background;
   const statusBarStyle = usePaletteName() === "light" ? "dark" : "light";
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(TabBarInsetContext) ?? Math.max(insets.bottom, GAP);
   const [dockHeight, setDockHeight] = useState(bottomInset);
 
   return (
     <View style={[layout.fill, { backgroundColor, paddingTop: Math.max(insets.top, GAP) }]}>
-      {useIsFocused() && <StatusBar style={statusBarStyle} />}
+      {isFocused && <StatusBar style={statusBarStyle} />}
       {header}
       <ContentInsetContext value={dockHeight}>{children}</ContentInsetContext>
-      <KeyboardStickyView offset={{ opened: bottomInset - GAP }} style={styles.overlay}>
+      <KeyboardStickyView
+        enabled={isFocused}
+        offset={{ opened: bottomInset - GAP }}
+        style={styles.overlay}
+      >
         <View style={styles.toast}>
           <ToastOutlet />
         </View>
@@ -64,7 +72,9 @@ export function ScrollBody({ refreshControl, children }: ScrollBodyProps): React
   const contentInset = useContext(ContentInsetContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={contentInset + GAP}
+      bottomOffset={contentInset + CARET_CLEARANCE}
+      // A multiline field's keyboard has no key that closes it on iOS.
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={layout.fill}
