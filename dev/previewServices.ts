@@ -5,6 +5,7 @@ import { browserDateTimePicker } from "./standIns/browserDateTimePicker";
 import { browserImageEditor } from "./standIns/browserImages";
 import { createBrowserStorage } from "./standIns/browserStorage";
 import { createCameraStandIn } from "./standIns/camera";
+import { createNotificationsStandIn } from "./standIns/notifications";
 import { createFileStoreStandIn, createSecureStoreStandIn } from "./standIns/persistence";
 import { createPickerStandIns } from "./standIns/pickers";
 import type { SimulatedDevice } from "./standIns/simulatedDevice";
@@ -18,6 +19,7 @@ export function createPreviewServices(device: SimulatedDevice): DeviceServices {
       getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     },
     transport: device.connectTransport(proxyTransport),
+    discovery: device.discovery,
     storage: createBrowserStorage("storage"),
     secureStore: createSecureStoreStandIn(createBrowserStorage("secure-store")),
     files: createFileStoreStandIn(createBrowserStorage("files")),
@@ -25,13 +27,18 @@ export function createPreviewServices(device: SimulatedDevice): DeviceServices {
     system: {
       playHaptic: () => {},
       readClipboard: () => navigator.clipboard.readText(),
-      openSettings: async () => device.setCameraPermission("granted"),
+      async openSettings() {
+        device.setContactsPermission("granted");
+        device.setCameraPermission("granted");
+        device.setNotificationPermission("granted");
+      },
       openUrl: async (url) => void window.open(url),
       hideSplashScreen: () => {},
     },
     camera: createCameraStandIn(device),
     ...createPickerStandIns(device),
     imageEditor: browserImageEditor,
+    notifications: createNotificationsStandIn(device),
     dateTimePicker: browserDateTimePicker,
     logError: console.error,
   };

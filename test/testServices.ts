@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
 import { nodeTransport } from "../dev/nodeTransport";
+import { createNotificationsStandIn } from "../dev/standIns/notifications";
 import {
   createFileStoreStandIn,
   createMemoryStorage,
@@ -20,12 +21,14 @@ export function createTestServices() {
     clock: createManualClock(toInstant("08:00")),
     random: { createUuid: randomUUID, getRandomBytes: randomBytes },
     transport: device.connectTransport(nodeTransport),
+    discovery: device.discovery,
     storage: createMemoryStorage(),
     secureStore: createSecureStoreStandIn(createMemoryStorage()),
     files: createFileStoreStandIn(createMemoryStorage()),
     events: device.events,
     ...createPickerStandIns(device),
     imageEditor: { exportJpeg: async (uri) => ({ uri, width: 1200, height: 1600 }) },
+    notifications: createNotificationsStandIn(device),
     logError: (error) => void loggedErrors.push(error),
   };
   return { services, device, loggedErrors };

@@ -21,6 +21,14 @@ export function DeviceControls(): ReactNode {
           window.previewControls?.setCameraPermission(isDenied ? "blocked" : "granted")
         }
       />
+      <ToggleControl
+        label="Notification permission"
+        offLabel="Notifications allowed"
+        onLabel="Not asked yet"
+        onChange={(isUnasked) =>
+          window.previewControls?.setNotificationPermission(isUnasked ? "requestable" : "granted")
+        }
+      />
     </>
   );
 }

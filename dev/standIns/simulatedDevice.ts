@@ -1,7 +1,9 @@
 import type { PermissionState, ScannedCode } from "../../src/device/camera";
 import type { NewContact } from "../../src/device/contacts";
+import type { DiscoveredService, Discovery } from "../../src/device/discovery";
 import type { PickedDocument } from "../../src/device/documentPicker";
 import type { ImageFile } from "../../src/device/images";
+import type { LocalNotification } from "../../src/device/notifications";
 import type { DeviceEvents } from "../../src/device/services";
 import { type HttpsTransport, TransportError } from "../../src/device/transport";
 import { Observable } from "../../src/storage/observable";
@@ -18,11 +20,20 @@ export class SimulatedDevice {
   /** What the camera sees. Like `document`, its URI is a base64 data URL. */
   readonly photo = new Observable<ImageFile | null>(null);
   readonly document = new Observable<SuppliedDocument | null>(null);
+  readonly notificationPermission = new Observable<PermissionState>("granted");
+  readonly scheduledNotifications = new Map<string, LocalNotification>();
+  readonly tappedNotificationId = new Observable("");
+  /** What mDNS would find, by service name. */
+  readonly advertisedServices = new Map<string, DiscoveredService>();
   private readonly foregroundCount = new Observable(0);
 
   readonly events: DeviceEvents = {
     subscribeToForeground: this.foregroundCount.subscribe,
     subscribeToNetworkChange: this.isOffline.subscribe,
+  };
+
+  readonly discovery: Discovery = {
+    findService: async (serviceName) => this.advertisedServices.get(serviceName) ?? null,
   };
 
   setOffline = (isOffline: boolean): void => this.isOffline.setValue(isOffline);
@@ -41,6 +52,11 @@ export class SimulatedDevice {
   /** Changes the permission as Settings does: the app finds out on its return to the foreground. */
   setCameraPermission = (state: PermissionState): void => {
     this.cameraPermission.setValue(state);
+    this.enterForeground();
+  };
+
+  setNotificationPermission = (state: PermissionState): void => {
+    this.notificationPermission.setValue(state);
     this.enterForeground();
   };
 

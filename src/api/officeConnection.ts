@@ -1,25 +1,30 @@
-import type { DeviceServices } from "../device/services";
+import { getEpochMs } from "../device/clock";
 import {
   type PinnedRequest,
   type PinnedResponse,
   type ProgressListener,
   TransportError,
 } from "../device/transport";
-import { type ComputerLocation, findAddress } from "./findAddress";
+import {
+  type ComputerLocation,
+  findAddress,
+  type SearchServices,
+  type SocketAddress,
+} from "./findAddress";
 import type { UploadRequest } from "./officeClient";
 import { OfficeError } from "./officeError";
 import { requireSuccess } from "./responses";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
-
-export type ConnectionServices = Pick<DeviceServices, "transport" | "clock">;
+// Longer than the poll interval, so a phone that stays connected never searches.
+const ADDRESS_TTL_MS = 90_000;
 
 /** Where the computer is and how to authenticate to it. */
 export interface ConnectionTarget {
   getLocation(): ComputerLocation;
   bearerToken: string;
-  /** Stores `address` as the first of the location's addresses. */
-  saveWorkingAddress?(address: string): Promise<void>;
+  /** Stores the port, and the address as the first of the location's addresses. */
+  saveWorkingAddress?(socketAddress: SocketAddress): Promise<void>;
 }
 
 type Exchange = (request: Omit<PinnedRequest, "body">) => Promise<PinnedResponse>;
@@ -28,12 +33,12 @@ function isConnectionFailure(error: unknown): error is TransportError {
   return error instanceof TransportError && error.code !== "fileUnreadable";
 }
 
-/** Sends authenticated requests to whichever known address presents the pinned certificate. */
+/** Sends authenticated requests to whichever address presents the pinned certificate. */
 export class OfficeConnection {
-  private hasFirstAddressFailed = false;
+  private lastResponse: { socketAddress: SocketAddress; epochMs: number } | null = null;
 
   constructor(
-    private readonly services: ConnectionServices,
+    private readonly services: SearchServices,
     private readonly target: ConnectionTarget,
   ) {}
 
@@ -68,13 +73,17 @@ export class OfficeConnection {
     path: string,
     exchange: Exchange,
   ): Promise<PinnedResponse> {
-    const { port, certFingerprint } = this.target.getLocation();
+    const { certFingerprint } = this.target.getLocation();
     const headers = { authorization: `Bearer ${this.target.bearerToken}` };
+    const request = { method, headers, certFingerprint, timeoutMs: REQUEST_TIMEOUT_MS };
+    const sendToAddress = async (socketAddress: SocketAddress): Promise<PinnedResponse> => {
+      const url = `https://${socketAddress.address}:${socketAddress.port}${path}`;
+      const response = await exchange({ ...request, url });
+      this.lastResponse = { socketAddress, epochMs: getEpochMs(this.services.clock) };
+      return response;
+    };
     try {
-      const response = await this.sendToComputer((address) => {
-        const url = `https://${address}:${port}${path}`;
-        return exchange({ url, method, headers, certFingerprint, timeoutMs: REQUEST_TIMEOUT_MS });
-      });
+      const response = await this.sendToComputer(sendToAddress);
       requireSuccess(response);
       return response;
     } catch (error) {
@@ -82,32 +91,29 @@ export class OfficeConnection {
     }
   }
 
-  /** Tries the last address that worked, then searches for the rest of one timeout period. */
+  /** Uses an address that answered recently, or else searches for the rest of one timeout period. */
   private async sendToComputer(
-    sendToAddress: (address: string) => Promise<PinnedResponse>,
+    sendToAddress: (socketAddress: SocketAddress) => Promise<PinnedResponse>,
   ): Promise<PinnedResponse> {
-    const { clock, transport } = this.services;
-    const location = this.target.getLocation();
-    const deadlineMs = Date.parse(clock.getCurrentTime()) + REQUEST_TIMEOUT_MS;
-    const [firstAddress] = location.addresses;
-    if (firstAddress && !this.hasFirstAddressFailed) {
+    const { clock } = this.services;
+    const startMs = getEpochMs(clock);
+    if (this.lastResponse && startMs - this.lastResponse.epochMs < ADDRESS_TTL_MS) {
       try {
-        return await sendToAddress(firstAddress);
+        return await sendToAddress(this.lastResponse.socketAddress);
       } catch (error) {
         if (!isConnectionFailure(error)) {
           throw error;
         }
-        this.hasFirstAddressFailed = true;
+        this.lastResponse = null;
       }
     }
 
-    const remainingMs = deadlineMs - Date.parse(clock.getCurrentTime());
+    const remainingMs = startMs + REQUEST_TIMEOUT_MS - getEpochMs(clock);
     if (remainingMs <= 0) {
       throw new OfficeError("unreachable", `No response within ${REQUEST_TIMEOUT_MS} ms`);
     }
-    const address = await findAddress(transport, location, remainingMs);
-    await this.target.saveWorkingAddress?.(address);
-    this.hasFirstAddressFailed = false;
-    return sendToAddress(address);
+    const socketAddress = await findAddress(this.services, this.target.getLocation(), remainingMs);
+    await this.target.saveWorkingAddress?.(socketAddress);
+    return sendToAddress(socketAddress);
   }
 }

@@ -14,3 +14,11 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+export function getEpochMs(clock: Clock): number {
+  return Date.parse(clock.getCurrentTime());
+}
+
+export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => clock.setTimer(resolve, delayMs));
+}

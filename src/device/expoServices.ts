@@ -12,11 +12,13 @@ import { expoContacts } from "./expoContacts";
 import { expoDocumentPicker } from "./expoDocumentPicker";
 import { expoFileStore } from "./expoFileStore";
 import { expoImageEditor } from "./expoImageEditor";
+import { createExpoNotifications } from "./expoNotifications";
 import { expoPhotoPicker } from "./expoPhotoPicker";
 import { expoSecureStore } from "./expoSecureStore";
 import { createExpoTransport } from "./expoTransport";
 import { nativeDateTimePicker } from "./nativeDateTimePicker";
 import type { DeviceEvents, DeviceServices, SystemActions } from "./services";
+import { zeroconfDiscovery } from "./zeroconfDiscovery";
 
 const HAPTIC_TYPES = {
   success: NotificationFeedbackType.Success,
@@ -34,7 +36,15 @@ const events: DeviceEvents = {
     return () => subscription.remove();
   },
   subscribeToNetworkChange(listener) {
-    const subscription = addNetworkStateListener(() => listener());
+    let previousState = "";
+    // Android repeats the state whenever the signal varies, which would cancel every backoff.
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      const state = JSON.stringify([type, isConnected, isInternetReachable]);
+      if (state !== previousState) {
+        previousState = state;
+        listener();
+      }
+    });
     return () => subscription.remove();
   },
 };
@@ -56,6 +66,7 @@ export function createExpoServices(): DeviceServices {
       getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     },
     transport: createExpoTransport(),
+    discovery: zeroconfDiscovery,
     storage: AsyncStorage,
     secureStore: expoSecureStore,
     files: expoFileStore,
@@ -66,6 +77,7 @@ export function createExpoServices(): DeviceServices {
     imageEditor: expoImageEditor,
     documentPicker: expoDocumentPicker,
     contacts: expoContacts,
+    notifications: createExpoNotifications(),
     dateTimePicker: nativeDateTimePicker,
     logError: console.error,
   };

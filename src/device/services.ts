@@ -2,8 +2,10 @@ import type { Camera } from "./camera";
 import type { Clock, Unsubscribe } from "./clock";
 import type { Contacts } from "./contacts";
 import type { DateTimePicker } from "./dateTimePicker";
+import type { Discovery } from "./discovery";
 import type { DocumentPicker } from "./documentPicker";
 import type { ImageEditor, PhotoPicker } from "./images";
+import type { Notifications } from "./notifications";
 import type { FileStore, KeyValueStorage, SecureStore } from "./persistence";
 import type { HttpsTransport } from "./transport";
 
@@ -35,6 +37,7 @@ export interface DeviceServices {
   clock: Clock;
   random: RandomSource;
   transport: HttpsTransport;
+  discovery: Discovery;
   storage: KeyValueStorage;
   secureStore: SecureStore;
   files: FileStore;
@@ -45,6 +48,7 @@ export interface DeviceServices {
   imageEditor: ImageEditor;
   documentPicker: DocumentPicker;
   contacts: Contacts;
+  notifications: Notifications;
   dateTimePicker: DateTimePicker;
   /** Writes to the phone's own log. Nothing is sent anywhere. */
   logError: (error: unknown) => void;

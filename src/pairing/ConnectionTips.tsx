@@ -1,5 +1,6 @@
 import { DesktopIcon } from "phosphor-react-native/src/icons/Desktop";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
+import { KeyboardIcon } from "phosphor-react-native/src/icons/Keyboard";
 import { WifiHighIcon } from "phosphor-react-native/src/icons/WifiHigh";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
@@ -9,7 +10,7 @@ import { Row, RowGroup } from "../ui/Row";
 import { useOpenSettings } from "../ui/useOpenSettings";
 
 /** The usual reasons that a phone cannot reach a computer in the same building. */
-export function ConnectionTips(): ReactNode {
+export function ConnectionTips({ onEnterAddress }: { onEnterAddress: () => void }): ReactNode {
   const openSettings = useOpenSettings();
   return (
     <RowGroup>
@@ -31,6 +32,12 @@ export function ConnectionTips(): ReactNode {
           onPress={openSettings}
         />
       )}
+      <Row
+        title="Type the computer’s address"
+        subtitle="For when Utebook can’t find it by itself."
+        leading={<IconTile icon={KeyboardIcon} />}
+        onPress={onEnterAddress}
+      />
     </RowGroup>
   );
 }

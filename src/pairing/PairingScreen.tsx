@@ -14,8 +14,9 @@ export function PairingScreen(): ReactNode {
     case "failed":
       return (
         <PairingFailedScreen
+          code={step.code}
           failure={step.failure}
-          onRetry={() => submitCode(step.code)}
+          onRetry={submitCode}
           onRestart={restartFlow}
         />
       );

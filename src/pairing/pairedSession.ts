@@ -1,5 +1,6 @@
+import type { SearchServices } from "../api/findAddress";
 import { createHttpsOfficeClient } from "../api/httpsOfficeClient";
-import { type ConnectionServices, OfficeConnection } from "../api/officeConnection";
+import { OfficeConnection } from "../api/officeConnection";
 import type { ComputerDetails } from "../api/responses";
 import type { DeviceServices } from "../device/services";
 import {
@@ -11,21 +12,19 @@ import {
 import { openSession, type Session } from "../session/session";
 
 export function createPairedConnection(
-  services: ConnectionServices,
+  services: SearchServices,
   pairingStore: PairingStore,
   pairing: Pairing,
 ): OfficeConnection {
   return new OfficeConnection(services, {
     bearerToken: pairing.pairingSecret,
-    // Only the addresses follow the store: this token must never meet another pairing's certificate.
-    getLocation: () => ({
-      ...pairing,
-      addresses: (pairingStore.pairing.getValue() ?? pairing).addresses,
-    }),
-    saveWorkingAddress: (address) =>
-      pairingStore.updatePairing(pairing.computerId, ({ addresses }) => ({
-        addresses: mergeAddresses([address], addresses),
-      })),
+    // The pin does not follow the store: this token must never meet another pairing's certificate.
+    getLocation() {
+      const { addresses, port } = pairingStore.pairing.getValue() ?? pairing;
+      return { addresses, port, certFingerprint: pairing.certFingerprint };
+    },
+    saveWorkingAddress: (socketAddress) =>
+      pairingStore.saveWorkingAddress(pairing.computerId, socketAddress),
   });
 }
 

@@ -1,16 +1,17 @@
 import type { PairingCode } from "@utebook/domain/pairingCode";
 import { z } from "zod";
 
-import { findAddress } from "../api/findAddress";
+import { findAddress, type SocketAddress } from "../api/findAddress";
 import { OfficeConnection, REQUEST_TIMEOUT_MS } from "../api/officeConnection";
 import { hasOfficeErrorCode } from "../api/officeError";
+import { getEpochMs, waitForDelay } from "../device/clock";
 import type { DeviceServices } from "../device/services";
 import { mergeAddresses, type Pairing } from "../session/pairingStore";
 import { parseJson } from "../storage/valueStore";
 
 type PairingServices = Pick<
   DeviceServices,
-  "clock" | "deviceName" | "random" | "secureStore" | "transport"
+  "clock" | "deviceName" | "discovery" | "random" | "secureStore" | "transport"
 >;
 
 const PROPOSAL_KEY = "pairingProposal";
@@ -40,19 +41,20 @@ export function deleteProposedSecret({ secureStore }: PairingServices): Promise<
 
 /** Retries until the deadline, because iOS fails requests while its Local Network prompt shows. */
 async function waitForAddress(
-  { clock, transport }: PairingServices,
+  services: PairingServices,
   code: PairingCode,
-): Promise<string> {
-  const deadlineMs = Date.parse(clock.getCurrentTime()) + REQUEST_TIMEOUT_MS;
-  const getRemainingMs = (): number => deadlineMs - Date.parse(clock.getCurrentTime());
+): Promise<SocketAddress> {
+  const { clock } = services;
+  const deadlineMs = getEpochMs(clock) + REQUEST_TIMEOUT_MS;
+  const getRemainingMs = (): number => deadlineMs - getEpochMs(clock);
   while (true) {
     try {
-      return await findAddress(transport, code, Math.max(getRemainingMs(), RETRY_DELAY_MS));
+      return await findAddress(services, code, Math.max(getRemainingMs(), RETRY_DELAY_MS));
     } catch (error) {
       if (!hasOfficeErrorCode(error, "unreachable") || getRemainingMs() <= RETRY_DELAY_MS) {
         throw error;
       }
-      await new Promise<void>((resolve) => clock.setTimer(resolve, RETRY_DELAY_MS));
+      await waitForDelay(clock, RETRY_DELAY_MS);
     }
   }
 }
@@ -64,14 +66,15 @@ export async function redeemPairingCode(
   signal: AbortSignal,
 ): Promise<Pairing | null> {
   const secret = await getProposedSecret(services, code.pairingSecret);
-  const addresses = mergeAddresses([await waitForAddress(services, code)], code.addresses);
+  const { address, port } = await waitForAddress(services, code);
   if (signal.aborted) {
     return null;
   }
+  const locatedCode = { ...code, addresses: mergeAddresses([address], code.addresses), port };
   const connection = new OfficeConnection(services, {
     bearerToken: code.pairingSecret,
-    getLocation: () => ({ ...code, addresses }),
+    getLocation: () => locatedCode,
   });
   await connection.sendRequest("POST", "/pairing", { secret, deviceName: services.deviceName });
-  return { ...code, addresses, pairingSecret: secret, pairedAt: services.clock.getCurrentTime() };
+  return { ...locatedCode, pairingSecret: secret, pairedAt: services.clock.getCurrentTime() };
 }

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { z } from "zod";
 
+import type { SocketAddress } from "../api/findAddress";
 import type { SecureStore } from "../device/persistence";
 import { Observable } from "../storage/observable";
 import { parseJson } from "../storage/valueStore";
@@ -64,6 +65,13 @@ export class PairingStore {
         await this.writePairing({ ...pairing, ...getChanges(pairing) });
       }
     });
+  }
+
+  saveWorkingAddress(computerId: string, { address, port }: SocketAddress): Promise<void> {
+    return this.updatePairing(computerId, ({ addresses }) => ({
+      addresses: mergeAddresses([address], addresses),
+      port,
+    }));
   }
 
   deletePairing(): Promise<void> {

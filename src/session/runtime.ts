@@ -3,11 +3,17 @@ import type { PairingCode } from "@utebook/domain/pairingCode";
 import type { DeviceServices } from "../device/services";
 import type { ReadonlyObservable } from "../storage/observable";
 import type { PairingStore } from "./pairingStore";
+import type { ReminderControls } from "./reminderControls";
 import type { Session } from "./session";
 
 export type AppState =
   | { status: "loading" | "loadFailed" | "newerFormat" | "unpaired" }
   | { status: "active"; session: Session };
+
+/** Returns null in sample mode and while no session is open. */
+export function findPairedSession(state: AppState): Session | null {
+  return state.status === "active" && state.session.mode === "paired" ? state.session : null;
+}
 
 export interface PairingOptions {
   /** Aborting leaves the phone as it was, unless the office has already accepted the code. */
@@ -21,6 +27,7 @@ export interface AppRuntime {
   services: DeviceServices;
   state: ReadonlyObservable<AppState>;
   pairingStore: PairingStore;
+  reminders: ReminderControls;
   /** Opens the stored session. It does nothing once that has succeeded, and never rejects. */
   start(): Promise<void>;
   pairWithComputer(code: PairingCode, options: PairingOptions): Promise<void>;

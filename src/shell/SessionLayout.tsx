@@ -3,6 +3,8 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useInterruptedPhotoForm } from "../photos/usePhotoDraft";
+import { useReminderNavigation } from "../reminders/useReminderNavigation";
+import { useReminderOffer } from "../reminders/useReminderOffer";
 import { SessionContext, useRuntime } from "../session/contexts";
 import { useSessionNotice } from "../session/SessionBanner";
 import { useObservable } from "../session/useObservable";
@@ -11,6 +13,8 @@ import { useStackOptions } from "./useStackOptions";
 import { useRevocationPrompt } from "./useUnpairPrompt";
 
 function SessionStack(): ReactNode {
+  useReminderNavigation();
+  useReminderOffer();
   useRevocationPrompt();
   useInterruptedPhotoForm();
   useAnnouncement(useSessionNotice()?.message);

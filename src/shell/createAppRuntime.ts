@@ -5,6 +5,7 @@ import { OfficeError } from "../api/officeError";
 import type { DeviceServices } from "../device/services";
 import { createPairedConnection, openPairedSession } from "../pairing/pairedSession";
 import { deleteProposedSecret, redeemPairingCode } from "../pairing/redeemPairingCode";
+import { ReminderScheduler } from "../reminders/reminderScheduler";
 import { deleteSampleData, isSampleActive, startSampleSession } from "../sample/sampleSession";
 import { getNamespaceName, type Pairing, PairingStore } from "../session/pairingStore";
 import type { AppRuntime, AppState, PairingOptions } from "../session/runtime";
@@ -126,10 +127,14 @@ export function createAppRuntime(services: DeviceServices): AppRuntime {
     });
   }
 
+  // A launch in the background can fail on storage that is still locked.
+  services.events.subscribeToForeground(() => void start());
+
   return {
     services,
     state,
     pairingStore,
+    reminders: new ReminderScheduler(services, state),
     start,
     pairWithComputer,
     unpair,

@@ -55,6 +55,13 @@ export class SyncEngine {
     await Promise.all(this.loops.map((loop) => loop.requestPass()));
   }
 
+  /** Resolves when no loop is running. One loop's pass can start another's, as an upload does. */
+  async waitUntilIdle(): Promise<void> {
+    while (this.loops.some((loop) => loop.getActiveRun())) {
+      await Promise.all(this.loops.flatMap((loop) => loop.getActiveRun() ?? []));
+    }
+  }
+
   /** The worker's Retry, which also lifts a halt. Resolves when the records have synced. */
   retrySync(): Promise<void> {
     if (this.state === "pairingFailed") {

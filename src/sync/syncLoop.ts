@@ -44,6 +44,11 @@ export class SyncLoop {
     return this.activeRun;
   }
 
+  /** Returns the promise of the passes in progress, or null while the loop is idle. */
+  getActiveRun(): Promise<void> | null {
+    return this.activeRun;
+  }
+
   cancelScheduledPass(): void {
     this.cancelTimer?.();
   }
