@@ -20,7 +20,6 @@ jest.mock("expo-crypto", () => ({
 jest.mock("expo-notifications", () => require("./screens/notificationsMock"));
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-contacts", () => ({}));
-jest.mock("expo-font", () => ({}));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock("expo-background-task", () => ({
   registerTaskAsync: jest.fn(async () => {}),

@@ -15,6 +15,8 @@ jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock"));
+// On Android the router imports expo-font for native tab icons, which the app does not use.
+jest.mock("expo-font", () => ({}));
 
 // Jest has no layout engine, so lists and dropdowns are given fixed sizes.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
