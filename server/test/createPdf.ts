@@ -1,3 +1,5 @@
+import sharp from "sharp";
+
 // PDFium has these standard fonts built in, so rendering does not depend on installed fonts.
 const BASE_FONTS = {
   sans: "Helvetica",
@@ -25,6 +27,12 @@ export function drawLines(lines, x, y, style = {}) {
 
 export function drawRectangle(x, y, width, height, color) {
   return `${formatColor(color)} rg ${x} ${-y} ${width} ${-height} re f`;
+}
+
+export async function drawJpeg(jpeg, width, height) {
+  const metadata = await sharp(jpeg).metadata();
+  const header = `/W ${metadata.width} /H ${metadata.height} /CS /RGB /BPC 8 /F [/AHx /DCT]`;
+  return `q ${width} 0 0 ${height} 0 ${-height} cm BI ${header} ID ${jpeg.toString("hex")}> EI Q`;
 }
 
 /** Builds a PDF from pages of drawing `operations`, which are A4 unless a size is given. */

@@ -2,7 +2,7 @@ export const LEGAL_FORM_PATTERN =
   /(?:p[tl][ye]\.? ?(?:[l1i]t?d|limited)|sdn[., ]*\w?[hn]d|\b(?:pty|ltd|limited|p\/l|llc|plc|gmbh|bhd|berhad|s\/b))\b\.?/i;
 
 export const BUSINESS_WORD_PATTERN =
-  /\b(?:co|company|group|holdings|enterprises?|trading|industries|services|solutions|systems|suppl(?:y|ies)|wholesalers?|distributors|warehouse|stores?|shop|centre|(?:super)?market|mart|hardware|timber|steel|tools|hire|plumbing|electrical|electrics|roofing|painting|carpentry|joinery|concret(?:e|ing)|landscap(?:es|ing)|builders|building|constructions?|homes|engineering|architects|studio|realty|real estate|properties|partners|associates|sons|bros|motors|auto|cafe|restaurant|bakery)\b/i;
+  /\b(?:co|company|group|holdings|enterprises?|trading|industries|services|solutions|systems|suppl(?:y|ies)|wholesalers?|distributors|warehouse|stores?|shop|centre|(?:super)?market|mart|hardware|timber|steel|tools|hire|plumbing|electrical|electrics|roofing|painting|carpentry|joinery|concret(?:e|ing)|landscap(?:es|ing)|builders|building|constructions?|homes|engineering|consulting|fencing|tiling|architects|studio|realty|real estate|properties|partners|associates|sons|bros|motors|auto|cafe|restaurant|bakery)\b/i;
 
 const ADDRESS_PATTERNS = [
   /\d.*\b(?:st|street|rd|road|ave?|avenue|dr|drive|hwy|highway|pde|parade|ct|court|cres|crescent|pl|place|lane|way|blvd|boulevard|tce|terrace|cct|circuit|close)\b/i,

@@ -39,6 +39,16 @@ function splitNameFromRole(cell: LocatedCell): LocatedCell[] {
     : [cell];
 }
 
+function removeTrailingPhone(cell: LocatedCell): LocatedCell {
+  return {
+    ...cell,
+    text: cell.text.replace(
+      /(?<=\p{L}{2} \p{L}{2,})(?: on| mob| m| ph| -)?[.:]? 0[\d ]{9,}$/iu,
+      "",
+    ),
+  };
+}
+
 function isWording({ text }: LocatedCell): boolean {
   return (
     /\p{L}{2}/u.test(text) &&
@@ -53,7 +63,10 @@ export function parseCard(rows: readonly TextRow[]): CardFields {
   const lines = rows.map(getRowText);
   const email = findEmail(lines);
   const domainNames = [email ?? "", ...lines].flatMap(listDomainNames);
-  const cells = locateCells(rows).flatMap(splitNameFromRole).filter(isWording);
+  const cells = locateCells(rows)
+    .map(removeTrailingPhone)
+    .flatMap(splitNameFromRole)
+    .filter(isWording);
   const roleCells = cells.filter(({ text }) => isRole(text));
   const nameCell = findNameCell(cells, { email, domainNames, roleCells });
 

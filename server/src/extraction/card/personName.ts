@@ -37,15 +37,25 @@ function matchesMailbox(name: string, email: string | null): boolean {
   );
 }
 
+/** A single word counts only after "Call" or as the whole of the email's mailbox. */
+function isPlausibleName(text: string, email: string | null): boolean {
+  const isGivenName =
+    /^(?:Call|CALL) \p{Lu}\p{L}+$/u.test(text) && !/ (?:us|now|today)$/i.test(text);
+  const isMailbox = email?.split("@")[0] === text.toLowerCase();
+  return (
+    isGivenName ||
+    isMailbox ||
+    (NAME_PATTERN.test(formatPersonName(text)) && !LEGAL_FORM_PATTERN.test(text))
+  );
+}
+
 export function findNameCell(
   cells: readonly LocatedCell[],
   { email, domainNames, roleCells }: NameEvidence,
 ): LocatedCell | undefined {
   const maxHeight = Math.max(...cells.map(({ height }) => height));
   const candidates = cells
-    .filter(
-      ({ text }) => NAME_PATTERN.test(formatPersonName(text)) && !LEGAL_FORM_PATTERN.test(text),
-    )
+    .filter(({ text }) => isPlausibleName(text, email))
     .map((cell) => {
       const precedesRole = roleCells.some(
         (role) =>

@@ -5,6 +5,8 @@ const ADDRESSEE_PATTERN =
   /^(?:(?:bill|invoice|charge|sold|ship|deliver|issue)(?:p?e?d)? ?to\b|(?:to|customer|client|buyer|recipient|attn|attention)(?: ?(?:name|details))? ?(?::|$))/i;
 const SUPPLIER_HEADING_PATTERN = /^(?:from|supplier|seller|remit to|sold by)\b/i;
 const ADDRESS_ROW_COUNT = 4;
+const ADDRESS_WITH_ABN_ROW_COUNT = 6;
+const ABN_LABEL_PATTERN = /\bA\.?B\.?N/i;
 
 function toNameKey(name: string): string {
   return toComparisonKey(name.replace(LEGAL_FORM_PATTERN, "").replace(/\band\b/gi, ""));
@@ -23,9 +25,10 @@ function listAddressBlock(heading: LocatedCell, cells: readonly LocatedCell[]): 
       continue;
     }
     if (
-      rowOffset > ADDRESS_ROW_COUNT ||
+      rowOffset >
+        (ABN_LABEL_PATTERN.test(cell.text) ? ADDRESS_WITH_ABN_ROW_COUNT : ADDRESS_ROW_COUNT) ||
       SUPPLIER_HEADING_PATTERN.test(cell.text) ||
-      /\bABN/i.test(block.at(-1)?.text ?? "")
+      ABN_LABEL_PATTERN.test(block.at(-1)?.text ?? "")
     ) {
       break;
     }

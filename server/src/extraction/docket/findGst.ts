@@ -11,7 +11,9 @@ const MIN_CERTAIN_SCORE = 3;
 export function findGst(amounts: readonly Amount[], totalCents: number): Reading<number> | null {
   const maxGstCents = totalCents / 11 + MAX_ROUNDING_CENTS;
   const candidates = amounts.flatMap(({ cents, kind, rowIndex }, index) => {
-    if (cents > maxGstCents || !(kind === "gst" || (kind === null && cents > 0))) {
+    // OCR may merge a narrow GST column into the subtotal's.
+    const mayBeGst = kind === "gst" || (cents > 0 && (kind === null || kind === "subtotal"));
+    if (cents > maxGstCents || !mayBeGst) {
       return [];
     }
     const isSubtotal = (other: Amount): boolean =>

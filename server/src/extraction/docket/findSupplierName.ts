@@ -14,10 +14,12 @@ import { listDates } from "./listDates";
 import { MIN_CONFIDENCE, type Reading } from "./reading";
 
 const PREFIX_PATTERN =
-  /^(?:.*\b(?:t\/as?|trading as|payable to)\b|welcome to|thank(?:s| you) for (?:shopping|choosing)(?: at| with)?|tax invoice(?: from)?|(?:from|supplier|seller|sold by|remit to|account name) ?:)/i;
+  /^\W*(?:.*\b(?:t\/as?|trading as|payable to)\b|welcome to|thank(?:s| you) for (?:shopping|choosing)(?: at| with)?|tax invoice(?: from)?|(?:from|supplier|seller|sold by|remit to|account name) ?:)/i;
 const SUFFIX_PATTERN = /\(?\bA\.?[BC]\.?N\b.*|\(?A[BC]N ?\d.*|\([^)]*\d{4}.*|\btax invoice.*/i;
 const NON_NAME_PATTERN =
   /in[vy][o0]ice|receipt|^(?:tax|cash(?: sales?)?|copy|original|duplicate|reprint|paid|from|supplier|us|welcome|australia|quote|statement|eftpos|change)$|\b(?:docket|thank|please|(?:customer|merchant) copy|description|qty|quantity|amount|subtotal|gst|cashier|served|terms|(?:credit|delivery) note)\b|^(?:ph|phone|tel|fax|date|time|page|order|your|due|ref|reference)\b|^total\W*$|:|\d{4}|\d\.\d\d/i;
+
+const MISREAD_LETTER_PATTERN = /(?<=[A-Z])0(?!\d)|(?<!\d)0(?=[A-Za-z]{2})/g;
 
 const HEADER_ROW_COUNT = 8;
 const MIN_SCORE = 3;
@@ -35,12 +37,16 @@ function getUnwrappedText({ text, above }: LocatedCell): string {
   return above && isContinuation && isPlausibleName(above.text) ? `${above.text} ${text}` : text;
 }
 
-function trimName(text: string): string {
-  const name = text.replace(PREFIX_PATTERN, "").replace(SUFFIX_PATTERN, "");
+function normalizeName(text: string): string {
+  const name = text
+    .replace(PREFIX_PATTERN, "")
+    .replace(SUFFIX_PATTERN, "")
+    .replace(MISREAD_LETTER_PATTERN, "O");
   const legalForm = LEGAL_FORM_PATTERN.exec(name);
   return name
     .slice(0, legalForm ? legalForm.index + legalForm[0].length : undefined)
     .replace(/(?<=[a-z])(?=Pty|Ltd)/g, " ")
+    .replace(/(?<=Pty\.?) ?Ld\b/, " Ltd")
     .replace(/^[^\p{L}\d]+|[^\p{L}\d.)]+$/gu, "");
 }
 
@@ -56,6 +62,13 @@ function isPlausibleName(name: string): boolean {
   );
 }
 
+function precedesContactDetails(cell: LocatedCell, cells: readonly LocatedCell[]): boolean {
+  return cells.some(
+    ({ text, rowIndex }) =>
+      rowIndex > cell.rowIndex && rowIndex <= cell.rowIndex + 2 && /\d{3}/.test(text),
+  );
+}
+
 /** Chooses by position, size, wording and agreement with the document's web and email domains. */
 export function findSupplierName(
   cells: readonly LocatedCell[],
@@ -64,7 +77,7 @@ export function findSupplierName(
   const medianHeight =
     cells.map((cell) => cell.height).sort((a, b) => a - b)[Math.floor(cells.length / 2)] ?? 0;
   const candidates = cells
-    .map((cell) => ({ cell, name: trimName(getUnwrappedText(cell)) }))
+    .map((cell) => ({ cell, name: normalizeName(getUnwrappedText(cell)) }))
     .filter(({ name }) => isPlausibleName(name))
     .map(({ cell, name }, candidateIndex) => {
       const isInHeader = cell.rowIndex < HEADER_ROW_COUNT;
@@ -76,9 +89,9 @@ export function findSupplierName(
         [BUSINESS_WORD_PATTERN.test(name), 1.25],
         [matchesDomainName(name, domainNames), 2],
         [/\bA\.?B\.?N/i.test(`${cell.text} ${textBelow}`) || isAddress(textBelow), 1],
-        [isInHeader && /\d/.test(textBelow), 0.75],
+        [isInHeader && precedesContactDetails(cell, cells), 0.75],
         [isAddress(cell.above?.text ?? ""), -1.5],
-        [name === name.toLowerCase(), -1],
+        [name === name.toLowerCase(), -2],
       ]);
       return { cell, name, score };
     });

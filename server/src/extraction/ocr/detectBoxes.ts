@@ -51,7 +51,7 @@ export async function detectBoxes(bitmap: Bitmap): Promise<Box[]> {
       x: (x * bitmap.width) / input.width,
       y: (y * bitmap.height) / input.height,
     }));
-    return { points, box: getBoundingBox(points, getPrincipalAngle(points), pixelSize) };
+    return { points, box: getBoundingBox(points, getPrincipalAngle(points)) };
   });
 
   const lines = regions
@@ -62,6 +62,6 @@ export async function detectBoxes(bitmap: Bitmap): Promise<Box[]> {
     (line) => Math.abs(Math.sin(line.angle - pageAngle)) < MAX_LINE_DEVIATION_RADIANS,
   );
   return regions.map(({ points, box }) =>
-    unclipBox(getBoundingBox(points, getLocalAngle(box, parallelLines), pixelSize)),
+    unclipBox(getBoundingBox(points, getLocalAngle(box, parallelLines))),
   );
 }

@@ -8,16 +8,17 @@ import { type Bitmap, CHANNEL_COUNT } from "./bitmap";
 
 const MAX_THREAD_COUNT = 4;
 
-// Idle threads spin, so half of the logical cores are left for the server and other programs.
+// The threads spin while they wait for each other, so a thread on every core is slower under load.
 env.wasm.numThreads = Math.min(Math.ceil(availableParallelism() / 2), MAX_THREAD_COUNT);
 env.logLevel = "error";
 
-export const detectionModel = await InferenceSession.create(
-  await readFile(modelPaths.detectionPath),
-);
-export const recognitionModel = await InferenceSession.create(
-  await readFile(modelPaths.recognitionPath),
-);
+async function loadModel(modelPath: string): Promise<InferenceSession> {
+  // Optimisation lengthens every start and does not speed these models up under WebAssembly.
+  return InferenceSession.create(await readFile(modelPath), { graphOptimizationLevel: "disabled" });
+}
+
+export const detectionModel = await loadModel(modelPaths.detectionPath);
+export const recognitionModel = await loadModel(modelPaths.recognitionPath);
 
 const dictionary = await readFile(modelPaths.dictionaryPath, "utf8");
 

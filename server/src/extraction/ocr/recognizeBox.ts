@@ -1,3 +1,5 @@
+import { sumBy } from "@utebook/domain/arithmetic";
+
 import { type Bitmap, type Box, cropBitmap } from "./bitmap";
 import { CHARACTER_CLASSES, recognitionModel, runModel } from "./models";
 
@@ -43,6 +45,15 @@ function decodeOutput(output: Float32Array): Recognition {
     previousClass = bestClass;
   }
   return { text: text.normalize("NFKC").trim(), probabilities };
+}
+
+export function getMeanProbability({ probabilities }: Recognition): number {
+  return sumBy(probabilities, (probability) => probability / probabilities.length);
+}
+
+/** Approximates the number of characters that were read with near certainty. */
+export function getLegibility({ probabilities }: Recognition): number {
+  return sumBy(probabilities, (probability) => probability ** 8);
 }
 
 export async function recognizeBox(bitmap: Bitmap, box: Box): Promise<Recognition> {

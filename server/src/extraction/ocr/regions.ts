@@ -47,8 +47,8 @@ export function getPrincipalAngle(points: readonly Point[]): number {
   return Math.atan2(2 * covariance, varianceDifference) / 2;
 }
 
-/** Returns the smallest box at `angle` around `points`, each the centre of a `pixelSize` square. */
-export function getBoundingBox(points: readonly Point[], angle: number, pixelSize: number): Box {
+/** Returns the smallest box at `angle` around `points`. */
+export function getBoundingBox(points: readonly Point[], angle: number): Box {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
   const horizontal = getExtent(points.map(({ x, y }) => x * cosine + y * sine));
@@ -56,8 +56,8 @@ export function getBoundingBox(points: readonly Point[], angle: number, pixelSiz
   return {
     centerX: horizontal.center * cosine - vertical.center * sine,
     centerY: horizontal.center * sine + vertical.center * cosine,
-    width: horizontal.length + pixelSize,
-    height: vertical.length + pixelSize,
+    width: Math.max(horizontal.length, 1),
+    height: Math.max(vertical.length, 1),
     angle,
   };
 }

@@ -1,0 +1,95 @@
+import { describe, expect, it } from "vitest";
+
+import { createTextRows } from "../../../test/textRows";
+import { parseDocket } from "./parseDocket";
+
+function parseLines(...lines) {
+  return parseDocket(createTextRows(lines.join("\n")));
+}
+
+describe("total", () => {
+  it.each([
+    ["TOTAL  $1,244.10", 124410],
+    ["Total AUD 86.40", 8640],
+    ["Total.......86.40", 8640],
+    ["Total for 3 items:  $86.40", 8640],
+    ["Amount due  $450", 45000],
+    ["T0TAL  86,4O", 8640],
+    ["TOTAL  86 40", 8640],
+  ])("reads %s", (line, expectedCents) => {
+    expect(parseLines(line).totalCents).toBe(expectedCents);
+  });
+
+  it.each([
+    ["cash tendered and change", ["Total  42.90", "Total tendered  50.00", "Change  7.10"]],
+    ["savings", ["Total  42.90", "Total savings  55.00"]],
+    ["the balance after a deposit", ["Total  42.90", "Paid  20.00", "Balance due  22.90"]],
+    [
+      "the account's balance",
+      ["GST  3.90", "Total  42.90", "Previous balance  100.00", "Total due  142.90"],
+    ],
+    ["a total before GST", ["Total  39.00", "GST  3.90", "Amount due  42.90"]],
+    ["the total of one section", ["Total parts  12.90", "Total labour  30.00", "Total  42.90"]],
+    [
+      "an item under a Total column",
+      ["Qty  Price  Total", "2    10.00  20.00", "Amount due  42.90"],
+    ],
+    ["the total before cash rounding", ["Total  42.92", "Rounding  -0.02", "Total  42.90"]],
+  ])("is not %s", (_, lines) => {
+    expect(parseLines(...lines).totalCents).toBe(4290);
+  });
+
+  it("is the printed total when only the cash payment is rounded", () => {
+    expect(
+      parseLines("Total  10.02", "Rounding  -0.02", "Cash  10.00", "Change  0.00").totalCents,
+    ).toBe(1002);
+  });
+
+  it.each([
+    ["only item prices", ["Tape  3.90", "Valve  42.00"]],
+    ["only cash", ["Cash  50.00"]],
+    ["two equally supported totals", ["Total  18.00", "Total  78.00"]],
+    ["a refund", ["Total  -$42.90"]],
+  ])("is null for %s", (_, lines) => {
+    expect(parseLines(...lines).totalCents).toBeNull();
+  });
+
+  it("is doubtful when nothing confirms it", () => {
+    expect(parseLines("Total  42.90").doubtfulFields).toEqual(["totalCents"]);
+  });
+
+  it("is certain when the subtotal and GST add up to it", () => {
+    expect(parseLines("Subtotal  39.00", "GST  3.90", "Total  42.90").doubtfulFields).toEqual([]);
+  });
+});
+
+describe("GST", () => {
+  it.each([
+    ["beside a rate", ["GST 10.00%  10.00", "Total  110.00"]],
+    ["after 'Total includes GST'", ["Total  110.00", "Total includes GST  10.00"]],
+    ["before 'Total including GST'", ["Total GST  10.00", "Total including GST  110.00"]],
+    ["in a row of column totals", ["Totals  100.00  10.00  110.00"]],
+    ["below its label", ["Total ex GST  GST    Total inc GST", "100.00        10.00  110.00"]],
+  ])("is read %s", (_, lines) => {
+    expect(parseLines(...lines)).toMatchObject({
+      subtotalCents: 10000,
+      gstCents: 1000,
+      totalCents: 11000,
+    });
+  });
+
+  it("may be less than an eleventh of the total", () => {
+    expect(parseLines("Total  110.00", "GST included in total  4.20").gstCents).toBe(420);
+  });
+
+  it("is not derived when it is not printed", () => {
+    expect(parseLines("Tape  10.00", "Total  110.00")).toMatchObject({
+      subtotalCents: null,
+      gstCents: null,
+    });
+  });
+
+  it("is null when it exceeds an eleventh of the total", () => {
+    expect(parseLines("GST  70.00", "Total  110.00").gstCents).toBeNull();
+  });
+});
