@@ -1,8 +1,9 @@
-import { Card, Grid } from "@mantine/core";
+import { Card, Grid, Stack } from "@mantine/core";
 import { DeviceMobileIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
+import { AddressCard } from "../discovery/AddressCard";
 import { EmptyState } from "../ui/EmptyState";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
@@ -19,21 +20,24 @@ export function PhonesPage(): ReactNode {
         {(phones) => (
           <Grid gutter="lg">
             <Grid.Col span={{ base: 12, md: 6.5 }}>
-              {phones.length === 0 ? (
-                <Card>
-                  <EmptyState
-                    icon={DeviceMobileIcon}
-                    title="No phones paired"
-                    message="Pair each worker’s phone once. After that it syncs whenever it’s on this computer’s Wi-Fi."
-                  />
-                </Card>
-              ) : (
-                <RowGroup label="Paired phones">
-                  {phones.map((phone) => (
-                    <PhoneRow key={phone.id} phone={phone} />
-                  ))}
-                </RowGroup>
-              )}
+              <Stack gap="lg">
+                {phones.length === 0 ? (
+                  <Card>
+                    <EmptyState
+                      icon={DeviceMobileIcon}
+                      title="No phones paired"
+                      message="Pair each worker’s phone once. After that it syncs whenever it’s on this computer’s Wi-Fi."
+                    />
+                  </Card>
+                ) : (
+                  <RowGroup label="Paired phones">
+                    {phones.map((phone) => (
+                      <PhoneRow key={phone.id} phone={phone} />
+                    ))}
+                  </RowGroup>
+                )}
+                <AddressCard />
+              </Stack>
             </Grid.Col>
             <Grid.Col span={{ base: 12, md: 5.5 }}>
               <PairingCard phones={phones} />
