@@ -16,6 +16,7 @@ import { createInvoice } from "../src/invoices/service";
 import { listJobs } from "../src/jobs/store";
 import { getMaterialLineReference, upsertMaterialLine } from "../src/materials/store";
 import type { MaterialLineRow } from "../src/materials/tables";
+import { getPhotoFileName } from "../src/photos/store";
 import { photos } from "../src/photos/tables";
 import { updateSettings } from "../src/settings/service";
 import { publishEdit } from "../src/sync/recordVersions";
@@ -105,7 +106,7 @@ async function seedUnpricedLine(context: OfficeContext, shift: ShiftRow): Promis
   const { config, database } = context;
   const photo = { id: randomUUID(), workerId: shift.workerId, takenAt: shift.startAt };
   await mkdir(getFilesDirectory(config), { recursive: true });
-  await sharp(Buffer.from(ELBOW_SVG)).toFile(getStoredFilePath(config, `photo-${photo.id}.jpg`));
+  await sharp(Buffer.from(ELBOW_SVG)).toFile(getStoredFilePath(config, getPhotoFileName(photo.id)));
   database
     .insert(photos)
     .values({ ...photo, uploadedAt: shift.receivedAt })

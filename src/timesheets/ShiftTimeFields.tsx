@@ -1,5 +1,6 @@
 import type { Interval } from "@utebook/domain/hours";
 import { getLocalDate } from "@utebook/domain/localDate";
+import { setEndTime, setStartTime } from "@utebook/domain/pickedTimes";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -9,7 +10,6 @@ import { formatTime } from "../ui/dateFormats";
 import { DateTimeField } from "../ui/DateTimeField";
 import { FieldError } from "../ui/Field";
 import { isShiftForgotten } from "./openShift";
-import { setEndTime, setStartTime } from "./shiftDraft";
 
 interface ShiftTimeFieldsProps {
   shift: Shift;

@@ -1,10 +1,10 @@
 import type { Interval } from "@utebook/domain/hours";
 import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
+import { getInstant } from "@utebook/domain/pickedTimes";
 import moment from "moment";
 
 import type { Shift } from "../entities/shift";
 import { sortShifts } from "./openShift";
-import { getInstant } from "./shiftDraft";
 
 const USUAL_START_TIME = "07:00";
 const USUAL_END_TIME = "15:30";

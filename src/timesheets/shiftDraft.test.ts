@@ -1,8 +1,9 @@
 import { getShiftCentihours } from "@utebook/domain/hours";
+import { setEndTime, setStartTime } from "@utebook/domain/pickedTimes";
 import { describe, expect, it } from "vitest";
 
 import { createInterval, createRunningShift, createShift, toInstant } from "../../test/factories";
-import { applyDraft, createDraft, setEndTime, setStartTime } from "./shiftDraft";
+import { applyDraft, createDraft } from "./shiftDraft";
 import { findDraftErrors } from "./shiftDraftErrors";
 
 const NOW = toInstant("18:00");

@@ -5,8 +5,6 @@ import { getShiftState } from "@utebook/domain/shiftRules";
 import type { Shift } from "../entities/shift";
 import { closeBreaks } from "./shiftTransitions";
 
-export { getInstant, setEndTime, setStartTime } from "@utebook/domain/pickedTimes";
-
 /** The values of the shift form. */
 export interface ShiftDraft extends Pick<Shift, "startAt" | "endAt" | "jobId" | "note"> {
   /** The text of the break field. Null, until it is touched, keeps the recorded breaks. */

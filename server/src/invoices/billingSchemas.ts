@@ -6,7 +6,7 @@ import { createTextSchema, instantSchema, localDateSchema } from "../http/schema
 import { jobSchema } from "../jobs/schemas";
 import { materialLineSchema, priceCentsSchema, quantitySchema } from "../materials/schemas";
 import { settingsSchema } from "../settings/schemas";
-import { timesheetSchema } from "../timesheets/schemas";
+import { shiftFlagSchema } from "../timesheets/schemas";
 import { invoiceLineSchema, invoiceSummarySchema } from "./schemas";
 
 const billingItemSchema = z
@@ -30,7 +30,7 @@ const labourItemSchema = z
     workDate: localDateSchema,
     centihours: z.int(),
     note: z.string(),
-    flags: timesheetSchema.shape.shifts.element.shape.flags,
+    flags: z.array(shiftFlagSchema),
   })
   .meta({ id: "LabourItem" });
 

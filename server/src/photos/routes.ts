@@ -12,14 +12,10 @@ import { idParamsSchema, noContentSchema } from "../http/schemas";
 import { getAuthenticatedPhone } from "../phones/authentication";
 import { publishState } from "../sync/recordVersions";
 import { photoEntity } from "./entity";
-import { findPhoto } from "./store";
+import { findPhoto, getPhotoFileName } from "./store";
 import { type PhotoRow, photos } from "./tables";
 
 const UPLOAD_LIMITS = { maxFileCount: 1, maxFileBytes: MAX_IMAGE_BYTES };
-
-function getPhotoFileName(photoId: string): string {
-  return `photo-${photoId}.jpg`;
-}
 
 async function storePhoto(
   context: OfficeContext,

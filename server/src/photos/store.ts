@@ -16,6 +16,10 @@ export function findPhoto(database: Database, photoId: string): PhotoRow | undef
   return getPhotoStatement(database).get({ photoId });
 }
 
+export function getPhotoFileName(photoId: string): string {
+  return `photo-${photoId}.jpg`;
+}
+
 /** Returns where the console loads a photo, or null while its file has not arrived. */
 export function getPhotoUrl(database: Database, photoId: string | null): string | null {
   return photoId !== null && findPhoto(database, photoId)?.uploadedAt

@@ -31,7 +31,7 @@ export const shiftSchema = z
 
 export type Shift = z.infer<typeof shiftSchema>;
 
-const shiftFlagSchema = z.enum(["long", "overlapping", "late", "closedJob"]).meta({
+export const shiftFlagSchema = z.enum(["long", "overlapping", "late", "closedJob"]).meta({
   id: "ShiftFlag",
   description: "`late` arrived after its week was approved; `closedJob`, after its job was closed.",
 });
