@@ -37,7 +37,7 @@ function Balances({ now }: { now: string }): ReactNode {
         title="Leave"
         detail={`As of ${hasCommonDate ? formatLeaveDate(firstDate, now) : "the dates shown"}`}
       />
-      <Columns minWidth={104}>
+      <Columns minWidth={100}>
         {LEAVE_TYPES.map((type) => {
           const balance = balances.get(type);
           return (

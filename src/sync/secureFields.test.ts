@@ -135,6 +135,19 @@ describe("a secure field", () => {
     expect(recorder.getPlainWrites()).not.toContain(ACCOUNT_NUMBER);
     expect(await recorder.listSecureValues()).toEqual([]);
   });
+
+  it("is deleted on leaving sample mode while still unsent", async () => {
+    const phone = await startTestPhone();
+    await phone.runtime.startSample();
+    const recorder = recordStorage(phone.services);
+    phone.session.sync.stop();
+    await saveAccount(phone);
+    expect(await countStoredNumbers(recorder)).toBe(1);
+
+    await phone.runtime.exitSample();
+
+    expect(await recorder.listSecureValues()).toEqual([]);
+  });
 });
 
 describe.each([0, 1, 2, 3, 4, 5])("a crash after %i writes", (writeCount) => {

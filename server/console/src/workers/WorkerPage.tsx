@@ -5,6 +5,7 @@ import { useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { formatRelativeTime, joinDetails } from "../ui/formats";
 import { NotFoundPage } from "../ui/NotFoundPage";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
@@ -17,14 +18,25 @@ import { TaxCard } from "./TaxCard";
 import { WorkerFormModal } from "./WorkerFormModal";
 import { WorkerHistory } from "./WorkerHistory";
 
+function useLastSyncText(workerId: string): string {
+  const { data: phones = [] } = api.useQuery("get", "/api/phones");
+  const lastSyncAt = phones
+    .filter((phone) => phone.workerId === workerId)
+    .flatMap((phone) => phone.lastSyncAt ?? [])
+    .sort()
+    .at(-1);
+  return lastSyncAt ? `phone last synced ${formatRelativeTime(lastSyncAt)}` : "";
+}
+
 function WorkerContent({ worker }: { worker: Schemas["Worker"] }): ReactNode {
   const [isEditing, editModal] = useDisclosure();
+  const subtitle = joinDetails(describeWorker(worker), useLastSyncText(worker.id));
   const detailsQuery = api.useQuery("get", "/api/workers/{id}/details", {
     params: { path: { id: worker.id } },
   });
   return (
     <>
-      <PageHeader title={worker.displayName} subtitle={describeWorker(worker)}>
+      <PageHeader title={worker.displayName} subtitle={subtitle}>
         <Button variant="default" onClick={editModal.open}>
           Edit name and rate
         </Button>
