@@ -36,6 +36,16 @@ describe("POST /captures", { timeout: 120_000 }, () => {
     expect(response.rawPayload).toEqual(files[1]);
   });
 
+  it("gives the console a PDF only as a download", async () => {
+    const { office, phone, item } = await createOfficeWithCapture({ mime: "application/pdf" });
+    await uploadCapture(phone, item, [Buffer.from("%PDF-1.7")]);
+
+    const response = await office.requestConsole("GET", `/api/captures/${item.entityId}/pdf`);
+
+    expect(response.body).toBe("%PDF-1.7");
+    expect(response.headers["content-disposition"]).toMatch(/^attachment;/);
+  });
+
   it.each([
     ["That file isn’t a JPEG photo.", {}, Buffer.from("%PDF-1.7")],
     ["That file isn’t a PDF.", { mime: "application/pdf" }, Buffer.from("<html>")],

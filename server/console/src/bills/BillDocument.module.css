@@ -1,5 +1,6 @@
 .frame {
-  position: relative;
+  display: flex;
+  flex-direction: column;
   overflow: hidden;
   border-radius: var(--mantine-radius-lg);
   background: var(--color-inverse);
@@ -9,8 +10,8 @@
   display: grid;
   align-content: safe center;
   gap: 1rem;
-  height: 100%;
-  padding: 1.5rem 1.5rem 4rem;
+  flex: 1;
+  padding: 1.5rem 1.5rem 0;
   overflow: auto;
 }
 

@@ -44,7 +44,7 @@ export function BillDocument({
           />
         ))}
       </div>
-      <Group pos="absolute" left={0} right={0} bottom={14} justify="center" gap={8}>
+      <Group p="sm" justify="center" gap={8}>
         {bill.pageUrls.length > 1 && (
           <StatusChip
             tone="neutral"
