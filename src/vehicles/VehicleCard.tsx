@@ -43,13 +43,13 @@ function LastReading({ vehicleId }: { vehicleId: string }): ReactNode {
         </Text>
         {reading.workerId === workerId && (
           <ScalePressable
-            accessibilityLabel="Correct last reading"
+            accessibilityLabel="Edit last reading"
             onPress={() => router.navigate(`/odometer/${reading.id}`)}
-            style={[layout.tightRow, styles.correctButton]}
+            style={[layout.tightRow, styles.editButton]}
           >
             <Icon icon={PencilSimpleIcon} size={16} color="accentText" weight="bold" />
             <Text variant="label" color="accentText">
-              Correct
+              Edit
             </Text>
           </ScalePressable>
         )}
@@ -89,5 +89,5 @@ export function VehicleCard({ options, vehicleId, onChange }: VehicleCardProps):
 const styles = StyleSheet.create({
   card: { paddingTop: 8 },
   caption: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10 },
-  correctButton: { minHeight: MIN_TOUCH_SIZE },
+  editButton: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -63,7 +63,7 @@ describe("the odometer", () => {
     expect(listReadings(phone)).toHaveLength(1);
 
     await pressButton("Save anyway");
-    await pressButton("Correct last reading");
+    await pressButton("Edit last reading");
     await saveOdometer("199105");
 
     expect(await screen.findByLabelText("199,105 km")).toBeVisible();

@@ -81,8 +81,14 @@ export function suggestQueuedTrips(database: Database): void {
 }
 
 /** Works through the queue one batch at a time, so that requests are served between batches. */
-export function startTripSuggestions({ database, logger }: OfficeContext): StopBackgroundWork {
+export function startTripSuggestions({
+  database,
+  events,
+  logger,
+}: OfficeContext): StopBackgroundWork {
   let timer = setTimeout(runBatch, POLL_INTERVAL_MS).unref();
+  // Postpones the next batch, so that none runs between the requests of a long push.
+  events.on("workDayChanged", () => timer.refresh());
 
   function runBatch(): void {
     let delayMs = POLL_INTERVAL_MS;
