@@ -57,6 +57,14 @@ test("scanning", async ({ phonePage }) => {
   await pressButton(phonePage, "Back");
   await phonePage.getByRole("button", { name: /Invoiced/ }).click();
   await capturePhone(phonePage, "material-invoiced");
+  await pressButton(phonePage, "Back");
+  await phonePage.getByText("$41.85").hover();
+  const { y } = await phonePage.getByText("$41.85").boundingBox();
+  await phonePage.mouse.down();
+  await phonePage.mouse.move(150, y + 10, { steps: 10 });
+  await phonePage.mouse.up();
+  await phonePage.getByRole("button", { name: "Undo" }).waitFor();
+  await capturePhone(phonePage, "material-undo");
 });
 
 test("searching without the camera", async ({ phonePage }) => {

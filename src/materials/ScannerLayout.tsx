@@ -22,6 +22,8 @@ import { ToastOutlet } from "../ui/Toast";
 interface ScannerLayoutProps {
   title: string;
   permission: CameraPermission;
+  /** A row of controls below the header. */
+  toolbar: ReactNode;
   frameColor: ColorName;
   onCodeScanned: (code: ScannedCode) => void;
   onSearch: () => void;
@@ -41,6 +43,7 @@ export function isCameraDenied({ state }: CameraPermission): boolean {
 export function ScannerLayout({
   title,
   permission,
+  toolbar,
   frameColor,
   onCodeScanned,
   onSearch,
@@ -80,6 +83,7 @@ export function ScannerLayout({
               />
             )}
           </StackHeader>
+          {toolbar}
         </View>
         <View style={layout.fill}>
           {isCameraDenied(permission) ? (

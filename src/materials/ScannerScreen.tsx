@@ -4,18 +4,21 @@ import { Keyboard } from "react-native";
 
 import { useCameraPermission } from "../device/useCameraPermission";
 import { formatJobNumber } from "../jobs/jobLabels";
+import { useSession } from "../session/contexts";
 import { PaletteContext } from "../ui/theme";
 import { CatalogueSearchSheet } from "./CatalogueSearchSheet";
 import { MatchPanel } from "./MatchPanel";
 import { NoMatchPanel } from "./NoMatchPanel";
 import type { CatalogueItem } from "./products";
 import { ReadyPanel } from "./ReadyPanel";
+import { SampleBarcodes } from "./SampleBarcodes";
 import { isCameraDenied, ScannerLayout } from "./ScannerLayout";
 import { SupplierSheet } from "./SupplierSheet";
 import { useJobLines, useRouteJob } from "./useMaterials";
 import { useScanner } from "./useScanner";
 
 export function ScannerScreen(): ReactNode {
+  const { mode } = useSession();
   const job = useRouteJob();
   const permission = useCameraPermission();
   const scanner = useScanner(job.id);
@@ -72,7 +75,6 @@ export function ScannerScreen(): ReactNode {
         isCameraDenied={isCameraDenied(permission)}
         onTakePhoto={openPhotoForm}
         onSearch={openSearch}
-        onScan={scanner.addBarcode}
       />
     );
   }
@@ -82,6 +84,7 @@ export function ScannerScreen(): ReactNode {
       <ScannerLayout
         title={`Add to ${formatJobNumber(job)}`}
         permission={permission}
+        toolbar={mode === "sample" && <SampleBarcodes onScan={scanner.addBarcode} />}
         frameColor={unknownBarcode === null ? "accent" : "warning"}
         onCodeScanned={(code) =>
           scanner.handleCode(code, openSheet !== null || Keyboard.isVisible())

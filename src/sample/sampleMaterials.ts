@@ -1,21 +1,10 @@
 import { CATALOGUE_RECORD_ID, createShards, SHARD_COUNT } from "@utebook/domain/catalogueShards";
-import { SAMPLE_WORKER } from "@utebook/domain/sampleBusiness";
 import { SAMPLE_SUPPLIERS } from "@utebook/domain/sampleCatalogue";
-import { createSampleMaterialLines } from "@utebook/domain/sampleMaterialLines";
 
 import type { CataloguePage, RecordChange } from "../api/types";
-import {
-  catalogueEntity,
-  type CatalogueRecord,
-  type MaterialLine,
-  materialLineEntity,
-} from "../entities/materials";
-import {
-  createSampleChange,
-  getSampleJobId,
-  SAMPLE_WORKER_ID,
-  type SamplePull,
-} from "./sampleSource";
+import { catalogueEntity, type CatalogueRecord, materialLineEntity } from "../entities/materials";
+import { createSampleLines } from "./sampleMaterialLines";
+import { createSampleChange, type SamplePull } from "./sampleSource";
 
 export const SAMPLE_CATALOGUE_RECORD: CatalogueRecord = {
   id: CATALOGUE_RECORD_ID,
@@ -31,21 +20,6 @@ export function createSampleCataloguePage(): CataloguePage {
   }));
   const { revision } = SAMPLE_CATALOGUE_RECORD;
   return { revision, isSnapshot: true, shards, nextShardIndex: null };
-}
-
-function createSampleLines(now: Date): MaterialLine[] {
-  return createSampleMaterialLines(now).map(
-    ({ jobNumber, workerName, isInvoiced, ...line }, index) => ({
-      ...line,
-      id: `sample-line-${index}`,
-      jobId: getSampleJobId(jobNumber),
-      photoId: null,
-      isPricedByOffice: false,
-      addedByWorkerId: workerName === SAMPLE_WORKER.displayName ? SAMPLE_WORKER_ID : workerName,
-      addedByName: workerName,
-      status: isInvoiced ? "invoiced" : "draft",
-    }),
-  );
 }
 
 export function pullSampleMaterials({ now, previousPullAt }: SamplePull): RecordChange[] {
