@@ -16,7 +16,7 @@ SP01,Special order,EA,POA,1,
 async function supplyLabelPhoto(phonePage) {
   const label = `<svg xmlns="http://www.w3.org/2000/svg" width="780" height="1688">
     <rect width="780" height="1688" fill="#4a4236"/>
-    <g transform="rotate(-3 390 580)">
+    <g transform="translate(0 66) rotate(-3 390 580)">
       <rect x="190" y="480" width="400" height="200" fill="#eee"/>
       <path d="M220 575H560" stroke="#111" stroke-width="140" stroke-dasharray="5 4 11 4 4 9 14 4 4 4 9 8"/>
     </g></svg>`;
@@ -40,7 +40,7 @@ test("scanning", async ({ phonePage }) => {
   await pressButton(phonePage, "Tempering valve");
   await pressButton(phonePage, "Increase quantity");
   await capturePhone(phonePage, "scanner-match");
-  await pressButton(phonePage, "Change supplier");
+  await pressButton(phonePage, "Choose from 2 suppliers");
   await capturePhone(phonePage, "scanner-suppliers");
   await phonePage.getByRole("button", { name: /Westgate/ }).click();
   await pressButton(phonePage, "Remove");

@@ -1,7 +1,7 @@
 import path from "node:path";
 
 import { detectMapping } from "../src/catalogue/priceFiles/mapping";
-import { parseImportableTable } from "../src/catalogue/priceFiles/parseTable";
+import { parseTable, requireItems } from "../src/catalogue/priceFiles/parseTable";
 import { readTable } from "../src/catalogue/priceFiles/readTable";
 
 async function printPriceFile(commandArguments: string[]): Promise<void> {
@@ -11,7 +11,7 @@ async function printPriceFile(commandArguments: string[]): Promise<void> {
   }
   // npm runs a script in its package's directory, and puts the caller's directory in INIT_CWD.
   const table = await readTable(path.resolve(process.env.INIT_CWD ?? "", filePath));
-  const { items, warnings } = parseImportableTable(table, detectMapping(table));
+  const { items, warnings } = requireItems(parseTable(table, detectMapping(table)));
   console.log(JSON.stringify({ items, warnings }, null, 2));
 }
 

@@ -81,7 +81,7 @@ export function JobSummary({ job, shifts, lines, now }: JobSummaryProps): ReactN
         <StatTile
           label="Materials"
           value={formatCents(sumBy(lines, getLineTotalCents))}
-          detail={joinDetails("ex GST", unpricedCount > 0 && `${unpricedCount} unpriced`)}
+          detail={joinDetails("ex GST", unpricedCount > 0 && `${unpricedCount}\u00a0unpriced`)}
         />
       </Columns>
       <RejectionBanner rejection={lines.find((line) => line.rejection)?.rejection ?? null} />

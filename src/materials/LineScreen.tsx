@@ -1,15 +1,11 @@
 import { formatQuantity } from "@utebook/domain/quantity";
-import { Image } from "expo-image";
 import { useLocalSearchParams } from "expo-router";
 import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { type LocalMaterialLine, materialLineEntity } from "../entities/materials";
-import { getPhotoFileName } from "../entities/photo";
 import { useSession } from "../session/contexts";
 import { RejectionBanner } from "../session/RejectionBanner";
-import { useAttachmentUri } from "../session/useAttachmentUri";
 import { useRecordMap } from "../session/useRecords";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -18,11 +14,10 @@ import { StackHeader } from "../ui/Header";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
-import { RADIUS } from "../ui/theme";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import { canEditLine } from "./jobMaterials";
+import { LineDetails } from "./LineDetails";
 import { LineFields } from "./LineFields";
-import { formatLineAuthor } from "./lineLabels";
 import { LineSummary } from "./LineSummary";
 import { QuantityStepper } from "./QuantityStepper";
 import { useLineForm } from "./useLineForm";
@@ -31,12 +26,7 @@ import { useLineActions } from "./useMaterials";
 function getReadOnlyMessage(line: LocalMaterialLine): string {
   return line.status === "invoiced"
     ? "Invoiced. Ask the office if it needs changing."
-    : `Added by ${formatLineAuthor(line)}. You can change only your own lines.`;
-}
-
-function LinePhoto({ photoId }: { photoId: string }): ReactNode {
-  const uri = useAttachmentUri(getPhotoFileName(photoId));
-  return uri !== null && <Image source={{ uri }} alt="Photo of the part" style={styles.photo} />;
+    : "You can change only the lines that you added.";
 }
 
 function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
@@ -87,7 +77,7 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
             <QuantityStepper text={formatQuantity(line.qty)} product={line} />
           </>
         )}
-        {line.photoId !== null && <LinePhoto photoId={line.photoId} />}
+        <LineDetails line={line} />
       </ScrollBody>
     </Screen>
   );
@@ -98,7 +88,3 @@ export function LineScreen(): ReactNode {
   const line = useRecordMap(materialLineEntity).get(lineId);
   return line ? <LineEditor key={line.id} line={line} /> : <MissingRecordScreen noun="Material" />;
 }
-
-const styles = StyleSheet.create({
-  photo: { aspectRatio: 4 / 3, borderRadius: RADIUS.card },
-});

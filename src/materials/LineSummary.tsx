@@ -1,4 +1,3 @@
-import { formatBarcode } from "@utebook/domain/barcodes";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -8,7 +7,7 @@ import { joinDetails } from "../ui/textFormats";
 import { formatPriceNote } from "./lineLabels";
 
 export function LineSummary({ line }: { line: MaterialLine }): ReactNode {
-  const source = joinDetails(line.supplierName, line.sku || formatBarcode(line.barcode ?? ""));
+  const source = joinDetails(line.supplierName, line.sku);
   return (
     <View>
       <Text role="heading" variant="heading">

@@ -52,7 +52,8 @@ export function MatchPanel({
         <Chip label={offerCount > 0 ? "In catalogue" : "Added"} icon={CheckIcon} tone="success" />
         {offerCount > 1 && !line.isPricedByOffice && (
           <Button
-            label="Change supplier"
+            label={`${offerCount} suppliers`}
+            accessibilityLabel={`Choose from ${offerCount} suppliers`}
             variant="secondary"
             size="compact"
             icon={StorefrontIcon}

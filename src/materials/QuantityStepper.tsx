@@ -19,7 +19,7 @@ import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { TextInput } from "../ui/TextInput";
-import { FONTS, GAP, TEXT_VARIANTS } from "../ui/theme";
+import { FONTS, GAP, MIN_TOUCH_SIZE, TEXT_VARIANTS } from "../ui/theme";
 import type { Product } from "./products";
 import { UnpricedChip } from "./UnpricedChip";
 
@@ -40,7 +40,7 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const isDisabled = onChangeText === undefined;
   const quantity = parseQuantity(text);
-  const inputWidth = Math.max(BUTTON_SIZE, (text.length + 1) * DIGIT_WIDTH * textScale);
+  const inputWidth = Math.max(MIN_TOUCH_SIZE, (text.length + 1) * DIGIT_WIDTH * textScale);
 
   function renderStepButton(label: string, icon: IconComponent, delta: number): ReactNode {
     const nextQuantity = addQuantity(quantity ?? 0, delta);

@@ -1,5 +1,3 @@
-import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -25,14 +23,14 @@ export function ReadyPanel({ isCameraDenied, onTakePhoto, onSearch }: ReadyPanel
         </Text>
         <Text variant="secondary" color="muted">
           {mode === "sample"
-            ? "No part handy? Tap a sample barcode at the top."
+            ? "No part handy? Tap a sample at the top."
             : "Each part goes straight on the job, even with no signal."}
         </Text>
       </View>
       <CatalogueNotice />
-      <Columns minWidth={160}>
-        <Button label="Search" variant="secondary" icon={MagnifyingGlassIcon} onPress={onSearch} />
-        <Button label="Photo instead" variant="secondary" icon={CameraIcon} onPress={onTakePhoto} />
+      <Columns>
+        <Button label="Search" variant="secondary" onPress={onSearch} />
+        <Button label="Photo instead" variant="secondary" onPress={onTakePhoto} />
       </Columns>
     </>
   );

@@ -15,9 +15,9 @@ import { CameraDenied } from "../ui/CameraDenied";
 import { StackHeader } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
-import { ScanFrame } from "../ui/ScanFrame";
 import { type ColorName, GAP, PAGE_MARGIN, RADIUS, useColors } from "../ui/theme";
 import { ToastOutlet } from "../ui/Toast";
+import { Viewfinder } from "./Viewfinder";
 
 interface ScannerLayoutProps {
   title: string;
@@ -91,8 +91,8 @@ export function ScannerLayout({
               <CameraDenied permission={permission} message="Utebook needs it to scan barcodes." />
             </ScrollView>
           ) : (
-            <View style={[layout.fill, layout.center, styles.viewfinder]}>
-              <ScanFrame aspectRatio={1.8} color={frameColor} />
+            <View style={layout.fill}>
+              <Viewfinder color={frameColor} />
               <Button
                 label={isZoomedIn ? "2×" : "1×"}
                 accessibilityLabel={isZoomedIn ? "Zoom out" : "Zoom in"}
@@ -122,7 +122,6 @@ export function ScannerLayout({
 
 const styles = StyleSheet.create({
   denied: { paddingHorizontal: PAGE_MARGIN, paddingBottom: GAP },
-  viewfinder: { overflow: "hidden" },
   zoom: { position: "absolute", right: PAGE_MARGIN, bottom: GAP },
   toast: { position: "absolute", left: PAGE_MARGIN, right: PAGE_MARGIN, bottom: 8 },
   panel: {

@@ -97,7 +97,7 @@ describe("the scanner", () => {
     const { phone } = await renderScanner();
 
     await scanCode(phone, "9312345000043");
-    await pressButton("Change supplier");
+    await pressButton("Choose from 2 suppliers");
     await pressText("Westgate Trade Centre");
 
     expect(await screen.findByText("$91.25 each ex GST, as of last sync")).toBeVisible();

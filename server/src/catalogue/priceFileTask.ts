@@ -1,13 +1,20 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { openDatabase } from "../database/database";
 import { serveTasks } from "../processes/serveTasks";
 import { resolveMapping } from "./priceFiles/mapping";
-import { parseImportableTable, parseTable, summarizeTable } from "./priceFiles/parseTable";
+import {
+  type ParsedTable,
+  parseTable,
+  requireItems,
+  summarizeTable,
+} from "./priceFiles/parseTable";
 import { PriceFileError } from "./priceFiles/priceFileError";
 import { readTable, type Table } from "./priceFiles/readTable";
 import type { ColumnMapping, ImportReport, PriceFilePreview } from "./schemas";
 import { deleteUnusedShards, type NewList, stageList } from "./stageList";
 
-export interface StagingTarget extends Omit<NewList, "items"> {
+interface StagingTarget extends Omit<NewList, "items"> {
   databasePath: string;
 }
 
@@ -24,51 +31,63 @@ export interface PriceFileResult {
   errorMessage?: string;
 }
 
-const PREVIEW_ITEM_COUNT = 8;
-const READING_PROGRESS_SHARE = 0.4;
+interface LoadedFile {
+  filePath: string;
+  table: Table;
+  parsed: ParsedTable;
+}
 
-function previewTable(table: Table, mapping: ColumnMapping): PriceFilePreview {
-  const parsed = parseTable(table, mapping);
-  const items = parsed.items.slice(0, PREVIEW_ITEM_COUNT);
-  return { ...summarizeTable(parsed), columnNames: table.columnNames, mapping, items };
+const PREVIEW_ITEM_COUNT = 8;
+
+/** A file is previewed several times and then imported, so the work in `previous` is reused. */
+async function loadFile(task: PriceFileTask, previous: LoadedFile | null): Promise<LoadedFile> {
+  const { filePath } = task;
+  const table = previous?.filePath === filePath ? previous.table : await readTable(filePath);
+  const mapping = resolveMapping(table, task.mapping);
+  return previous?.table === table && isDeepStrictEqual(previous.parsed.mapping, mapping)
+    ? previous
+    : { filePath, table, parsed: parseTable(table, mapping) };
+}
+
+function createPreview(parsed: ParsedTable): PriceFilePreview {
+  const { columnNames, mapping, items } = parsed;
+  return {
+    ...summarizeTable(parsed),
+    columnNames,
+    mapping,
+    items: items.slice(0, PREVIEW_ITEM_COUNT),
+  };
 }
 
 function stageTable(
-  table: Table,
-  mapping: ColumnMapping,
+  parsed: ParsedTable,
   { databasePath, ...list }: StagingTarget,
   reportProgress: (fraction: number) => void,
 ): ImportReport {
-  reportProgress(READING_PROGRESS_SHARE);
-  const parsed = parseImportableTable(table, mapping);
+  const { items } = requireItems(parsed);
   const database = openDatabase(databasePath);
   try {
     // The server's commit, which publishes the list, flushes these writes with its own.
     database.$client.pragma("synchronous = NORMAL");
     deleteUnusedShards(database);
-    const changeCounts = stageList(database, { ...list, items: parsed.items }, (fraction) =>
-      reportProgress(READING_PROGRESS_SHARE + fraction * (1 - READING_PROGRESS_SHARE)),
-    );
-    return { ...summarizeTable(parsed), ...changeCounts };
+    return {
+      ...summarizeTable(parsed),
+      ...stageList(database, { ...list, items }, reportProgress),
+    };
   } finally {
     database.$client.close();
   }
 }
 
 function servePriceFileTasks(): void {
-  // The owner previews one file under several mappings and then imports it, so it is read once.
-  let lastRead: { filePath: string; table: Table } | null = null;
+  let loadedFile: LoadedFile | null = null;
 
   serveTasks<PriceFileTask, PriceFileResult>(async (task, reportProgress) => {
     try {
-      if (lastRead?.filePath !== task.filePath) {
-        lastRead = { filePath: task.filePath, table: await readTable(task.filePath) };
-      }
-      const { table } = lastRead;
-      const mapping = resolveMapping(table, task.mapping);
+      loadedFile = await loadFile(task, loadedFile);
       return task.target
-        ? { report: stageTable(table, mapping, task.target, reportProgress) }
-        : { preview: previewTable(table, mapping) };
+        ? { report: stageTable(loadedFile.parsed, task.target, reportProgress) }
+        : { preview: createPreview(loadedFile.parsed) };
     } catch (error) {
       if (error instanceof PriceFileError) {
         return { errorMessage: error.message };

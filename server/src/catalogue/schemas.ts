@@ -20,7 +20,7 @@ export const columnMappingSchema = z
 
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
-export const priceListItemSchema = z
+const priceListItemSchema = z
   .object({
     sku: z.string(),
     description: z.string(),

@@ -5,7 +5,7 @@ export type FieldName = keyof ColumnMapping["columns"];
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
 const NOT_A_PRICE_PATTERN =
-  /\b(?:date|code|group|unit$|basis|qty|old|previous|discount|weight|mass)\b|%/;
+  /\b(?:date|code|group|unit$|basis|qty|old|previous|(?<!after )discount|weight|mass)\b|%$/;
 
 /** The headings of each field, best first. The best price is the one that the business pays. */
 const HEADING_PATTERNS: Record<FieldName, RegExp[]> = {
@@ -23,7 +23,7 @@ const HEADING_PATTERNS: Record<FieldName, RegExp[]> = {
   ],
   unit: [/^(?:u ?o ?m|units?(?: ?of ?(?:measure|sale))?|(?:sell|selling|order|buy) ?unit)$/],
   price: [
-    /\b(?:nett?|buy|cost|your|account|contract|purchase|invoice) ?(?:price|cost)\b|^(?:unit )?(?:nett?|buy|cost)\b/,
+    /\b(?:nett?|buy|cost|your|account|contract|purchase|invoice|discounted) ?(?:price|cost)\b|^(?:unit )?(?:nett?|buy|cost)\b|after discount/,
     /\btrade\b/,
     /^(?:unit ?)?price\b|^(?:ex|excl|inc|incl) gst\b/,
     /\b(?:sell|selling|wholesale)\b/,

@@ -4,7 +4,7 @@ import { type FieldName, getHeadingRank, normalizeHeading } from "./headers";
 import { parseMicros } from "./prices";
 import type { Table } from "./readTable";
 
-const GST_INCLUDED_PATTERN = /\b(?:inc|incl|including|inclusive|with) ?(?:of )?(?:gst|tax)?\b/;
+const GST_INCLUDED_PATTERN = /(?<!not )\b(?:inc|incl|includ\w+|inclusive|incl?gst|with gst)\b/;
 const UNITS_PER_PRICE_PATTERN = /\bper (10|100|1 ?000)\b/;
 
 function isPriceAboveZero(text: string): boolean {

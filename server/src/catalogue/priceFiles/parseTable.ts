@@ -9,6 +9,8 @@ import { detectDecimalMark } from "./prices";
 import type { Table } from "./readTable";
 
 export interface ParsedTable {
+  columnNames: string[];
+  mapping: ColumnMapping;
   items: PriceListItem[];
   warnings: RowWarning[];
   skippedCount: number;
@@ -54,7 +56,13 @@ export function parseTable(table: Table, mapping: ColumnMapping): ParsedTable {
     rows.slice(0, DECIMAL_SAMPLE_ROW_COUNT).map((row) => getCell(row, "price")),
   );
   const filterDuplicate = createDuplicateFilter();
-  const parsed: ParsedTable = { items: [], warnings: [...table.warnings], skippedCount: 0 };
+  const parsed: ParsedTable = {
+    columnNames,
+    mapping,
+    items: [],
+    warnings: [...table.warnings],
+    skippedCount: 0,
+  };
 
   for (const [rowIndex, row] of rows.entries()) {
     if (!row.some(cleanCell)) {
@@ -75,16 +83,15 @@ export function parseTable(table: Table, mapping: ColumnMapping): ParsedTable {
   return parsed;
 }
 
-/** Parses the table, and refuses a result that would replace a supplier's list with nothing. */
-export function parseImportableTable(table: Table, mapping: ColumnMapping): ParsedTable {
+/** Returns `parsed`, or names the cause when it would replace a supplier's list with nothing. */
+export function requireItems(parsed: ParsedTable): ParsedTable {
   for (const fieldName of ["description", "price"] as const) {
-    if (mapping.columns[fieldName] === null) {
+    if (parsed.mapping.columns[fieldName] === null) {
       throw new PriceFileError(
-        `No column is headed as the ${fieldName}. The columns are ${table.columnNames.map(quoteText).join(", ")}.`,
+        `No column is headed as the ${fieldName}. The columns are ${parsed.columnNames.map(quoteText).join(", ")}.`,
       );
     }
   }
-  const parsed = parseTable(table, mapping);
   if (parsed.items.length === 0) {
     const [warning] = parsed.warnings;
     const example = warning ? ` Row ${warning.rowNumber}: ${warning.message}` : "";
