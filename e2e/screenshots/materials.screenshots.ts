@@ -65,6 +65,10 @@ test("scanning", async ({ phonePage }) => {
   await phonePage.mouse.up();
   await phonePage.getByRole("button", { name: "Undo" }).waitFor();
   await capturePhone(phonePage, "material-undo");
+  await pressButton(phonePage, "Undo");
+  await phonePage.getByRole("button", { name: /Copper tube/ }).click();
+  await phonePage.getByLabel("Quantity", { exact: true }).fill("0");
+  await capturePhone(phonePage, "material-invalid-quantity");
 });
 
 test("searching without the camera", async ({ phonePage }) => {

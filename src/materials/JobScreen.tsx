@@ -85,7 +85,7 @@ export function JobScreen(): ReactNode {
         header={<JobSummary job={job} shifts={shifts} lines={lines} now={now} />}
         sections={[{ title: "Materials", detail: priceNote, items: lines }]}
         getKey={(line) => line.id}
-        renderRow={(line) => <MaterialRow line={line} />}
+        renderRow={(line) => <MaterialRow key={line.id} line={line} />}
         emptyState={<NoMaterials />}
         footer={
           <View style={layout.column}>

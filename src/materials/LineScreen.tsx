@@ -1,7 +1,7 @@
 import { formatQuantity } from "@utebook/domain/quantity";
 import { useLocalSearchParams } from "expo-router";
 import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { type LocalMaterialLine, materialLineEntity } from "../entities/materials";
 import { useSession } from "../session/contexts";
@@ -23,13 +23,18 @@ import { QuantityStepper } from "./QuantityStepper";
 import { useLineForm } from "./useLineForm";
 import { useLineActions } from "./useMaterials";
 
+interface LineEditorProps {
+  line: LocalMaterialLine;
+  onRemove: (line: LocalMaterialLine) => void;
+}
+
 function getReadOnlyMessage(line: LocalMaterialLine): string {
   return line.status === "invoiced"
     ? "Invoiced. Ask the office if it needs changing."
     : "You can change only the lines that you added.";
 }
 
-function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
+function LineEditor({ line, onRemove }: LineEditorProps): ReactNode {
   const isEditable = canEditLine(line, useSession().workerId);
   const { updateLine, removeLine } = useLineActions();
   const form = useLineForm({ description: line.description, qty: formatQuantity(line.qty) });
@@ -39,6 +44,11 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
     if (await change) {
       leaveScreen();
     }
+  }
+
+  function removeAndLeave(): Promise<void> {
+    onRemove(line);
+    return leaveAfter(removeLine(line));
   }
 
   const header = (
@@ -58,7 +68,7 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
         label="Remove from job"
         variant="destructive"
         isDisabled={!isEditable}
-        onPress={() => leaveAfter(removeLine(line))}
+        onPress={removeAndLeave}
       />
     </>
   );
@@ -85,6 +95,12 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
 
 export function LineScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
-  const line = useRecordMap(materialLineEntity).get(lineId);
-  return line ? <LineEditor key={line.id} line={line} /> : <MissingRecordScreen noun="Material" />;
+  // A line removed here stays on screen while the screen closes.
+  const [removedLine, setRemovedLine] = useState<LocalMaterialLine>();
+  const line = useRecordMap(materialLineEntity).get(lineId) ?? removedLine;
+  return line ? (
+    <LineEditor key={line.id} line={line} onRemove={setRemovedLine} />
+  ) : (
+    <MissingRecordScreen noun="Material" />
+  );
 }

@@ -80,11 +80,21 @@ function RemoveAction(): ReactNode {
   );
 }
 
+/** In a list that recycles rows, key it by line so that a swipe cannot carry over to another. */
 export function MaterialRow({ line }: LineProps): ReactNode {
   const { workerId } = useSession();
   const { removeLine } = useLineActions();
   const backgroundColor = useColors().surface;
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // A pointer that drags the row is still over it on release, which would also count as a press.
+  const isSwiping = useRef(false);
+
+  function openLine(): void {
+    if (!isSwiping.current) {
+      router.navigate(`/material/${line.id}`);
+    }
+  }
+
   const row = (
     <Row
       title={line.description}
@@ -95,7 +105,7 @@ export function MaterialRow({ line }: LineProps): ReactNode {
       )}
       leading={<LineTile line={line} />}
       trailing={<LineAmount line={line} />}
-      onPress={() => router.navigate(`/material/${line.id}`)}
+      onPress={openLine}
     />
   );
 
@@ -109,13 +119,13 @@ export function MaterialRow({ line }: LineProps): ReactNode {
     return row;
   }
   return (
-    // The list recycles rows, so the key stops a swipe from carrying over to another line.
     <Swipeable
-      key={line.id}
       ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor }}
       renderRightActions={() => <RemoveAction />}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={handleSwipe}
     >
       {row}

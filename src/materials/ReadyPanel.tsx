@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useSession } from "../session/contexts";
 import { Button } from "../ui/Button";
-import { Columns } from "../ui/Columns";
+import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { CatalogueNotice } from "./CatalogueNotice";
 
@@ -28,10 +28,19 @@ export function ReadyPanel({ isCameraDenied, onTakePhoto, onSearch }: ReadyPanel
         </Text>
       </View>
       <CatalogueNotice />
-      <Columns>
-        <Button label="Search" variant="secondary" onPress={onSearch} />
-        <Button label="Photo instead" variant="secondary" onPress={onTakePhoto} />
-      </Columns>
+      <View style={layout.wrappingRow}>
+        <Button label="Search" variant="secondary" style={styles.button} onPress={onSearch} />
+        <Button
+          label="Photo instead"
+          variant="secondary"
+          style={styles.button}
+          onPress={onTakePhoto}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -100,7 +100,11 @@ export function requireItems(parsed: ParsedTable): ParsedTable {
   return parsed;
 }
 
-export function summarizeTable({ items, warnings, skippedCount }: ParsedTable): ParseSummary {
+export function summarizeTable({
+  items,
+  warnings,
+  skippedCount,
+}: Pick<ParsedTable, "items" | "warnings" | "skippedCount">): ParseSummary {
   return {
     itemCount: items.length,
     skippedCount,
