@@ -50,7 +50,7 @@ export function registerJobRoutes(app: OfficeApp, context: OfficeContext): void 
         response: { 200: jobSchema },
       },
     },
-    (request) => toJob(updateJob(database, request.params.id, request.body)),
+    (request) => toJob(updateJob(context, request.params.id, request.body)),
   );
 
   app.put(

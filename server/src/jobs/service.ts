@@ -6,6 +6,7 @@ import { and, like, ne, sql } from "drizzle-orm";
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { createFieldError, RequestError } from "../http/errors";
+import { listJobShifts } from "../timesheets/shiftStore";
 import type { Job, JobFields } from "./schemas";
 import { createJobRow, findJob, getJob, saveJob } from "./store";
 import { type JobRow, jobs } from "./tables";
@@ -76,8 +77,19 @@ export function createDefaultJobs(context: OfficeContext): void {
 }
 
 /** Updates a job. Saving a provisional job confirms it. */
-export function updateJob(database: Database, jobId: string, fields: Partial<JobFields>): JobRow {
-  return saveConfirmedJob(database, { ...getUnmergedJob(database, jobId), ...fields });
+export function updateJob(
+  { database, events }: OfficeContext,
+  jobId: string,
+  fields: Partial<JobFields>,
+): JobRow {
+  return runInTransaction(database, () => {
+    const job = saveConfirmedJob(database, { ...getUnmergedJob(database, jobId), ...fields });
+    // The job's suburb and distance are part of each day that was worked on it.
+    for (const shift of listJobShifts(database, jobId)) {
+      events.emit("workDayChanged", shift);
+    }
+    return job;
+  });
 }
 
 export function setJobStatus(context: OfficeContext, jobId: string, status: Job["status"]): JobRow {

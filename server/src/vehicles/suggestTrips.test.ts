@@ -40,6 +40,14 @@ describe("suggesting trips", () => {
     ]);
   });
 
+  it("updates undecided trips when the job's distance changes", async () => {
+    const { job, office, pullTrips } = await createSuggestedDay();
+
+    await office.requestConsole("PATCH", `/api/jobs/${job.id}`, { distanceFromDepotMetres: 9000 });
+
+    expect(await pullTrips()).toMatchObject([{ km: 9 }, { km: 9 }]);
+  });
+
   it("suggests nothing to a worker with no usual vehicle", async () => {
     const { assignVehicle, job, phone, pullTrips } = await createOfficeWithVehicle();
     await assignVehicle({ vehicleId: null });
