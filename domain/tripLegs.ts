@@ -1,3 +1,4 @@
+import { WORKSHOP_JOB_NUMBER } from "./defaultJobs";
 import { groupBy } from "./collections";
 import { METRES_PER_KM, sortTrips, type TripValues } from "./trips";
 
@@ -34,7 +35,6 @@ interface Location {
 }
 
 const DEPOT: Location = { id: "depot", label: "Depot" };
-const DEPOT_JOB_NUMBER = "WORKSHOP";
 const HOME_ID_PREFIX = "home:";
 
 export function isHomeRoute({ fromLocationId, toLocationId }: Route): boolean {
@@ -47,7 +47,7 @@ export function getRouteKey({ fromLocationId, toLocationId }: Route): string {
 
 /** Returns undefined for an internal job that has no site, such as Travel. */
 function findJobLocation(job: SiteJob): Location | undefined {
-  if (job.number === DEPOT_JOB_NUMBER) {
+  if (job.number === WORKSHOP_JOB_NUMBER) {
     return DEPOT;
   }
   const hasSite = job.isBillable || job.siteSuburb !== "" || job.siteAddress !== "";

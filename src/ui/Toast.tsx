@@ -93,6 +93,8 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 6,
     paddingRight: 6,
+    borderWidth: 1,
+    borderColor: "rgba(255, 255, 255, 0.18)",
     boxShadow: "0 4px 20px rgba(0, 0, 0, 0.35)",
   },
   message: { flex: 1, paddingVertical: 4 },

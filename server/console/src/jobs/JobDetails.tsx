@@ -1,9 +1,10 @@
 import { Card, SimpleGrid, Stack } from "@mantine/core";
+import { formatKm } from "@utebook/domain/odometer";
+import { METRES_PER_KM } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { Detail } from "../ui/Detail";
-import { formatDistance } from "../ui/formats";
 import { SectionLabel } from "../ui/SectionLabel";
 import { useWorkerName } from "../workers/useWorkerName";
 
@@ -19,7 +20,7 @@ export function JobDetails({ job }: { job: Schemas["Job"] }): ReactNode {
           <Detail label="Suburb" value={job.siteSuburb} />
           <Detail
             label="Distance from depot"
-            value={metres === null ? "" : formatDistance(metres)}
+            value={metres === null ? "" : formatKm(metres / METRES_PER_KM)}
           />
           <Detail label="Phone" value={job.customerPhone} />
           <Detail label="Billing" value={job.isBillable ? "Billable" : "Not billable"} />

@@ -1,7 +1,6 @@
 import { NumberInput, type NumberInputProps } from "@mantine/core";
+import { METRES_PER_KM } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
-
-import { METRES_PER_KILOMETRE } from "./formats";
 
 interface DistanceInputProps extends Omit<NumberInputProps, "value" | "defaultValue" | "onChange"> {
   /** Integer metres, or null while the field is empty. Read on mount only. */
@@ -20,9 +19,9 @@ export function DistanceInput({
       {...inputProps}
       allowNegative={false}
       decimalScale={3}
-      defaultValue={value === null ? "" : value / METRES_PER_KILOMETRE}
+      defaultValue={value === null ? "" : value / METRES_PER_KM}
       onValueChange={({ floatValue }) =>
-        onChange(floatValue === undefined ? null : Math.round(floatValue * METRES_PER_KILOMETRE))
+        onChange(floatValue === undefined ? null : Math.round(floatValue * METRES_PER_KM))
       }
     />
   );

@@ -2,8 +2,6 @@ import { getWeekEndDate, type LocalDate } from "@utebook/domain/localDate";
 import { formatInteger } from "@utebook/domain/money";
 import dayjs from "dayjs";
 
-export const METRES_PER_KILOMETRE = 1_000;
-
 /** Formats as `08:00`. */
 export function formatTime(instant: string): string {
   return dayjs(instant).format("HH:mm");
@@ -39,11 +37,6 @@ export function formatWeek(weekStartDate: LocalDate, now = new Date()): string {
 /** Formats 0 as `Sunday` and 6 as `Saturday`. */
 export function formatWeekday(weekday: number): string {
   return dayjs().day(weekday).format("dddd");
-}
-
-/** Formats 12500 as `12.5 km`. */
-export function formatDistance(metres: number): string {
-  return `${(metres / METRES_PER_KILOMETRE).toLocaleString("en-AU")} km`;
 }
 
 /** Formats as `1 shift` or `2 shifts`. `noun` must have a regular plural. */
