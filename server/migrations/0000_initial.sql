@@ -193,6 +193,7 @@ CREATE TABLE `jobs` (
 	FOREIGN KEY (`merged_into_job_id`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `jobs_list` ON `jobs` (`merged_into_job_id`,`is_provisional`,`created_at`,`number`,`closed_at`);--> statement-breakpoint
 CREATE TABLE `leave_balances` (
 	`worker_id` text NOT NULL,
 	`type` text NOT NULL,
@@ -424,6 +425,7 @@ CREATE TABLE `shifts` (
 CREATE INDEX `shifts_worker_date` ON `shifts` (`worker_id`,`work_date`);--> statement-breakpoint
 CREATE INDEX `shifts_job` ON `shifts` (`job_id`);--> statement-breakpoint
 CREATE INDEX `shifts_unapproved` ON `shifts` (`work_date`) WHERE "shifts"."approved_at" is null;--> statement-breakpoint
+CREATE INDEX `shifts_uninvoiced` ON `shifts` (`job_id`) WHERE "shifts"."invoice_id" is null;--> statement-breakpoint
 CREATE TABLE `odometer_readings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,

@@ -1,14 +1,19 @@
-import { and, between, count, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { and, between, count, desc, eq, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
+import { matchWords } from "../database/search";
 import { requireRow } from "../http/errors";
 import type { InvoicePeriod, InvoiceSearch, InvoiceSearchResult } from "./schemas";
 import { type InvoiceRow, invoices } from "./tables";
 
 const PAGE_SIZE = 25;
-const SEARCHABLE_TEXT = sql`lower(concat_ws(' ', ${invoices.number}, ${invoices.buyerName},
-  ${invoices.jobNumber}, ${invoices.reference}))`;
+const SEARCHABLE_COLUMNS = [
+  invoices.number,
+  invoices.buyerName,
+  invoices.jobNumber,
+  invoices.reference,
+];
 
 function countInvoices(database: Database, condition: SQL | undefined): number {
   return database.select({ value: count() }).from(invoices).where(condition).get()?.value ?? 0;
@@ -37,9 +42,7 @@ export function listJobInvoices(database: Database, jobId: string): InvoiceRow[]
 
 /** Returns one page of the matching invoices, newest first. */
 export function searchInvoices(database: Database, search: InvoiceSearch): InvoiceSearchResult {
-  const condition = and(
-    ...search.text.split(/\s+/).map((term) => sql`instr(${SEARCHABLE_TEXT}, lower(${term})) > 0`),
-  );
+  const condition = matchWords(SEARCHABLE_COLUMNS, search.text);
   const { offset, ...pageInfo } = getPageInfo(
     countInvoices(database, condition),
     search.page,

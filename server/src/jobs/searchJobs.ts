@@ -1,22 +1,28 @@
-import { and, desc, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
+import { matchWords } from "../database/search";
 import type { JobSearch, JobSearchResult } from "./schemas";
 import { countJobs, toJob } from "./store";
 import { jobs } from "./tables";
 
 const PAGE_SIZE = 25;
 const STATUS_CONDITIONS = { open: isNull(jobs.closedAt), closed: isNotNull(jobs.closedAt) };
-const SEARCHABLE_TEXT = sql`lower(concat_ws(' ', ${jobs.number}, ${jobs.customerName},
-  ${jobs.siteAddress}, ${jobs.siteSuburb}, ${jobs.description}))`;
+const SEARCHABLE_COLUMNS = [
+  jobs.number,
+  jobs.customerName,
+  jobs.siteAddress,
+  jobs.siteSuburb,
+  jobs.description,
+];
 
 function buildCondition({ text, status, isProvisional }: JobSearch): SQL | undefined {
   return and(
     isNull(jobs.mergedIntoJobId),
     status && STATUS_CONDITIONS[status],
     isProvisional === undefined ? undefined : eq(jobs.isProvisional, isProvisional),
-    ...text.split(/\s+/).map((term) => sql`instr(${SEARCHABLE_TEXT}, lower(${term})) > 0`),
+    matchWords(SEARCHABLE_COLUMNS, text),
   );
 }
 

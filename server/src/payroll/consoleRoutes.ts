@@ -5,9 +5,9 @@ import { sendDownload } from "../exports/downloads";
 import type { OfficeApp } from "../http/configureApp";
 import { localDateSchema, noContentSchema } from "../http/schemas";
 import { createExportFile, EXPORT_FORMATS } from "./exportFiles";
-import { listExportPage } from "./exportStore";
+import { listExportPage, summarizeExport } from "./exportStore";
 import { exportPreviewSchema, exportSummarySchema, payrollSettingsSchema } from "./schemas";
-import { createExport, previewExport, summarizeExport } from "./service";
+import { createExport, previewExport } from "./service";
 import { getPayrollSettings, savePayrollSettings } from "./settings";
 
 const periodSchema = z.object({ toDate: localDateSchema });

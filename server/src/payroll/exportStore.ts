@@ -1,10 +1,11 @@
 import type { LocalDate } from "@utebook/domain/localDate";
-import { desc, eq, getTableColumns, max, type SQL } from "drizzle-orm";
+import { countDistinct, desc, eq, getTableColumns, max, type SQL, sum } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { historyEntries } from "../history/tables";
 import { requireRow } from "../http/errors";
+import type { ExportSummary } from "./schemas";
 import { type PayrollExportRow, payrollExports, type PayrollLine, payrollLines } from "./tables";
 
 const PAGE_SIZE = 8;
@@ -43,6 +44,18 @@ export function listLinesWhere(database: Database, condition: SQL | undefined): 
 
 export function listExportLines(database: Database, exportNumber: number): PayrollLine[] {
   return listLinesWhere(database, eq(payrollLines.exportNumber, exportNumber));
+}
+
+export function summarizeExport(database: Database, row: PayrollExportRow): ExportSummary {
+  const totals = database
+    .select({
+      workerCount: countDistinct(payrollLines.workerId),
+      centihours: sum(payrollLines.centihours).mapWith(Number),
+    })
+    .from(payrollLines)
+    .where(eq(payrollLines.exportNumber, row.number))
+    .get();
+  return { ...row, ...requireRow(totals, "export") };
 }
 
 export function insertExport(

@@ -3,12 +3,11 @@ import { compareStrings, groupBy } from "@utebook/domain/collections";
 import type { LocalDate } from "@utebook/domain/localDate";
 
 import type { OfficeContext } from "../context";
-import type { Database } from "../database/database";
 import { RequestError } from "../http/errors";
 import { countUnapprovedShifts } from "../timesheets/unapprovedShifts";
-import { insertExport, listExportLines } from "./exportStore";
+import { insertExport } from "./exportStore";
 import { listUnexportedLeaveLines } from "./leaveLines";
-import type { ExportPreview, ExportSummary, WorkerTotal } from "./schemas";
+import type { ExportPreview, WorkerTotal } from "./schemas";
 import { listUnexportedShiftLines } from "./shiftLines";
 import type { PayrollExportRow, PayrollLine } from "./tables";
 
@@ -66,10 +65,4 @@ export function createExport(context: OfficeContext, toDate: LocalDate): Payroll
     throw new RequestError(409, { code: "nothingToExport", message });
   }
   return insertExport(context, toDate, lines);
-}
-
-export function summarizeExport(database: Database, row: PayrollExportRow): ExportSummary {
-  const lines = listExportLines(database, row.number);
-  const workerCount = new Set(lines.map((line) => line.workerId)).size;
-  return { ...row, workerCount, centihours: sumLines(lines) };
 }

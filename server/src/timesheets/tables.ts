@@ -31,6 +31,7 @@ export const shifts = sqliteTable(
     index("shifts_worker_date").on(table.workerId, table.workDate),
     index("shifts_job").on(table.jobId),
     index("shifts_unapproved").on(table.workDate).where(isNull(table.approvedAt)),
+    index("shifts_uninvoiced").on(table.jobId).where(isNull(table.invoiceId)),
   ],
 );
 
