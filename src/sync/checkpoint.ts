@@ -52,6 +52,11 @@ export class CheckpointStore {
     }
   }
 
+  /** Returns the first part of the position, which changes when the office restarts or restores. */
+  getEpochId(): string | undefined {
+    return this.checkpoint.getValue().position?.split(":")[0];
+  }
+
   updateCheckpoint(changes: Partial<Checkpoint>): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const checkpoint = { ...this.checkpoint.getValue(), ...changes };

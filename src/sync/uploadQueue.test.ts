@@ -1,9 +1,9 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { createShift, toInstant } from "../../test/factories";
 import { createErrorReply } from "../../test/fakeServer";
 import { startPairedPhone } from "../../test/pairedPhone";
-import { getPhotoFileName } from "../entities/photo";
+import { getPhotoFileName, photoEntity } from "../entities/photo";
 import { shiftEntity } from "../entities/shift";
 import { savePhoto } from "../photos/savePhoto";
 
@@ -57,6 +57,38 @@ describe("the upload queue", () => {
       ]);
     },
   );
+
+  it.each([
+    ["took", { status: 204 }],
+    ["refused", createErrorReply(404, "notFound")],
+  ])("uploads a file again after a restore, if the office %s it before", async (_, reply) => {
+    const handleUpload = vi.fn(() => reply);
+    const { phone, server } = await startPhoneWithPhoto(handleUpload);
+    await phone.session.sync.waitUntilIdle();
+    const listChanges = server.routes["GET /sync/pull"];
+    server.routes["GET /sync/pull"] = (request) => ({
+      body: { ...listChanges(request).body, position: "restored-epoch:1" },
+    });
+
+    await phone.runSync();
+    await phone.session.sync.waitUntilIdle();
+
+    expect(handleUpload).toHaveBeenCalledTimes(2);
+  });
+
+  it("uploads no file that the office has, though a refused edit predates the upload", async () => {
+    const { phone, server, photoId } = await startPhoneWithPhoto(() =>
+      createErrorReply(507, "diskFull"),
+    );
+    const photo = { id: photoId, takenAt: toInstant("08:00"), uploadedAt: null };
+    server.publishRecord("photo", { ...photo, uploadedAt: toInstant("08:01") });
+    server.refuseItems({ reason: "conflict", message: "Conflict." });
+
+    await phone.session.records.saveRecord(photoEntity, photo);
+    await phone.runSync();
+
+    expect(phone.session.uploadQueue.uploads.getValue()).toEqual([]);
+  });
 
   it.each([
     [toInstant("08:00"), false],

@@ -49,6 +49,7 @@ export class UploadQueue {
   readonly uploads = new Observable<Upload[]>([]);
   /** By record id, until the record itself says that the office has its files. */
   private readonly states = new Map<string, UploadState>();
+  private epochId: string | undefined;
   private readonly entities: EntityDefinition[];
 
   constructor(
@@ -58,7 +59,9 @@ export class UploadQueue {
     private readonly onUploadReady: () => void,
   ) {
     this.entities = entities.filter((entity) => entity.attachments);
+    this.epochId = replica.checkpoints.getEpochId();
     this.refreshUploads();
+    replica.checkpoints.checkpoint.subscribe(() => this.resetStatesInNewEpoch());
     for (const entity of this.entities) {
       replica.getView(entity.name).subscribe(() => {
         this.refreshUploads();
@@ -71,16 +74,19 @@ export class UploadQueue {
   async sendUploads(client: OfficeClient, onUploaded: () => void): Promise<void> {
     for (let upload = this.findReadyUpload(); upload; upload = this.findReadyUpload()) {
       const { record, request } = upload;
+      const { epochId } = this;
+      const setResult = (result: Partial<UploadState>): void =>
+        this.setState(record, epochId === this.epochId ? result : WAITING);
       try {
         const files = await this.locateFiles(request);
         await client.uploadFiles({ ...request, files }, (progress) =>
           this.setState(record, { progress }),
         );
-        this.setState(record, { isSent: true });
+        setResult({ isSent: true });
         onUploaded();
       } catch (error) {
         const rejection = toRejection(error);
-        this.setState(record, { rejection });
+        setResult({ rejection });
         if (!rejection) {
           throw error;
         }
@@ -108,6 +114,17 @@ export class UploadQueue {
         );
       }),
     );
+  }
+
+  /** A restore can undo an upload, and the office refuses files until their record is sent again. */
+  private resetStatesInNewEpoch(): void {
+    const epochId = this.replica.checkpoints.getEpochId();
+    if (epochId !== this.epochId) {
+      this.epochId = epochId;
+      this.states.clear();
+      this.refreshUploads();
+      this.onUploadReady();
+    }
   }
 
   /** The office takes files only for a record that it has. */
@@ -138,7 +155,9 @@ export class UploadQueue {
     const uploads: Upload[] = [];
     for (const { name, attachments } of this.entities) {
       for (const record of this.replica.getView(name).getValue().values()) {
-        if (attachments?.getUploadTime(record) === null) {
+        // An unsent edit holds the upload time from when it was made.
+        const confirmed = this.replica.findConfirmed({ entity: name, entityId: record.id });
+        if (attachments?.getUploadTime(confirmed?.record ?? record) === null) {
           const state = this.states.get(record.id) ?? WAITING;
           uploads.push({
             entity: name,
