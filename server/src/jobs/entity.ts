@@ -12,6 +12,7 @@ export const jobEntity: EntityDefinition<Job, JobPayload> = {
   writer: {
     payloadSchema: jobPayloadSchema,
     getLockMessage: (job) => (job.isProvisional ? null : "The office has already set this job up."),
+    isPlaceholder: (job) => job.isProvisional,
     saveRecord(context, { entityId, workerId }, payload) {
       const job = createJobRow(context, {
         ...findJob(context.database, entityId),

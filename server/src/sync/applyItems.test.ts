@@ -101,6 +101,33 @@ describe("POST /sync", () => {
     expect(result.rejection.reason).toBe("unsupported");
   });
 
+  it("gives a job to its author when another worker's shift arrived first", async () => {
+    const { office, phone, worker } = await createPairedOffice();
+    const otherWorker = await addWorker(office, { displayName: "Jo Tran" });
+    const otherPhone = await pairPhone(office, otherWorker.id);
+    const jobItem = createItem("job", { customerName: "Altona Bakery", siteSuburb: "Altona" });
+    await otherPhone.pushItems(createShiftItem({ jobId: jobItem.entityId }));
+
+    const [result] = await phone.pushItems(jobItem);
+
+    expect(result.change).toMatchObject({
+      isWritable: true,
+      record: { customerName: "Altona Bakery", createdByWorkerId: worker.id },
+    });
+  });
+
+  it("refuses a change to a provisional job that another worker added", async () => {
+    const { office, phone } = await createPairedOffice();
+    const otherWorker = await addWorker(office, { displayName: "Jo Tran" });
+    const otherPhone = await pairPhone(office, otherWorker.id);
+    const jobItem = createItem("job", { customerName: "Altona Bakery", siteSuburb: "Altona" });
+    await otherPhone.pushItems(jobItem);
+
+    const [result] = await phone.pushItems(createEditItem(jobItem, { customerName: "Renamed" }));
+
+    expect(result.rejection.reason).toBe("forbidden");
+  });
+
   it("leaves a tombstone for a deleted record", async () => {
     const { phone, item } = await createOfficeWithShift();
 

@@ -56,11 +56,13 @@ function applyItem(scope: SyncScope, item: SyncItem): SyncResult {
 
   const version = findVersion(database, entity, item.entityId);
   const change = version ? getRecordChange(scope, version) : null;
-  if (change && !change.isWritable) {
+  const officeChangeIds = version?.changeIds ?? [];
+  const isPlaceholder =
+    officeChangeIds.length === 0 && change?.record && writer.isPlaceholder?.(change.record);
+  if (change && !change.isWritable && !isPlaceholder) {
     return { status: "rejected", rejection: FORBIDDEN, change: entity.isShared ? change : null };
   }
 
-  const officeChangeIds = version?.changeIds ?? [];
   if (version && includesLastChange(officeChangeIds, item.changeIds)) {
     return { status: "accepted", rejection: null, change };
   }

@@ -14,6 +14,11 @@ export interface EntityWriter<TRecord, TPayload> {
   payloadSchema: z.ZodType<TPayload>;
   /** Returns the notice for the worker when `record` is read-only, otherwise null. */
   getLockMessage(record: TRecord): string | null;
+  /**
+   * True when `record`, which no phone has saved, only stands in for one that has yet to arrive.
+   * The first worker to send it then becomes its owner.
+   */
+  isPlaceholder?(record: TRecord): boolean;
   /** Throws `RejectionError` to refuse the payload. */
   saveRecord(context: OfficeContext, target: WriteTarget, payload: TPayload): void;
   deleteRecord?(context: OfficeContext, target: WriteTarget): void;
