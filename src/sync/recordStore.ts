@@ -111,7 +111,11 @@ export class RecordStore {
     const reference = { entity: entity.name, entityId };
     return this.replica.runWrite([reference], async () => {
       const item = this.replica.outbox.findItem(reference);
-      const shownVersion = item && isItemShown(item) ? item : this.replica.findConfirmed(reference);
+      const isRefusedDelete = item?.op === "delete" && item.rejection !== null;
+      const shownVersion =
+        item && isItemShown(item) && !isRefusedDelete
+          ? item
+          : this.replica.findConfirmed(reference);
       const payload = entity.schema.parse(getPayload());
       await this.saveItem({ ...reference, op, payload }, shownVersion?.changeIds ?? []);
     });

@@ -34,6 +34,8 @@ async function resendOwnRecords(replica: Replica, client: OfficeClient): Promise
             ...item,
             rejection: response.results[index]?.rejection ?? null,
           }))
+          // A record without change ids is the office's placeholder or suggestion, not saved work.
+          .filter((item) => item.changeIds.length > 0)
           .filter((item) => item.rejection !== null && !replica.outbox.findItem(item)),
       ),
     );

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { createShift } from "../../test/factories";
 import { createErrorReply } from "../../test/fakeServer";
@@ -95,6 +95,20 @@ describe("pushing the outbox", () => {
       true,
     ]);
   });
+
+  it("bases an edit after a refused delete on the office's copy, which the row shows", async () => {
+    const { phone, server } = await startPairedPhone();
+    const shift = createShift();
+    await saveAndSync(phone, shift);
+    server.publishRecord("shift", shift, ["office-edit"]);
+    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    await phone.session.records.deleteRecord(shiftEntity, shift.id);
+    await phone.runSync();
+
+    await saveAndSync(phone, { ...shift, note: "Kept" });
+
+    expect(server.receivedItems.at(-1).changeIds).toContain("office-edit");
+  });
 });
 
 describe("pulling changes", () => {
@@ -132,6 +146,19 @@ describe("pulling changes", () => {
     expect(server.receivedItems.filter((item) => item.entity === "shift")).toMatchObject([
       { payload: { note: "Tuesday" } },
     ]);
+  });
+
+  it("shows no refusal after a restore for a record that the worker never saved", async () => {
+    const { phone, server } = await startPairedPhone();
+    const listChanges = server.routes["GET /sync/pull"];
+    server.routes["GET /sync/pull"] = vi
+      .fn(listChanges)
+      .mockReturnValueOnce(createErrorReply(409, "restored"));
+    server.refuseItems({ reason: "forbidden", message: "Forbidden." });
+
+    await phone.runSync();
+
+    expect(phone.session.records.outboxItems.getValue()).toEqual([]);
   });
 });
 
