@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { eq, isNull } from "drizzle-orm";
+import { eq, isNull, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import { type Database, runInTransaction } from "../database/database";
+import { defineStatement } from "../database/statements";
 import { RequestError } from "../http/errors";
 import { getLastSequence } from "./recordVersions";
 import { epochs } from "./tables";
@@ -12,6 +13,18 @@ export const positionSchema = z
   .string()
   .regex(/^[0-9a-f-]{36}:\d{1,15}$/)
   .describe("A point in the office’s history, as `epochId:sequence`.");
+
+const getOpenEpochStatement = defineStatement((database) =>
+  database.select().from(epochs).where(isNull(epochs.lastSequence)).prepare(),
+);
+
+const getEpochStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(epochs)
+    .where(eq(epochs.id, sql.placeholder("epochId")))
+    .prepare(),
+);
 
 /** Closes the current epoch and opens another. It runs at every start and after a restore. */
 export function openEpoch(database: Database): void {
@@ -23,7 +36,7 @@ export function openEpoch(database: Database): void {
 }
 
 export function getPosition(database: Database): string {
-  const epoch = database.select().from(epochs).where(isNull(epochs.lastSequence)).get();
+  const epoch = getOpenEpochStatement(database).get();
   if (!epoch) {
     throw new Error("getPosition requires an open epoch: call openEpoch first");
   }
@@ -36,7 +49,7 @@ export function requireKnownPosition(database: Database, position: string | unde
     return;
   }
   const [epochId = "", sequence] = position.split(":");
-  const epoch = database.select().from(epochs).where(eq(epochs.id, epochId)).get();
+  const epoch = getEpochStatement(database).get({ epochId });
   if (!epoch || Number(sequence) > (epoch.lastSequence ?? getLastSequence(database))) {
     throw new RequestError(409, { code: "restored", message: "The office restored a backup." });
   }
