@@ -126,7 +126,12 @@ export const ENTITY_DRIVERS = {
     createRecord: ({ workerId }) => createBankAccount({ id: workerId }),
     getChanges({ id, label, serialNumber }) {
       const accountNumber = String(serialNumber).padStart(9, "7");
-      return { accountName: label, numberId: id, accountNumber, lastDigits: accountNumber.slice(-4) };
+      return {
+        accountName: label,
+        numberId: id,
+        accountNumber,
+        lastDigits: accountNumber.slice(-4),
+      };
     },
   },
   taxDetails: {

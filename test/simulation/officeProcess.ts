@@ -6,8 +6,6 @@ import path from "node:path";
 import { TEST_PASSWORD } from "../../dev/consoleClient";
 import { HILUX } from "../vehicleFactories";
 
-export const INITIAL_BACKUP_NAME = "initial";
-
 async function createFixtures(callServer) {
   async function saveResource(method, url, payload) {
     const { status, body } = await callServer("requestConsole", { method, url, payload });
@@ -65,6 +63,5 @@ export async function startOfficeProcess() {
 
   await readResult();
   const fixtures = await createFixtures(callServer);
-  await callServer("saveBackup", INITIAL_BACKUP_NAME);
   return { fixtures, callServer, stopProcess };
 }

@@ -78,7 +78,10 @@ export const OWNER_STEPS = {
       reason: "Wrong times",
     };
     const path = `/shifts/${shift?.id}`;
-    if (shift && (await requestConsole(simulation, "PUT", path, correction, ["shiftOverlapping"]))) {
+    if (
+      shift &&
+      (await requestConsole(simulation, "PUT", path, correction, ["shiftOverlapping"]))
+    ) {
       await recordOfficeEdit(simulation, { entity: "shift", entityId: shift.id });
     }
   },
@@ -142,7 +145,8 @@ export const OWNER_STEPS = {
   },
 
   async decideLeave(simulation, { index, isAlternative }) {
-    const isUndecided = ({ entity, record }) => entity === "leaveRequest" && record.status === "sent";
+    const isUndecided = ({ entity, record }) =>
+      entity === "leaveRequest" && record.status === "sent";
     const row = await selectRecord(simulation, index, isUndecided);
     if (row) {
       const decision = { status: isAlternative ? "declined" : "approved", reply: "" };

@@ -80,6 +80,8 @@ export class RecordModel {
     const isAmbiguous = [...this.changes.values()].some((change) => change.saveCount > 1);
     const isJustified = {
       locked: this.office.locks.size > 0,
+      // The owner confirmed a placeholder job before the job's author sent it again.
+      forbidden: this.office.locks.has("confirmation"),
       conflict: isAmbiguous || !this.isBasedOnOfficeValue(value),
     };
     assert(

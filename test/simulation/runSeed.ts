@@ -5,10 +5,11 @@ import fc from "fast-check";
 import { checkFinalState } from "./checkFinalState";
 import { ENVIRONMENT_STEPS } from "./environmentSteps";
 import { waitForPhones } from "./network";
-import { INITIAL_BACKUP_NAME } from "./officeProcess";
+import { startOfficeProcess } from "./officeProcess";
 import { selectItem, Simulation } from "./simulation";
 import { runStep, scenarioArbitrary } from "./steps";
 
+const INITIAL_BACKUP_NAME = "initial";
 /** Longer than any delay for which a phone waits before it retries. */
 const RETRY_PERIOD_MS = 600_000;
 
@@ -43,9 +44,11 @@ function checkLoggedErrors({ phones }) {
 async function runScenario(office, { entityNames, steps }, mutationName) {
   await office.callServer("resetOffice", { backupName: INITIAL_BACKUP_NAME, mutationName });
   const simulation = new Simulation(office);
-  simulation.phones.forEach((phone) => phone.startApp());
+  for (const [index, phone] of simulation.phones.entries()) {
+    await phone.copyPhone(office.initialPhones[index]);
+    phone.startApp();
+  }
   await waitForPhones();
-  await pairPhones(simulation);
   await ENVIRONMENT_STEPS.saveBackup(simulation, { index: 0 });
   for (const step of steps) {
     await runStep(simulation, { ...step, entityName: selectItem(entityNames, step.index) });
@@ -54,6 +57,17 @@ async function runScenario(office, { entityNames, steps }, mutationName) {
   await finishSync(simulation);
   checkLoggedErrors(simulation);
   await checkFinalState(simulation);
+}
+
+/** Starts the office and pairs the phones. Every seed begins from a copy of that state. */
+export async function startPairedOffice() {
+  const office = await startOfficeProcess();
+  const simulation = new Simulation(office);
+  simulation.phones.forEach((phone) => phone.startApp());
+  await waitForPhones();
+  await pairPhones(simulation);
+  await office.callServer("saveBackup", INITIAL_BACKUP_NAME);
+  return { ...office, initialPhones: simulation.phones };
 }
 
 /** Runs the scenario of `seed`. A failure is shrunk, unless `mutationName` makes it expected. */

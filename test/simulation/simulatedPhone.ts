@@ -59,6 +59,13 @@ export class SimulatedPhone {
     return this.appProcess.app?.session;
   }
 
+  async copyPhone(source) {
+    this.pairingId = source.pairingId;
+    for (const [diskName, disk] of Object.entries(source.disks)) {
+      await this.disks[diskName].multiSet(await disk.multiGet(await disk.getAllKeys()));
+    }
+  }
+
   getCurrentTime() {
     const timeMs = Date.parse(this.monotonicClock.getCurrentTime()) + this.clockOffsetMs;
     return new Date(timeMs).toISOString();

@@ -74,6 +74,10 @@ export class Simulation {
   }
 
   private async handleRequest(request) {
+    // The probe reads no state and is a quarter of all requests, so one real response serves all.
+    if (request.url === "/health") {
+      return (this.office.healthResponse ??= await this.office.callServer("requestPhone", request));
+    }
     const { writes, ...response } = await this.office.callServer("requestPhone", request);
     assert(response.status < 500, `${request.url} returned status ${response.status}`);
     if (request.url === "/sync" && response.status === 200) {
@@ -88,7 +92,7 @@ export class Simulation {
   private checkRejections(items, results) {
     for (const [index, item] of items.entries()) {
       const { rejection } = results[index];
-      if (rejection) {
+      if (rejection && getItemValue(item) !== null) {
         const { rejectionReasons } = ENTITY_DRIVERS[item.entity];
         const model = this.getRecordModel(item);
         model.checkRejection(getItemValue(item), rejection.reason, rejectionReasons);

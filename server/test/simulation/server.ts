@@ -58,7 +58,7 @@ const methods = {
     return { status: response.statusCode, body: response.body && response.json() };
   },
 
-  // The console's route also draws a QR code, which takes longer than the rest of a seed.
+  // The console's route also draws a QR code, which no seed needs.
   issuePairingCode: (workerId) => issuePairingCode(context, workerId),
   createJpeg: () => createJpeg(),
   listRecords: () => listRecords(context),
