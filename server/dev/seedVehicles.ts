@@ -29,10 +29,9 @@ function seedLogBooks(context: OfficeContext): void {
   const jobIds = new Map(listJobs(database).map((job) => [job.number, job.id]));
   const getJobId = (jobNumber: string): string => requireRow(jobIds.get(jobNumber), "job");
 
-  for (const [workerIndex, { id: workerId, displayName }] of listWorkers(database).entries()) {
-    const fields = SAMPLE_VEHICLES.find(
-      (_, index) => SAMPLE_WORKERS[index]?.displayName === displayName,
-    );
+  for (const { id: workerId, displayName } of listWorkers(database)) {
+    const workerIndex = SAMPLE_WORKERS.findIndex((worker) => worker.displayName === displayName);
+    const fields = SAMPLE_VEHICLES[workerIndex];
     if (!fields) {
       continue;
     }
