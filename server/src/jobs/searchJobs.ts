@@ -2,12 +2,11 @@ import { and, desc, eq, isNotNull, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
-import { matchWords } from "../database/search";
+import { matchWords, PAGE_SIZE } from "../database/search";
 import type { JobSearch, JobSearchResult } from "./schemas";
 import { countJobs, toJob } from "./store";
 import { jobs } from "./tables";
 
-const PAGE_SIZE = 25;
 const STATUS_CONDITIONS = { open: isNull(jobs.closedAt), closed: isNotNull(jobs.closedAt) };
 const SEARCHABLE_COLUMNS = [
   jobs.number,

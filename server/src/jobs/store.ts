@@ -1,7 +1,8 @@
-import { count, desc, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { desc, eq, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
+import { countRows } from "../database/search";
 import { defineStatement, defineUpsert } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
@@ -65,7 +66,7 @@ export function listJobs(database: Database): JobRow[] {
 }
 
 export function countJobs(database: Database, condition: SQL | undefined): number {
-  return database.select({ value: count() }).from(jobs).where(condition).get()?.value ?? 0;
+  return countRows(database, jobs, condition);
 }
 
 export function saveJob(database: Database, job: JobRow): JobRow {
