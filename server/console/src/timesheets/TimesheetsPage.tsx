@@ -69,8 +69,10 @@ export function TimesheetsPage(): ReactNode {
     groupByWeek(loadedTimesheets)[0]?.weekStartDate ?? getWeekStartDate(date, MONDAY);
   return (
     <>
-      <PageHeader title="Timesheets">
-        <WeekNavigation date={date} weekStartDate={weekStartDate} onChange={setDate} />
+      <PageHeader
+        title="Timesheets"
+        status={<WeekNavigation date={date} weekStartDate={weekStartDate} onChange={setDate} />}
+      >
         {loadedTimesheets.length > 0 && (
           <Button
             variant="default"

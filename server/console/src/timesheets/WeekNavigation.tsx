@@ -17,15 +17,11 @@ interface WeekNavigationProps {
   onChange: (date: LocalDate) => void;
 }
 
+/** The arrows keep their position as the week changes, so they can be clicked repeatedly. */
 export function WeekNavigation({ date, weekStartDate, onChange }: WeekNavigationProps): ReactNode {
   const today = getLocalDate(new Date());
   return (
     <>
-      {!listWeekDates(weekStartDate).includes(today) && (
-        <Button variant="subtle" onClick={() => onChange(today)}>
-          This week
-        </Button>
-      )}
       <Group gap={0} wrap="nowrap" bg="var(--color-raised)" bdrs="xl">
         <ActionIcon
           variant="default"
@@ -37,7 +33,7 @@ export function WeekNavigation({ date, weekStartDate, onChange }: WeekNavigation
         >
           <CaretLeftIcon size={18} weight="bold" />
         </ActionIcon>
-        <Text aria-live="polite" fw={700} miw={124} ta="center">
+        <Text aria-live="polite" fw={700} miw="11rem" ta="center">
           {formatWeek(weekStartDate)}
         </Text>
         <ActionIcon
@@ -51,6 +47,11 @@ export function WeekNavigation({ date, weekStartDate, onChange }: WeekNavigation
           <CaretRightIcon size={18} weight="bold" />
         </ActionIcon>
       </Group>
+      {!listWeekDates(weekStartDate).includes(today) && (
+        <Button variant="subtle" px="sm" onClick={() => onChange(today)}>
+          This week
+        </Button>
+      )}
     </>
   );
 }

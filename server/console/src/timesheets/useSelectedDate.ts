@@ -6,5 +6,11 @@ import { z } from "zod/mini";
 export function useSelectedDate(): [LocalDate, (date: LocalDate) => void] {
   const [searchParams, setSearchParams] = useSearchParams();
   const selectedDate = z.iso.date().safeParse(searchParams.get("date")).data;
-  return [selectedDate ?? getLocalDate(new Date()), (date) => setSearchParams({ date })];
+
+  function setDate(date: LocalDate): void {
+    // Without flushSync, a second click on a week arrow would step from the previous render's date.
+    setSearchParams({ date }, { flushSync: true });
+  }
+
+  return [selectedDate ?? getLocalDate(new Date()), setDate];
 }
