@@ -105,7 +105,7 @@ test("vehicles in the office", async ({ consoleClient, consolePage: page, phoneP
 
   await pressButton(phonePage, "Save with note");
   await page.getByText("Readings", { exact: true }).click();
-  await page.getByAltText("Photo of the odometer").waitFor();
+  await page.getByAltText("Photo of Odometer").waitFor();
   await captureConsole(page, "odometer-readings");
   await pressButton(page, "Correct 12 km");
   await captureConsole(page, "odometer-reading-form");

@@ -1,11 +1,10 @@
-import { Anchor, Group, Image, Table, Text } from "@mantine/core";
+import { Group, Image, Table, Text } from "@mantine/core";
 import { CopyIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
-import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
-import rowClasses from "../jobs/JobTable.module.css";
 import { formatDate } from "../ui/formats";
+import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";
 import { formatBillAmount } from "./billLabels";
@@ -15,7 +14,7 @@ type ListedBill = Schemas["BillSearchResult"]["bills"][number];
 
 function BillRow({ bill }: { bill: ListedBill }): ReactNode {
   return (
-    <Table.Tr className={rowClasses.row}>
+    <LinkRow>
       <Table.Th scope="row">
         <Group gap="sm" wrap="nowrap">
           <Image
@@ -29,9 +28,9 @@ function BillRow({ bill }: { bill: ListedBill }): ReactNode {
             flex="none"
           />
           <div>
-            <Anchor component={Link} to={`/bills/${bill.id}`} fw={700} className={rowClasses.link}>
+            <RowAnchor to={`/bills/${bill.id}`}>
               {bill.supplierName || "Supplier not read"}
-            </Anchor>
+            </RowAnchor>
             <Text size="sm" c="dimmed">
               {bill.invoiceNumber}
             </Text>
@@ -58,7 +57,7 @@ function BillRow({ bill }: { bill: ListedBill }): ReactNode {
       <Table.Td ta="right" fw={700}>
         {formatBillAmount(bill, bill.totalCents)}
       </Table.Td>
-    </Table.Tr>
+    </LinkRow>
   );
 }
 

@@ -27,6 +27,7 @@ const STATUS_OPTIONS = [
 const EMPTY_STATES = {
   draft: {
     icon: CheckCircleIcon,
+    tone: "success",
     title: "No bills to check",
     message:
       "When a worker scans a docket or sends a PDF from the Capture tab, it appears here as a draft.",
@@ -46,12 +47,11 @@ const EMPTY_STATES = {
     title: "No bills match",
     message: "Check the spelling, or look under another status.",
   },
-};
+} as const;
 
 export function BillsPage(): ReactNode {
-  const { text, page, searchParams, updateParams } = useListParams();
-  const status =
-    STATUS_OPTIONS.find(({ value }) => value === searchParams.get("status"))?.value ?? "draft";
+  const { text, status: requestedStatus, page, updateFilter, setPage } = useListParams();
+  const status = STATUS_OPTIONS.find(({ value }) => value === requestedStatus)?.value ?? "draft";
   const billsQuery = api.useQuery(
     "get",
     "/api/bills",
@@ -64,15 +64,15 @@ export function BillsPage(): ReactNode {
         <ExportBillsButton />
       </PageHeader>
       <Group gap="sm" data-print="hidden">
-        <ListSearchInput
-          label="Search bills"
-          placeholder="Search by supplier, invoice number or ABN"
-        />
         <SegmentedControl
           aria-label="Bill status"
           data={[...STATUS_OPTIONS]}
           value={status}
-          onChange={(value) => updateParams({ status: value })}
+          onChange={(value) => updateFilter({ status: value })}
+        />
+        <ListSearchInput
+          label="Search bills"
+          placeholder="Search by supplier, invoice number or ABN"
         />
       </Group>
       <QueryBoundary query={billsQuery}>
@@ -82,11 +82,7 @@ export function BillsPage(): ReactNode {
           ) : (
             <>
               <BillTable bills={bills} />
-              <PageFooter
-                noun="bill"
-                pageInfo={pageInfo}
-                onPageChange={(nextPage) => updateParams({ page: String(nextPage) })}
-              />
+              <PageFooter noun="bill" pageInfo={pageInfo} onPageChange={setPage} />
             </>
           )
         }

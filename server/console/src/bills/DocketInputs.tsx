@@ -3,10 +3,10 @@ import type { UseFormReturnType } from "@mantine/form";
 import { CheckCircleIcon } from "@phosphor-icons/react";
 import { isValidAbn } from "@utebook/domain/abn";
 import { removeSeparators } from "@utebook/domain/bankAccount";
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 
 import { JobSelect } from "../jobs/JobSelect";
+import { DateInput } from "../ui/DateInput";
 import { MoneyInput } from "../ui/MoneyInput";
 import type { BillFormValues } from "./billFormValues";
 import classes from "./DocketInputs.module.css";
@@ -45,9 +45,6 @@ export function DocketInputs({
     }
   }
 
-  // A date input orders day and month by the browser's locale, which may not be the docket's.
-  const { invoiceDate } = form.values;
-  const spelledDate = invoiceDate && dayjs(invoiceDate).format("D MMMM YYYY");
   return (
     <>
       <TextInput label="Supplier" {...getFieldProps("supplierName")} />
@@ -59,10 +56,9 @@ export function DocketInputs({
           {...getFieldProps("abn")}
         />
         <TextInput label="Invoice number" {...getFieldProps("invoiceNumber")} />
-        <TextInput
+        <DateInput
           label="Date"
-          type="date"
-          description={spelledDate}
+
           {...getFieldProps("invoiceDate")}
         />
         <JobSelect

@@ -1,4 +1,4 @@
-import { Button, Stack } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { BookOpenIcon, UploadSimpleIcon } from "@phosphor-icons/react";
 import { type ReactNode, useState } from "react";
 
@@ -7,8 +7,7 @@ import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
-import { RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { RowSection } from "../ui/RowSection";
 import { ManualItems } from "./ManualItems";
 import { PriceListRow } from "./PriceListRow";
 import { UploadModal } from "./UploadModal";
@@ -20,18 +19,12 @@ interface PriceListSectionProps {
 }
 
 function PriceListSection({ label, priceLists, onUpdate }: PriceListSectionProps): ReactNode {
-  if (priceLists.length === 0) {
-    return null;
-  }
   return (
-    <Stack gap={8}>
-      <SectionLabel>{label}</SectionLabel>
-      <RowGroup label={label}>
-        {priceLists.map((priceList) => (
-          <PriceListRow key={priceList.importId} priceList={priceList} onUpdate={onUpdate} />
-        ))}
-      </RowGroup>
-    </Stack>
+    <RowSection label={label}>
+      {priceLists.map((priceList) => (
+        <PriceListRow key={priceList.importId} priceList={priceList} onUpdate={onUpdate} />
+      ))}
+    </RowSection>
   );
 }
 

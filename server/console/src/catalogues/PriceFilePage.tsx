@@ -10,7 +10,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { formatCount, formatRelativeTime, joinDetails } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";
-import { QueryBoundary } from "../ui/QueryBoundary";
+import { RecordBoundary } from "../ui/RecordBoundary";
 import { StatTile } from "../ui/StatTile";
 import { DiscardButton } from "./DiscardButton";
 import { ImportStatusChip } from "./ImportStatusChip";
@@ -95,7 +95,7 @@ export function PriceFilePage(): ReactNode {
     { refetchInterval: ({ state }) => state.data?.status === "queued" && PROGRESS_INTERVAL_MS },
   );
   return (
-    <QueryBoundary query={importQuery}>
+    <RecordBoundary query={importQuery}>
       {(priceFile) =>
         priceFile.status === "uploaded" ? (
           <PreviewStep key={priceFile.id} priceFile={priceFile} />
@@ -103,6 +103,6 @@ export function PriceFilePage(): ReactNode {
           <ResultStep priceFile={priceFile} />
         )
       }
-    </QueryBoundary>
+    </RecordBoundary>
   );
 }

@@ -8,11 +8,11 @@ export function usePagedItems<TItem>(items: TItem[]): {
   pageItems: TItem[];
   paginationProps: PaginationProps;
 } {
-  const [chosenPage, onChange] = useState(1);
+  const [requestedPage, onChange] = useState(1);
   const total = Math.max(1, Math.ceil(items.length / PAGE_SIZE));
-  const value = Math.min(chosenPage, total);
+  const value = Math.min(requestedPage, total);
   return {
     pageItems: items.slice((value - 1) * PAGE_SIZE, value * PAGE_SIZE),
-    paginationProps: { total, value, onChange, hideWithOnePage: true },
+    paginationProps: { total, value, onChange },
   };
 }

@@ -27,7 +27,7 @@ const NO_MATCH_STATE = {
 };
 
 export function ContactsPage(): ReactNode {
-  const { text, page, updateParams } = useListParams();
+  const { text, page, setPage } = useListParams();
   const contactsQuery = api.useQuery(
     "get",
     "/api/contacts",
@@ -51,11 +51,7 @@ export function ContactsPage(): ReactNode {
           ) : (
             <>
               <ContactTable contacts={contacts} onEdit={setEditedContact} />
-              <PageFooter
-                noun="contact"
-                pageInfo={pageInfo}
-                onPageChange={(nextPage) => updateParams({ page: String(nextPage) })}
-              />
+              <PageFooter noun="contact" pageInfo={pageInfo} onPageChange={setPage} />
             </>
           )
         }

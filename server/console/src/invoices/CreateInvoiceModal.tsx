@@ -8,6 +8,7 @@ import { Link, useNavigate } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { DateInput } from "../ui/DateInput";
 import { formatCount } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
@@ -63,7 +64,7 @@ export function CreateInvoiceModal({
       <TextInput label="Bill to" data-autofocus {...form.getInputProps("buyerName")} />
       <Textarea label="Billing address" rows={2} {...form.getInputProps("buyerAddress")} />
       <SimpleGrid cols={2}>
-        <TextInput label="Invoice date" type="date" {...form.getInputProps("issueDate")} />
+        <DateInput label="Invoice date" {...form.getInputProps("issueDate")} />
         <TextInput label="Their reference (optional)" {...form.getInputProps("reference")} />
       </SimpleGrid>
       <ReviewedLines lines={reviewedLines} />

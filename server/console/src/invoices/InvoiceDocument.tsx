@@ -2,20 +2,15 @@ import { Divider, Group, Stack, Text, Title } from "@mantine/core";
 import { formatAbn } from "@utebook/domain/abn";
 import { formatBsb } from "@utebook/domain/bankAccount";
 import { formatCents } from "@utebook/domain/money";
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
+import { joinDetails, formatLongDate } from "../ui/formats";
 import classes from "./InvoiceDocument.module.css";
 import { InvoiceLineTable } from "./InvoiceLineTable";
 
 interface InvoiceProps {
   invoice: Schemas["Invoice"];
-}
-
-function formatFullDate(date: string): string {
-  return dayjs(date).format("D MMMM YYYY");
 }
 
 /** A label and its value on one line. An empty value prints nothing. */
@@ -60,8 +55,8 @@ function InvoiceHeading({ invoice }: InvoiceProps): ReactNode {
           Tax invoice
         </Title>
         <Field label="Number" value={String(invoice.number)} />
-        <Field label="Date" value={formatFullDate(invoice.issueDate)} />
-        <Field label="Due" value={formatFullDate(invoice.dueDate)} />
+        <Field label="Date" value={formatLongDate(invoice.issueDate)} />
+        <Field label="Due" value={formatLongDate(invoice.dueDate)} />
         <Field label="Your reference" value={invoice.reference} />
       </div>
       <Section title="Bill to">
@@ -115,7 +110,7 @@ export function InvoiceDocument({ invoice }: InvoiceProps): ReactNode {
     <article className={classes.document}>
       {invoice.voidedAt !== null && (
         <p className={classes.voidStamp}>
-          VOID. This invoice was cancelled on {formatFullDate(invoice.voidedAt)}. Don’t pay it.
+          VOID. This invoice was cancelled on {formatLongDate(invoice.voidedAt)}. Don’t pay it.
         </p>
       )}
       <InvoiceHeading invoice={invoice} />

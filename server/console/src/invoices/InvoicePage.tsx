@@ -7,10 +7,9 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
 import { joinDetails } from "../ui/formats";
-import { NotFoundPage } from "../ui/NotFoundPage";
 import { showError } from "../ui/notifications";
 import { PageHeader } from "../ui/PageHeader";
-import { QueryBoundary } from "../ui/QueryBoundary";
+import { RecordBoundary } from "../ui/RecordBoundary";
 import { InvoiceDocument } from "./InvoiceDocument";
 import { InvoiceStatusChip } from "./InvoiceStatusChip";
 
@@ -68,12 +67,9 @@ function InvoiceContent({ invoice }: { invoice: Schemas["Invoice"] }): ReactNode
 export function InvoicePage(): ReactNode {
   const { id = "" } = useParams();
   const invoiceQuery = api.useQuery("get", "/api/invoices/{id}", { params: { path: { id } } });
-  if (invoiceQuery.error?.code === "notFound" || invoiceQuery.error?.code === "invalidInput") {
-    return <NotFoundPage />;
-  }
   return (
-    <QueryBoundary query={invoiceQuery}>
+    <RecordBoundary query={invoiceQuery}>
       {(invoice) => <InvoiceContent invoice={invoice} />}
-    </QueryBoundary>
+    </RecordBoundary>
   );
 }

@@ -1,22 +1,23 @@
-import { Button, Group, SegmentedControl, TextInput } from "@mantine/core";
+import { Button, Group, SegmentedControl } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { DownloadSimpleIcon, MagnifyingGlassIcon } from "@phosphor-icons/react";
-import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
+import { DownloadSimpleIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
+import { ListSearchInput } from "../ui/ListSearchInput";
 import { PageHeader } from "../ui/PageHeader";
+import { useListParams } from "../ui/useListParams";
 import { IssuedInvoices } from "./IssuedInvoices";
 import { ReadyJobs } from "./ReadyJobs";
-import { useInvoiceFilter } from "./useInvoiceFilter";
 import { XeroExportModal } from "./XeroExportModal";
 
-const VIEW_OPTIONS = [
+const STATUS_OPTIONS = [
   { value: "ready", label: "Ready to invoice" },
   { value: "issued", label: "Issued" },
 ];
 
 export function InvoicesPage(): ReactNode {
-  const [filter, updateFilter] = useInvoiceFilter();
+  const { status: requestedStatus, updateFilter } = useListParams();
+  const status = requestedStatus === "issued" ? "issued" : "ready";
   const [isExporting, exportModal] = useDisclosure();
   return (
     <>
@@ -31,29 +32,19 @@ export function InvoicesPage(): ReactNode {
       </PageHeader>
       <Group gap="sm" mih={44} data-print="hidden">
         <SegmentedControl
-          aria-label="View"
-          data={VIEW_OPTIONS}
-          value={filter.view}
-          onChange={(value) => updateFilter({ view: value === "issued" ? "issued" : "ready" })}
+          aria-label="Invoice status"
+          data={STATUS_OPTIONS}
+          value={status}
+          onChange={(value) => updateFilter({ status: value })}
         />
-        {filter.view === "issued" && (
-          <TextInput
-            type="search"
-            aria-label="Search invoices"
+        {status === "issued" && (
+          <ListSearchInput
+            label="Search invoices"
             placeholder="Search by number, customer, job or reference"
-            flex="1 1 16rem"
-            maxLength={MAX_DESCRIPTION_LENGTH}
-            leftSection={<MagnifyingGlassIcon />}
-            value={filter.text}
-            onChange={(event) => updateFilter({ text: event.currentTarget.value })}
           />
         )}
       </Group>
-      {filter.view === "issued" ? (
-        <IssuedInvoices filter={filter} onFilterChange={updateFilter} />
-      ) : (
-        <ReadyJobs page={filter.page} onPageChange={(page) => updateFilter({ page })} />
-      )}
+      {status === "issued" ? <IssuedInvoices /> : <ReadyJobs />}
       {isExporting && <XeroExportModal onClose={exportModal.close} />}
     </>
   );

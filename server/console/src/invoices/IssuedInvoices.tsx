@@ -1,42 +1,37 @@
-import { Anchor, Button, Table } from "@mantine/core";
+import { Button, Table } from "@mantine/core";
 import { FileTextIcon, MagnifyingGlassIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { Link } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import rowClasses from "../jobs/JobTable.module.css";
 import { EmptyState } from "../ui/EmptyState";
 import { formatDate } from "../ui/formats";
+import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { PageFooter } from "../ui/PageFooter";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { TableCard } from "../ui/TableCard";
+import { useListParams } from "../ui/useListParams";
 import { InvoiceAmount } from "./InvoiceAmount";
 import { InvoiceStatusChip } from "./InvoiceStatusChip";
-import type { InvoiceFilter } from "./useInvoiceFilter";
 
-interface IssuedInvoicesProps {
-  filter: InvoiceFilter;
-  onFilterChange: (changes: Partial<InvoiceFilter>) => void;
-}
-
-function NoInvoicesState({ filter, onFilterChange }: IssuedInvoicesProps): ReactNode {
-  return filter.text.trim() === "" ? (
+function NoInvoicesState(): ReactNode {
+  const { text, updateFilter } = useListParams();
+  return text.trim() === "" ? (
     <EmptyState
       icon={FileTextIcon}
       title="No invoices yet"
       message="Open a job, tick its hours and materials, and create an invoice."
     >
-      <Button onClick={() => onFilterChange({ view: "ready" })}>See what’s ready</Button>
+      <Button onClick={() => updateFilter({ status: "ready" })}>See what’s ready</Button>
     </EmptyState>
   ) : (
     <EmptyState
       icon={MagnifyingGlassIcon}
       title="No invoices match"
-      message={`Nothing was found for “${filter.text}”.`}
+      message={`Nothing was found for “${text}”.`}
     >
-      <Button variant="default" onClick={() => onFilterChange({ text: "" })}>
+      <Button variant="default" onClick={() => updateFilter({ text: "" })}>
         Clear search
       </Button>
     </EmptyState>
@@ -45,17 +40,11 @@ function NoInvoicesState({ filter, onFilterChange }: IssuedInvoicesProps): React
 
 function InvoiceRow({ invoice }: { invoice: Schemas["InvoiceSummary"] }): ReactNode {
   return (
-    <Table.Tr className={rowClasses.row}>
+    <LinkRow>
       <Table.Th scope="row">
-        <Anchor
-          component={Link}
-          to={`/invoices/${invoice.id}`}
-          aria-label={`Invoice ${invoice.number}`}
-          fw={700}
-          className={rowClasses.link}
-        >
+        <RowAnchor to={`/invoices/${invoice.id}`} aria-label={`Invoice ${invoice.number}`}>
           {invoice.number}
-        </Anchor>
+        </RowAnchor>
       </Table.Th>
       <Table.Td fw={600}>{invoice.buyerName}</Table.Td>
       <Table.Td c="dimmed">{invoice.jobNumber}</Table.Td>
@@ -67,23 +56,23 @@ function InvoiceRow({ invoice }: { invoice: Schemas["InvoiceSummary"] }): ReactN
       <Table.Td ta="right">
         <InvoiceAmount invoice={invoice} />
       </Table.Td>
-    </Table.Tr>
+    </LinkRow>
   );
 }
 
-export function IssuedInvoices({ filter, onFilterChange }: IssuedInvoicesProps): ReactNode {
-  const query = { text: filter.text, page: filter.page };
+export function IssuedInvoices(): ReactNode {
+  const { text, page, setPage } = useListParams();
   const invoicesQuery = api.useQuery(
     "get",
     "/api/invoices",
-    { params: { query } },
+    { params: { query: { text, page } } },
     { placeholderData: keepPreviousData },
   );
   return (
     <QueryBoundary query={invoicesQuery}>
       {({ invoices, ...pageInfo }) =>
         invoices.length === 0 ? (
-          <NoInvoicesState filter={filter} onFilterChange={onFilterChange} />
+          <NoInvoicesState />
         ) : (
           <>
             <TableCard label="Invoices" minWidth={880}>
@@ -104,11 +93,7 @@ export function IssuedInvoices({ filter, onFilterChange }: IssuedInvoicesProps):
                 ))}
               </Table.Tbody>
             </TableCard>
-            <PageFooter
-              pageInfo={pageInfo}
-              noun="invoice"
-              onPageChange={(page) => onFilterChange({ page })}
-            />
+            <PageFooter pageInfo={pageInfo} noun="invoice" onPageChange={setPage} />
           </>
         )
       }

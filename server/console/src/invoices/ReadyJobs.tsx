@@ -1,4 +1,4 @@
-import { Anchor, Button, Group, Table, Text } from "@mantine/core";
+import { Button, Group, Table, Text } from "@mantine/core";
 import { CheckCircleIcon, TagIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import { formatHours } from "@utebook/domain/hours";
@@ -9,27 +9,21 @@ import { Link } from "react-router";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { JobStatusChip } from "../jobs/JobStatusChip";
-import rowClasses from "../jobs/JobTable.module.css";
 import { EmptyState } from "../ui/EmptyState";
 import { formatCount, joinDetails } from "../ui/formats";
+import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { PageFooter } from "../ui/PageFooter";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";
-
-interface ReadyJobsProps {
-  page: number;
-  onPageChange: (page: number) => void;
-}
+import { useListParams } from "../ui/useListParams";
 
 function ReadyJobRow({ readyJob }: { readyJob: Schemas["ReadyJob"] }): ReactNode {
   const { job, centihours, materialCount, unpricedCount, totalCents } = readyJob;
   return (
-    <Table.Tr className={rowClasses.row}>
+    <LinkRow>
       <Table.Th scope="row">
-        <Anchor component={Link} to={`/jobs/${job.id}`} fw={700} className={rowClasses.link}>
-          {job.customerName}
-        </Anchor>
+        <RowAnchor to={`/jobs/${job.id}`}>{job.customerName}</RowAnchor>
         <Text size="sm" c="dimmed">
           {joinDetails(job.number, job.siteSuburb)}
         </Text>
@@ -53,11 +47,12 @@ function ReadyJobRow({ readyJob }: { readyJob: Schemas["ReadyJob"] }): ReactNode
           <Text fw={700}>{formatCents(totalCents)}</Text>
         )}
       </Table.Td>
-    </Table.Tr>
+    </LinkRow>
   );
 }
 
-export function ReadyJobs({ page, onPageChange }: ReadyJobsProps): ReactNode {
+export function ReadyJobs(): ReactNode {
+  const { page, setPage } = useListParams();
   const jobsQuery = api.useQuery(
     "get",
     "/api/ready-jobs",
@@ -96,7 +91,7 @@ export function ReadyJobs({ page, onPageChange }: ReadyJobsProps): ReactNode {
                 ))}
               </Table.Tbody>
             </TableCard>
-            <PageFooter pageInfo={pageInfo} noun="job" onPageChange={onPageChange} />
+            <PageFooter pageInfo={pageInfo} noun="job" onPageChange={setPage} />
           </>
         )
       }

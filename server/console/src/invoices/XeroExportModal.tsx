@@ -1,4 +1,4 @@
-import { Button, Group, Modal, SimpleGrid, Stack, Text, TextInput } from "@mantine/core";
+import { Button, Group, Modal, SimpleGrid, Stack, Text } from "@mantine/core";
 import { useInputState } from "@mantine/hooks";
 import { DownloadSimpleIcon } from "@phosphor-icons/react";
 import { getLocalDate } from "@utebook/domain/localDate";
@@ -6,6 +6,7 @@ import dayjs from "dayjs";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
+import { DateInput } from "../ui/DateInput";
 import { formatCount } from "../ui/formats";
 import { useFocusRestore } from "../ui/useFocusRestore";
 
@@ -26,14 +27,8 @@ export function XeroExportModal({ onClose }: { onClose: () => void }): ReactNode
           invoices are left out.
         </Text>
         <SimpleGrid cols={2}>
-          <TextInput
-            label="From"
-            type="date"
-            data-autofocus
-            value={fromDate}
-            onChange={setFromDate}
-          />
-          <TextInput label="To" type="date" value={toDate} onChange={setToDate} />
+          <DateInput label="From" data-autofocus value={fromDate} onChange={setFromDate} />
+          <DateInput label="To" value={toDate} onChange={setToDate} />
         </SimpleGrid>
         <Group justify="space-between" mt={8}>
           <Text role="status" size="sm" c="dimmed" flex={1}>

@@ -49,6 +49,7 @@ export function JobFormModal({ job, onClose }: JobFormModalProps): ReactNode {
         />
         <DistanceInput
           label="Distance from depot (km)"
+          description="One way, for the log book."
           {...form.getInputProps("distanceFromDepotMetres")}
         />
       </SimpleGrid>

@@ -5,10 +5,9 @@ import { Navigate, useParams } from "react-router";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { joinDetails } from "../ui/formats";
-import { NotFoundPage } from "../ui/NotFoundPage";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";
-import { QueryBoundary } from "../ui/QueryBoundary";
+import { RecordBoundary } from "../ui/RecordBoundary";
 import { ConfirmedJobActions } from "./ConfirmedJobActions";
 import { JobAuthor } from "./JobAuthor";
 import { JobBilling } from "./JobBilling";
@@ -46,10 +45,9 @@ function JobContent({ billing }: { billing: Schemas["JobBilling"] }): ReactNode 
 export function JobPage(): ReactNode {
   const { id = "" } = useParams();
   const jobQuery = api.useQuery("get", "/api/jobs/{id}/billing", { params: { path: { id } } });
-  if (jobQuery.error?.code === "notFound" || jobQuery.error?.code === "invalidInput") {
-    return <NotFoundPage />;
-  }
   return (
-    <QueryBoundary query={jobQuery}>{(billing) => <JobContent billing={billing} />}</QueryBoundary>
+    <RecordBoundary query={jobQuery}>
+      {(billing) => <JobContent billing={billing} />}
+    </RecordBoundary>
   );
 }

@@ -1,24 +1,21 @@
-import { Anchor, Group, Table, Text } from "@mantine/core";
+import { Group, Table, Text } from "@mantine/core";
 import { ProhibitIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
-import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
+import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";
 import { JobAuthor } from "./JobAuthor";
 import { JobStatusChip } from "./JobStatusChip";
-import classes from "./JobTable.module.css";
 import { ProvisionalJobActions } from "./ProvisionalJobActions";
 
 function JobRow({ job }: { job: Schemas["Job"] }): ReactNode {
   return (
-    <Table.Tr className={classes.row} mod={{ provisional: job.isProvisional }}>
+    <LinkRow isFlagged={job.isProvisional}>
       <Table.Td c="dimmed">{job.isProvisional ? <JobStatusChip job={job} /> : job.number}</Table.Td>
       <Table.Th scope="row">
-        <Anchor component={Link} to={`/jobs/${job.id}`} fw={700} className={classes.link}>
-          {job.customerName}
-        </Anchor>
+        <RowAnchor to={`/jobs/${job.id}`}>{job.customerName}</RowAnchor>
       </Table.Th>
       <Table.Td>{job.siteSuburb}</Table.Td>
       <Table.Td>
@@ -32,7 +29,7 @@ function JobRow({ job }: { job: Schemas["Job"] }): ReactNode {
           )}
         </Group>
       </Table.Td>
-    </Table.Tr>
+    </LinkRow>
   );
 }
 

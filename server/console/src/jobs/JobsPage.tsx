@@ -1,18 +1,18 @@
-import { Button, Group, SegmentedControl, TextInput } from "@mantine/core";
+import { Button, Group, SegmentedControl } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { MagnifyingGlassIcon, PlusIcon } from "@phosphor-icons/react";
-import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
+import { PlusIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
+import { ListSearchInput } from "../ui/ListSearchInput";
 import { PageFooter } from "../ui/PageFooter";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
+import { useListParams } from "../ui/useListParams";
 import { JobFormModal } from "./JobFormModal";
 import { JobTable } from "./JobTable";
 import { NoJobsState } from "./NoJobsState";
 import { NoMatchingJobsState } from "./NoMatchingJobsState";
 import { useHasOnlyDefaultJobs, useJobSearch } from "./queries";
-import { useJobFilter } from "./useJobFilter";
 
 const STATUS_OPTIONS = [
   { value: "open", label: "Open" },
@@ -20,8 +20,9 @@ const STATUS_OPTIONS = [
 ];
 
 export function JobsPage(): ReactNode {
-  const [filter, updateFilter] = useJobFilter();
-  const searchQuery = useJobSearch(filter);
+  const { text, status: requestedStatus, page, updateFilter, setPage } = useListParams();
+  const status = requestedStatus === "closed" ? "closed" : "open";
+  const searchQuery = useJobSearch({ text, status, page });
   const hasOnlyDefaultJobs = useHasOnlyDefaultJobs();
   const [isAdding, addModal] = useDisclosure();
   return (
@@ -32,35 +33,25 @@ export function JobsPage(): ReactNode {
         </Button>
       </PageHeader>
       <Group gap="sm" data-print="hidden">
-        <TextInput
-          type="search"
-          aria-label="Search jobs"
-          placeholder="Search by number, customer, site or description"
-          flex="1 1 16rem"
-          maxLength={MAX_DESCRIPTION_LENGTH}
-          leftSection={<MagnifyingGlassIcon />}
-          value={filter.text}
-          onChange={(event) => updateFilter({ text: event.currentTarget.value })}
-        />
         <SegmentedControl
           aria-label="Job status"
           data={STATUS_OPTIONS}
-          value={filter.status}
-          onChange={(value) => updateFilter({ status: value === "closed" ? "closed" : "open" })}
+          value={status}
+          onChange={(value) => updateFilter({ status: value })}
+        />
+        <ListSearchInput
+          label="Search jobs"
+          placeholder="Search by number, customer, site or description"
         />
       </Group>
       <QueryBoundary query={searchQuery}>
         {({ jobs, ...pageInfo }) =>
           jobs.length === 0 ? (
-            <NoMatchingJobsState filter={filter} onFilterChange={updateFilter} />
+            <NoMatchingJobsState status={status} />
           ) : (
             <>
               <JobTable jobs={jobs} />
-              <PageFooter
-                pageInfo={pageInfo}
-                noun="job"
-                onPageChange={(page) => updateFilter({ page })}
-              />
+              <PageFooter pageInfo={pageInfo} noun="job" onPageChange={setPage} />
               {hasOnlyDefaultJobs && <NoJobsState />}
             </>
           )

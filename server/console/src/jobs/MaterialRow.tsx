@@ -6,9 +6,9 @@ import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { formatDate, joinDetails } from "../ui/formats";
+import { PhotoThumbnail } from "../ui/PhotoThumbnail";
 import { getToneProps } from "../ui/theme";
 import { BillingRow } from "./BillingRow";
-import { MaterialPhoto } from "./MaterialPhoto";
 import { MaterialPriceModal } from "./MaterialPriceModal";
 import type { LineSelection } from "./useLineSelection";
 
@@ -34,7 +34,7 @@ export function MaterialRow({ item, selection }: MaterialRowProps): ReactNode {
       subtitle={subtitle}
       menuItems={<Menu.Item onClick={priceModal.open}>Edit</Menu.Item>}
     >
-      {photoUrl !== null && <MaterialPhoto url={photoUrl} description={line.description} />}
+      {photoUrl !== null && <PhotoThumbnail url={photoUrl} description={line.description} />}
       {item.status === "unpriced" && (
         <Button
           size="sm"

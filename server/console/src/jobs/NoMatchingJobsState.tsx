@@ -2,29 +2,23 @@ import { Button } from "@mantine/core";
 import { MagnifyingGlassIcon, WrenchIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
+import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
-import type { JobFilter } from "./useJobFilter";
+import { useListParams } from "../ui/useListParams";
 
-interface NoMatchingJobsStateProps {
-  filter: JobFilter;
-  onFilterChange: (changes: Partial<JobFilter>) => void;
-}
-
-export function NoMatchingJobsState({
-  filter,
-  onFilterChange,
-}: NoMatchingJobsStateProps): ReactNode {
-  const otherStatus = filter.status === "open" ? "closed" : "open";
+export function NoMatchingJobsState({ status }: Pick<Schemas["Job"], "status">): ReactNode {
+  const { text, updateFilter } = useListParams();
+  const otherStatus = status === "open" ? "closed" : "open";
   const action = (
-    <Button variant="default" onClick={() => onFilterChange({ status: otherStatus })}>
+    <Button variant="default" onClick={() => updateFilter({ status: otherStatus })}>
       Look in {otherStatus} jobs
     </Button>
   );
-  if (filter.text.trim() === "") {
+  if (text.trim() === "") {
     return (
       <EmptyState
         icon={WrenchIcon}
-        title={`No ${filter.status} jobs`}
+        title={`No ${status} jobs`}
         message="Workers can clock on to a job until you close it."
       >
         {action}
@@ -34,8 +28,8 @@ export function NoMatchingJobsState({
   return (
     <EmptyState
       icon={MagnifyingGlassIcon}
-      title={`No ${filter.status} jobs match`}
-      message={`Nothing was found for “${filter.text}”. Check the spelling or try fewer words.`}
+      title={`No ${status} jobs match`}
+      message={`Nothing was found for “${text}”. Check the spelling or try fewer words.`}
     >
       {action}
     </EmptyState>

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { DateInput } from "../ui/DateInput";
 import { FormModal } from "../ui/FormModal";
 import {
   type BalanceCell,
@@ -103,8 +104,7 @@ export function BalancesModal({ workers, onClose }: BalancesModalProps): ReactNo
           ))}
         </Table.Tbody>
       </Table>
-      <TextInput
-        type="date"
+      <DateInput
         label="As of"
         description="Applies to the balances that you change."
         {...form.getInputProps("asOf")}

@@ -83,7 +83,7 @@ export function ClosedRequests(): ReactNode {
                 />
               ))}
             </RowGroup>
-            <Pagination ml="auto" total={pageCount} value={page} onChange={setPage} />
+            <Pagination total={pageCount} value={page} onChange={setPage} />
             {decision && <DecisionModal {...decision} onClose={() => setDecision(null)} />}
           </Stack>
         )

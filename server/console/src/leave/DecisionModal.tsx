@@ -5,25 +5,31 @@ import type { ReactNode } from "react";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { FormModal } from "../ui/FormModal";
+import { showSuccess } from "../ui/notifications";
 import { useWorkerName } from "../workers/useWorkerName";
 import { describeRequest } from "./describeRequest";
+import { useBalanceLookup } from "./queries";
 
 const DECISION_TEXTS = {
   approved: {
     title: "Approve this request?",
     submitLabel: "Approve",
     effect: "The hours come off the balance now.",
+    effectWithoutBalance: "No balance is set for this leave, so no hours come off.",
   },
   declined: {
     title: "Decline this request?",
     submitLabel: "Decline",
     effect: "The balance stays as it is.",
+    effectWithoutBalance: "",
   },
   cancelled: {
     title: "Cancel this leave?",
     submitLabel: "Cancel the leave",
     effect:
       "The hours go back on the balance. If you have already exported them, correct your payroll software too.",
+    effectWithoutBalance:
+      "If you have already exported the hours, correct your payroll software too.",
   },
 };
 
@@ -40,22 +46,30 @@ export function DecisionModal({
   const decideRequest = api.useMutation("put", "/api/leave/requests/{id}/decision");
   const workerName = useWorkerName(request.workerId);
   const form = useForm({ initialValues: { reply: "" } });
-  const { title, submitLabel, effect } = DECISION_TEXTS[status];
+  const findBalance = useBalanceLookup();
+  const { title, submitLabel, effect, effectWithoutBalance } = DECISION_TEXTS[status];
+
+  async function submitDecision({ reply }: typeof form.values): Promise<void> {
+    await decideRequest.mutateAsync({
+      params: { path: { id: request.id } },
+      body: { status, reply },
+    });
+    showSuccess(`Leave ${status}. Their phone shows it after its next sync.`);
+  }
+
   return (
     <FormModal
       title={title}
       submitLabel={submitLabel}
       form={form}
-      onSubmit={({ reply }) =>
-        decideRequest.mutateAsync({ params: { path: { id: request.id } }, body: { status, reply } })
-      }
+      onSubmit={submitDecision}
       onClose={onClose}
     >
       <div>
         <Text fw={700}>{workerName}</Text>
         <Text>{describeRequest(request)}</Text>
         <Text size="sm" c="dimmed">
-          {effect}
+          {findBalance(request.workerId, request.type) ? effect : effectWithoutBalance}
         </Text>
       </div>
       <Textarea

@@ -1,15 +1,10 @@
 import { formatLeaveHours, LEAVE_TYPE_LABELS } from "@utebook/domain/leave";
 
 import type { Schemas } from "../api/types";
-import { formatDate, joinDetails } from "../ui/formats";
+import { formatDateRange, joinDetails } from "../ui/formats";
 
 function describePeriod({ fromDate, toDate }: Schemas["LeaveRequest"]): string {
-  if (fromDate === null || toDate === null) {
-    return "Cash-out";
-  }
-  return fromDate === toDate
-    ? formatDate(fromDate)
-    : `${formatDate(fromDate)} – ${formatDate(toDate)}`;
+  return fromDate === null || toDate === null ? "Cash-out" : formatDateRange(fromDate, toDate);
 }
 
 /** Formats as `Annual leave · Mon 22 Mar – Fri 26 Mar · 38 h`. */

@@ -1,11 +1,11 @@
-import { Button, Card, Group, Stack, TextInput } from "@mantine/core";
+import { Button, Card, Group, Stack } from "@mantine/core";
 import { keepPreviousData } from "@tanstack/react-query";
 import type { LocalDate } from "@utebook/domain/localDate";
 import { type ReactNode, useState } from "react";
 import { z } from "zod/mini";
 
 import { api } from "../api/client";
-import { formatDate } from "../ui/formats";
+import { DateInput } from "../ui/DateInput";
 import { showError, showSuccess } from "../ui/notifications";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -39,11 +39,10 @@ export function NextExport({ initialToDate, onCreated }: NextExportProps): React
       <SectionLabel>Next export</SectionLabel>
       <Card>
         <Group justify="space-between">
-          <TextInput
+          <DateInput
             label="Pay period ends"
-            type="date"
             w="13rem"
-            description={isDateValid && formatDate(toDate)}
+
             value={toDate}
             error={isDateValid ? null : "Enter a date."}
             onChange={(event) => setToDate(event.currentTarget.value)}

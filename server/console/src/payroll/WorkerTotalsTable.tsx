@@ -4,7 +4,7 @@ import { formatCentihours } from "@utebook/domain/hours";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatDate } from "../ui/formats";
+import { formatDateRange } from "../ui/formats";
 import { TableCard } from "../ui/TableCard";
 
 type WorkerTotal = Schemas["PayrollWorkerTotal"];
@@ -15,12 +15,6 @@ const HOURS_COLUMNS = [
   { key: "leaveCentihours", label: "Leave" },
   { key: "centihours", label: "Total hours" },
 ] as const;
-
-function formatDates({ fromDate, toDate }: WorkerTotal): string {
-  return fromDate === toDate
-    ? formatDate(toDate)
-    : `${formatDate(fromDate)} – ${formatDate(toDate)}`;
-}
 
 function HoursCells({ totals }: { totals: WorkerTotal[] }): ReactNode {
   return HOURS_COLUMNS.map(({ key }) => {
@@ -51,7 +45,7 @@ export function WorkerTotalsTable({ totals }: { totals: WorkerTotal[] }): ReactN
         {totals.map((total) => (
           <Table.Tr key={total.workerId}>
             <Table.Th scope="row">{total.workerName}</Table.Th>
-            <Table.Td c="dimmed">{formatDates(total)}</Table.Td>
+            <Table.Td c="dimmed">{formatDateRange(total.fromDate, total.toDate)}</Table.Td>
             <HoursCells totals={[total]} />
           </Table.Tr>
         ))}

@@ -3,11 +3,11 @@ import { DeviceMobileIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
-import { AddressCard } from "../discovery/AddressCard";
 import { EmptyState } from "../ui/EmptyState";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { RowGroup } from "../ui/RowGroup";
+import { AddressCard } from "./AddressCard";
 import { PairingCard } from "./PairingCard";
 import { PhoneRow } from "./PhoneRow";
 

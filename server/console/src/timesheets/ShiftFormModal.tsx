@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { JobSelect } from "../jobs/JobSelect";
+import { DateInput } from "../ui/DateInput";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
 import { showSuccess } from "../ui/notifications";
@@ -80,7 +81,7 @@ export function ShiftFormModal({
             {...form.getInputProps("workerId")}
           />
         )}
-        <TextInput label="Date" type="date" {...form.getInputProps("workDate")} />
+        <DateInput label="Date" {...form.getInputProps("workDate")} />
       </SimpleGrid>
       <JobSelect label="Job" {...form.getInputProps("jobId")} />
       <SimpleGrid cols={3}>

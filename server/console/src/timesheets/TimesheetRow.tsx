@@ -4,7 +4,7 @@ import { formatCents } from "@utebook/domain/money";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatRelativeTime } from "../ui/formats";
+import { formatLastSync } from "../ui/formats";
 import { useCurrentTime } from "../ui/useCurrentTime";
 import { ApprovalControls } from "./ApprovalControls";
 import { DayCell } from "./DayCell";
@@ -18,7 +18,7 @@ export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] })
       <Table.Th scope="row" py={10} pr={0}>
         {timesheet.workerName}
         <Text size="xs" c="dimmed">
-          {lastSyncAt === null ? "Never synced" : `Synced ${formatRelativeTime(lastSyncAt, now)}`}
+          {formatLastSync(lastSyncAt, now)}
         </Text>
       </Table.Th>
       {listWeekDates(timesheet.weekStartDate).map((date) => (

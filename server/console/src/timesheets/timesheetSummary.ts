@@ -13,7 +13,7 @@ export interface WeekGroup {
   timesheets: Timesheet[];
 }
 
-export type JobTotal = Pick<Shift, "jobId" | "jobNumber" | "customerName" | "centihours">;
+type JobTotal = Pick<Shift, "jobId" | "jobNumber" | "customerName" | "centihours">;
 
 export const ORDINARY_WEEK_HOURS = 38;
 const STALE_SYNC_HOURS = 24;

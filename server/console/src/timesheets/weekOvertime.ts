@@ -4,7 +4,7 @@ import { type Overtime, sumOvertime } from "@utebook/domain/overtime";
 import type { Schemas } from "../api/types";
 import { ORDINARY_WEEK_HOURS } from "./timesheetSummary";
 
-export type OvertimeEntry = Schemas["TimesheetShift"] & Overtime;
+type OvertimeEntry = Schemas["TimesheetShift"] & Overtime;
 
 /** Returns the completed shifts in start order. A running shift cannot have overtime. */
 export function listOvertimeEntries(timesheet: Schemas["Timesheet"]): OvertimeEntry[] {

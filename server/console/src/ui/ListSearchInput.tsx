@@ -13,7 +13,7 @@ export function ListSearchInput({
   label: string;
   placeholder: string;
 }): ReactNode {
-  const { text, updateParams } = useListParams();
+  const { text, updateFilter } = useListParams();
   return (
     <TextInput
       type="search"
@@ -23,7 +23,7 @@ export function ListSearchInput({
       maxLength={MAX_DESCRIPTION_LENGTH}
       leftSection={<MagnifyingGlassIcon />}
       value={text}
-      onChange={(event) => updateParams({ text: event.currentTarget.value })}
+      onChange={(event) => updateFilter({ text: event.currentTarget.value })}
     />
   );
 }

@@ -12,6 +12,23 @@ export function formatDate(date: string, now = new Date()): string {
   return dayjs(date).format(dayjs(date).isSame(now, "year") ? "ddd D MMM" : "ddd D MMM YYYY");
 }
 
+/** Formats as `Mon 11 Jan – Fri 15 Jan`, or as one date when both are equal. */
+export function formatDateRange(fromDate: LocalDate, toDate: LocalDate): string {
+  return fromDate === toDate
+    ? formatDate(fromDate)
+    : `${formatDate(fromDate)} – ${formatDate(toDate)}`;
+}
+
+/** Formats as `11 Jan 2027`. */
+export function formatDateWithYear(date: string): string {
+  return dayjs(date).format("D MMM YYYY");
+}
+
+/** Formats as `11 January 2027`. */
+export function formatLongDate(date: string): string {
+  return dayjs(date).format("D MMMM YYYY");
+}
+
 /** Formats as `today 06:52`, `yesterday 16:10` or `Wed 6 Jan 11:15`. */
 export function formatRelativeTime(instant: string, now = new Date()): string {
   const time = formatTime(instant);
@@ -22,6 +39,11 @@ export function formatRelativeTime(instant: string, now = new Date()): string {
     return `yesterday ${time}`;
   }
   return `${formatDate(instant, now)} ${time}`;
+}
+
+/** Formats as `Synced today 06:52` or `Not synced yet`. */
+export function formatLastSync(lastSyncAt: string | null, now: Date): string {
+  return lastSyncAt === null ? "Not synced yet" : `Synced ${formatRelativeTime(lastSyncAt, now)}`;
 }
 
 /** Formats as `11–17 January` or `28 Dec – 3 Jan`, with the year if it is not the current one. */

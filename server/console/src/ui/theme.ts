@@ -198,6 +198,7 @@ export const THEME = createTheme({
       defaultProps: {
         radius: "xl",
         size: "lg",
+        ml: "auto",
         hideWithOnePage: true,
         getControlProps: (control) => ({ "aria-label": `Go to ${control} page` }),
       },

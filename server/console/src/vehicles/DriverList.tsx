@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { useLastSyncText } from "../phones/useLastSyncText";
 import { showError } from "../ui/notifications";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";
 import { NoWorkersState } from "../workers/NoWorkersState";
-import { useLastSyncText } from "./useLastSyncText";
 import { useVehicleOptions } from "./useVehicleOptions";
 
 const START_OPTIONS = [

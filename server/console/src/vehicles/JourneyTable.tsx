@@ -7,10 +7,9 @@ import { formatRoute } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatList, joinDetails } from "../ui/formats";
+import { formatList, joinDetails, formatDateWithYear } from "../ui/formats";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";
-import { formatFullDate } from "./formats";
 import classes from "./JourneyTable.module.css";
 
 function formatDayKm(km: number): string | null {
@@ -30,7 +29,7 @@ function JourneyRow({ day }: { day: Schemas["LogBookDay"] }): ReactNode {
   return (
     <Table.Tr className={classes.row}>
       <Table.Th scope="row">
-        <span className={classes.date}>{formatFullDate(day.date)}</span>
+        <span className={classes.date}>{formatDateWithYear(day.date)}</span>
         <Text size="sm" c="dimmed">
           {formatList([...new Set(trips.map((trip) => trip.workerName))])}
         </Text>

@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { Detail } from "../ui/Detail";
+import { formatDateWithYear } from "../ui/formats";
 import { StatTile } from "../ui/StatTile";
-import { formatFullDate } from "./formats";
 
 const UNKNOWN_TEXT = "Not known";
 
 function formatReading(reading: Schemas["LogBook"]["openingReading"]): string {
-  return reading ? `${formatKm(reading.km)}, ${formatFullDate(reading.date)}` : "Not recorded";
+  return reading ? `${formatKm(reading.km)}, ${formatDateWithYear(reading.date)}` : "Not recorded";
 }
 
 export function LogBookSummary({ logBook }: { logBook: Schemas["LogBook"] }): ReactNode {
@@ -34,8 +34,8 @@ export function LogBookSummary({ logBook }: { logBook: Schemas["LogBook"] }): Re
           <Detail label="Model" value={vehicle.model} />
           <Detail label="Engine capacity" value={vehicle.engineCapacity} />
           <Detail label="Registration" value={vehicle.registration} />
-          <Detail label="Period start" value={formatFullDate(logBook.fromDate)} />
-          <Detail label="Period end" value={formatFullDate(logBook.toDate)} />
+          <Detail label="Period start" value={formatDateWithYear(logBook.fromDate)} />
+          <Detail label="Period end" value={formatDateWithYear(logBook.toDate)} />
           <Detail label="Opening odometer" value={formatReading(logBook.openingReading)} />
           <Detail label="Closing odometer" value={formatReading(logBook.closingReading)} />
         </SimpleGrid>

@@ -1,4 +1,4 @@
-import { Anchor, Button, Group, Image, Table, Text } from "@mantine/core";
+import { Button, Group, Table, Text } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { WarningIcon } from "@phosphor-icons/react";
 import { formatKm } from "@utebook/domain/odometer";
@@ -9,6 +9,7 @@ import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
 import { formatDate, formatTime } from "../ui/formats";
 import { showError } from "../ui/notifications";
+import { PhotoThumbnail } from "../ui/PhotoThumbnail";
 import { StatusChip } from "../ui/StatusChip";
 import { useWorkerName } from "../workers/useWorkerName";
 import { ReadingFormModal } from "./ReadingFormModal";
@@ -27,18 +28,7 @@ function ReadingPhoto({ reading: { km, photoId, photoUrl } }: ReadingProps): Rea
       )
     );
   }
-  return (
-    <Anchor href={photoUrl} target="_blank">
-      <Image
-        src={photoUrl}
-        alt={`Photo of the odometer at ${formatKm(km)}`}
-        loading="lazy"
-        w={64}
-        h={44}
-        radius="sm"
-      />
-    </Anchor>
-  );
+  return <PhotoThumbnail url={photoUrl} description={`Odometer at ${formatKm(km)}`} />;
 }
 
 export function ReadingRow({ reading }: ReadingProps): ReactNode {

@@ -1,4 +1,4 @@
-import { Button, Group, Pagination, Table, VisuallyHidden } from "@mantine/core";
+import { Button, Pagination, Table, VisuallyHidden } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { GaugeIcon, PlusIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
@@ -58,13 +58,12 @@ export function ReadingsView({ vehicleId }: { vehicleId: string }): ReactNode {
     <QueryBoundary query={readingsQuery}>
       {({ readings, page, pageCount }) => (
         <>
-          <Group>
-            <Pagination total={pageCount} value={page} onChange={setRequestedPage} />
-            <Button ml="auto" leftSection={<PlusIcon weight="bold" />} onClick={addModal.open}>
-              Add a reading
-            </Button>
-          </Group>
+          <Button ml="auto" leftSection={<PlusIcon weight="bold" />} onClick={addModal.open}>
+            Add a reading
+          </Button>
+
           <ReadingTable readings={readings} />
+          <Pagination total={pageCount} value={page} onChange={setRequestedPage} />
           {isAdding && <ReadingFormModal vehicleId={vehicleId} onClose={addModal.close} />}
         </>
       )}

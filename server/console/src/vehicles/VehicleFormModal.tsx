@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { DateInput } from "../ui/DateInput";
 import { FormModal } from "../ui/FormModal";
 
 interface VehicleFormModalProps {
@@ -51,10 +52,9 @@ export function VehicleFormModal({ vehicle, onClose }: VehicleFormModalProps): R
           {...form.getInputProps("engineCapacity")}
         />
       </SimpleGrid>
-      <TextInput
-        type="date"
-        label="Log book starts"
-        description="Optional. Drivers’ phones count the 12 weeks from this day."
+      <DateInput
+        label="Log book starts (optional)"
+        description="Drivers’ phones count the 12 weeks from this day."
         {...form.getInputProps("logBookStartDate")}
       />
     </FormModal>

@@ -6,6 +6,7 @@ import { useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { joinDetails } from "../ui/formats";
 import { NotFoundPage } from "../ui/NotFoundPage";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";
@@ -22,11 +23,14 @@ const VIEW_OPTIONS = [
 
 function VehicleContent({ vehicle }: { vehicle: Schemas["Vehicle"] }): ReactNode {
   const [view, setView] = useState("logBook");
+  const businessName = api.useQuery("get", "/api/settings").data?.businessName ?? "";
   return (
     <>
       <PageHeader
         title={formatVehicleName(vehicle)}
-        subtitle={view === "logBook" ? "Vehicle log book" : "Odometer readings"}
+        subtitle={
+          view === "logBook" ? joinDetails("Vehicle log book", businessName) : "Odometer readings"
+        }
         status={<VehicleStatusChip vehicle={vehicle} />}
       >
         <VehicleActions vehicle={vehicle} />

@@ -1,4 +1,4 @@
-import { Button, Stack } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { PlusIcon, VanIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
@@ -8,8 +8,7 @@ import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
-import { RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { RowSection } from "../ui/RowSection";
 import { DriverList } from "./DriverList";
 import { VehicleFormModal } from "./VehicleFormModal";
 import { VehicleRow } from "./VehicleRow";
@@ -20,18 +19,12 @@ interface VehicleSectionProps {
 }
 
 function VehicleSection({ label, vehicles }: VehicleSectionProps): ReactNode {
-  if (vehicles.length === 0) {
-    return null;
-  }
   return (
-    <Stack gap={8}>
-      <SectionLabel>{label}</SectionLabel>
-      <RowGroup label={label}>
-        {vehicles.map((vehicle) => (
-          <VehicleRow key={vehicle.id} vehicle={vehicle} />
-        ))}
-      </RowGroup>
-    </Stack>
+    <RowSection label={label}>
+      {vehicles.map((vehicle) => (
+        <VehicleRow key={vehicle.id} vehicle={vehicle} />
+      ))}
+    </RowSection>
   );
 }
 

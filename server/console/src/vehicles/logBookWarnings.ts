@@ -3,8 +3,7 @@ import { getPeriodStarting, type OdometerFlag } from "@utebook/domain/logBook";
 import { formatKm } from "@utebook/domain/odometer";
 
 import type { Schemas } from "../api/types";
-import { formatCount } from "../ui/formats";
-import { formatFullDate } from "./formats";
+import { formatCount, formatDateWithYear } from "../ui/formats";
 
 const FLAG_WARNINGS: Record<OdometerFlag, string> = {
   noReadings: "Business use needs an opening and a closing odometer reading.",
@@ -21,7 +20,7 @@ export function listLogBookWarnings(logBook: Schemas["LogBook"], today: LocalDat
   return [
     flag !== null && FLAG_WARNINGS[flag],
     toDate < getPeriodStarting(fromDate).toDate && "The ATO asks for 12 continuous weeks or more.",
-    toDate > today && `This period runs until ${formatFullDate(toDate)}.`,
+    toDate > today && `This period runs until ${formatDateWithYear(toDate)}.`,
     flaggedDayCount > 0 &&
       `Odometer readings are missing or don’t add up on ${formatCount(flaggedDayCount, "day")}.`,
     pendingTripCount > 0 &&

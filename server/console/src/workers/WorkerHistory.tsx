@@ -94,7 +94,6 @@ export function WorkerHistory({ worker }: { worker: Schemas["Worker"] }): ReactN
           <>
             <HistoryTable entries={entries} workerName={worker.displayName} />
             <Pagination
-              ml="auto"
               total={pageCount}
               value={filter.page}
               onChange={(page) => setFilter({ ...filter, page })}

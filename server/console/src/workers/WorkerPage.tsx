@@ -5,7 +5,8 @@ import { useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { formatRelativeTime, joinDetails } from "../ui/formats";
+import { useLastSyncText } from "../phones/useLastSyncText";
+import { joinDetails } from "../ui/formats";
 import { NotFoundPage } from "../ui/NotFoundPage";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
@@ -17,16 +18,6 @@ import { SuperFundCard } from "./SuperFundCard";
 import { TaxCard } from "./TaxCard";
 import { WorkerFormModal } from "./WorkerFormModal";
 import { WorkerHistory } from "./WorkerHistory";
-
-function useLastSyncText(workerId: string): string {
-  const { data: phones = [] } = api.useQuery("get", "/api/phones");
-  const lastSyncAt = phones
-    .filter((phone) => phone.workerId === workerId)
-    .flatMap((phone) => phone.lastSyncAt ?? [])
-    .sort()
-    .at(-1);
-  return lastSyncAt ? `phone last synced ${formatRelativeTime(lastSyncAt)}` : "";
-}
 
 function WorkerContent({ worker }: { worker: Schemas["Worker"] }): ReactNode {
   const [isEditing, editModal] = useDisclosure();

@@ -1,4 +1,4 @@
-import { Button, Stack } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { PlusIcon, UsersIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
@@ -8,8 +8,7 @@ import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
-import { RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { RowSection } from "../ui/RowSection";
 import { UnpairedWorkersNotice } from "./UnpairedWorkersNotice";
 import { WorkerFormModal } from "./WorkerFormModal";
 import { WorkerRow } from "./WorkerRow";
@@ -21,18 +20,12 @@ function WorkerSection({
   label: string;
   workers: Schemas["Worker"][];
 }): ReactNode {
-  if (workers.length === 0) {
-    return null;
-  }
   return (
-    <Stack gap={8}>
-      <SectionLabel>{label}</SectionLabel>
-      <RowGroup label={label}>
-        {workers.map((worker) => (
-          <WorkerRow key={worker.id} worker={worker} />
-        ))}
-      </RowGroup>
-    </Stack>
+    <RowSection label={label}>
+      {workers.map((worker) => (
+        <WorkerRow key={worker.id} worker={worker} />
+      ))}
+    </RowSection>
   );
 }
 

@@ -3,7 +3,7 @@ import { useDisclosure } from "@mantine/hooks";
 import type { ReactNode } from "react";
 
 /** A thumbnail that opens the photo at full size. */
-export function MaterialPhoto({
+export function PhotoThumbnail({
   url,
   description,
 }: {

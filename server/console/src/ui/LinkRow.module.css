@@ -6,7 +6,7 @@
     background: var(--color-background);
   }
 
-  &[data-provisional] {
+  &[data-flagged] {
     background: color-mix(in srgb, var(--color-warning-surface) 35%, var(--color-surface));
   }
 }
