@@ -1,3 +1,5 @@
+import { toUSVString } from "node:util";
+
 import { z } from "zod";
 
 export const idParamsSchema = z.object({ id: z.uuid() });
@@ -9,7 +11,13 @@ export const localDateSchema = z.iso.date("Enter a date.").meta({ id: "LocalDate
 
 export const noContentSchema = z.undefined().describe("No content");
 
+/**
+ * Replaces half of a surrogate pair with one U+FFFD. SQLite would return three, and a stored value
+ * over its maximum length fails every response that includes it.
+ */
+export const wellFormedTextSchema = z.string().overwrite((text) => toUSVString(text));
+
 /** Returns the schema of a trimmed text field that may be empty. */
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
+  return wellFormedTextSchema.trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
 }

@@ -7,7 +7,7 @@ import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { createFieldError, RequestError } from "../http/errors";
 import { listJobShifts } from "../timesheets/shiftStore";
-import type { Job, JobFields } from "./schemas";
+import { type Job, type JobFields, jobFieldsSchema } from "./schemas";
 import { createJobRow, findJob, getJob, saveJob } from "./store";
 import { type JobRow, jobs } from "./tables";
 
@@ -21,7 +21,11 @@ function getNextJobNumber(database: Database): string {
     .from(jobs)
     .where(like(jobs.number, `${JOB_NUMBER_PREFIX}%`))
     .get();
-  return `${JOB_NUMBER_PREFIX}${row?.nextNumber ?? FIRST_JOB_NUMBER}`;
+  const number = `${JOB_NUMBER_PREFIX}${row?.nextNumber ?? FIRST_JOB_NUMBER}`;
+  if (!jobFieldsSchema.shape.number.safeParse(number).success) {
+    throw createFieldError("number", "Enter a job number. The next one would be too long.");
+  }
+  return number;
 }
 
 /** Saves `job` as a confirmed job with a unique number. An empty number takes the next one. */

@@ -4,10 +4,10 @@ import {
 } from "@utebook/domain/personalDetailRules";
 import { z } from "zod";
 
-import { instantSchema } from "../http/schemas";
+import { instantSchema, wellFormedTextSchema } from "../http/schemas";
 
 function createFieldSchema(rule: FieldRule): z.ZodString {
-  return z.string().overwrite(rule.normalizeText).refine(rule.isValid, rule.message);
+  return wellFormedTextSchema.overwrite(rule.normalizeText).refine(rule.isValid, rule.message);
 }
 
 const recordShape = { id: z.string().describe("The worker’s id."), updatedAt: instantSchema };

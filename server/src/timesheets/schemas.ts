@@ -6,9 +6,12 @@ import { createTextSchema, instantSchema, localDateSchema } from "../http/schema
 
 const MAX_BREAK_COUNT = 100;
 
+// A week of the year 0 starts in a year that a `LocalDate` cannot hold. A reset clock reads 1970.
+const workDateSchema = localDateSchema.refine((date) => date >= "1900", "Check the year.");
+
 export const shiftPayloadSchema = z.object({
   jobId: z.uuid(),
-  workDate: localDateSchema,
+  workDate: workDateSchema,
   startAt: instantSchema,
   endAt: instantSchema.nullable(),
   breaks: z
@@ -49,7 +52,7 @@ export const reasonSchema = createTextSchema(MAX_DESCRIPTION_LENGTH).min(1, "Ent
 
 export const shiftCorrectionSchema = z.object({
   jobId: z.uuid("Choose a job."),
-  workDate: localDateSchema,
+  workDate: workDateSchema,
   startTime: z.iso.time({ precision: -1, error: "Enter the start time." }),
   endTime: z.iso.time({ precision: -1, error: "Enter the finish time." }),
   breakMinutes: z
