@@ -41,6 +41,13 @@ export function isHomeRoute({ fromLocationId, toLocationId }: Route): boolean {
   return [fromLocationId, toLocationId].some((id) => id?.startsWith(HOME_ID_PREFIX));
 }
 
+/** True when `route` starts or ends at the home of a worker other than `workerId`. */
+export function includesOtherHome(route: Route, workerId: string): boolean {
+  return [route.fromLocationId, route.toLocationId].some(
+    (id) => id?.startsWith(HOME_ID_PREFIX) && id !== HOME_ID_PREFIX + workerId,
+  );
+}
+
 export function getRouteKey({ fromLocationId, toLocationId }: Route): string {
   return `${fromLocationId}>${toLocationId}`;
 }

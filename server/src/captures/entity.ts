@@ -1,6 +1,7 @@
 import { findBill, getSignedCents } from "../bills/store";
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
+import { requireLowerCaseId } from "../files/requireLowerCaseId";
 import { resolveJob } from "../jobs/service";
 import type { EntityDefinition } from "../sync/entityDefinition";
 import { type Capture, type CapturePayload, capturePayloadSchema, captureSchema } from "./schemas";
@@ -52,6 +53,7 @@ export const captureEntity: EntityDefinition<Capture, CapturePayload> = {
     getLockMessage: ({ bill }) =>
       bill && bill.status !== "draft" ? `The office has already ${bill.status} this docket.` : null,
     saveRecord(context, { entityId, workerId }, payload) {
+      requireLowerCaseId(entityId);
       const jobId = payload.jobId && resolveJob(context, payload.jobId, workerId).id;
       const capture = findCapture(context.database, entityId);
       if (capture) {

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { z } from "zod";
 
+import { requireLowerCaseId } from "../files/requireLowerCaseId";
 import { instantSchema } from "../http/schemas";
 import type { EntityDefinition } from "../sync/entityDefinition";
 import { findPhoto } from "./store";
@@ -24,6 +25,7 @@ export const photoEntity: EntityDefinition<
     payloadSchema,
     getLockMessage: () => null,
     saveRecord({ database }, { entityId, workerId }, { takenAt }) {
+      requireLowerCaseId(entityId);
       database
         .insert(photos)
         .values({ id: entityId, workerId, takenAt })

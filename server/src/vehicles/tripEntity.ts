@@ -1,11 +1,11 @@
-import { getRouteKey } from "@utebook/domain/tripLegs";
+import { getRouteKey, includesOtherHome } from "@utebook/domain/tripLegs";
 import { isTripSuggested } from "@utebook/domain/trips";
 import { eq, or } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Database } from "../database/database";
 import { findJob } from "../jobs/store";
-import type { EntityDefinition } from "../sync/entityDefinition";
+import { type EntityDefinition, RejectionError } from "../sync/entityDefinition";
 import { tripPayloadSchema, tripSchema } from "./schemas";
 import { enqueueWorkDay } from "./suggestionQueue";
 import { type TripRow, trips } from "./tables";
@@ -71,6 +71,9 @@ export const tripEntity: EntityDefinition<TripRow, z.infer<typeof tripPayloadSch
     payloadSchema: tripPayloadSchema,
     getLockMessage: () => null,
     saveRecord({ database }, { entityId, workerId }, payload) {
+      if (includesOtherHome(payload, workerId)) {
+        throw new RejectionError("forbidden", "A trip can’t use another worker’s home.");
+      }
       const vehicleId = resolveVehicleId(database, payload.vehicleId);
       const trip = { ...payload, id: entityId, workerId, vehicleId };
       if (isTripSuggested(trip)) {
