@@ -26,6 +26,9 @@ export interface UploadLimits {
   maxFileBytes: number;
 }
 
+// Fields are held in memory, and the parser allows a request 1,000 of them.
+const MAX_FIELD_BYTES = 1_024;
+
 function getUploadDirectory(config: Config): string {
   return path.join(config.dataDirectory, "uploads");
 }
@@ -42,10 +45,14 @@ async function saveParts(
 ): Promise<ReceivedUpload> {
   const upload: ReceivedUpload = { fields: {}, files: [] };
   let limitMessage: string | null = null;
+  const partLimits = { fileSize: limits.maxFileBytes, fieldSize: MAX_FIELD_BYTES };
   // A phone sees a refusal only if its whole request was read, so a limit does not end the loop.
-  for await (const part of request.parts({ limits: { fileSize: limits.maxFileBytes } })) {
+  for await (const part of request.parts({ limits: partLimits })) {
     if (part.type === "field") {
       upload.fields[part.fieldname] = part.value;
+      if (part.valueTruncated) {
+        limitMessage = `That field is over the limit of ${MAX_FIELD_BYTES / 1024} KB.`;
+      }
     } else if (upload.files.length >= limits.maxFileCount) {
       limitMessage = `That is over the limit of ${limits.maxFileCount} files.`;
       part.file.resume();

@@ -137,6 +137,16 @@ describe("files that cannot be read", () => {
       zipSync({ "a.xml": strToU8('<c r="XFD1048576">') }),
       "expands past",
     ],
+    [
+      "a distant cell whose address is not its first attribute",
+      zipSync({ "a.xml": strToU8('<x:c t="n" r="XFD1048576">') }),
+      "expands past",
+    ],
+    [
+      "a distant cell whose tag straddles two chunks",
+      zipSync({ "a.xml": strToU8('<c r="XFD1048576">'.padStart(16_358)) }, { level: 0 }),
+      "expands past",
+    ],
   ])("names the cause for %s", async (_name, content, message) => {
     await expect(parseContent(content)).rejects.toThrow(message);
   });

@@ -22,6 +22,7 @@ export interface Table {
 const DELIMITERS = [",", ";", "\t", "|"];
 const MIN_HEADER_FIELD_COUNT = 2;
 const MAX_COLUMN_COUNT = 1_024;
+const MAX_LINE_COUNT = 2_000_000;
 const ZIP_SIGNATURE = "504b0304";
 const UNSUPPORTED_FORMATS: Record<string, string> = {
   d0cf11e0: "That is an old XLS workbook, or one with a password. Save it as XLSX or CSV UTF-8.",
@@ -82,8 +83,19 @@ function decodeText(bytes: Buffer): string {
   }
 }
 
+/** The CSV parser allocates an array for every line, even an empty one. */
+function requireBoundedLineCount(text: string): void {
+  if (["\n", "\r"].some((end) => text.split(end, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT)) {
+    throw new PriceFileError(
+      `That file is over the limit of ${MAX_LINE_COUNT / 1e6} million lines.`,
+    );
+  }
+}
+
 function readCsvTable(bytes: Buffer): Table {
-  const text = decodeText(bytes).replace(/\r*\n|\r/g, "\n");
+  const decodedText = decodeText(bytes);
+  requireBoundedLineCount(decodedText);
+  const text = decodedText.replace(/\r{0,2}\n|\r/g, "\n");
   const [bestReading] = DELIMITERS.map((delimiter) => ({
     delimiter,
     rows: Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data,

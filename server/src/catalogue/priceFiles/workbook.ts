@@ -1,3 +1,4 @@
+import { formatInteger } from "@utebook/domain/money";
 import { Unzip, UnzipInflate } from "fflate";
 import readXlsxFile from "read-excel-file/node";
 
@@ -14,12 +15,27 @@ const MAX_EXPANDED_BYTES = 400 * MEGABYTE;
 const MAX_EXPANSION_RATIO = 50;
 const EXPANSION_ALLOWANCE_BYTES = 10 * MEGABYTE;
 const MAX_CELL_COUNT = 30_000_000;
+const MAX_ROW_COUNT = 1_048_576;
 const CHUNK_BYTES = 16_384;
-const FILLED_CELL_PATTERN = /<c r="([A-Z]+)(\d+)"[^>/]*>/g;
+// A tag can straddle two chunks, so each is searched with the end of the previous one.
+const CHUNK_OVERLAP_LENGTH = 512;
+const FILLED_CELL_PATTERN = /[<:]c(?:\s[^<>]{0,200}?)??\sr=["']([A-Z]+)(\d+)["'][^<>/]{0,200}>/g;
+const ROW_PATTERN = /[<:]row(?:\s[^<>]{0,200}?)??\sr=["']([^"'<>]+)/g;
 const CSV_ADVICE = "Save its price list as CSV UTF-8 and import that.";
 
 function getColumnNumber(letters: string): number {
   return [...letters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
+}
+
+/** The workbook reader allocates every row that precedes a numbered one, even an empty one. */
+function requireValidRowNumbers(text: string): void {
+  for (const [, rowNumber] of text.matchAll(ROW_PATTERN)) {
+    if (Number(rowNumber) > MAX_ROW_COUNT) {
+      throw new PriceFileError(
+        `That workbook expands past the limit of ${formatInteger(MAX_ROW_COUNT)} rows. ${CSV_ADVICE}`,
+      );
+    }
+  }
 }
 
 /** The workbook reader holds every part and a dense grid of cells in memory, so both are measured first. */
@@ -32,11 +48,13 @@ function requireBoundedExpansion(bytes: Buffer): void {
   const archive = new Unzip((entry) => {
     let columnCount = 0;
     let rowCount = 0;
+    let text = "";
     entry.ondata = (error, chunk) => {
       if (error) {
         throw error;
       }
-      const text = Buffer.from(chunk).toString("latin1");
+      text = text.slice(-CHUNK_OVERLAP_LENGTH) + Buffer.from(chunk).toString("latin1");
+      requireValidRowNumbers(text);
       for (const [, letters = "", rowNumber] of text.matchAll(FILLED_CELL_PATTERN)) {
         columnCount = Math.max(columnCount, getColumnNumber(letters));
         rowCount = Math.max(rowCount, Number(rowNumber));
