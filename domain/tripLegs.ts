@@ -1,5 +1,5 @@
-import { WORKSHOP_JOB_NUMBER } from "./defaultJobs";
 import { groupBy } from "./collections";
+import { WORKSHOP_JOB_NUMBER } from "./defaultJobs";
 import { METRES_PER_KM, sortTrips, type TripValues } from "./trips";
 
 export const START_LOCATIONS = ["depot", "home"] as const;
