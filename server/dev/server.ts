@@ -1,9 +1,8 @@
 import { fileURLToPath } from "node:url";
 
-import { buildServer, startServer } from "../src/app";
 import { LOOPBACK_ADDRESS, readConfig } from "../src/config";
-import { createContext } from "../src/context";
 import { findOffice } from "../src/office/service";
+import { runServer } from "../src/runServer";
 import { seedDatabase } from "./seed";
 
 const config = readConfig({
@@ -11,8 +10,8 @@ const config = readConfig({
   UTEBOOK_HOST: LOOPBACK_ADDRESS,
   ...process.env,
 });
-const server = await buildServer(await createContext(config));
-if (!findOffice(server.context.database)) {
-  await seedDatabase(server.context);
-}
-await startServer(server);
+await runServer(config, async (context) => {
+  if (!findOffice(context.database)) {
+    await seedDatabase(context);
+  }
+});

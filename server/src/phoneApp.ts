@@ -1,6 +1,7 @@
 import compress from "@fastify/compress";
 import Fastify from "fastify";
 
+import { requireConfirmedRestore } from "./backups/confirmRestore";
 import type { OfficeContext } from "./context";
 import { FEATURES } from "./features";
 import { configureApp, type OfficeApp } from "./http/configureApp";
@@ -26,6 +27,7 @@ export async function buildPhoneApp(context: OfficeContext): Promise<OfficeApp> 
   registerPublicPhoneRoutes(app, context);
   await app.register(async (pairedScope: OfficeApp) => {
     requirePairedPhone(pairedScope, context.database);
+    pairedScope.addHook("onRequest", async () => requireConfirmedRestore(context.database));
     const entities = FEATURES.flatMap((feature) => feature.entities ?? []);
     registerSyncRoutes(pairedScope, context, entities);
     for (const feature of FEATURES) {

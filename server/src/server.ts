@@ -1,6 +1,4 @@
-import { buildServer, startServer } from "./app";
 import { readConfig } from "./config";
-import { createContext } from "./context";
+import { runServer } from "./runServer";
 
-const context = await createContext(readConfig(process.env));
-await startServer(await buildServer(context));
+await runServer(readConfig(process.env));

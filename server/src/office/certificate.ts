@@ -19,6 +19,8 @@ export interface Certificate {
   fingerprint: string;
 }
 
+export const CERTIFICATE_FILE_NAME = "certificate.pem";
+
 const KEY_ALGORITHM = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" };
 
 async function generatePem(): Promise<string> {
@@ -38,7 +40,7 @@ async function generatePem(): Promise<string> {
 
 /** Reads the phone API's self-signed certificate, generating it on first run. */
 export async function loadCertificate(dataDirectory: string): Promise<Certificate> {
-  const filePath = path.join(dataDirectory, "certificate.pem");
+  const filePath = path.join(dataDirectory, CERTIFICATE_FILE_NAME);
   if (!existsSync(filePath)) {
     const temporaryPath = `${filePath}.tmp`;
     await writeFile(temporaryPath, await generatePem(), { mode: 0o600, flush: true });

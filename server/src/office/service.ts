@@ -7,7 +7,7 @@ import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { createFieldError, RequestError, requireRow } from "../http/errors";
 import { createTextSchema } from "../http/schemas";
-import { hashPassword, verifyPassword } from "./password";
+import { createCredentials, verifyPassword } from "./password";
 import { office, type OfficeRow } from "./tables";
 
 const passwordSchema = z
@@ -39,7 +39,7 @@ export async function setUpOffice(
   { database, events }: OfficeContext,
   { password, ...names }: z.infer<typeof setupInputSchema>,
 ): Promise<void> {
-  const passwordHash = await hashPassword(password);
+  const credentials = await createCredentials(password);
   runInTransaction(database, () => {
     if (findOffice(database)) {
       const message = "Utebook Office is already set up. Sign in instead.";
@@ -47,7 +47,7 @@ export async function setUpOffice(
     }
     database
       .insert(office)
-      .values({ computerId: randomUUID(), passwordHash, ...names })
+      .values({ computerId: randomUUID(), ...credentials, ...names })
       .run();
     events.emit("officeSetUp");
   });
@@ -64,6 +64,6 @@ export async function changePassword(
   if (!(await verifyPassword(currentPassword, getOffice(database).passwordHash))) {
     throw createFieldError("currentPassword", "That password isn’t right.");
   }
-  const passwordHash = await hashPassword(newPassword);
-  database.update(office).set({ passwordHash }).run();
+  const credentials = await createCredentials(newPassword);
+  database.update(office).set(credentials).run();
 }

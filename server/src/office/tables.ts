@@ -6,6 +6,8 @@ export const office = sqliteTable("office", {
   computerName: text().notNull(),
   businessName: text().notNull(),
   passwordHash: text().notNull(),
+  /** Derived from the password, and stored so that daily backups need no password. */
+  backupKey: text().notNull(),
 });
 
 export type OfficeRow = typeof office.$inferSelect;

@@ -2,26 +2,29 @@ import { hostname } from "node:os";
 
 import { z } from "zod";
 
+import { registerRestoreRoutes } from "../backups/restoreRoutes";
+import { findUnconfirmedRestore } from "../backups/store";
 import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
 import { createFieldError } from "../http/errors";
 import { noContentSchema } from "../http/schemas";
 import { verifyPassword } from "../office/password";
 import { findOffice, getOffice, setupInputSchema, setUpOffice } from "../office/service";
-import { endSession, hasSession, startSession } from "./service";
+import { endSession, hasSession, PASSWORD_ROUTE_CONFIG, startSession } from "./service";
 
 const sessionSchema = z
   .discriminatedUnion("status", [
     z.object({ status: z.literal("setupRequired"), defaultComputerName: z.string() }),
     z.object({ status: z.literal("signedOut"), businessName: z.string() }),
+    z.object({ status: z.literal("restoreUnconfirmed"), businessName: z.string() }),
     z.object({ status: z.literal("signedIn"), businessName: z.string() }),
   ])
   .meta({ id: "Session" });
 
-export const PASSWORD_ROUTE_CONFIG = { rateLimit: { max: 10, timeWindow: "1 minute" } };
-
 /** Registers the only console routes that work without a session. */
 export function registerSessionRoutes(app: OfficeApp, context: OfficeContext): void {
+  registerRestoreRoutes(app, context);
+
   app.get(
     "/session",
     { schema: { response: { 200: sessionSchema } } },
@@ -30,7 +33,10 @@ export function registerSessionRoutes(app: OfficeApp, context: OfficeContext): v
       if (!office) {
         return { status: "setupRequired", defaultComputerName: hostname().replace(/\.local$/, "") };
       }
-      const status = hasSession(context, request) ? "signedIn" : "signedOut";
+      if (!hasSession(context, request)) {
+        return { status: "signedOut", businessName: office.businessName };
+      }
+      const status = findUnconfirmedRestore(context.database) ? "restoreUnconfirmed" : "signedIn";
       return { status, businessName: office.businessName };
     },
   );

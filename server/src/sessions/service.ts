@@ -12,6 +12,8 @@ const COOKIE_NAME = "utebook_session";
 const COOKIE_OPTIONS = { path: "/", httpOnly: true, sameSite: "strict" } as const;
 const SESSION_SECONDS = 12 * 60 * 60;
 
+export const PASSWORD_ROUTE_CONFIG = { rateLimit: { max: 10, timeWindow: "1 minute" } };
+
 function getTokenHash(request: FastifyRequest): string {
   return hashToken(request.cookies[COOKIE_NAME] ?? "");
 }

@@ -2,8 +2,7 @@ import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
 import { noContentSchema } from "../http/schemas";
 import { changePassword, passwordChangeSchema } from "../office/service";
-import { PASSWORD_ROUTE_CONFIG } from "../sessions/consoleRoutes";
-import { endOtherSessions } from "../sessions/service";
+import { endOtherSessions, PASSWORD_ROUTE_CONFIG } from "../sessions/service";
 import { settingsChangesSchema, settingsSchema } from "./schemas";
 import { getSettings, updateSettings } from "./service";
 

@@ -1,0 +1,19 @@
+import Sqlite from "better-sqlite3";
+
+import { TaskProcess } from "../processes/taskProcess";
+import type { DatabaseTask, DatabaseTaskResult } from "./databaseTask";
+
+const TASK_MODULE_URL = new URL("./databaseTask.ts", import.meta.url);
+const TASK_TIMEOUT_MS = 600_000;
+
+/** Copies and checks a database in a child process, because both block the thread that runs them. */
+export async function runDatabaseTask(task: DatabaseTask): Promise<void> {
+  const taskProcess = new TaskProcess<DatabaseTask, DatabaseTaskResult>(
+    TASK_MODULE_URL,
+    TASK_TIMEOUT_MS,
+  );
+  const { errorCode } = await taskProcess.runTask(task).finally(() => taskProcess.stop());
+  if (errorCode !== null) {
+    throw new Sqlite.SqliteError(`${task.databasePath} failed with ${errorCode}`, errorCode);
+  }
+}

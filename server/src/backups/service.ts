@@ -1,0 +1,108 @@
+import { access, constants, mkdir, stat } from "node:fs/promises";
+
+import dayjs from "dayjs";
+
+import type { OfficeContext } from "../context";
+import { createFieldError, RequestError } from "../http/errors";
+import { describeFileError } from "./errors";
+import type { Manifest } from "./format";
+import { getRepositoryDirectory, listBackups, resolveRepository } from "./repository";
+import { pruneBackups } from "./retention";
+import type { BackupList, BackupStatus } from "./schemas";
+import { getBackupState, updateBackupState } from "./store";
+import { writeBackup } from "./writeBackup";
+
+const OVERDUE_HOURS = 48;
+
+/** Creates the default repository if needed. A chosen one that is missing is an unplugged drive. */
+async function prepareRepository(context: OfficeContext): Promise<string> {
+  const directory = getRepositoryDirectory(context);
+  if (getBackupState(context.database).repositoryDirectory === null) {
+    await mkdir(directory, { recursive: true });
+  }
+  return directory;
+}
+
+/** Writes a backup and deletes expired ones. The caller holds `backupActivity.mutex`. */
+export async function addBackup(
+  context: OfficeContext,
+  trigger: Manifest["trigger"],
+): Promise<void> {
+  const repositoryDirectory = await prepareRepository(context);
+  await writeBackup(context, repositoryDirectory, trigger);
+  updateBackupState(context.database, { lastBackupAt: context.getCurrentTime() });
+  // The backup that is being restored must not expire.
+  if (trigger !== "restore") {
+    await pruneBackups(repositoryDirectory);
+  }
+}
+
+/** Makes a backup once any running one ends. The status reports a failure until the next success. */
+export function createBackup(context: OfficeContext, trigger: Manifest["trigger"]): Promise<void> {
+  const { backupActivity, logger } = context;
+  return backupActivity.mutex.runExclusive(async () => {
+    try {
+      await addBackup(context, trigger);
+      backupActivity.lastFailure = null;
+    } catch (error) {
+      logger.error(error);
+      const message = describeFileError(error);
+      backupActivity.lastFailure = { failedAt: context.getCurrentTime(), message };
+      throw new RequestError(409, { code: "backupFailed", message });
+    }
+  });
+}
+
+/** Sends later backups to a repository in `parentDirectory`. Earlier ones stay where they are. */
+export function setBackupLocation(context: OfficeContext, parentDirectory: string): Promise<void> {
+  const { backupActivity, database } = context;
+  return backupActivity.mutex.runExclusive(async () => {
+    const repositoryDirectory = resolveRepository(context, parentDirectory);
+    try {
+      await access(parentDirectory);
+      await mkdir(repositoryDirectory, { recursive: true });
+      await access(repositoryDirectory, constants.W_OK);
+    } catch (error) {
+      throw createFieldError("directory", describeFileError(error));
+    }
+    const [lastBackup] = await listBackups(repositoryDirectory);
+    updateBackupState(database, { repositoryDirectory, lastBackupAt: lastBackup?.createdAt ?? null });
+    backupActivity.lastFailure = null;
+  });
+}
+
+function findProblem(context: OfficeContext): BackupStatus["problem"] {
+  const { repositoryDirectory, lastBackupAt } = getBackupState(context.database);
+  if (context.backupActivity.lastFailure) {
+    return "failed";
+  }
+  if (lastBackupAt && dayjs(context.getCurrentTime()).diff(lastBackupAt, "hours") >= OVERDUE_HOURS) {
+    return "overdue";
+  }
+  return repositoryDirectory === null ? "locationNotChosen" : null;
+}
+
+/** Reads nothing from the backup drive, so polling it lets that drive sleep. */
+export function getBackupStatus(context: OfficeContext): BackupStatus {
+  return {
+    directory: getRepositoryDirectory(context),
+    lastBackupAt: getBackupState(context.database).lastBackupAt,
+    isRunning: context.backupActivity.mutex.isLocked(),
+    problem: findProblem(context),
+    failureMessage: context.backupActivity.lastFailure?.message ?? null,
+  };
+}
+
+export async function getBackupList(context: OfficeContext): Promise<BackupList> {
+  try {
+    const directory = await prepareRepository(context);
+    const dataDevice = (await stat(context.config.dataDirectory)).dev;
+    return {
+      backups: await listBackups(directory),
+      isOnDataDrive: (await stat(directory)).dev === dataDevice,
+      errorMessage: null,
+    };
+  } catch (error) {
+    return { backups: [], isOnDataDrive: false, errorMessage: describeFileError(error) };
+  }
+}
