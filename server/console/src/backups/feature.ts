@@ -1,3 +1,9 @@
-import type { ConsoleFeature } from "../feature";
+import { HardDrivesIcon } from "@phosphor-icons/react";
 
-export const backupsFeature: ConsoleFeature = { routes: [] };
+import type { ConsoleFeature } from "../feature";
+import { BackupsPage } from "./BackupsPage";
+
+export const backupsFeature: ConsoleFeature = {
+  routes: [{ path: "/backups", Component: BackupsPage }],
+  sidebarItem: { label: "Backups", path: "/backups", icon: HardDrivesIcon },
+};

@@ -7,13 +7,15 @@ import { PageHeader } from "../ui/PageHeader";
 interface SessionLayoutProps {
   title: string;
   subtitle: string;
+  /** A CSS length. */
+  width?: string;
   children: ReactNode;
 }
 
-export function SessionLayout({ title, subtitle, children }: SessionLayoutProps): ReactNode {
+export function SessionLayout({ title, subtitle, width = "28rem", children }: SessionLayoutProps): ReactNode {
   return (
     <Center component="main" mih="100dvh" p="md" bg="var(--color-inverse)">
-      <Stack w="100%" maw="28rem" gap="lg">
+      <Stack w="100%" maw={width} gap="lg">
         <Center c="var(--color-on-inverse)">
           <Brand />
         </Center>

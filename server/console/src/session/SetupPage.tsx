@@ -1,8 +1,10 @@
 import { Button, PasswordInput, TextInput } from "@mantine/core";
 import { matchesField, useForm } from "@mantine/form";
+import { useDisclosure } from "@mantine/hooks";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
+import { RestoreModal } from "../backups/RestoreModal";
 import { Form } from "../ui/Form";
 import { SessionLayout } from "./SessionLayout";
 
@@ -16,6 +18,7 @@ export function SetupPage({ defaultComputerName }: { defaultComputerName: string
     },
     validate: { passwordConfirmation: matchesField("password", "The passwords don’t match.") },
   });
+  const [isRestoring, restoreModal] = useDisclosure();
   const setUpOffice = api.useMutation("post", "/api/setup");
   return (
     <SessionLayout
@@ -53,6 +56,10 @@ export function SetupPage({ defaultComputerName }: { defaultComputerName: string
           {...form.getInputProps("passwordConfirmation")}
         />
       </Form>
+      <Button variant="default" onClick={restoreModal.open}>
+        Restore a backup instead
+      </Button>
+      {isRestoring && <RestoreModal isNewComputer onClose={restoreModal.close} />}
     </SessionLayout>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { ConfirmRestorePage } from "../backups/ConfirmRestorePage";
 import { SetupPage } from "../session/SetupPage";
 import { SignInPage } from "../session/SignInPage";
 import { QueryBoundary } from "../ui/QueryBoundary";
@@ -13,6 +14,8 @@ function renderSession(session: Schemas["Session"]): ReactNode {
       return <SetupPage defaultComputerName={session.defaultComputerName} />;
     case "signedOut":
       return <SignInPage businessName={session.businessName} />;
+    case "restoreUnconfirmed":
+      return <ConfirmRestorePage businessName={session.businessName} />;
     case "signedIn":
       return <AppLayout businessName={session.businessName} />;
   }

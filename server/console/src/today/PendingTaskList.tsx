@@ -1,9 +1,10 @@
 import { Button, Stack } from "@mantine/core";
-import { CheckCircleIcon, HourglassIcon, WarningIcon } from "@phosphor-icons/react";
+import { CheckCircleIcon, HardDrivesIcon, HourglassIcon, WarningIcon } from "@phosphor-icons/react";
 import { useIsFetching } from "@tanstack/react-query";
 import { type ReactNode, useContext } from "react";
 import { Link } from "react-router";
 
+import { useBackupTask } from "../backups/useBackupTask";
 import type { SidebarItem } from "../feature";
 import { SidebarItemsContext } from "../shell/sidebarItemsContext";
 import { formatCount } from "../ui/formats";
@@ -39,6 +40,7 @@ function SidebarTaskRow({
 
 export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: number }): ReactNode {
   const items = useContext(SidebarItemsContext);
+  const backupTask = useBackupTask();
   const isLoading = useIsFetching({ predicate: (query) => query.state.data === undefined }) > 0;
   return (
     <Stack component="section" gap={8} className={classes.section}>
@@ -57,6 +59,7 @@ export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: numb
               <SidebarTaskRow key={item.path} item={item} useCount={item.useCount} />
             ),
         )}
+        {backupTask && <TaskRow icon={HardDrivesIcon} title={backupTask} path="/backups" />}
         <Row
           icon={isLoading ? HourglassIcon : CheckCircleIcon}
           title={isLoading ? "Checking…" : "Nothing is waiting"}
