@@ -8,13 +8,15 @@ import { OBJECT_INDEX_FILE_NAME, OBJECTS_DIRECTORY_NAME } from "./format";
 import { type Backup, listBackupDirectories, listBackups, readJsonFile } from "./repository";
 import { runWithTemporaryDirectory } from "./temporaryDirectory";
 
+type DatedBackup = Pick<Backup, "createdAt">;
+
 const RECENT_BACKUP_COUNT = 5;
 const DAILY_BACKUP_COUNT = 14;
 const MONTHLY_BACKUP_COUNT = 12;
 
 const objectIndexSchema = z.array(z.string());
 
-function listLastOfEachPeriod(backups: Backup[], unit: "day" | "month"): Backup[] {
+function listLastOfEachPeriod(backups: DatedBackup[], unit: "day" | "month"): DatedBackup[] {
   return backups.filter((backup, index) => {
     const newerBackup = backups[index - 1];
     return !newerBackup || !dayjs(backup.createdAt).isSame(newerBackup.createdAt, unit);
@@ -22,7 +24,7 @@ function listLastOfEachPeriod(backups: Backup[], unit: "day" | "month"): Backup[
 }
 
 /** `backups` is newest first. Only periods that have a backup count, so a gap expires nothing. */
-export function listExpiredBackups(backups: Backup[]): Backup[] {
+export function listExpiredBackups<TBackup extends DatedBackup>(backups: TBackup[]): TBackup[] {
   const retainedBackups = new Set([
     ...backups.slice(0, RECENT_BACKUP_COUNT),
     ...listLastOfEachPeriod(backups, "day").slice(0, DAILY_BACKUP_COUNT),
