@@ -12,7 +12,14 @@ import { captureEntity, createCapture, getCaptureFileName } from "../src/entitie
 import { shiftEntity } from "../src/entities/shift";
 import { savePhoto } from "../src/photos/savePhoto";
 import { createPriceList, importPriceFile, toPriceFile } from "./priceLists";
-import { DOCKET_JPEG, downloadPhoto, pairSeededPhone, queryColumn, saveShift, toJpegUri } from "./seededOffice";
+import {
+  DOCKET_JPEG,
+  downloadPhoto,
+  pairSeededPhone,
+  queryColumn,
+  saveShift,
+  toJpegUri,
+} from "./seededOffice";
 import { startTestServer } from "./testServer";
 
 const WAIT_OPTIONS = { timeout: 120_000, interval: 20 };
@@ -47,7 +54,8 @@ describe("a server that receives SIGKILL", { timeout: 180_000 }, () => {
   });
 
   it("during a sync keeps every acknowledged shift, and takes the others once", async () => {
-    const listStoredIds = () => queryColumn(server, "SELECT id FROM shifts WHERE work_date < '2024' ORDER BY work_date");
+    const listStoredIds = () =>
+      queryColumn(server, "SELECT id FROM shifts WHERE work_date < '2024' ORDER BY work_date");
     const shiftIds = [];
     for (let index = 0; index < 500; index += 1) {
       shiftIds.push(await saveShift(phone, addDays("2022-01-01", index)));
@@ -94,7 +102,9 @@ describe("a server that receives SIGKILL", { timeout: 180_000 }, () => {
     await server.killAndRestart();
 
     await waitForRow("SELECT 1 FROM captures WHERE id = ? AND status != 'sent'", capture.id);
-    expect(queryColumn(server, "SELECT total_cents FROM bills WHERE id = ?", capture.id)).toEqual([18_480]);
+    expect(queryColumn(server, "SELECT total_cents FROM bills WHERE id = ?", capture.id)).toEqual([
+      18_480,
+    ]);
     expect(checkIntegrity()).toEqual(["ok"]);
   });
 

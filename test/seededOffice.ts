@@ -43,7 +43,9 @@ export async function saveShift({ session: { records, workerId } }, workDate) {
 
 /** Returns the first column of each row that `sql` reads from a test server's database. */
 export function queryColumn(server, sql, ...parameters) {
-  const connection = new Sqlite(path.join(server.dataDirectory, "utebook.sqlite"), { readonly: true });
+  const connection = new Sqlite(path.join(server.dataDirectory, "utebook.sqlite"), {
+    readonly: true,
+  });
   try {
     return connection.prepare(sql).pluck().all(parameters);
   } finally {
@@ -53,5 +55,7 @@ export function queryColumn(server, sql, ...parameters) {
 
 export async function downloadPhoto(consoleClient, id) {
   const options = { params: { path: { id } }, parseAs: "arrayBuffer" };
-  return Buffer.from(await requireData<ArrayBuffer>(consoleClient.GET("/api/photos/{id}", options)));
+  return Buffer.from(
+    await requireData<ArrayBuffer>(consoleClient.GET("/api/photos/{id}", options)),
+  );
 }

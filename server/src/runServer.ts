@@ -21,7 +21,10 @@ export async function runServer(
     await prepareData?.(server.context);
     const restoreEvent = once(server.context.events, "restoreStaged");
     const stopServer = await startServer(server);
-    shouldReopen = await Promise.race([exitSignal.then(() => false), restoreEvent.then(() => true)]);
+    shouldReopen = await Promise.race([
+      exitSignal.then(() => false),
+      restoreEvent.then(() => true),
+    ]);
     await stopServer();
   } while (shouldReopen);
 }

@@ -31,7 +31,9 @@ function writeFiles(directory, files: Record<string, string>) {
 
 function readFiles(directory) {
   const files = readdirSync(directory, { withFileTypes: true }).filter((entry) => entry.isFile());
-  return Object.fromEntries(files.map(({ name }) => [name, readFileSync(path.join(directory, name), "utf8")]));
+  return Object.fromEntries(
+    files.map(({ name }) => [name, readFileSync(path.join(directory, name), "utf8")]),
+  );
 }
 
 function failAfterRenames(renameCount) {
@@ -41,19 +43,22 @@ function failAfterRenames(renameCount) {
   vi.mocked(rename).mockRejectedValueOnce(new Error("Simulated crash"));
 }
 
-it.each([0, 1, 2, 3, 4, 5, 6, 7])("completes after a crash that follows %i renames", async (renameCount) => {
-  const dataDirectory = createTemporaryDirectory();
-  const config = readConfig({ UTEBOOK_DATA_DIRECTORY: dataDirectory });
-  const stagingDirectory = path.join(dataDirectory, "restore.tmp");
-  writeFiles(dataDirectory, CURRENT_FILES);
-  writeFiles(stagingDirectory, RESTORED_FILES);
-  await commitRestore(config, stagingDirectory);
-  failAfterRenames(renameCount);
-  await expect(applyRestore(config)).rejects.toThrow("Simulated crash");
+it.each([0, 1, 2, 3, 4, 5, 6, 7])(
+  "completes after a crash that follows %i renames",
+  async (renameCount) => {
+    const dataDirectory = createTemporaryDirectory();
+    const config = readConfig({ UTEBOOK_DATA_DIRECTORY: dataDirectory });
+    const stagingDirectory = path.join(dataDirectory, "restore.tmp");
+    writeFiles(dataDirectory, CURRENT_FILES);
+    writeFiles(stagingDirectory, RESTORED_FILES);
+    await commitRestore(config, stagingDirectory);
+    failAfterRenames(renameCount);
+    await expect(applyRestore(config)).rejects.toThrow("Simulated crash");
 
-  await applyRestore(config);
+    await applyRestore(config);
 
-  const [archiveName] = readdirSync(dataDirectory).filter((name) => name.startsWith("replaced-"));
-  expect(readFiles(dataDirectory)).toEqual(RESTORED_FILES);
-  expect(readFiles(`${dataDirectory}/${archiveName}`)).toEqual(CURRENT_FILES);
-});
+    const [archiveName] = readdirSync(dataDirectory).filter((name) => name.startsWith("replaced-"));
+    expect(readFiles(dataDirectory)).toEqual(RESTORED_FILES);
+    expect(readFiles(`${dataDirectory}/${archiveName}`)).toEqual(CURRENT_FILES);
+  },
+);

@@ -44,7 +44,10 @@ export function registerBackupRoutes(app: OfficeApp, context: OfficeContext): vo
   app.put(
     "/backups/location",
     {
-      schema: { body: z.object({ directory: directorySchema }), response: { 204: noContentSchema } },
+      schema: {
+        body: z.object({ directory: directorySchema }),
+        response: { 204: noContentSchema },
+      },
     },
     async (request, reply) => {
       await setBackupLocation(context, request.body.directory);

@@ -11,7 +11,11 @@ const POLL_INTERVAL_MS = 60_000;
 const RETRY_DELAY_MINUTES = 15;
 
 function isBackupDue({ database, backupActivity, getCurrentTime }: OfficeContext): boolean {
-  if (!findOffice(database) || findUnconfirmedRestore(database) || backupActivity.mutex.isLocked()) {
+  if (
+    !findOffice(database) ||
+    findUnconfirmedRestore(database) ||
+    backupActivity.mutex.isLocked()
+  ) {
     return false;
   }
   const now = dayjs(getCurrentTime());

@@ -35,7 +35,11 @@ export function copyCurrentState(currentDatabase: Database, restoredDatabase: Da
   restoredDatabase.update(office).set({ passwordHash, backupKey }).run();
   updateBackupState(restoredDatabase, getBackupState(currentDatabase));
 
-  const revokedPhones = currentDatabase.select().from(phones).where(isNotNull(phones.revokedAt)).all();
+  const revokedPhones = currentDatabase
+    .select()
+    .from(phones)
+    .where(isNotNull(phones.revokedAt))
+    .all();
   for (const { id, revokedAt } of revokedPhones) {
     restoredDatabase.update(phones).set({ revokedAt }).where(eq(phones.id, id)).run();
   }

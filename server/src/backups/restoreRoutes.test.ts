@@ -3,7 +3,15 @@ import path from "node:path";
 
 import { describe, expect, it } from "vitest";
 
-import { addStoredFile, createBackup, listBackups, listObjectPaths, reopenOffice, requestRestore, restoreBackup } from "../../test/backups";
+import {
+  addStoredFile,
+  createBackup,
+  listBackups,
+  listObjectPaths,
+  reopenOffice,
+  requestRestore,
+  restoreBackup,
+} from "../../test/backups";
 import { buildTestServer, createTestOffice, OWNER_PASSWORD } from "../../test/testOffice";
 import { createPairedOffice, createPhoneClient } from "../../test/testPhone";
 import { resetPassword } from "../sessions/resetPassword";
@@ -32,8 +40,16 @@ function truncateFile({ directory }, fileName) {
 
 describe("a restore", { timeout: 60_000 }, () => {
   it.each([
-    ["a newer backup format", (backup) => editManifest(backup, { formatVersion: 2 }), "backupTooNew"],
-    ["a newer database", (backup) => editManifest(backup, { databaseVersion: 999 }), "backupTooNew"],
+    [
+      "a newer backup format",
+      (backup) => editManifest(backup, { formatVersion: 2 }),
+      "backupTooNew",
+    ],
+    [
+      "a newer database",
+      (backup) => editManifest(backup, { databaseVersion: 999 }),
+      "backupTooNew",
+    ],
     ["a truncated database", (backup) => truncateFile(backup, "database.enc"), "backupDamaged"],
     ["a truncated manifest", (backup) => truncateFile(backup, "manifest.json"), "backupDamaged"],
   ])("refuses %s and changes nothing", async (_description, modifyBackup, expectedCode) => {
@@ -63,11 +79,14 @@ describe("a restore", { timeout: 60_000 }, () => {
     expect((await requestRestore(newComputer, backup, NEW_PASSWORD)).statusCode).toBe(204);
   });
 
-  it.each(["/api/restore", "/api/backups/browse"])("needs a session for %s after set-up", async (url) => {
-    const office = await createTestOffice();
+  it.each(["/api/restore", "/api/backups/browse"])(
+    "needs a session for %s after set-up",
+    async (url) => {
+      const office = await createTestOffice();
 
-    expect((await office.consoleApp.inject({ method: "POST", url })).statusCode).toBe(401);
-  });
+      expect((await office.consoleApp.inject({ method: "POST", url })).statusCode).toBe(401);
+    },
+  );
 
   it("reports a damaged file and restores the others", async () => {
     const office = await createTestOffice();
@@ -80,17 +99,26 @@ describe("a restore", { timeout: 60_000 }, () => {
 
     const restoredOffice = await restoreBackup(newComputer, backup);
 
-    expect((await restoredOffice.requestConsole("GET", "/api/restore")).json().lostFileCount).toBe(1);
-    expect(readdirSync(path.join(newComputer.context.config.dataDirectory, "files"))).toHaveLength(1);
+    expect((await restoredOffice.requestConsole("GET", "/api/restore")).json().lostFileCount).toBe(
+      1,
+    );
+    expect(readdirSync(path.join(newComputer.context.config.dataDirectory, "files"))).toHaveLength(
+      1,
+    );
   });
 
   it("revokes the phones that the owner does not confirm", async () => {
     const { office, phone } = await createPairedOffice();
     const restoredOffice = await restoreBackup(await buildTestServer(), await createBackup(office));
 
-    await restoredOffice.requestConsole("POST", "/api/restore/confirm", { phoneIds: [], nextInvoiceNumber: 1001 });
+    await restoredOffice.requestConsole("POST", "/api/restore/confirm", {
+      phoneIds: [],
+      nextInvoiceNumber: 1001,
+    });
 
-    expect((await createPhoneClient(restoredOffice, phone.secret).pullChanges()).code).toBe("unauthorized");
+    expect((await createPhoneClient(restoredOffice, phone.secret).pullChanges()).code).toBe(
+      "unauthorized",
+    );
   });
 });
 
@@ -102,7 +130,10 @@ describe("a restore on the same computer", { timeout: 60_000 }, () => {
 
     const restoredOffice = await restoreBackup(office, backup);
 
-    expect(await listBackups(restoredOffice)).toMatchObject([{ trigger: "restore" }, { trigger: "manual" }]);
+    expect(await listBackups(restoredOffice)).toMatchObject([
+      { trigger: "restore" },
+      { trigger: "manual" },
+    ]);
   });
 
   it("does not undo a later password, revocation or invoice number", async () => {

@@ -39,7 +39,10 @@ describe("a backup", { timeout: 60_000 }, () => {
   it("holds no readable key, record or file", async () => {
     const office = await createTestOffice();
     const { database, encryptionKey } = office.context;
-    await office.requestConsole("PATCH", "/api/settings", { bsb: "063000", accountNumber: "987654321" });
+    await office.requestConsole("PATCH", "/api/settings", {
+      bsb: "063000",
+      accountNumber: "987654321",
+    });
     addStoredFile(office, "docket.pdf", "docket text");
 
     const bytes = readAllFiles(path.dirname((await createBackup(office)).directory));
@@ -134,7 +137,10 @@ describe("daily backups", { timeout: 60_000 }, () => {
     office.setCurrentTime("2027-01-15T06:15:00.000Z");
     await createBackupIfDue(office.context);
 
-    expect(await getStatus(office)).toMatchObject({ problem: null, lastBackupAt: "2027-01-15T06:15:00.000Z" });
+    expect(await getStatus(office)).toMatchObject({
+      problem: null,
+      lastBackupAt: "2027-01-15T06:15:00.000Z",
+    });
   });
 });
 

@@ -66,7 +66,10 @@ export function setBackupLocation(context: OfficeContext, parentDirectory: strin
       throw createFieldError("directory", describeFileError(error));
     }
     const [lastBackup] = await listBackups(repositoryDirectory);
-    updateBackupState(database, { repositoryDirectory, lastBackupAt: lastBackup?.createdAt ?? null });
+    updateBackupState(database, {
+      repositoryDirectory,
+      lastBackupAt: lastBackup?.createdAt ?? null,
+    });
     backupActivity.lastFailure = null;
   });
 }
@@ -76,7 +79,10 @@ function findProblem(context: OfficeContext): BackupStatus["problem"] {
   if (context.backupActivity.lastFailure) {
     return "failed";
   }
-  if (lastBackupAt && dayjs(context.getCurrentTime()).diff(lastBackupAt, "hours") >= OVERDUE_HOURS) {
+  if (
+    lastBackupAt &&
+    dayjs(context.getCurrentTime()).diff(lastBackupAt, "hours") >= OVERDUE_HOURS
+  ) {
     return "overdue";
   }
   return repositoryDirectory === null ? "locationNotChosen" : null;

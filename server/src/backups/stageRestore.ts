@@ -45,7 +45,10 @@ export function stageRestore(
     const contents = await decryptBackup(backup, password, databasePath);
     const keyBytes = Buffer.from(contents.encryptionKey, "hex");
     await writePrivateFile(path.join(stagingDirectory, KEY_FILE_NAME), [keyBytes]);
-    await writePrivateFile(path.join(stagingDirectory, CERTIFICATE_FILE_NAME), contents.certificatePem);
+    await writePrivateFile(
+      path.join(stagingDirectory, CERTIFICATE_FILE_NAME),
+      contents.certificatePem,
+    );
     const lostFileCount = await restoreFiles(context, path.dirname(directory), contents);
 
     const restoredDatabase = openDatabase(databasePath);

@@ -1,7 +1,12 @@
 import type { Database } from "../database/database";
 import { defineStatement } from "../database/statements";
 import { requireRow } from "../http/errors";
-import { type BackupState, backupState, type UnconfirmedRestore, unconfirmedRestore } from "./tables";
+import {
+  type BackupState,
+  backupState,
+  type UnconfirmedRestore,
+  unconfirmedRestore,
+} from "./tables";
 
 const getUnconfirmedRestoreStatement = defineStatement((database) =>
   database.select().from(unconfirmedRestore).prepare(),

@@ -18,7 +18,9 @@ it("answers a push with a clear, temporary error when the disk is full", async (
   const { response } = await pushToFullDisk();
 
   expect(response.statusCode).toBe(507);
-  expect(response.json().message).toBe("The office computer’s disk is full. Free some space and try again.");
+  expect(response.json().message).toBe(
+    "The office computer’s disk is full. Free some space and try again.",
+  );
 });
 
 it("stores each item once when the push is repeated with space available", async () => {

@@ -57,7 +57,11 @@ export const settingsSchema = z
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const nextInvoiceNumberSchema = createRangeSchema(1, 999_999_999, "Enter a number from 1 to 999999999.");
+export const nextInvoiceNumberSchema = createRangeSchema(
+  1,
+  999_999_999,
+  "Enter a number from 1 to 999999999.",
+);
 
 export const settingsChangesSchema = settingsSchema
   .extend({ nextInvoiceNumber: nextInvoiceNumberSchema })

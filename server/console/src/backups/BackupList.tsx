@@ -18,7 +18,12 @@ function NoBackupsCard({ errorMessage }: { errorMessage: string | null }): React
           message="The first daily backup starts in a minute. It holds your records, photos, dockets and phone pairings."
         />
       ) : (
-        <EmptyState icon={PlugsIcon} tone="warning" title="Can’t read your backups" message={errorMessage} />
+        <EmptyState
+          icon={PlugsIcon}
+          tone="warning"
+          title="Can’t read your backups"
+          message={errorMessage}
+        />
       )}
     </Card>
   );

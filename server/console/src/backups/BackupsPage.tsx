@@ -56,7 +56,8 @@ export function BackupsPage(): ReactNode {
       )}
       {status?.problem === "overdue" && (
         <Notice tone="warning" icon={WarningCircleIcon}>
-          Your last backup is more than two days old. Backups run only while Utebook Office is running.
+          Your last backup is more than two days old. Backups run only while Utebook Office is
+          running.
         </Notice>
       )}
       <QueryBoundary query={listQuery}>

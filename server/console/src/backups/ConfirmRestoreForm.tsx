@@ -24,7 +24,8 @@ export function ConfirmRestoreForm({ restore, phones }: ConfirmRestoreFormProps)
     },
   });
   const confirmRestore = api.useMutation("post", "/api/restore/confirm", {
-    onSuccess: () => showSuccess("Restore confirmed. Phones send their recent work when they next sync."),
+    onSuccess: () =>
+      showSuccess("Restore confirmed. Phones send their recent work when they next sync."),
   });
   return (
     <Form
@@ -37,11 +38,14 @@ export function ConfirmRestoreForm({ restore, phones }: ConfirmRestoreFormProps)
       }
     >
       <Notice tone="warning" icon={WarningIcon}>
-        Invoices and payroll exports made after {formatBackupTime(restore.backupCreatedAt)} are forgotten, so the same work could be billed or paid twice. Check your accounts and last pay run before you make more.
+        Invoices and payroll exports made after {formatBackupTime(restore.backupCreatedAt)} are
+        forgotten, so the same work could be billed or paid twice. Check your accounts and last pay
+        run before you make more.
       </Notice>
       {restore.lostFileCount > 0 && (
         <Notice tone="danger" icon={ImageBrokenIcon}>
-          {formatCount(restore.lostFileCount, "photo or docket file")} in the backup couldn’t be read. The records are complete.
+          {formatCount(restore.lostFileCount, "photo or docket file")} in the backup couldn’t be
+          read. The records are complete.
         </Notice>
       )}
       <Checkbox.Group

@@ -7,7 +7,12 @@ import { ConfirmRestoreForm } from "./ConfirmRestoreForm";
 
 export function ConfirmRestorePage({ businessName }: { businessName: string }): ReactNode {
   // The restore does not change, and it no longer exists once it is confirmed.
-  const restoreQuery = api.useQuery("get", "/api/restore", {}, { staleTime: "static", gcTime: 0, refetchInterval: false });
+  const restoreQuery = api.useQuery(
+    "get",
+    "/api/restore",
+    {},
+    { staleTime: "static", gcTime: 0, refetchInterval: false },
+  );
   const phonesQuery = api.useQuery("get", "/api/phones");
   return (
     <SessionLayout

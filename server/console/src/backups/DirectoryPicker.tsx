@@ -12,7 +12,12 @@ interface DirectoryPickerProps {
 }
 
 /** Browses the server's file system, because a browser's own picker does not reveal a path. */
-export function DirectoryPicker({ description, value, error, onChange }: DirectoryPickerProps): ReactNode {
+export function DirectoryPicker({
+  description,
+  value,
+  error,
+  onChange,
+}: DirectoryPickerProps): ReactNode {
   const { data: listing, error: listingError } = useDirectoryListing(value);
   const DirectoryIcon = value === "" ? HardDriveIcon : FolderIcon;
   const emptyText = listing ? "No folders inside this one." : "Loading…";

@@ -21,14 +21,16 @@ export function LocationCard({ directory, isOnDataDrive, onChange }: LocationCar
         <Text fw={600}>{directory}</Text>
         {isOnDataDrive && (
           <Notice tone="warning" icon={WarningIcon}>
-            This folder is on the same drive as your records, so you could lose both at once. Choose a USB or network drive.
+            This folder is on the same drive as your records, so you could lose both at once. Choose
+            a USB or network drive.
           </Notice>
         )}
         <Button variant="default" onClick={locationModal.open}>
           Choose a folder
         </Button>
         <Text c="dimmed">
-          A backup is made every day. The latest 5 are kept, with one a day for 14 days and one a month for a year.
+          A backup is made every day. The latest 5 are kept, with one a day for 14 days and one a
+          month for a year.
         </Text>
         <Notice tone="info" icon={LockKeyIcon}>
           A backup opens only with the password you had when it was made. Keep that somewhere safe.

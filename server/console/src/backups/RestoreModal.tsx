@@ -20,7 +20,11 @@ interface RestoreModalProps {
   onClose: () => void;
 }
 
-export function RestoreModal({ backup, isNewComputer = false, onClose }: RestoreModalProps): ReactNode {
+export function RestoreModal({
+  backup,
+  isNewComputer = false,
+  onClose,
+}: RestoreModalProps): ReactNode {
   const restoreBackup = useRestoreBackup();
   const form = useForm({ initialValues: { directory: "", backupDirectory: "", password: "" } });
   const foundBackups = useDirectoryListing(form.values.directory).data?.backups ?? [];
@@ -48,7 +52,8 @@ export function RestoreModal({ backup, isNewComputer = false, onClose }: Restore
     >
       {!isNewComputer && (
         <Text>
-          Everything done in the office since the backup is undone, and phones send their own work again. A copy of your current records is kept.
+          Everything done in the office since the backup is undone, and phones send their own work
+          again. A copy of your current records is kept.
         </Text>
       )}
       {!backup && (

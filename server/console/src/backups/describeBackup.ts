@@ -14,5 +14,9 @@ export function formatBackupTime(instant: string): string {
 }
 
 export function describeBackup({ trigger, fileCount, byteCount }: Schemas["Backup"]): string {
-  return joinDetails(TRIGGER_LABELS[trigger], formatCount(fileCount, "file"), formatSize(byteCount));
+  return joinDetails(
+    TRIGGER_LABELS[trigger],
+    formatCount(fileCount, "file"),
+    formatSize(byteCount),
+  );
 }

@@ -8,5 +8,10 @@ export function useDirectoryListing(
   directory: string,
 ): UseQueryResult<Schemas["DirectoryListing"], Schemas["ErrorResponse"]> {
   const body = { directory: directory === "" ? null : directory };
-  return api.useQuery("post", "/api/backups/browse", { body }, { placeholderData: keepPreviousData });
+  return api.useQuery(
+    "post",
+    "/api/backups/browse",
+    { body },
+    { placeholderData: keepPreviousData },
+  );
 }

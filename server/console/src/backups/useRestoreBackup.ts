@@ -10,7 +10,10 @@ export function useRestoreBackup(): (directory: string, password: string) => Pro
   const restoreBackup = api.useMutation("post", "/api/restore");
   return async (directory, password) => {
     await restoreBackup.mutateAsync({ body: { directory, password } });
-    await queryClient.fetchQuery({ ...api.queryOptions("get", "/api/restore"), ...REOPEN_RETRY_OPTIONS });
+    await queryClient.fetchQuery({
+      ...api.queryOptions("get", "/api/restore"),
+      ...REOPEN_RETRY_OPTIONS,
+    });
     await queryClient.resetQueries();
   };
 }

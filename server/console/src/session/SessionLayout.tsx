@@ -12,7 +12,12 @@ interface SessionLayoutProps {
   children: ReactNode;
 }
 
-export function SessionLayout({ title, subtitle, width = "28rem", children }: SessionLayoutProps): ReactNode {
+export function SessionLayout({
+  title,
+  subtitle,
+  width = "28rem",
+  children,
+}: SessionLayoutProps): ReactNode {
   return (
     <Center component="main" mih="100dvh" p="md" bg="var(--color-inverse)">
       <Stack w="100%" maw={width} gap="lg">
