@@ -98,7 +98,7 @@ describe("restored backup: a new computer restores Monday's data on Wednesday", 
   describe("once the owner confirms", () => {
     beforeAll(async () => {
       const phoneIds = (await requireData(consoleClient.GET("/api/phones"))).map(({ id }) => id);
-      const body = { phoneIds, nextInvoiceNumber: 2001 };
+      const body = { phoneIds, nextInvoiceNumber: 5001 };
       await consoleClient.POST("/api/restore/confirm", { body });
       await syncRecordsAndFiles();
     });
@@ -122,7 +122,7 @@ describe("restored backup: a new computer restores Monday's data on Wednesday", 
     });
 
     it("uses the confirmed invoice number next", async () => {
-      expect((await requireData(consoleClient.GET("/api/settings"))).nextInvoiceNumber).toBe(2001);
+      expect((await requireData(consoleClient.GET("/api/settings"))).nextInvoiceNumber).toBe(5001);
     });
   });
 });

@@ -43,8 +43,8 @@ async function spawnServer({
   const addresses = await readAddresses(serverProcess);
   recordOutput(serverProcess.stdout);
 
-  async function stopProcess() {
-    serverProcess.kill();
+  async function stopProcess(signal?) {
+    serverProcess.kill(signal);
     await exitEvent;
   }
 
@@ -55,13 +55,14 @@ async function spawnServer({
  * Spawns the real server on free loopback ports with a new data directory. With `isSeeded` it runs
  * the development entry point, which adds the sample business and the test login.
  */
-export async function startTestServer({ isSeeded = false } = {}) {
+export async function startTestServer({ isSeeded = false, phonePort: requestedPort = 0 } = {}) {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "utebook-test-"));
   const snapshotDirectory = `${dataDirectory}-snapshot`;
   const entryPoint = isSeeded ? "dev/server.ts" : "src/server.ts";
   const options = { entryPoint, dataDirectory, logChunks: [] };
-  let server = await spawnServer(options);
+  let server = await spawnServer({ ...options, phonePort: requestedPort });
   const { consoleUrl, phonePort } = server.addresses;
+  const restartOptions = { ...options, phonePort, consolePort: new URL(consoleUrl).port };
 
   /** Returns the server's stderr, and its stdout after the line with its addresses. */
   function readLog() {
@@ -78,7 +79,13 @@ export async function startTestServer({ isSeeded = false } = {}) {
     await server.stopProcess();
     await rm(dataDirectory, { recursive: true });
     await cp(snapshotDirectory, dataDirectory, { recursive: true });
-    server = await spawnServer({ ...options, phonePort, consolePort: new URL(consoleUrl).port });
+    server = await spawnServer(restartOptions);
+  }
+
+  /** Ends the server with SIGKILL, then starts it on the same ports and data. */
+  async function killAndRestart() {
+    await server.stopProcess("SIGKILL");
+    server = await spawnServer(restartOptions);
   }
 
   async function stop() {
@@ -87,5 +94,14 @@ export async function startTestServer({ isSeeded = false } = {}) {
     await rm(snapshotDirectory, { recursive: true, force: true });
   }
 
-  return { consoleUrl, phonePort, dataDirectory, readLog, saveSnapshot, restoreSnapshot, stop };
+  return {
+    consoleUrl,
+    phonePort,
+    dataDirectory,
+    readLog,
+    saveSnapshot,
+    restoreSnapshot,
+    killAndRestart,
+    stop,
+  };
 }

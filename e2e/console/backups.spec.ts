@@ -12,11 +12,11 @@ test("backs up, restores and confirms", async ({ consolePage: page, consoleClien
   await backupRow.getByRole("button", { name: "Restore" }).click();
   await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
   await pressDialogButton(page, "Restore");
-  await page.getByLabel("Next invoice number").fill("2001");
+  await page.getByLabel("Next invoice number").fill("5001");
   await expect(page.getByText("could be billed or paid twice")).toBeVisible();
   await pressButton(page, "Confirm and start syncing");
 
   await openPage(page, "Settings");
   await expect(page.getByLabel("Computer name")).toHaveValue("Front office iMac");
-  await expect(page.getByLabel("Next invoice number")).toHaveValue("2001");
+  await expect(page.getByLabel("Next invoice number")).toHaveValue("5001");
 });

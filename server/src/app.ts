@@ -34,16 +34,17 @@ export async function buildServer(context: OfficeContext): Promise<OfficeServer>
   return { context, phoneApp, consoleApp, close };
 }
 
-/** Listens on the configured ports, prints the addresses and closes on SIGINT or SIGTERM. */
-export async function startServer(server: OfficeServer): Promise<void> {
+/** Listens on the configured ports, prints the addresses and returns the function that stops it. */
+export async function startServer(server: OfficeServer): Promise<() => Promise<void>> {
   const { config } = server.context;
   const phoneUrl = await server.phoneApp.listen({ host: config.host, port: config.phonePort });
-  // Port 0 asks the OS for a free port, and pairing codes need the one that it assigned.
+  // Port 0 asks the OS for a free port. Pairing codes and a reopened server need the assigned one.
   config.phonePort = Number(new URL(phoneUrl).port);
   const consoleUrl = await server.consoleApp.listen({
     host: LOOPBACK_ADDRESS,
     port: config.consolePort,
   });
+  config.consolePort = Number(new URL(consoleUrl).port);
   const stopFunctions = FEATURES.flatMap(
     (feature) => feature.startAfterListening?.(server.context) ?? [],
   );
@@ -53,10 +54,8 @@ export async function startServer(server: OfficeServer): Promise<void> {
     await server.close();
   }
 
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => void stopServer());
-  }
   console.log(
     `Utebook Office is running. Open ${consoleUrl} (phones use port ${config.phonePort})`,
   );
+  return stopServer;
 }

@@ -7,15 +7,20 @@ import type { LocalDate } from "@utebook/domain/localDate";
 import type { FastifyBaseLogger } from "fastify";
 import { pino } from "pino";
 
+import { BackupActivity } from "./backups/activity";
 import type { Config } from "./config";
 import { type Database, openDatabase } from "./database/database";
 import { type Certificate, loadCertificate } from "./office/certificate";
 import { loadEncryptionKey } from "./profile/encryption";
 
+export const DATABASE_FILE_NAME = "utebook.sqlite";
+
 /** Listeners run synchronously, inside the transaction that emits the event. */
 export interface OfficeEvents {
   /** The owner completed first-run set-up. */
   officeSetUp: [];
+  /** A restored backup takes effect once the server reopens. */
+  restoreStaged: [];
   jobMerged: [{ sourceJobId: string; targetJobId: string }];
   /** A shift of this worker and day was added, changed or deleted. */
   workDayChanged: [{ workerId: string; workDate: LocalDate }];
@@ -28,6 +33,7 @@ export interface OfficeContext {
   certificate: Certificate;
   /** Encrypts tax file numbers and account numbers in the database. */
   encryptionKey: KeyObject;
+  backupActivity: BackupActivity;
   events: EventEmitter<OfficeEvents>;
   logger: FastifyBaseLogger;
   /** Returns the current instant in ISO 8601 format. */
@@ -38,9 +44,10 @@ export async function createContext(config: Config): Promise<OfficeContext> {
   mkdirSync(config.dataDirectory, { recursive: true, mode: 0o700 });
   return {
     config,
-    database: openDatabase(path.join(config.dataDirectory, "utebook.sqlite")),
+    database: openDatabase(path.join(config.dataDirectory, DATABASE_FILE_NAME)),
     certificate: await loadCertificate(config.dataDirectory),
     encryptionKey: await loadEncryptionKey(config.dataDirectory),
+    backupActivity: new BackupActivity(),
     events: new EventEmitter<OfficeEvents>(),
     logger: pino({ level: "warn" }),
     getCurrentTime: () => new Date().toISOString(),

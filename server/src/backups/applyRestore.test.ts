@@ -8,7 +8,10 @@ import { createTemporaryDirectory } from "../../test/testOffice";
 import { readConfig } from "../config";
 import { applyRestore, commitRestore } from "./applyRestore";
 
-vi.mock("node:fs/promises", { spy: true });
+vi.mock(import("node:fs/promises"), async (importOriginal) => {
+  const original = await importOriginal();
+  return { ...original, rename: vi.fn(original.rename) };
+});
 
 const RESTORED_FILES = {
   "utebook.sqlite": "restored database",

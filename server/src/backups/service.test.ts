@@ -3,12 +3,12 @@ import path from "node:path";
 
 import { describe, expect, it } from "vitest";
 
-import { addStoredFile, createBackup, listBackups, listObjectPaths } from "../../test/backups";
+import { addStoredFile, createBackup, listObjectPaths } from "../../test/backups";
 import { createTemporaryDirectory, createTestOffice } from "../../test/testOffice";
 import { getStoredFilePath } from "../files/storedFiles";
 import { getOffice } from "../office/service";
 import { createBackupIfDue } from "./dailyBackups";
-import { getBackupStatus } from "./service";
+import { getBackupList, getBackupStatus } from "./service";
 
 async function getStatus(office) {
   return (await office.requestConsole("GET", "/api/backups/status")).json();
@@ -106,7 +106,7 @@ describe("daily backups", { timeout: 60_000 }, () => {
       await createBackupIfDue(office.context);
     }
 
-    expect(await listBackups(office)).toMatchObject([
+    expect((await getBackupList(office.context)).backups).toMatchObject([
       { trigger: "daily", createdAt: "2027-01-16T06:00:00.000Z" },
       { trigger: "daily", createdAt: "2027-01-15T06:00:00.000Z" },
     ]);

@@ -1,13 +1,13 @@
 import { type Database, runInTransaction } from "../database/database";
-import { hashPassword } from "../office/password";
+import { createCredentials } from "../office/password";
 import { office } from "../office/tables";
 import { sessions } from "./tables";
 
 /** Replaces the owner's password and ends every console session. Phones stay paired. */
 export async function resetPassword(database: Database, password: string): Promise<void> {
-  const passwordHash = await hashPassword(password);
+  const credentials = await createCredentials(password);
   runInTransaction(database, () => {
-    database.update(office).set({ passwordHash }).run();
+    database.update(office).set(credentials).run();
     database.delete(sessions).run();
   });
 }
