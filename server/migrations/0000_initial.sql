@@ -1,3 +1,15 @@
+CREATE TABLE `backup_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`repository_directory` text,
+	`last_backup_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `unconfirmed_restore` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`backup_created_at` text NOT NULL,
+	`lost_file_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `bill_suppliers` (
 	`abn` text PRIMARY KEY NOT NULL,
 	`supplier_name` text NOT NULL,
@@ -247,7 +259,8 @@ CREATE TABLE `office` (
 	`computer_id` text PRIMARY KEY NOT NULL,
 	`computer_name` text NOT NULL,
 	`business_name` text NOT NULL,
-	`password_hash` text NOT NULL
+	`password_hash` text NOT NULL,
+	`backup_key` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `payroll_category_names` (

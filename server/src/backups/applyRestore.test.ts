@@ -1,17 +1,13 @@
 import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from "node:fs";
-import { rename } from "node:fs/promises";
+import fileSystem from "node:fs/promises";
+import { syncBuiltinESMExports } from "node:module";
 import path from "node:path";
 
-import { expect, it, vi } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 
 import { createTemporaryDirectory } from "../../test/testOffice";
 import { readConfig } from "../config";
 import { applyRestore, commitRestore } from "./applyRestore";
-
-vi.mock(import("node:fs/promises"), async (importOriginal) => {
-  const original = await importOriginal();
-  return { ...original, rename: vi.fn(original.rename) };
-});
 
 const RESTORED_FILES = {
   "utebook.sqlite": "restored database",
@@ -40,10 +36,16 @@ function readFiles(directory) {
 }
 
 function failAfterRenames(renameCount) {
+  const rename = vi.spyOn(fileSystem, "rename");
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    rename.mockRestore();
+    syncBuiltinESMExports();
+  });
   for (let index = 0; index < renameCount; index += 1) {
-    vi.mocked(rename).mockImplementationOnce(async (source, target) => renameSync(source, target));
+    rename.mockImplementationOnce(async (source, target) => renameSync(source, target));
   }
-  vi.mocked(rename).mockRejectedValueOnce(new Error("Simulated crash"));
+  rename.mockRejectedValueOnce(new Error("Simulated crash"));
 }
 
 it.each([0, 1, 2, 3, 4, 5, 6, 7])(

@@ -38,7 +38,7 @@ function truncateFile({ directory }, fileName) {
   truncateSync(path.join(directory, fileName), 100);
 }
 
-describe("a restore", { timeout: 60_000 }, () => {
+describe("a restore", () => {
   it.each([
     [
       "a newer backup format",
@@ -122,7 +122,7 @@ describe("a restore", { timeout: 60_000 }, () => {
   });
 });
 
-describe("a restore on the same computer", { timeout: 60_000 }, () => {
+describe("a restore on the same computer", () => {
   it("backs up the data that it replaces", async () => {
     const office = await createTestOffice();
     const backup = await createBackup(office);

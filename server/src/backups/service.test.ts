@@ -35,7 +35,7 @@ async function createOfficeWithoutDrive() {
   return { office, mountDrive: () => renameSync(`${directory}-unmounted`, directory) };
 }
 
-describe("a backup", { timeout: 60_000 }, () => {
+describe("a backup", () => {
   it("holds no readable key, record or file", async () => {
     const office = await createTestOffice();
     const { database, encryptionKey } = office.context;
@@ -97,7 +97,7 @@ describe("a backup", { timeout: 60_000 }, () => {
   });
 });
 
-describe("daily backups", { timeout: 60_000 }, () => {
+describe("daily backups", () => {
   it("run once a day without any setting", async () => {
     const office = await createTestOffice();
 

@@ -53,7 +53,7 @@ export function ConfirmRestoreForm({ restore, phones }: ConfirmRestoreFormProps)
         description="Untick any that was lost or revoked since the backup. Pair newer phones again."
         {...form.getInputProps("phoneIds")}
       >
-        <Stack gap="sm" mt="sm">
+        <Stack gap="sm" my="sm">
           {phones.map(({ id, workerName, deviceName, pairedAt }) => (
             <Checkbox
               key={id}
