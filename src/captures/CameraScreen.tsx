@@ -1,5 +1,4 @@
 import { useIsFocused } from "expo-router";
-import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,10 +13,10 @@ import { Button } from "../ui/Button";
 import { CameraDenied } from "../ui/CameraDenied";
 import { Columns } from "../ui/Columns";
 import { StackHeader } from "../ui/Header";
-import { IconButton } from "../ui/IconButton";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { RADIUS, useColors } from "../ui/theme";
+import { TorchButton } from "../ui/TorchButton";
 import { ShutterButton } from "./ShutterButton";
 import { useExclusiveAction } from "./useExclusiveAction";
 
@@ -44,7 +43,7 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isBusy, runAction } = useExclusiveAction();
-  const isDenied = permission.state === "blocked" || permission.state === "requestable";
+  const { isDenied } = permission;
 
   function submitPhoto(getPhoto: () => Promise<ImageFile | undefined>): Promise<boolean> {
     return runAction(async () => {
@@ -58,14 +57,7 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
 
   const header = (
     <StackHeader title={title} exit="close">
-      {!isDenied && (
-        <IconButton
-          icon={FlashlightIcon}
-          label={isTorchOn ? "Turn torch off" : "Turn torch on"}
-          variant={isTorchOn ? "accent" : "filled"}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      )}
+      {!isDenied && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
     </StackHeader>
   );
   const footer = (

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { useRetainedValue } from "../ui/useRetainedValue";
 import { isAwaitingOffice } from "./captureState";
 import { CardResultScreen } from "./CardResultScreen";
 import { DocketScreen } from "./DocketScreen";
@@ -10,7 +11,9 @@ import { useResultPolling } from "./useResultPolling";
 
 export function CaptureDetailScreen(): ReactNode {
   const { captureId } = useLocalSearchParams<{ captureId: string }>();
-  const entry = useCaptureEntries().find(({ capture }) => capture.id === captureId);
+  const entry = useRetainedValue(
+    useCaptureEntries().find(({ capture }) => capture.id === captureId),
+  );
   useResultPolling(entry !== undefined && isAwaitingOffice(entry));
   if (!entry) {
     return <MissingRecordScreen noun="Capture" />;

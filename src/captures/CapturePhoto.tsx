@@ -34,7 +34,7 @@ export function CapturePhoto({
         <Image
           source={uri}
           accessible
-          alt={label}
+          accessibilityLabel={label}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           style={{ aspectRatio: Math.max(aspectRatio, minAspectRatio) }}
         />

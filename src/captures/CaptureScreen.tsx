@@ -32,7 +32,7 @@ export function CaptureScreen(): ReactNode {
           <EmptyState
             icon={TrayIcon}
             title="Nothing captured yet"
-            message="Scan a docket at the counter. It becomes a draft bill when you’re back on the office Wi-Fi."
+            message="Scan a docket at the counter. It becomes a draft bill when you’re back at the office."
           />
         }
         refreshControl={<SyncRefreshControl />}

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import type { ImageFile } from "../device/images";
@@ -11,12 +11,16 @@ import { queueCapture } from "./queueCapture";
 export function CardScanScreen(): ReactNode {
   const { clock, imageEditor, random } = useServices();
   const session = useSession();
+  const navigation = useNavigation();
   const [id] = useState(() => random.createUuid());
 
   async function sendCard(photo: ImageFile): Promise<void> {
     const { uri } = await imageEditor.exportJpeg(photo.uri);
     await queueCapture(session, { id, kind: "card", capturedAt: clock.getCurrentTime() }, [uri]);
-    router.replace(`/captures/${id}`);
+    // After Close, this would replace the tabs instead.
+    if (navigation.isFocused()) {
+      router.replace(`/captures/${id}`);
+    }
   }
 
   return (

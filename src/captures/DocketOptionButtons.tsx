@@ -75,9 +75,9 @@ export function DocketOptionButtons({
         recentJobIds={recentJobIds}
         onSelect={({ id }) => selectJob(id)}
         onClose={() => setIsPickerOpen(false)}
-        footer={
+        renderFooter={() => (
           <Button label="Not for a job" variant="secondary" onPress={() => selectJob(null)} />
-        }
+        )}
       />
     </View>
   );

@@ -17,7 +17,7 @@ export function PageImage({ page, size }: { page: ScanPage; size: Size }): React
           { transform: [{ rotate: `${rotationDegrees}deg` }] },
         ]}
       >
-        <Image source={{ uri }} alt="" style={layout.fill} />
+        <Image source={{ uri }} accessibilityLabel="" style={layout.fill} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { ArrowClockwiseIcon } from "phosphor-react-native/src/icons/ArrowClockwise";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactNode } from "react";
@@ -34,6 +35,7 @@ export function PageReviewScreen({
   onSelectPage,
   onOpenCamera,
 }: PageReviewScreenProps): ReactNode {
+  const navigation = useNavigation();
   const runAction = useAction();
   const sending = useExclusiveAction();
   const showPrompt = usePrompt();
@@ -58,7 +60,9 @@ export function PageReviewScreen({
   async function sendScan(): Promise<void> {
     if (await sending.runAction(() => store.sendScan())) {
       showToast({ message: "Docket saved for the office." });
-      navigateBack();
+      if (navigation.isFocused()) {
+        navigateBack();
+      }
     }
   }
 

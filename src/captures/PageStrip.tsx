@@ -45,7 +45,8 @@ export function PageStrip({ pages, selectedIndex, onSelect, onAdd }: PageStripPr
           <ScalePressable
             key={page.id}
             accessibilityLabel={`Page ${pageIndex + 1}`}
-            aria-selected={pageIndex === selectedIndex}
+            role="radio"
+            aria-checked={pageIndex === selectedIndex}
             onPress={() => onSelect(pageIndex)}
             style={[
               styles.tile,

@@ -6,6 +6,7 @@ import { useServices } from "./ServicesContext";
 export interface CameraPermission {
   /** Null until the system has answered. */
   state: PermissionState | null;
+  isDenied: boolean;
   requestPermission: () => void;
 }
 
@@ -24,5 +25,5 @@ export function useCameraPermission(): CameraPermission {
     [camera, events, logError],
   );
 
-  return { state, requestPermission };
+  return { state, isDenied: state === "blocked" || state === "requestable", requestPermission };
 }

@@ -1,12 +1,12 @@
+import { MS_PER_MINUTE } from "@utebook/domain/hours";
 import { useEffect, useReducer } from "react";
 
 import { useServices } from "./ServicesContext";
 
 export const SECOND_MS = 1_000;
-export const MINUTE_MS = 60_000;
 
 /** Returns the current instant, and renders again at each multiple of `intervalMs`. */
-export function useCurrentTime(intervalMs: number = MINUTE_MS): string {
+export function useCurrentTime(intervalMs: number = MS_PER_MINUTE): string {
   const { clock, events } = useServices();
   const [tickCount, addTick] = useReducer((count: number) => count + 1, 0);
 

@@ -4,10 +4,16 @@ import type { ReactNode } from "react";
 
 import { Button } from "../ui/Button";
 
-export function JobNotListedButton({ onNavigate }: { onNavigate?: () => void }): ReactNode {
+interface JobNotListedButtonProps {
+  /** The search text, which becomes the form's initial customer name. */
+  query: string;
+  onNavigate?: () => void;
+}
+
+export function JobNotListedButton({ query, onNavigate }: JobNotListedButtonProps): ReactNode {
   function openForm(): void {
     onNavigate?.();
-    router.navigate("/job/new");
+    router.navigate({ pathname: "/job/new", params: { customerName: query.trim() } });
   }
 
   return (

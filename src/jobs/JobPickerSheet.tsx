@@ -18,8 +18,8 @@ interface JobPickerProps {
   /** Most recent first. */
   recentJobIds: string[];
   onSelect: (job: Job) => void;
-  /** A button beneath the list. */
-  footer: ReactNode;
+  /** Renders a button beneath the list, given the search text. */
+  renderFooter: (query: string) => ReactNode;
 }
 
 interface JobPickerSheetProps extends JobPickerProps {
@@ -30,7 +30,12 @@ interface JobPickerSheetProps extends JobPickerProps {
 
 const MAX_RECENT_JOB_COUNT = 3;
 
-function JobPicker({ selectedJobId, recentJobIds, onSelect, footer }: JobPickerProps): ReactNode {
+function JobPicker({
+  selectedJobId,
+  recentJobIds,
+  onSelect,
+  renderFooter,
+}: JobPickerProps): ReactNode {
   const [query, setQuery] = useState("");
   const SheetScrollView = useBottomSheetScrollableCreator();
   const jobs = useOpenJobs(query);
@@ -39,7 +44,10 @@ function JobPicker({ selectedJobId, recentJobIds, onSelect, footer }: JobPickerP
     .slice(0, MAX_RECENT_JOB_COUNT);
   const sections = [
     { title: "Recent", items: recentJobs },
-    { title: "All open jobs", items: jobs.filter((job) => !recentJobs.includes(job)) },
+    {
+      title: recentJobs.length > 0 ? "Other open jobs" : "Open jobs",
+      items: jobs.filter((job) => !recentJobs.includes(job)),
+    },
   ];
 
   function selectJob(job: Job): void {
@@ -73,7 +81,7 @@ function JobPicker({ selectedJobId, recentJobIds, onSelect, footer }: JobPickerP
         emptyState={<NoJobsFound query={query} />}
         renderScrollComponent={SheetScrollView}
       />
-      <View style={{ paddingHorizontal: PAGE_MARGIN }}>{footer}</View>
+      <View style={{ paddingHorizontal: PAGE_MARGIN }}>{renderFooter(query)}</View>
     </>
   );
 }

@@ -20,19 +20,24 @@ import { JobNotListedButton } from "./JobNotListedButton";
 import { JobRow } from "./JobRow";
 import { JobSearchField } from "./JobSearchField";
 import { NoJobsFound } from "./NoJobsFound";
-import { useOpenJobs } from "./useJobs";
+import { useJobLookup, useOpenJobs } from "./useJobs";
 
 export function JobsScreen(): ReactNode {
   const [query, setQuery] = useState("");
   const jobs = useOpenJobs(query);
+  const getJob = useJobLookup();
   const now = useCurrentTime();
   const weekStartDate = getWeekStartDate(getLocalDate(new Date(now)), useWorker().weekStartsOn);
   const weekShifts = useRecords(shiftEntity).filter((shift) => shift.workDate >= weekStartDate);
-  const weekShiftsByJob = groupBy(weekShifts, (shift) => shift.jobId);
+  const weekShiftsByJob = groupBy(weekShifts, (shift) => getJob(shift.jobId).id);
   const otherJobs = jobs.filter((job) => !weekShiftsByJob.has(job.id));
   const sections = [
     { title: "Worked this week", items: jobs.filter((job) => weekShiftsByJob.has(job.id)) },
-    { title: "All open jobs", detail: String(jobs.length), items: otherJobs },
+    {
+      title: otherJobs.length < jobs.length ? "Other open jobs" : "Open jobs",
+      detail: String(otherJobs.length),
+      items: otherJobs,
+    },
   ];
 
   function renderJob(job: Job): ReactNode {
@@ -57,7 +62,7 @@ export function JobsScreen(): ReactNode {
           getKey={(job) => job.id}
           renderRow={renderJob}
           emptyState={<NoJobsFound query={query} />}
-          footer={<JobNotListedButton />}
+          footer={<JobNotListedButton query={query} />}
           refreshControl={<SyncRefreshControl />}
         />
       </View>

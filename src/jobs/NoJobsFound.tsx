@@ -1,16 +1,11 @@
-import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { WrenchIcon } from "phosphor-react-native/src/icons/Wrench";
 import type { ReactNode } from "react";
 
-import { useSession } from "../session/contexts";
-import { useSyncStatus } from "../session/useSyncStatus";
-import { Button } from "../ui/Button";
+import { SyncNowButton } from "../session/SyncNowButton";
 import { EmptyState } from "../ui/EmptyState";
 
 export function NoJobsFound({ query }: { query: string }): ReactNode {
-  const { sync } = useSession();
-  const { isSyncing } = useSyncStatus();
   if (query.trim() !== "") {
     return (
       <EmptyState
@@ -26,13 +21,7 @@ export function NoJobsFound({ query }: { query: string }): ReactNode {
       title="No open jobs"
       message="Jobs the office opens show up here after your next sync."
     >
-      <Button
-        label="Sync now"
-        variant="secondary"
-        icon={ArrowsClockwiseIcon}
-        isBusy={isSyncing}
-        onPress={() => sync.retrySync()}
-      />
+      <SyncNowButton />
     </EmptyState>
   );
 }

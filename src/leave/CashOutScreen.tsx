@@ -53,7 +53,10 @@ export function CashOutScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title="Cash out leave" />} footer={sendButton}>
       <ScrollBody>
-        <LeaveTypeField value={type} onChange={(value) => setValue("type", value)} />
+        <LeaveTypeField
+          value={type}
+          onChange={(value) => setValue("type", value, { shouldDirty: true })}
+        />
         <FormTextField
           control={control}
           name="hours"

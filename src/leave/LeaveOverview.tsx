@@ -57,17 +57,20 @@ function Balances({ now }: { now: string }): ReactNode {
 /** The Me tab's balances, leave actions and most recent requests. */
 export function LeaveOverview(): ReactNode {
   const now = useCurrentTime();
+  const hasBalances = useLeaveBalances().size > 0;
   const requests = useLeaveRequests();
   return (
     <>
       <Balances now={now} />
       <Columns minWidth={150}>
         <Button label="Request leave" onPress={() => router.navigate("/leave/new")} />
-        <Button
-          label="Cash out"
-          variant="secondary"
-          onPress={() => router.navigate("/leave/cash-out")}
-        />
+        {hasBalances && (
+          <Button
+            label="Cash out"
+            variant="secondary"
+            onPress={() => router.navigate("/leave/cash-out")}
+          />
+        )}
       </Columns>
       {requests.length > 0 && (
         <>

@@ -8,30 +8,19 @@ import { leaveRequestEntity } from "../entities/leave";
 import { RejectionBanner } from "../session/RejectionBanner";
 import { SyncRefreshControl } from "../session/SyncRefreshControl";
 import { useRecordMap } from "../session/useRecords";
-import { Card, SummaryCard } from "../ui/Card";
+import { SummaryCard } from "../ui/Card";
 import { formatShortDate } from "../ui/dateFormats";
 import { StackHeader } from "../ui/Header";
 import { layout } from "../ui/layout";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { NoteSection } from "../ui/NoteSection";
 import { RowGroup } from "../ui/Row";
 import { Screen, ScrollBody } from "../ui/Screen";
-import { SectionLabel } from "../ui/SectionLabel";
 import { Text } from "../ui/Text";
 import { describePeriod, formatLeaveDate } from "./leaveLabels";
 import { LeaveStatusChip } from "./LeaveStatusChip";
 import { ValueRow } from "./ValueRow";
 import { WithdrawButton } from "./WithdrawButton";
-
-function NoteSection({ title, text }: { title: string; text: string }): ReactNode {
-  return text ? (
-    <>
-      <SectionLabel title={title} />
-      <Card>
-        <Text selectable>{text}</Text>
-      </Card>
-    </>
-  ) : null;
-}
 
 export function LeaveRequestScreen(): ReactNode {
   const { requestId } = useLocalSearchParams<{ requestId: string }>();

@@ -77,7 +77,10 @@ export function TimeOffScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title="Request leave" />} footer={sendButton}>
       <ScrollBody>
-        <LeaveTypeField value={type} onChange={(value) => setValue("type", value)} />
+        <LeaveTypeField
+          value={type}
+          onChange={(value) => setValue("type", value, { shouldDirty: true })}
+        />
         <Columns minWidth={150}>
           <DateTimeField
             mode="date"

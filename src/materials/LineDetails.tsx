@@ -1,32 +1,23 @@
 import { formatBarcode } from "@utebook/domain/barcodes";
-import { Image } from "expo-image";
 import { BarcodeIcon } from "phosphor-react-native/src/icons/Barcode";
 import { UserIcon } from "phosphor-react-native/src/icons/User";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import type { MaterialLine } from "../entities/materials";
-import { getPhotoFileName } from "../entities/photo";
 import { JobRow } from "../jobs/JobRow";
 import { useJobLookup } from "../jobs/useJobs";
-import { useAttachmentUri } from "../session/useAttachmentUri";
+import { SavedPhoto } from "../photos/SavedPhoto";
 import { formatShortDate, formatTime } from "../ui/dateFormats";
 import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
-import { RADIUS } from "../ui/theme";
 import { formatLineAuthor } from "./lineLabels";
-
-function LinePhoto({ photoId }: { photoId: string }): ReactNode {
-  const uri = useAttachmentUri(getPhotoFileName(photoId));
-  return uri !== null && <Image source={{ uri }} alt="Photo of the part" style={styles.photo} />;
-}
 
 export function LineDetails({ line }: { line: MaterialLine }): ReactNode {
   const job = useJobLookup()(line.jobId);
   return (
     <>
-      {line.photoId !== null && <LinePhoto photoId={line.photoId} />}
+      {line.photoId !== null && <SavedPhoto photoId={line.photoId} label="Photo of the part" />}
       <SectionLabel title="Details" />
       <RowGroup>
         <JobRow job={job} />
@@ -46,7 +37,3 @@ export function LineDetails({ line }: { line: MaterialLine }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { aspectRatio: 4 / 3, borderRadius: RADIUS.card },
-});

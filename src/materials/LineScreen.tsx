@@ -1,7 +1,7 @@
 import { formatQuantity } from "@utebook/domain/quantity";
 import { useLocalSearchParams } from "expo-router";
 import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { type LocalMaterialLine, materialLineEntity } from "../entities/materials";
 import { useSession } from "../session/contexts";
@@ -14,6 +14,8 @@ import { StackHeader } from "../ui/Header";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
+import { useRetainedValue } from "../ui/useRetainedValue";
+import { useTapGuard } from "../ui/useTapGuard";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import { canEditLine } from "./jobMaterials";
 import { LineDetails } from "./LineDetails";
@@ -23,20 +25,16 @@ import { QuantityStepper } from "./QuantityStepper";
 import { useLineForm } from "./useLineForm";
 import { useLineActions } from "./useMaterials";
 
-interface LineEditorProps {
-  line: LocalMaterialLine;
-  onRemove: (line: LocalMaterialLine) => void;
-}
-
 function getReadOnlyMessage(line: LocalMaterialLine): string {
   return line.status === "invoiced"
     ? "Invoiced. Ask the office if it needs changing."
     : "You can change only the lines that you added.";
 }
 
-function LineEditor({ line, onRemove }: LineEditorProps): ReactNode {
+function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
   const isEditable = canEditLine(line, useSession().workerId);
   const { updateLine, removeLine } = useLineActions();
+  const guardTap = useTapGuard();
   const form = useLineForm({ description: line.description, qty: formatQuantity(line.qty) });
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty && isEditable);
 
@@ -44,11 +42,6 @@ function LineEditor({ line, onRemove }: LineEditorProps): ReactNode {
     if (await change) {
       leaveScreen();
     }
-  }
-
-  function removeAndLeave(): Promise<void> {
-    onRemove(line);
-    return leaveAfter(removeLine(line));
   }
 
   const header = (
@@ -60,6 +53,7 @@ function LineEditor({ line, onRemove }: LineEditorProps): ReactNode {
     <>
       <Button
         label="Save"
+        size="large"
         isDisabled={!isEditable}
         isBusy={form.formState.isSubmitting}
         onPress={form.handleSubmit((values) => leaveAfter(updateLine(line.id, values)))}
@@ -67,8 +61,9 @@ function LineEditor({ line, onRemove }: LineEditorProps): ReactNode {
       <Button
         label="Remove from job"
         variant="destructive"
+        size="compact"
         isDisabled={!isEditable}
-        onPress={removeAndLeave}
+        onPress={() => guardTap(() => leaveAfter(removeLine(line)))}
       />
     </>
   );
@@ -95,12 +90,6 @@ function LineEditor({ line, onRemove }: LineEditorProps): ReactNode {
 
 export function LineScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
-  // A line removed here stays on screen while the screen closes.
-  const [removedLine, setRemovedLine] = useState<LocalMaterialLine>();
-  const line = useRecordMap(materialLineEntity).get(lineId) ?? removedLine;
-  return line ? (
-    <LineEditor key={line.id} line={line} onRemove={setRemovedLine} />
-  ) : (
-    <MissingRecordScreen noun="Material" />
-  );
+  const line = useRetainedValue(useRecordMap(materialLineEntity).get(lineId));
+  return line ? <LineEditor key={line.id} line={line} /> : <MissingRecordScreen noun="Material" />;
 }

@@ -70,6 +70,7 @@ export function PhotoLineScreen(): ReactNode {
   const saveButton = (
     <Button
       label="Add to job"
+      size="large"
       isBusy={form.formState.isSubmitting}
       onPress={form.handleSubmit((values) => runAction(() => saveLine(values)))}
     />

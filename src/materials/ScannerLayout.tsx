@@ -1,6 +1,5 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { FlashlightIcon } from "phosphor-react-native/src/icons/Flashlight";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -17,6 +16,7 @@ import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { type ColorName, GAP, PAGE_MARGIN, RADIUS, useColors } from "../ui/theme";
 import { ToastOutlet } from "../ui/Toast";
+import { TorchButton } from "../ui/TorchButton";
 import { Viewfinder } from "./Viewfinder";
 
 interface ScannerLayoutProps {
@@ -34,10 +34,6 @@ interface ScannerLayoutProps {
 const CODE_FORMATS: CodeFormat[] = ["ean13", "ean8", "upc_a", "upc_e", "itf14", "code128"];
 // About 2×, which lets a small code fill the frame from beyond the lens's closest focus.
 const CLOSE_UP_ZOOM = 0.2;
-
-export function isCameraDenied({ state }: CameraPermission): boolean {
-  return state === "blocked" || state === "requestable";
-}
 
 /** A full-screen camera with its controls, above a panel that stays clear of the keyboard. */
 export function ScannerLayout({
@@ -74,19 +70,12 @@ export function ScannerLayout({
         <View style={{ paddingTop, backgroundColor: hasCamera ? scrim : backgroundColor }}>
           <StackHeader title={title} exit="close">
             <IconButton icon={MagnifyingGlassIcon} label="Search by name" onPress={onSearch} />
-            {hasCamera && (
-              <IconButton
-                icon={FlashlightIcon}
-                label={isTorchOn ? "Turn torch off" : "Turn torch on"}
-                variant={isTorchOn ? "accent" : "filled"}
-                onPress={() => setIsTorchOn(!isTorchOn)}
-              />
-            )}
+            {hasCamera && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
           </StackHeader>
           {toolbar}
         </View>
         <View style={layout.fill}>
-          {isCameraDenied(permission) ? (
+          {permission.isDenied ? (
             <ScrollView contentContainerStyle={styles.denied}>
               <CameraDenied permission={permission} message="Utebook needs it to scan barcodes." />
             </ScrollView>

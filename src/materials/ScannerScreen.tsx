@@ -12,7 +12,7 @@ import { NoMatchPanel } from "./NoMatchPanel";
 import type { CatalogueItem } from "./products";
 import { ReadyPanel } from "./ReadyPanel";
 import { SampleBarcodes } from "./SampleBarcodes";
-import { isCameraDenied, ScannerLayout } from "./ScannerLayout";
+import { ScannerLayout } from "./ScannerLayout";
 import { SupplierSheet } from "./SupplierSheet";
 import { useJobLines, useRouteJob } from "./useMaterials";
 import { useScanner } from "./useScanner";
@@ -72,7 +72,7 @@ export function ScannerScreen(): ReactNode {
       />
     ) : (
       <ReadyPanel
-        isCameraDenied={isCameraDenied(permission)}
+        isCameraDenied={permission.isDenied}
         onTakePhoto={openPhotoForm}
         onSearch={openSearch}
       />

@@ -59,7 +59,7 @@ export function CodeEntryScreen({ onSubmit }: CodeEntryProps): ReactNode {
   const [isPasting, setIsPasting] = useState(false);
   const header = <StackHeader title="Pair with computer" />;
 
-  if (permission.state === "blocked" || permission.state === "requestable") {
+  if (permission.isDenied) {
     return (
       <Screen header={header}>
         <ScrollBody>

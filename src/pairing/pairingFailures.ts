@@ -33,10 +33,10 @@ export const PAIRING_FAILURES = {
 
 export type PairingFailure = keyof typeof PAIRING_FAILURES;
 
-function isPairingFailure(code: string): code is PairingFailure {
+function isKnownFailureCode(code: string): code is PairingFailure {
   return code in PAIRING_FAILURES;
 }
 
 export function toPairingFailure(error: unknown): PairingFailure {
-  return error instanceof OfficeError && isPairingFailure(error.code) ? error.code : "unexpected";
+  return error instanceof OfficeError && isKnownFailureCode(error.code) ? error.code : "unexpected";
 }

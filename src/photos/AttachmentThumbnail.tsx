@@ -23,7 +23,12 @@ export function AttachmentThumbnail({
 }: AttachmentThumbnailProps): ReactNode {
   const uri = useAttachmentUri(fileName) ?? fallbackUri;
   return uri ? (
-    <Image source={{ uri }} alt="Photo" recyclingKey={fileName} style={styles.thumbnail} />
+    <Image
+      source={{ uri }}
+      accessibilityLabel="Photo"
+      recyclingKey={fileName}
+      style={styles.thumbnail}
+    />
   ) : (
     <IconTile icon={fallbackIcon} />
   );

@@ -33,7 +33,12 @@ export function PhotoField({ draft, hint, getFormHref }: PhotoFieldProps): React
         />
       ) : (
         <>
-          <Image source={{ uri: draft.uri }} alt="Your photo" style={styles.photo} />
+          <Image
+            source={{ uri: draft.uri }}
+            accessible
+            accessibilityLabel="Your photo"
+            style={styles.photo}
+          />
           <View style={[layout.tightRow, styles.actions]}>
             <Button
               label="Retake"

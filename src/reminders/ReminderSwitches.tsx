@@ -12,10 +12,10 @@ import type { IconComponent } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
+import { SwitchRow } from "../ui/SwitchRow";
 import { useAction } from "../ui/useAction";
 import { useOpenSettings } from "../ui/useOpenSettings";
 import { LONG_BREAK_MINUTES, LONG_SHIFT_HOURS, UNSENT_WORK_DAYS } from "./reminderPlan";
-import { SwitchRow } from "./SwitchRow";
 import { useNotificationRequest } from "./useNotificationRequest";
 
 const ROWS: Record<ReminderKind, { title: string; subtitle: string; icon: IconComponent }> = {

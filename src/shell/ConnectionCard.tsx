@@ -8,7 +8,7 @@ import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import type { ReactNode } from "react";
 
 import { useCurrentTime } from "../device/useCurrentTime";
-import { useSession } from "../session/contexts";
+import { SyncNowButton } from "../session/SyncNowButton";
 import { type SyncStatus, useSyncStatus } from "../session/useSyncStatus";
 import { isPairingFailure } from "../sync/syncFailure";
 import { Button } from "../ui/Button";
@@ -66,7 +66,6 @@ function describeConnection({
 
 export function ConnectionCard(): ReactNode {
   const now = useCurrentTime();
-  const { sync } = useSession();
   const status = useSyncStatus();
   const needsPairing = isPairingFailure(status.failure);
   return (
@@ -81,12 +80,9 @@ export function ConnectionCard(): ReactNode {
       {needsPairing && (
         <Button label="Pair again" icon={QrCodeIcon} onPress={() => router.navigate("/pair")} />
       )}
-      <Button
+      <SyncNowButton
         label={status.failure ? "Retry" : "Sync now"}
         variant={status.failure && !needsPairing ? "primary" : "secondary"}
-        icon={ArrowsClockwiseIcon}
-        isBusy={status.isSyncing}
-        onPress={() => sync.retrySync()}
       />
     </StatusCard>
   );

@@ -95,7 +95,7 @@ export function ClockCard(): ReactNode {
         selectedJobId={job?.id ?? null}
         recentJobIds={recentJobIds}
         onSelect={selectJob}
-        footer={<JobNotListedButton onNavigate={closePicker} />}
+        renderFooter={(query) => <JobNotListedButton query={query} onNavigate={closePicker} />}
       />
     </>
   );

@@ -12,10 +12,10 @@ import { Card } from "../ui/Card";
 import { Columns } from "../ui/Columns";
 import { formatTime } from "../ui/dateFormats";
 import { StackHeader } from "../ui/Header";
+import { NoteSection } from "../ui/NoteSection";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
 import { StatTile } from "../ui/StatTile";
-import { Text } from "../ui/Text";
 import { formatShiftEnd } from "./daySummary";
 import { ShiftSummary } from "./ShiftSummary";
 
@@ -40,14 +40,7 @@ export function LockedShiftScreen({ shift }: { shift: LocalShift }): ReactNode {
         <Card isFlush>
           <JobRow job={job} />
         </Card>
-        {shift.note !== "" && (
-          <>
-            <SectionLabel title="Note" />
-            <Card>
-              <Text selectable>{shift.note}</Text>
-            </Card>
-          </>
-        )}
+        <NoteSection title="Note" text={shift.note} />
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -29,6 +29,7 @@ const formSchema = z.object({
 });
 
 export function ProvisionalJobScreen(): ReactNode {
+  const { customerName = "" } = useLocalSearchParams<{ customerName?: string }>();
   const { random } = useServices();
   const { records, workerId } = useSession();
   const clock = useClock();
@@ -36,7 +37,7 @@ export function ProvisionalJobScreen(): ReactNode {
   const runAction = useAction();
   const [jobId] = useState(() => random.createUuid());
   const form = useForm({
-    defaultValues: { customerName: "", siteSuburb: "" },
+    defaultValues: { customerName, siteSuburb: "" },
     resolver: zodResolver(formSchema),
     mode: "onTouched",
   });
@@ -78,6 +79,7 @@ export function ProvisionalJobScreen(): ReactNode {
           autoCapitalize="words"
           autoComplete="off"
           autoFocus
+          onNext={() => form.setFocus("siteSuburb")}
         />
         <FormTextField
           control={form.control}

@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 
 import { useCurrentTime } from "../device/useCurrentTime";
-import type { LocalShift, Shift } from "../entities/shift";
+import { type LocalShift, type Shift, shiftEntity } from "../entities/shift";
 import { formatJobTitle } from "../jobs/jobLabels";
 import { useJobLookup, useOpenJobs } from "../jobs/useJobs";
+import { DeleteRecordButton } from "../session/DeleteRecordButton";
 import { RejectionBanner } from "../session/RejectionBanner";
 import { Button } from "../ui/Button";
 import { FormTextField } from "../ui/FormTextField";
@@ -14,9 +15,9 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { type Option, SelectField } from "../ui/SelectField";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { BreakField } from "./BreakField";
-import { DeleteShiftButton, UndoClockOffButton } from "./ShiftActions";
 import { ShiftSummary } from "./ShiftSummary";
 import { ShiftTimeFields } from "./ShiftTimeFields";
+import { UndoClockOffButton } from "./UndoClockOffButton";
 import { useShiftForm } from "./useShiftForm";
 
 /** Returns the open jobs, and the shift's own job even if it has since closed. */
@@ -45,8 +46,22 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
       }
       footer={
         <>
-          <Button label="Save shift" isBusy={form.formState.isSubmitting} onPress={saveShift} />
-          {storedShift && <DeleteShiftButton shift={storedShift} onDone={leaveForm} />}
+          <Button
+            label="Save shift"
+            size="large"
+            isBusy={form.formState.isSubmitting}
+            onPress={saveShift}
+          />
+          {/* Once a shift has synced, removing it is the office's decision. */}
+          {storedShift && storedShift.syncState !== "synced" && (
+            <DeleteRecordButton
+              entity={shiftEntity}
+              recordId={shift.id}
+              noun="shift"
+              message="Its hours come off your timesheet."
+              onDeleted={leaveForm}
+            />
+          )}
         </>
       }
     >

@@ -4,12 +4,13 @@ import type { ReactNode } from "react";
 import { shiftEntity } from "../entities/shift";
 import { useRecordMap } from "../session/useRecords";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { useRetainedValue } from "../ui/useRetainedValue";
 import { LockedShiftScreen } from "./LockedShiftScreen";
 import { ShiftForm } from "./ShiftForm";
 
 export function ShiftScreen(): ReactNode {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
-  const shift = useRecordMap(shiftEntity).get(shiftId);
+  const shift = useRetainedValue(useRecordMap(shiftEntity).get(shiftId));
   if (!shift) {
     return <MissingRecordScreen noun="Shift" />;
   }

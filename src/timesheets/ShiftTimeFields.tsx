@@ -1,6 +1,7 @@
 import type { Interval } from "@utebook/domain/hours";
 import { getLocalDate } from "@utebook/domain/localDate";
 import { setEndTime, setStartTime } from "@utebook/domain/pickedTimes";
+import moment from "moment";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -18,10 +19,16 @@ interface ShiftTimeFieldsProps {
   onChange: (times: Interval) => void;
 }
 
+const USUAL_SHIFT_HOURS = 8.5;
+
 export function ShiftTimeFields({ shift, now, error, onChange }: ShiftTimeFieldsProps): ReactNode {
   const { workDate, startAt, endAt } = shift;
   const isOvernight = endAt !== null && getLocalDate(new Date(endAt)) > workDate;
-  const openPlaceholder = isShiftForgotten(shift, now) ? "Choose" : "Still on";
+  const isForgotten = isShiftForgotten(shift, now);
+  const proposedEndAt = isForgotten
+    ? moment(startAt).add(USUAL_SHIFT_HOURS, "hours").toISOString()
+    : now;
+  const openPlaceholder = isForgotten ? "Choose" : "Still on";
   return (
     <View style={{ gap: 4 }}>
       <Columns>
@@ -36,7 +43,7 @@ export function ShiftTimeFields({ shift, now, error, onChange }: ShiftTimeFields
         <DateTimeField
           label={isOvernight ? "Finish (next day)" : "Finish"}
           mode="time"
-          value={new Date(endAt ?? now)}
+          value={new Date(endAt ?? proposedEndAt)}
           placeholder={endAt === null ? openPlaceholder : undefined}
           onChange={(time) => onChange(setEndTime(shift, workDate, formatTime(time.toISOString())))}
         />

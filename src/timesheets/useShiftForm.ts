@@ -5,6 +5,7 @@ import { useServices } from "../device/ServicesContext";
 import { type Shift, shiftEntity } from "../entities/shift";
 import { useJobLookup } from "../jobs/useJobs";
 import { useSession } from "../session/contexts";
+import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import { applyDraft, createDraft, type ShiftDraft } from "./shiftDraft";
@@ -24,6 +25,7 @@ export function useShiftForm(shift: Shift): ShiftFormState {
   const { records } = useSession();
   const getJob = useJobLookup();
   const runAction = useAction();
+  const showToast = useToast();
 
   function validateDraft(draft: ShiftDraft): ResolverResult<ShiftDraft> {
     const messages = findDraftErrors(draft, {
@@ -59,6 +61,7 @@ export function useShiftForm(shift: Shift): ShiftFormState {
         records.saveRecord(shiftEntity, applyDraft(shift, draft, clock.getCurrentTime())),
       )
     ) {
+      showToast({ message: "Shift saved" });
       leaveForm();
     }
   }

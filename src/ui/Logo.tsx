@@ -5,6 +5,10 @@ import icon from "../../assets/icon.png";
 
 export function Logo({ size }: { size: number }): ReactNode {
   return (
-    <Image source={icon} alt="" style={{ width: size, height: size, borderRadius: size * 0.23 }} />
+    <Image
+      source={icon}
+      accessibilityLabel=""
+      style={{ width: size, height: size, borderRadius: size * 0.23 }}
+    />
   );
 }

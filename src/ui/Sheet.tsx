@@ -1,17 +1,13 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "./layout";
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts";
 import { Text } from "./Text";
 import { InsideSheetContext } from "./TextInput";
-import { GAP, PAGE_MARGIN, PaletteContext, RADIUS, useColors, usePaletteName } from "./theme";
+import { GAP, PAGE_MARGIN, PaletteContext, useColors, usePaletteName } from "./theme";
 
 interface SheetProps {
   title: string;
@@ -24,18 +20,6 @@ interface SheetProps {
 }
 
 const TALL_SNAP_POINTS = ["82%"];
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessibilityLabel="Close"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
-  );
-}
 
 export function Sheet({
   title,
@@ -93,17 +77,17 @@ export function Sheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       enableDynamicSizing={size === "fit"}
       snapPoints={size === "tall" ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={Backdrop}
-      backgroundStyle={[
-        styles.background,
-        { backgroundColor: colors.background, borderColor: colors.border },
-      ]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.muted }]}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      backgroundStyle={{ backgroundColor: colors.background, borderColor: colors.border }}
       onDismiss={handleDismiss}
     >
       {/* The sheet renders in a portal, outside this screen's providers. */}
@@ -111,13 +95,19 @@ export function Sheet({
         <InsideSheetContext value>
           {size === "fit" ? (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[layout.column, styles.padded, { paddingBottom }]}>
+              <View
+                onAccessibilityEscape={onClose}
+                style={[layout.column, styles.padded, { paddingBottom }]}
+              >
                 {heading}
                 {children}
               </View>
             </BottomSheetScrollView>
           ) : (
-            <View style={[layout.fill, layout.column, { paddingBottom }]}>
+            <View
+              onAccessibilityEscape={onClose}
+              style={[layout.fill, layout.column, { paddingBottom }]}
+            >
               <View style={styles.padded}>{heading}</View>
               {children}
             </View>
@@ -129,12 +119,5 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderTopWidth: 1,
-  },
-  handle: { width: 40, height: 5, opacity: 0.5 },
   padded: { paddingHorizontal: PAGE_MARGIN },
 });

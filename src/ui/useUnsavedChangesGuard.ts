@@ -31,7 +31,10 @@ export function useUnsavedChangesGuard(hasChanges: boolean): (navigate?: () => v
   });
 
   return (navigate = navigateBack) => {
-    isLeavingAllowed.current = true;
-    navigate();
+    // A second tap, or Back during a slow save, has already closed this screen.
+    if (!isLeavingAllowed.current && navigation.isFocused()) {
+      isLeavingAllowed.current = true;
+      navigate();
+    }
   };
 }

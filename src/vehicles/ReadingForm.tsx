@@ -5,8 +5,11 @@ import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, StyleSheet, type TextInput } from "react-native";
 
 import { useCurrentTime } from "../device/useCurrentTime";
-import type { LocalReading } from "../entities/vehicles";
+import { type LocalReading, readingEntity } from "../entities/vehicles";
+import { PhotoField } from "../photos/PhotoField";
+import { SavedPhoto } from "../photos/SavedPhoto";
 import { useSession } from "../session/contexts";
+import { DeleteRecordButton } from "../session/DeleteRecordButton";
 import { RejectionBanner } from "../session/RejectionBanner";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -19,10 +22,8 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import { joinDetails } from "../ui/textFormats";
-import { DeleteReadingButton } from "./DeleteReadingButton";
 import { OdometerInput } from "./OdometerInput";
 import { isLowerDraft, type NewReading } from "./readingDraft";
-import { ReadingPhoto } from "./ReadingPhoto";
 import { useReadingForm } from "./useReadingForm";
 import { useVehicle } from "./useVehicleRecords";
 
@@ -114,7 +115,12 @@ export function ReadingForm({ reading, isOffered = false }: ReadingFormProps): R
           placeholder={hasWarning ? "What happened?" : "Optional"}
           autoComplete="off"
         />
-        <ReadingPhoto photoId={reading.photoId} draft={photo} getFormHref={getFormHref} />
+        {/* A saved photo is the evidence for a correction, so it cannot be replaced. */}
+        {reading.photoId === null ? (
+          <PhotoField draft={photo} hint="Optional" getFormHref={getFormHref} />
+        ) : (
+          <SavedPhoto photoId={reading.photoId} label="Odometer photo" />
+        )}
         {hasWarning && previousReading?.workerId === workerId && (
           <Button
             label="Correct the previous reading"
@@ -123,7 +129,15 @@ export function ReadingForm({ reading, isOffered = false }: ReadingFormProps): R
             onPress={() => router.push(`/odometer/${previousReading.id}`)}
           />
         )}
-        {storedReading && <DeleteReadingButton reading={storedReading} onDone={leaveForm} />}
+        {storedReading && (
+          <DeleteRecordButton
+            entity={readingEntity}
+            recordId={reading.id}
+            noun="reading"
+            message={`${formatKm(storedReading.km)} comes out of the log book.`}
+            onDeleted={leaveForm}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

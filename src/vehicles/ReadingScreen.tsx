@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { readingEntity } from "../entities/vehicles";
 import { useRecordMap } from "../session/useRecords";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { useRetainedValue } from "../ui/useRetainedValue";
 import { ReadingForm } from "./ReadingForm";
 
 export function ReadingScreen(): ReactNode {
   const { readingId } = useLocalSearchParams<{ readingId: string }>();
-  const reading = useRecordMap(readingEntity).get(readingId);
+  const reading = useRetainedValue(useRecordMap(readingEntity).get(readingId));
   return reading ? <ReadingForm reading={reading} /> : <MissingRecordScreen noun="Reading" />;
 }

@@ -20,6 +20,7 @@ import { StackHeader } from "../ui/Header";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
+import { useTapGuard } from "../ui/useTapGuard";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import { applyTripDraft, createTripDraft, type TripDraft, tripDraftSchema } from "./tripDraft";
 import { TripFields } from "./TripFields";
@@ -62,6 +63,7 @@ function RouteFields({ control }: { control: Control<TripDraft> }): ReactNode {
 export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
   const { system } = useServices();
   const { saveTrip, removeTrip } = useTripActions();
+  const guardTap = useTapGuard();
   const today = getLocalDate(new Date(useCurrentTime()));
   const isSuggested = isTripSuggested(trip);
   const storedTrip = "syncState" in trip ? trip : null;
@@ -86,6 +88,7 @@ export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
     <>
       <Button
         label={trip.decision === "rejected" ? "Confirm trip" : "Save trip"}
+        size="large"
         isBusy={form.formState.isSubmitting}
         onPress={form.handleSubmit(
           (draft) => leaveAfter(saveTrip(applyTripDraft(trip, draft), "Trip saved")),
@@ -97,7 +100,7 @@ export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
           label={isSuggested ? "Reject trip" : "Delete trip"}
           variant="destructive"
           size="compact"
-          onPress={() => leaveAfter(removeTrip(trip))}
+          onPress={() => guardTap(() => leaveAfter(removeTrip(trip)))}
         />
       )}
     </>

@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { tripEntity } from "../entities/vehicles";
 import { useRecordMap } from "../session/useRecords";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { useRetainedValue } from "../ui/useRetainedValue";
 import { TripForm } from "./TripForm";
 
 export function TripScreen(): ReactNode {
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
-  const trip = useRecordMap(tripEntity).get(tripId);
+  const trip = useRetainedValue(useRecordMap(tripEntity).get(tripId));
   return trip ? <TripForm trip={trip} /> : <MissingRecordScreen noun="Trip" />;
 }

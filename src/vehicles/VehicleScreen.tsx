@@ -1,4 +1,5 @@
 import { router, useFocusEffect } from "expo-router";
+import { GaugeIcon } from "phosphor-react-native/src/icons/Gauge";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactNode, useCallback } from "react";
 
@@ -10,9 +11,9 @@ import { useRecordMap, useRecords } from "../session/useRecords";
 import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { ScrollBody } from "../ui/Screen";
+import { SwitchRow } from "../ui/SwitchRow";
 import { LogBookRow } from "./LogBookRow";
 import { NoVehicles } from "./NoVehicles";
-import { OdometerPromptRow } from "./OdometerPromptRow";
 import { PendingTrips } from "./PendingTrips";
 import { useVehiclePreferences } from "./useVehiclePreferences";
 import { VehicleCard } from "./VehicleCard";
@@ -54,8 +55,11 @@ function VehicleContent(): ReactNode {
             leading={<IconTile icon={PlusIcon} />}
             onPress={() => router.navigate(`/trip/new?vehicleId=${vehicle.id}`)}
           />
-          <OdometerPromptRow
-            isEnabled={preferences.isOdometerPromptEnabled}
+          <SwitchRow
+            title="Ask for the odometer"
+            subtitle="At first clock-on and at clock-off"
+            leading={<IconTile icon={GaugeIcon} />}
+            isOn={preferences.isOdometerPromptEnabled}
             onChange={setPromptEnabled}
           />
         </RowGroup>

@@ -9,6 +9,7 @@ import { savePhoto } from "../photos/savePhoto";
 import { type PhotoDraft, usePhotoDraft } from "../photos/usePhotoDraft";
 import { useSession } from "../session/contexts";
 import { usePrompt } from "../ui/PromptProvider";
+import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import {
@@ -34,6 +35,7 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
   const session = useSession();
   const runAction = useAction();
   const showPrompt = usePrompt();
+  const showToast = useToast();
   const photo = usePhotoDraft();
   const pathname = usePathname();
   const previousReading = findPreviousReading(useReadings(reading.vehicleId), reading);
@@ -62,6 +64,7 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     });
     if (isSaved) {
       services.system.playHaptic("success");
+      showToast({ message: "Reading saved" });
       leaveForm();
     }
   }

@@ -155,6 +155,16 @@ describe("the clock", () => {
     );
   });
 
+  it("carries a search that found no job into the new job's form", async () => {
+    await renderClockedOff();
+
+    await pressButton("Change job, Harbour View Cafe");
+    await enterText("Search jobs", "Patel & Sons");
+    await pressButton("Job not listed");
+
+    expect(await screen.findByLabelText("Customer")).toHaveDisplayValue("Patel & Sons");
+  });
+
   it("stays clocked off and says so when the save fails", async () => {
     const { phone } = await renderClockedOff();
     phone.services.storage.multiSet = () => Promise.reject(new Error("SQLITE_FULL"));

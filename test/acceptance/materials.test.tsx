@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { SAMPLE_CATALOGUE_RECORD } from "../../src/sample/sampleMaterials";
 import { CAFE_JOB, toInstant, WORKER } from "../factories";
@@ -153,6 +153,19 @@ describe("a job's materials", () => {
 
     expect(await screen.findByText("2 × $1.20 · Invoiced")).toBeVisible();
     expect(screen.getByText("The office invoiced this line.")).toBeVisible();
+  });
+
+  it("closes only the line's screen on a double tap of Remove", async () => {
+    await renderJob({ materialLine: [TAPE_LINE] });
+    await pressText("Thread tape");
+    const removeButton = await screen.findByRole("button", { name: "Remove from job" });
+
+    await act(async () => {
+      fireEvent.press(removeButton);
+      fireEvent.press(removeButton);
+    });
+
+    expect(await screen.findByText("No materials yet")).toBeVisible();
   });
 
   it("restores a swiped line with Undo", async () => {

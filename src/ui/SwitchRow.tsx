@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { Row, type RowProps } from "../ui/Row";
-import { RADIUS, useColors } from "../ui/theme";
+import { Row, type RowProps } from "./Row";
+import { RADIUS, useColors } from "./theme";
 
 interface SwitchRowProps extends Pick<RowProps, "title" | "subtitle" | "leading"> {
   isOn: boolean;

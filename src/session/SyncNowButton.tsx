@@ -1,0 +1,28 @@
+import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
+import type { ReactNode } from "react";
+
+import { Button, type ButtonVariant } from "../ui/Button";
+import { useSession } from "./contexts";
+import { useSyncStatus } from "./useSyncStatus";
+
+interface SyncNowButtonProps {
+  label?: string;
+  variant?: ButtonVariant;
+}
+
+export function SyncNowButton({
+  label = "Sync now",
+  variant = "secondary",
+}: SyncNowButtonProps): ReactNode {
+  const { sync } = useSession();
+  const { isSyncing } = useSyncStatus();
+  return (
+    <Button
+      label={label}
+      variant={variant}
+      icon={ArrowsClockwiseIcon}
+      isBusy={isSyncing}
+      onPress={() => sync.retrySync()}
+    />
+  );
+}
