@@ -3,16 +3,15 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { useFonts } from "expo-font";
 import type { ReactNode } from "react";
-import { TextInput } from "react-native";
+import { TextInput, useColorScheme } from "react-native";
 
 import boldFont from "../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf";
 import extraBoldFont from "../assets/fonts/AtkinsonHyperlegibleNext-ExtraBold.ttf";
 import regularFont from "../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf";
 import semiBoldFont from "../assets/fonts/AtkinsonHyperlegibleNext-SemiBold.ttf";
 import { AppRoot } from "../src/AppRoot";
-import { SAMPLE_IMAGES } from "../src/sample/sampleCaptures";
 import { createAppRuntime } from "../src/shell/createAppRuntime";
-import { FONTS } from "../src/ui/theme";
+import { FONTS, PaletteContext } from "../src/ui/theme";
 import { PreviewPage } from "./panel/PreviewPage";
 import { createPreviewServices } from "./previewServices";
 import { createSamplePdf } from "./samplePdf";
@@ -40,7 +39,6 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 
 function createPhone(): ReactNode {
   const device = new SimulatedDevice();
-  device.supplyPhoto(SAMPLE_IMAGES.docket);
   device.supplyDocument(createSamplePdf());
   window.parent.previewControls = device;
   return <AppRoot runtime={createAppRuntime(createPreviewServices(device))} />;
@@ -51,7 +49,8 @@ const content = window.innerWidth >= MIN_PANEL_WINDOW_WIDTH ? <PreviewPage /> : 
 
 function Preview(): ReactNode {
   const [areFontsLoaded] = useFonts(FONT_FILES);
-  return areFontsLoaded && content;
+  const paletteName = useColorScheme() === "dark" ? "dark" : "light";
+  return areFontsLoaded && <PaletteContext value={paletteName}>{content}</PaletteContext>;
 }
 
 registerRootComponent(Preview);

@@ -16,7 +16,7 @@ type RequestTarget = Omit<PinnedRequest, "body">;
 
 const LOOPBACK_PATTERN = /^127(\.\d+){3}$/;
 
-async function exchange(target: RequestTarget, body: Buffer): Promise<PinnedResponse> {
+async function sendPinnedRequest(target: RequestTarget, body: Buffer): Promise<PinnedResponse> {
   const { hostname, host, port, pathname, search } = new URL(target.url);
   if (!LOOPBACK_PATTERN.test(hostname)) {
     throw new TransportError("unreachable", `url must be on loopback, received ${target.url}`);
@@ -84,7 +84,7 @@ function encodeMultipart({ fields, files }: PinnedUpload): Response {
 
 /** The pinned transport in Node, for tests and the preview's proxy. It reaches loopback only. */
 export const nodeTransport: HttpsTransport = {
-  sendRequest: (request) => exchange(request, Buffer.from(request.body ?? "")),
+  sendRequest: (request) => sendPinnedRequest(request, Buffer.from(request.body ?? "")),
 
   async uploadFiles(upload, onProgress) {
     const multipart = encodeMultipart(upload);
@@ -92,7 +92,7 @@ export const nodeTransport: HttpsTransport = {
       ...upload.headers,
       "content-type": multipart.headers.get("content-type") ?? "",
     };
-    const response = await exchange(
+    const response = await sendPinnedRequest(
       { ...upload, headers },
       Buffer.from(await multipart.arrayBuffer()),
     );

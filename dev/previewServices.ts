@@ -1,5 +1,7 @@
 import { systemClock } from "../src/device/clock";
 import type { DeviceServices } from "../src/device/services";
+import { SAMPLE_IMAGES } from "../src/sample/sampleCaptures";
+import { DEFAULT_CAMERA_IMAGES } from "./defaultCameraImages";
 import { proxyTransport } from "./proxyClient";
 import { browserDateTimePicker } from "./standIns/browserDateTimePicker";
 import { browserImageEditor } from "./standIns/browserImages";
@@ -35,8 +37,8 @@ export function createPreviewServices(device: SimulatedDevice): DeviceServices {
       openUrl: async (url) => void window.open(url),
       hideSplashScreen: () => {},
     },
-    camera: createCameraStandIn(device),
-    ...createPickerStandIns(device),
+    camera: createCameraStandIn(device, DEFAULT_CAMERA_IMAGES),
+    ...createPickerStandIns(device, SAMPLE_IMAGES.docket.uri),
     imageEditor: browserImageEditor,
     notifications: createNotificationsStandIn(device),
     dateTimePicker: browserDateTimePicker,

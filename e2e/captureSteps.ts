@@ -1,9 +1,4 @@
-import sampleImages from "../assets/samples/images.json";
-import { callPreviewControl, pressButton } from "./fixtures";
-
-export function openCaptureTab(phonePage) {
-  return phonePage.getByRole("tab", { name: "Capture" }).click();
-}
+import { pressButton } from "./fixtures";
 
 export async function dragCropHandle(phonePage, cornerName, deltaX, deltaY) {
   const handle = phonePage.getByLabel(`Crop, ${cornerName} corner`);
@@ -16,7 +11,6 @@ export async function dragCropHandle(phonePage, cornerName, deltaX, deltaY) {
 }
 
 export async function scanSampleCard(phonePage) {
-  await callPreviewControl(phonePage, "supplyPhoto", sampleImages.card);
   await pressButton(phonePage, "Scan business card");
   await pressButton(phonePage, "Take photo");
 }

@@ -4,9 +4,9 @@ import sharp from "sharp";
 
 import sampleImages from "../assets/samples/images.json";
 import { createSamplePdf } from "../dev/samplePdf";
-import { dragCropHandle, openCaptureTab, scanSampleCard } from "./captureSteps";
+import { dragCropHandle, scanSampleCard } from "./captureSteps";
 import { openPage, pressDialogButton } from "./console/navigation";
-import { callPreviewControl, expect, pairPhone, pressButton, test } from "./fixtures";
+import { callPreviewControl, expect, openTab, pairPhone, pressButton, test } from "./fixtures";
 
 const OCR_WAIT = { timeout: 180_000 };
 
@@ -27,7 +27,7 @@ async function createDocketPhoto() {
 
 test.beforeEach(async ({ phonePage, consoleClient }) => {
   await pairPhone(phonePage, consoleClient);
-  await openCaptureTab(phonePage);
+  await openTab(phonePage, "Capture");
 });
 
 test("a photographed docket becomes an approved bill", async ({ phonePage, consolePage }) => {

@@ -66,6 +66,15 @@ export function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
+/** Presses the first row whose text contains `text`. */
+export function pressRow(phonePage, text) {
+  return phonePage.getByRole("button", { name: text }).first().click();
+}
+
+export function openTab(phonePage, name) {
+  return phonePage.getByRole("tab", { name, exact: true }).click();
+}
+
 export async function scanPairingCode(phonePage, codeText) {
   await pressButton(phonePage, "Pair with computer");
   await phonePage.getByLabel("Camera view").waitFor();

@@ -1,6 +1,6 @@
 import { openPage, pressDialogButton } from "./console/navigation";
 import { uploadPriceFile } from "./console/priceFiles";
-import { callPreviewControl, expect, pairPhone, pressButton, test } from "./fixtures";
+import { callPreviewControl, expect, openTab, pairPhone, pressButton, test } from "./fixtures";
 
 const PRICE_FILE = `Account prices from 1 January;;;
 Part No;Description;Price inc GST;Barcode
@@ -21,7 +21,7 @@ test("a price file prices a scan, which is invoiced and then read-only", async (
 
   await test.step("the worker scans the part", async () => {
     await pairPhone(phonePage, consoleClient);
-    await phonePage.getByRole("tab", { name: "Jobs" }).click();
+    await openTab(phonePage, "Jobs");
     await phonePage.getByRole("button", { name: /^Altona Bowls Club/ }).click();
     await pressButton(phonePage, "Add material");
     await phonePage.getByLabel("Camera view").waitFor();

@@ -1,5 +1,5 @@
 import { openPage, pressDialogButton } from "./console/navigation";
-import { callPreviewControl, expect, pairPhone, pressButton, test } from "./fixtures";
+import { callPreviewControl, expect, openTab, pairPhone, pressButton, test } from "./fixtures";
 
 async function saveDetails(phonePage, groupTitle, fields) {
   await phonePage.getByRole("button", { name: groupTitle }).click();
@@ -11,7 +11,7 @@ async function saveDetails(phonePage, groupTitle, fields) {
 
 test.beforeEach(async ({ phonePage, consoleClient }) => {
   await pairPhone(phonePage, consoleClient);
-  await phonePage.getByRole("tab", { name: "Me", exact: true }).click();
+  await openTab(phonePage, "Me");
 });
 
 test("an approved leave request becomes a new balance on the phone", async ({

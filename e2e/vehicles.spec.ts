@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import { openPage } from "./console/navigation";
-import { callPreviewControl, expect, pairPhone, pressButton, test } from "./fixtures";
+import { callPreviewControl, expect, openTab, pairPhone, pressButton, test } from "./fixtures";
 
 // A Monday that is always later than the seeded shifts, so its trips come first on the phone.
 const WORK_DATE = "2099-06-01";
@@ -23,9 +23,9 @@ test("a shift becomes a confirmed trip in the office's log book", async ({
 }) => {
   await test.step("the worker has Utebook ask for the odometer", async () => {
     await pairPhone(phonePage, consoleClient);
-    await phonePage.getByRole("tab", { name: "Vehicle" }).click();
+    await openTab(phonePage, "Vehicle");
     await phonePage.getByRole("switch", { name: "Ask for the odometer" }).check();
-    await phonePage.getByRole("tab", { name: "Time" }).click();
+    await openTab(phonePage, "Time");
   });
 
   await test.step("the worker clocks a shift, with a reading at each end", async () => {
@@ -41,7 +41,7 @@ test("a shift becomes a confirmed trip in the office's log book", async ({
   });
 
   await test.step("the office suggests the trip and the worker confirms it", async () => {
-    await phonePage.getByRole("tab", { name: "Vehicle" }).click();
+    await openTab(phonePage, "Vehicle");
     const confirmButton = phonePage.getByRole("button", { name: "Confirm Depot to Northcote" });
     await expect(async () => {
       await callPreviewControl(phonePage, "enterForeground");

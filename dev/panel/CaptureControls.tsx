@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 
-import { SAMPLE_IMAGES } from "../../src/sample/sampleCaptures";
 import { Field } from "../../src/ui/Field";
 import { SectionLabel } from "../../src/ui/SectionLabel";
 import { SegmentedControl } from "../../src/ui/SegmentedControl";
@@ -20,8 +19,7 @@ function chooseFile(accept: string): Promise<File> {
 }
 
 const PHOTO_SOURCES: Sources = {
-  Docket: () => window.previewControls?.supplyPhoto(SAMPLE_IMAGES.docket),
-  Card: () => window.previewControls?.supplyPhoto(SAMPLE_IMAGES.card),
+  "A sample": () => window.previewControls?.supplyPhoto(null),
   "Your file": async () => {
     const file = await chooseFile("image/*");
     const { width, height } = await createImageBitmap(file);

@@ -17,6 +17,10 @@ export function OfficeControls(): ReactNode {
   }, []);
 
   async function scanPairingCode(): Promise<void> {
+    if (!window.previewControls?.isQrScannerOpen.getValue()) {
+      setError("Tap Pair with computer on the phone first, with its camera allowed.");
+      return;
+    }
     try {
       const codeText = await callProxy("getPairingCode");
       window.previewControls?.scanCode(codeText);

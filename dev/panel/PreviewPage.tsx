@@ -10,6 +10,8 @@ import { DeviceControls } from "./DeviceControls";
 import { OfficeControls } from "./OfficeControls";
 import { ScannerControls } from "./ScannerControls";
 
+const MAX_HEIGHT = 830;
+
 /** The app in a phone frame, beside controls for what a browser lacks. */
 export function PreviewPage(): ReactNode {
   return (
@@ -52,12 +54,12 @@ const styles = StyleSheet.create({
   phone: {
     width: 410,
     height: "100%",
-    maxHeight: 830,
+    maxHeight: MAX_HEIGHT,
     borderWidth: 10,
     borderColor: "#05070A",
     borderRadius: 44,
     overflow: "hidden",
   },
-  panel: { flexGrow: 0, width: 400, maxHeight: "100%", borderRadius: 28 },
+  panel: { flexGrow: 0, width: 400, height: "100%", maxHeight: MAX_HEIGHT, borderRadius: 28 },
   panelContent: { padding: 20 },
 });

@@ -1,13 +1,25 @@
+import { usePathname } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
 import type { Camera, CameraViewProps } from "../../src/device/camera";
+import type { ImageFile } from "../../src/device/images";
 import { useObservable } from "../../src/session/useObservable";
 import type { SimulatedDevice } from "./simulatedDevice";
 
-export function createCameraStandIn(device: SimulatedDevice): Camera {
-  function CameraView({ ref, onCodeScanned, onReady }: CameraViewProps): ReactNode {
-    const photo = useObservable(device.photo);
+/** `defaultImages` is keyed by pathname, and applies while `device` has no photo. */
+export function createCameraStandIn(
+  device: SimulatedDevice,
+  defaultImages: Record<string, ImageFile> = {},
+): Camera {
+  function CameraView({
+    ref,
+    codeFormats = [],
+    onCodeScanned,
+    onReady,
+  }: CameraViewProps): ReactNode {
+    const pathname = usePathname();
+    const photo = useObservable(device.photo) ?? defaultImages[pathname];
     useImperativeHandle(ref, () => ({
       takePicture: async () =>
         photo ?? Promise.reject(new Error("takePicture requires supplyPhoto first")),
@@ -21,6 +33,11 @@ export function createCameraStandIn(device: SimulatedDevice): Camera {
       }
     });
     useEffect(() => device.scannedCode.subscribe(() => reportCode()), []);
+    const isQrScanner = codeFormats.includes("qr");
+    useEffect(() => {
+      device.isQrScannerOpen.setValue(isQrScanner);
+      return () => device.isQrScannerOpen.setValue(false);
+    }, [isQrScanner]);
     return (
       <View accessible role="img" aria-label="Camera view" style={styles.view}>
         {photo && (

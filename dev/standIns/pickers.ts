@@ -2,15 +2,15 @@ import { DOCUMENT_HEADER_BYTES } from "../../src/device/documentPicker";
 import type { DeviceServices } from "../../src/device/services";
 import type { SimulatedDevice } from "./simulatedDevice";
 
-/** Each picker returns what was last supplied to `device`, or acts as cancelled. */
+/** Each picker returns what was last supplied to `device`, else its default, else acts as cancelled. */
 export function createPickerStandIns(
   device: SimulatedDevice,
+  defaultPhotoUri: string | null = null,
 ): Pick<DeviceServices, "photoPicker" | "documentPicker" | "contacts"> {
+  const getPhotoUri = async (): Promise<string | null> =>
+    device.photo.getValue()?.uri ?? defaultPhotoUri;
   return {
-    photoPicker: {
-      takePhoto: async () => device.photo.getValue()?.uri ?? null,
-      getPendingPhoto: async () => device.photo.getValue()?.uri ?? null,
-    },
+    photoPicker: { takePhoto: getPhotoUri, getPendingPhoto: getPhotoUri },
     documentPicker: {
       async pickPdf() {
         const document = device.document.getValue();

@@ -14,6 +14,7 @@ type SuppliedDocument = Pick<PickedDocument, "name" | "uri">;
 export class SimulatedDevice {
   readonly isOffline = new Observable(false);
   readonly cameraPermission = new Observable<PermissionState>("granted");
+  readonly isQrScannerOpen = new Observable(false);
   readonly scannedCode = new Observable<ScannedCode | null>(null);
   readonly contactsPermission = new Observable<PermissionState>("granted");
   readonly savedContacts: NewContact[] = [];

@@ -1,5 +1,5 @@
 const OUTPUT_DIRECTORY = "build/screenshots";
-const ANIMATION_DURATION_MS = 450;
+export const ANIMATION_DURATION_MS = 450;
 const PHONE_HEIGHTS = { 320: 640, 390: 844, 430: 932 };
 
 // SCREENSHOT_WIDTHS=390 makes a run three times as fast.
@@ -26,6 +26,10 @@ export async function capturePhone(phonePage, name) {
 
 export function captureConsole(page, name) {
   return captureColorSchemes(page, `console/${name}`, { fullPage: true });
+}
+
+export function capturePreview(page, name) {
+  return captureColorSchemes(page, `preview/${name}`, {});
 }
 
 /** Sets the phone's clock to a time on a January 2027 day in Sydney, Thursday the 14th by default. */

@@ -1,14 +1,14 @@
 import { TEST_PASSWORD } from "../../dev/consoleClient";
-import { dragCropHandle, openCaptureTab, scanSampleCard } from "../captureSteps";
+import { dragCropHandle, scanSampleCard } from "../captureSteps";
 import { openPage, pressDialogButton } from "../console/navigation";
-import { callPreviewControl, pairPhone, pressButton, test } from "../fixtures";
+import { callPreviewControl, openTab, pairPhone, pressButton, test } from "../fixtures";
 import { captureConsole, capturePhone, setPhoneTime } from "./capture";
 
 test("captures in sample mode", async ({ phonePage }) => {
   await setPhoneTime(phonePage, "13:05");
   await pressButton(phonePage, "Try with sample data");
   await pressButton(phonePage, "Clock on");
-  await openCaptureTab(phonePage);
+  await openTab(phonePage, "Capture");
   await capturePhone(phonePage, "capture");
 
   await pressButton(phonePage, "Scan docket");
@@ -43,7 +43,7 @@ test("captures in sample mode", async ({ phonePage }) => {
 
 test("captures with an office", async ({ phonePage, consolePage, consoleClient }) => {
   await pairPhone(phonePage, consoleClient);
-  await openCaptureTab(phonePage);
+  await openTab(phonePage, "Capture");
   await capturePhone(phonePage, "capture-empty");
   await callPreviewControl(phonePage, "setOffline", true);
   await scanSampleCard(phonePage);

@@ -1,7 +1,5 @@
-import sharp from "sharp";
-
 import { uploadPriceFile } from "../console/priceFiles";
-import { callPreviewControl, pressButton, test } from "../fixtures";
+import { callPreviewControl, openTab, pressButton, test } from "../fixtures";
 import { captureConsole, capturePhone, setPhoneTime } from "./capture";
 
 const PRICE_FILE = `Altona Gas and Water,,,,,
@@ -13,28 +11,15 @@ PE25,Poly gas pipe 25 mm,MT,$4.95,1,
 SP01,Special order,EA,POA,1,
 `;
 
-async function supplyLabelPhoto(phonePage) {
-  const label = `<svg xmlns="http://www.w3.org/2000/svg" width="780" height="1688">
-    <rect width="780" height="1688" fill="#4a4236"/>
-    <g transform="translate(0 66) rotate(-3 390 580)">
-      <rect x="190" y="480" width="400" height="200" fill="#eee"/>
-      <path d="M220 575H560" stroke="#111" stroke-width="140" stroke-dasharray="5 4 11 4 4 9 14 4 4 4 9 8"/>
-    </g></svg>`;
-  const jpeg = await sharp(Buffer.from(label)).jpeg().toBuffer();
-  const uri = `data:image/jpeg;base64,${jpeg.toString("base64")}`;
-  await callPreviewControl(phonePage, "supplyPhoto", { uri, width: 780, height: 1688 });
-}
-
 async function openSampleJob(phonePage, customerName) {
   await setPhoneTime(phonePage, "14:12");
   await pressButton(phonePage, "Try with sample data");
-  await phonePage.getByRole("tab", { name: "Jobs" }).click();
+  await openTab(phonePage, "Jobs");
   await phonePage.getByRole("button", { name: new RegExp(`^${customerName}`) }).click();
 }
 
 test("scanning", async ({ phonePage }) => {
   await openSampleJob(phonePage, "Harbour View Cafe");
-  await supplyLabelPhoto(phonePage);
   await pressButton(phonePage, "Add material");
   await capturePhone(phonePage, "scanner-ready");
   await pressButton(phonePage, "Tempering valve");
@@ -76,7 +61,7 @@ test("searching without the camera", async ({ phonePage }) => {
   await capturePhone(phonePage, "job-detail-empty");
   await pressButton(phonePage, "Clock on");
   await pressButton(phonePage, "Back");
-  await phonePage.getByRole("tab", { name: "Time" }).click();
+  await openTab(phonePage, "Time");
   await capturePhone(phonePage, "time-scan-part");
   await callPreviewControl(phonePage, "setCameraPermission", "blocked");
   await pressButton(phonePage, "Scan part");

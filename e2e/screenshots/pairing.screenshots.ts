@@ -1,4 +1,5 @@
 import { requestPairingCode, requireData } from "../../dev/consoleClient";
+import { PROXY_PATH_PREFIX } from "../../dev/proxyProtocol";
 import { callPreviewControl, pairPhone, pressButton, scanPairingCode, test } from "../fixtures";
 import { capturePhone } from "./capture";
 
@@ -17,6 +18,19 @@ test("connecting", async ({ phonePage, consoleClient }) => {
   await capturePhone(phonePage, "pairing-connecting");
   await phonePage.getByText("Computer not reachable").waitFor();
   await capturePhone(phonePage, "pairing-unreachable");
+});
+
+test("a changed identity", async ({ phonePage, consoleClient }) => {
+  await pairPhone(phonePage, consoleClient);
+  const error = { code: "certificateMismatch", message: "The certificate has another fingerprint" };
+  await phonePage.route(`**${PROXY_PATH_PREFIX}sendRequest`, (route) =>
+    route.fulfill({ json: { error } }),
+  );
+  await pressButton(phonePage, "Clock on");
+  await phonePage.getByText("identity changed").waitFor();
+  await capturePhone(phonePage, "time-identity-changed");
+  await phonePage.getByLabel("Sync status").click();
+  await capturePhone(phonePage, "sync-identity-changed");
 });
 
 test("sync status", async ({ phonePage, consoleClient }) => {

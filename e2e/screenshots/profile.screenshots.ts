@@ -1,20 +1,20 @@
 import { requestPairingCode } from "../../dev/consoleClient";
 import { openPage, pressDialogButton } from "../console/navigation";
-import { callPreviewControl, pairPhone, pressButton, scanPairingCode, test } from "../fixtures";
+import {
+  callPreviewControl,
+  openTab,
+  pairPhone,
+  pressButton,
+  pressRow,
+  scanPairingCode,
+  test,
+} from "../fixtures";
 import { captureConsole, capturePhone, setPhoneTime } from "./capture";
-
-function openMe(phonePage) {
-  return phonePage.getByRole("tab", { name: "Me", exact: true }).click();
-}
-
-function pressRow(phonePage, name) {
-  return phonePage.getByRole("button", { name }).first().click();
-}
 
 async function openSampleMe(phonePage) {
   await setPhoneTime(phonePage, "14:12");
   await pressButton(phonePage, "Try with sample data");
-  await openMe(phonePage);
+  await openTab(phonePage, "Me");
 }
 
 test("personal details", async ({ phonePage }) => {
@@ -56,7 +56,7 @@ test("a new worker", async ({ phonePage, consolePage, consoleClient }) => {
     body: { displayName, payRateCents: 3100, weekStartsOn: 1 },
   });
   await scanPairingCode(phonePage, await requestPairingCode(consoleClient, displayName));
-  await openMe(phonePage);
+  await openTab(phonePage, "Me");
   await callPreviewControl(phonePage, "setOffline", true);
   await pressRow(phonePage, "Tax file number");
   await phonePage.getByLabel("Your TFN").fill("876543210");
@@ -74,7 +74,7 @@ test("a withdrawal that arrives after the decision", async ({
   consoleClient,
 }) => {
   await pairPhone(phonePage, consoleClient);
-  await openMe(phonePage);
+  await openTab(phonePage, "Me");
   await pressButton(phonePage, "Cash out");
   await phonePage.getByLabel("Hours", { exact: true }).fill("76");
   await pressButton(phonePage, "Send request");

@@ -1,4 +1,4 @@
-import { callPreviewControl, pressButton, test } from "../fixtures";
+import { callPreviewControl, openTab, pressButton, test } from "../fixtures";
 import { capturePhone, setPhoneTime } from "./capture";
 
 test.beforeEach(async ({ phonePage }) => {
@@ -34,8 +34,26 @@ test("choosing a job", async ({ phonePage }) => {
   await phonePage.getByLabel("Search jobs").fill("Geelong");
   await capturePhone(phonePage, "job-picker-no-results");
   await pressButton(phonePage, "Job not listed");
+  await phonePage.getByLabel("Customer").fill("");
   await pressButton(phonePage, "Clock on to this job");
   await capturePhone(phonePage, "job-not-listed");
+});
+
+test("the Jobs tab", async ({ phonePage }) => {
+  await openTab(phonePage, "Jobs");
+  await capturePhone(phonePage, "jobs");
+  await phonePage.getByLabel("Search jobs").fill("Geelong");
+  await capturePhone(phonePage, "jobs-no-results");
+});
+
+test("a shift's pickers", async ({ phonePage }) => {
+  await phonePage.getByLabel("Tue 12").click();
+  await phonePage.getByText("13:30 – 16:00").click();
+  await pressButton(phonePage, "Start, 13:30");
+  await capturePhone(phonePage, "shift-time-picker");
+  await pressButton(phonePage, "Cancel");
+  await phonePage.getByLabel(/^Job, /).click();
+  await capturePhone(phonePage, "shift-job-dropdown");
 });
 
 test("days and shifts", async ({ phonePage }) => {

@@ -1,15 +1,20 @@
 import { requestPairingCode } from "../../dev/consoleClient";
 import { openPage, pressDialogButton } from "../console/navigation";
-import { callPreviewControl, pairPhone, pressButton, scanPairingCode, test } from "../fixtures";
+import {
+  callPreviewControl,
+  openTab,
+  pairPhone,
+  pressButton,
+  scanPairingCode,
+  test,
+} from "../fixtures";
 import { captureConsole, capturePhone, setPhoneTime } from "./capture";
-
-const openVehicleTab = (phonePage) => phonePage.getByRole("tab", { name: "Vehicle" }).click();
 
 test.describe("in sample mode", () => {
   test.beforeEach(async ({ phonePage }) => {
     await setPhoneTime(phonePage, "07:00");
     await pressButton(phonePage, "Try with sample data");
-    await openVehicleTab(phonePage);
+    await openTab(phonePage, "Vehicle");
   });
 
   test("trips and the log book", async ({ phonePage }) => {
@@ -41,7 +46,7 @@ test.describe("in sample mode", () => {
     await pressButton(phonePage, "Save anyway");
     await capturePhone(phonePage, "vehicle-long-reading");
     await phonePage.getByRole("switch").check();
-    await phonePage.getByRole("tab", { name: "Time" }).click();
+    await openTab(phonePage, "Time");
     await pressButton(phonePage, "Clock on");
     await pressButton(phonePage, "Not now");
     await setPhoneTime(phonePage, "11:00");
@@ -68,13 +73,13 @@ test("a phone with no vehicles", async ({ consoleClient, phonePage }) => {
     });
   }
   await scanPairingCode(phonePage, await requestPairingCode(consoleClient, "Lee Okafor"));
-  await openVehicleTab(phonePage);
+  await openTab(phonePage, "Vehicle");
   await capturePhone(phonePage, "vehicle-empty");
 });
 
 test("vehicles in the office", async ({ consoleClient, consolePage: page, phonePage }) => {
   await pairPhone(phonePage, consoleClient);
-  await openVehicleTab(phonePage);
+  await openTab(phonePage, "Vehicle");
   await pressButton(phonePage, "Log odometer");
   const odometerInput = phonePage.getByLabel("Odometer (km)");
   await odometerInput.fill("12");
