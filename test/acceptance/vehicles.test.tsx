@@ -154,7 +154,7 @@ describe("asking for the odometer", () => {
   async function renderWithPrompt(shifts) {
     const { phone } = await renderVehicleTab({ shift: shifts });
     const promptSwitch = await screen.findByRole("switch", { name: "Ask for the odometer" });
-    await act(async () => fireEvent(promptSwitch, "valueChange", true));
+    await act(async () => fireEvent.press(promptSwitch));
     await openTab("Time");
     return phone;
   }
