@@ -92,6 +92,7 @@ export const OWNER_STEPS = {
       const payload = { receivedAt: shift.receivedAt, reason: "Not worked" };
       await requestConsole(simulation, "POST", `/shifts/${shift.id}/void`, payload);
       simulation.getRecordModel({ entity: "shift", entityId: shift.id }).applyOfficeEdit(DELETED);
+      getLocks(simulation, "shift", shift.id).clear();
     }
   },
 
