@@ -58,7 +58,9 @@ async function recordOfficeEdit(simulation, { entity, entityId }) {
 /** What the owner does in the console. */
 export const OWNER_STEPS = {
   async correctRecord(simulation, { index }) {
-    const row = await selectRecord(simulation, index, ({ entity }) => entity in EDIT_ROUTES);
+    const isEditable = ({ entity, record }) =>
+      entity in EDIT_ROUTES && record.status !== "invoiced";
+    const row = await selectRecord(simulation, index, isEditable);
     if (row) {
       const changes = ENTITY_DRIVERS[row.entity].getChanges(simulation.createUniqueValues());
       const payload = { ...row.record, ...changes, shouldAddToCatalogue: false };
