@@ -21,6 +21,8 @@ export interface OfficeEvents {
   officeSetUp: [];
   /** A restored backup takes effect once the server reopens. */
   restoreStaged: [];
+  /** A capture joined the extraction queue. */
+  captureSent: [];
   jobMerged: [{ sourceJobId: string; targetJobId: string }];
   /** A shift of this worker and day was added, changed or deleted. */
   workDayChanged: [{ workerId: string; workDate: LocalDate }];

@@ -8,8 +8,7 @@ import type { Config } from "../config";
 import { DATABASE_FILE_NAME } from "../context";
 import { flushDirectory } from "../files/flushDirectory";
 import { CERTIFICATE_FILE_NAME } from "../office/certificate";
-
-export const KEY_FILE_NAME = "encryption.key";
+import { KEY_FILE_NAME } from "../profile/encryption";
 
 const PENDING_DIRECTORY_NAME = "pending-restore";
 /** It stays inside the pending directory until it holds all of the data that is replaced. */

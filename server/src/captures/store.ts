@@ -9,13 +9,6 @@ import { publishState, type RecordReference } from "../sync/recordVersions";
 import { deleteCaptureFiles } from "./files";
 import { type CaptureRow, captures } from "./tables";
 
-declare module "../context" {
-  interface OfficeEvents {
-    /** A capture joined the extraction queue. */
-    captureSent: [];
-  }
-}
-
 export const CAPTURE_ENTITY_KEY: EntityKey = { name: "capture", isShared: false };
 
 const getCaptureStatement = defineStatement((database) =>

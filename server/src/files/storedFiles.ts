@@ -1,9 +1,10 @@
-import { mkdir, open, rename } from "node:fs/promises";
+import { mkdir, rename } from "node:fs/promises";
 import path from "node:path";
 
 import type { FastifyReply } from "fastify";
 
 import type { Config } from "../config";
+import { flushDirectory } from "./flushDirectory";
 
 /** Holds every photo and document, under names that the server makes from ids. */
 export function getFilesDirectory(config: Config): string {
@@ -22,11 +23,7 @@ export async function storeFile(
 ): Promise<void> {
   await mkdir(getFilesDirectory(config), { recursive: true });
   await rename(temporaryPath, getStoredFilePath(config, fileName));
-  // Windows cannot flush a directory, and its file system journals the rename.
-  if (process.platform !== "win32") {
-    const directory = await open(getFilesDirectory(config));
-    await directory.sync().finally(() => directory.close());
-  }
+  await flushDirectory(getFilesDirectory(config));
 }
 
 /** Sends a stored file to the console, with the content type of its extension. */

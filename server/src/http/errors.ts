@@ -74,7 +74,7 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, response } = toRequestError(error, request);
-  if (statusCode >= 500) {
+  if (statusCode >= 500 && !(error instanceof RequestError)) {
     request.log.error(error);
   }
   reply.code(statusCode).send(response);

@@ -11,7 +11,7 @@ import path from "node:path";
 
 import { RequestError } from "../http/errors";
 
-const KEY_FILE_NAME = "encryption.key";
+export const KEY_FILE_NAME = "encryption.key";
 const ALGORITHM = "aes-256-gcm";
 const KEY_BYTE_COUNT = 32;
 const NONCE_BYTE_COUNT = 12;
