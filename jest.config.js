@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 120_000,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,

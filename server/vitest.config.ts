@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ["{src,dev,test,console}/**/*.test.ts"],
     isolate: false,
+    maxWorkers: "100%",
     env: { TZ: "Australia/Sydney" },
     testTimeout: 60_000,
   },
