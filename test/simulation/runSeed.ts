@@ -35,6 +35,8 @@ async function finishSync(simulation) {
   await runTimers(simulation);
   await pairPhones(simulation);
   await runTimers(simulation);
+  // That poll can start an upload, whose result reaches the other phones in the next one.
+  await runTimers(simulation);
 }
 
 function checkLoggedErrors({ phones }) {
