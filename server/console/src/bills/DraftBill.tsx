@@ -5,12 +5,12 @@ import type { ReactNode } from "react";
 import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
-import { UnsavedChangesGuard } from "../settings/UnsavedChangesGuard";
 import { confirmAction } from "../ui/confirmAction";
 import { Form } from "../ui/Form";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";
 import { StatusChip } from "../ui/StatusChip";
+import { UnsavedChangesGuard } from "../ui/UnsavedChangesGuard";
 import { AmountsNotice } from "./AmountsNotice";
 import { BillDocument } from "./BillDocument";
 import { formatBillSource } from "./billLabels";

@@ -12,10 +12,10 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { Form } from "../ui/Form";
 import { showSuccess } from "../ui/notifications";
+import { UnsavedChangesGuard } from "../ui/UnsavedChangesGuard";
 import { SettingsFields } from "./SettingsFields";
 import classes from "./SettingsForm.module.css";
 import { getSettingsChanges, type SettingsFormValues, toFormValues } from "./settingsFormValues";
-import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
 
 interface SettingsFormProps {
   settings: Schemas["Settings"];
