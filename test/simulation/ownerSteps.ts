@@ -80,10 +80,9 @@ export const OWNER_STEPS = {
       reason: "Wrong times",
     };
     const path = `/shifts/${shift?.id}`;
-    if (
-      shift &&
-      (await requestConsole(simulation, "PUT", path, correction, ["shiftOverlapping"]))
-    ) {
+    // An unchanged time keeps its instant, which a wrong phone clock can put on another day.
+    const refusalCodes = ["shiftOverlapping", "invalidInput"];
+    if (shift && (await requestConsole(simulation, "PUT", path, correction, refusalCodes))) {
       await recordOfficeEdit(simulation, { entity: "shift", entityId: shift.id });
     }
   },
