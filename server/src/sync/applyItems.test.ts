@@ -84,6 +84,21 @@ describe("POST /sync", () => {
     expect(results.map((result) => result.status)).toEqual(["rejected", "accepted"]);
   });
 
+  it("applies the items that follow one whose writer throws", async () => {
+    const { office, job, phone } = await createPairedOffice();
+    office.context.logger.level = "silent";
+    office.context.database.$client.exec(
+      "create trigger fail before insert on photos begin select raise(abort, 'failed'); end",
+    );
+
+    const results = await phone.pushItems(
+      createItem("photo", { takenAt: "2027-01-11T01:00:00.000Z" }),
+      createShiftItem({ jobId: job.id }),
+    );
+
+    expect(results).toMatchObject([{ status: "rejected" }, { status: "accepted" }]);
+  });
+
   it("neither changes nor reveals another worker's record", async () => {
     const { office, item } = await createOfficeWithShift();
     const otherPhone = await pairPhone(office, (await addWorker(office)).id);

@@ -1,4 +1,5 @@
 import { includesLastChange, mergeChangeIds } from "@utebook/domain/changeIds";
+import Sqlite from "better-sqlite3";
 
 import { runInTransaction } from "../database/database";
 import { getRecordChange, type RecordChange, type SyncScope } from "./changes";
@@ -46,6 +47,18 @@ function writeRecord(
   writer.saveRecord(scope.context, target, payload.data);
 }
 
+/** Rethrows a storage failure, which a retry can fix. Any other error would recur on every push. */
+function toRejection({ context }: SyncScope, error: unknown): Rejection {
+  if (error instanceof RejectionError) {
+    return { reason: error.reason, message: error.message };
+  }
+  if (error instanceof Sqlite.SqliteError && !error.code.startsWith("SQLITE_CONSTRAINT")) {
+    throw error;
+  }
+  context.logger.error(error);
+  return UNSUPPORTED;
+}
+
 function applyItem(scope: SyncScope, item: SyncItem): SyncResult {
   const { database } = scope.context;
   const entity = scope.entities.get(item.entity);
@@ -77,11 +90,7 @@ function applyItem(scope: SyncScope, item: SyncItem): SyncResult {
   try {
     runInTransaction(database, () => writeRecord(scope, writer, item));
   } catch (error) {
-    if (!(error instanceof RejectionError)) {
-      throw error;
-    }
-    const rejection = { reason: error.reason, message: error.message };
-    return { status: "rejected", rejection, change };
+    return { status: "rejected", rejection: toRejection(scope, error), change };
   }
   const savedVersion = saveVersion(
     database,
