@@ -1,21 +1,23 @@
 import { cpSync } from "node:fs";
+import path from "node:path";
 
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 
 import rowCounts from "../../test/fixtures/format1/rowCounts.json";
 import { buildTestServer, createTemporaryDirectory } from "../../test/testOffice";
 import { pairPhone } from "../../test/testPhone";
+import { openDatabase } from "./database";
 
-async function openFixture() {
+function copyFixture() {
   const dataDirectory = createTemporaryDirectory();
   cpSync(new URL("../../test/fixtures/format1", import.meta.url), dataDirectory, {
     recursive: true,
   });
-  return buildTestServer(dataDirectory);
+  return dataDirectory;
 }
 
 async function signInToFixture() {
-  const office = await openFixture();
+  const office = await buildTestServer(copyFixture());
   await office.requestConsole("POST", "/api/session", { password: "utebook-dev" });
   const workers = (await office.requestConsole("GET", "/api/workers")).json();
   return { office, worker: workers.find(({ displayName }) => displayName === "Sam Carter") };
@@ -24,7 +26,8 @@ async function signInToFixture() {
 // The fixture is what a released server stored. Never regenerate it: add a migration instead.
 describe("a database at format version 1", () => {
   it("opens with every row", async () => {
-    const connection = (await openFixture()).context.database.$client;
+    const connection = openDatabase(path.join(copyFixture(), "utebook.sqlite")).$client;
+    onTestFinished(() => connection.close());
     const countRows = (tableName) =>
       connection.prepare(`select count(*) from ${tableName}`).pluck().get();
 
