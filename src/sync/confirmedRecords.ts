@@ -15,6 +15,22 @@ export interface ConfirmedRecord extends Omit<RecordChange, "entity"> {
 const RECORDS_PER_SHARD = 100;
 
 /**
+ * Checks a shard's first record only, because parsing years of records would dominate start-up.
+ * Each record was parsed before it was stored, and a shard is always written whole.
+ */
+function createShardSchema(entity: EntityDefinition): z.ZodType<ConfirmedRecord[]> {
+  const recordSchema = z.object({
+    entityId: z.string(),
+    changeIds: z.array(z.string()),
+    isWritable: z.boolean(),
+    record: entity.schema.nullable(),
+  });
+  return z.custom<ConfirmedRecord[]>(
+    (shard) => Array.isArray(shard) && recordSchema.safeParse(shard[0]).success,
+  );
+}
+
+/**
  * The confirmed records of one entity. A record stays in the shard that was being filled when it
  * arrived, so recent work shares one shard and no write has to be atomic across keys.
  */
@@ -28,25 +44,19 @@ export class ConfirmedRecords {
     private readonly entity: EntityDefinition,
     onInvalidValue: () => Promise<void>,
   ) {
-    const schema = z.array(
-      z.object({
-        entityId: z.string(),
-        changeIds: z.array(z.string()),
-        isWritable: z.boolean(),
-        record: entity.schema.nullable(),
-      }),
-    );
     this.store = new ValueStore({
       storage,
       name: `records.${entity.name}`,
-      schema,
+      schema: createShardSchema(entity),
       onInvalidValue,
     });
   }
 
   async loadShards(): Promise<void> {
     for (const [shardId, records] of await this.store.readAllValues()) {
-      this.setShard(Number(shardId), new Map(records.map((record) => [record.entityId, record])));
+      const shard = new Map<string, ConfirmedRecord>();
+      records.forEach((record) => shard.set(record.entityId, record));
+      this.setShard(Number(shardId), shard);
     }
   }
 

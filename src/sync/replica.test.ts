@@ -9,8 +9,8 @@ async function listStoredEntries({ services: { storage } }) {
   return storage.multiGet(await storage.getAllKeys());
 }
 
-async function restartWithCorruptJobs(phone) {
-  await phone.session.namespace.storage.multiSet([["records.job.0", "[{corrupt"]]);
+async function restartWithCorruptJobs(phone, corruptText = "[{corrupt") {
+  await phone.session.namespace.storage.multiSet([["records.job.0", corruptText]]);
   await phone.restartApp();
   await phone.runSync();
 }
@@ -39,6 +39,17 @@ describe("the phone's stored records", () => {
       "[{corrupt",
     ]);
   });
+
+  it.each(["{}", "[]", '[{"entityId":1}]'])(
+    "are pulled again when a shard holds %s",
+    async (text) => {
+      const { phone } = await startPairedPhone();
+
+      await restartWithCorruptJobs(phone, text);
+
+      expect(phone.session.records.listRecords(jobEntity)).toHaveLength(2);
+    },
+  );
 
   it("are pulled again after a value fails to parse", async () => {
     const { phone } = await startPairedPhone();

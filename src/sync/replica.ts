@@ -30,7 +30,7 @@ function toLocalRecord(
   const rejection = item?.rejection ?? null;
   const officeRecord = confirmed?.record ?? null;
   if (!item || !isItemShown(item)) {
-    return officeRecord && { ...officeRecord, syncState: "synced", rejection };
+    return officeRecord && { syncState: "synced", rejection, ...officeRecord };
   }
   if (item.op === "delete") {
     // A refused delete puts the record back, so that its row can show the reason.
@@ -39,6 +39,17 @@ function toLocalRecord(
   return (
     item.payload && { ...item.payload, syncState: rejection ? "rejected" : "pending", rejection }
   );
+}
+
+function createView(confirmed: ConfirmedRecords): Observable<RecordMap> {
+  const records = new Map<string, LocalRecord>();
+  for (const confirmedRecord of confirmed.listRecords()) {
+    const record = toLocalRecord(confirmedRecord, undefined);
+    if (record) {
+      records.set(confirmedRecord.entityId, record);
+    }
+  }
+  return new Observable<RecordMap>(records);
 }
 
 /** The phone's copy of one namespace: confirmed records, the outbox and their combined views. */
@@ -67,11 +78,11 @@ export class Replica {
     for (const entity of entities) {
       const confirmed = new ConfirmedRecords(services.storage, entity, resetCursor);
       await confirmed.loadShards();
-      collections.set(entity.name, { confirmed, view: new Observable<RecordMap>(new Map()) });
+      collections.set(entity.name, { confirmed, view: createView(confirmed) });
     }
 
     const replica = new Replica(outbox, checkpoints, collections);
-    replica.refreshViews([...replica.listConfirmed(), ...outbox.listItems()]);
+    replica.refreshViews(outbox.listItems());
     return replica;
   }
 
