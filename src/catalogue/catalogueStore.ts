@@ -15,7 +15,7 @@ import { ValueStore } from "../storage/valueStore";
 
 const CURSOR_ID = "cursor";
 const INITIAL_CURSOR: CatalogueCursor = { since: null, target: null, shardIndex: 0 };
-const SHARDS_PER_READ = 16;
+const SHARDS_PER_BATCH = 16;
 
 const cursorSchema: z.ZodType<CatalogueCursor> = z.object({
   since: z.string().nullable(),
@@ -51,10 +51,13 @@ export class CatalogueStore {
     if (isSnapshot) {
       return this.storage.multiSet(shards.map(({ index, lines }) => [getShardKey(index), lines]));
     }
-    // A small page of changes can touch every shard, so they are rewritten one at a time.
-    for (const { index, lines } of shards) {
-      const shard = applyShardChanges(await this.readShard(index), lines);
-      await this.storage.multiSet([[getShardKey(index), shard]]);
+    // A small page of changes can touch every shard, so they are rewritten a few at a time.
+    for (let offset = 0; offset < shards.length; offset += SHARDS_PER_BATCH) {
+      const entries: [string, string][] = [];
+      for (const { index, lines } of shards.slice(offset, offset + SHARDS_PER_BATCH)) {
+        entries.push([getShardKey(index), applyShardChanges(await this.readShard(index), lines)]);
+      }
+      await this.storage.multiSet(entries);
     }
   }
 
@@ -71,8 +74,8 @@ export class CatalogueStore {
   async mapShards<TResult>(transform: (shard: string) => TResult): Promise<TResult[]> {
     const keys = Array.from({ length: SHARD_COUNT }, (_, index) => getShardKey(index));
     const results: TResult[] = [];
-    for (let index = 0; index < SHARD_COUNT; index += SHARDS_PER_READ) {
-      const entries = await this.storage.multiGet(keys.slice(index, index + SHARDS_PER_READ));
+    for (let index = 0; index < SHARD_COUNT; index += SHARDS_PER_BATCH) {
+      const entries = await this.storage.multiGet(keys.slice(index, index + SHARDS_PER_BATCH));
       results.push(...entries.map(([, shard]) => transform(shard ?? "")));
     }
     return results;
