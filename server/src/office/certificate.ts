@@ -1,16 +1,7 @@
-// @peculiar/x509 reads decorator metadata when it loads.
-import "reflect-metadata";
-
 import { KeyObject, webcrypto, X509Certificate } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
-
-import {
-  ExtendedKeyUsage,
-  ExtendedKeyUsageExtension,
-  X509CertificateGenerator,
-} from "@peculiar/x509";
 
 export interface Certificate {
   /** The private key followed by the certificate. */
@@ -24,6 +15,10 @@ export const CERTIFICATE_FILE_NAME = "certificate.pem";
 const KEY_ALGORITHM = { name: "ECDSA", namedCurve: "P-256", hash: "SHA-256" };
 
 async function generatePem(): Promise<string> {
+  // Only the first run needs @peculiar/x509, which reads decorator metadata when it loads.
+  await import("reflect-metadata");
+  const { ExtendedKeyUsage, ExtendedKeyUsageExtension, X509CertificateGenerator } =
+    await import("@peculiar/x509");
   const keys = await webcrypto.subtle.generateKey(KEY_ALGORITHM, true, ["sign", "verify"]);
   // Phones pin this certificate, so it must outlast the installation.
   const certificate = await X509CertificateGenerator.createSelfSigned({
