@@ -5,6 +5,8 @@ import { type BetterSQLite3Database, drizzle } from "drizzle-orm/better-sqlite3"
 import { migrate } from "drizzle-orm/better-sqlite3/migrator";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
+import { defineStatement } from "./statements";
+
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
 const MIGRATION_CONFIG = {
@@ -27,6 +29,8 @@ export function openDatabase(filePath: string): Database {
   }
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
+  // Savepoint journals play no part in crash recovery, and a sync opens one for every item.
+  connection.pragma("temp_store = MEMORY");
   const database = drizzle({ client: connection, casing: "snake_case" });
   // A migration that rebuilds a table needs foreign keys off, which no transaction can change.
   connection.pragma("foreign_keys = OFF");
@@ -36,7 +40,12 @@ export function openDatabase(filePath: string): Database {
   return database;
 }
 
+// better-sqlite3 builds a transaction function slowly, and a sync uses one for every item.
+const getTransaction = defineStatement(({ $client }) =>
+  $client.transaction((operation: () => unknown) => operation()),
+);
+
 /** Runs `operation` atomically. A nested call uses a savepoint. */
 export function runInTransaction<TResult>(database: Database, operation: () => TResult): TResult {
-  return database.$client.transaction(operation).immediate();
+  return getTransaction(database).immediate(operation) as TResult;
 }

@@ -16,6 +16,20 @@ export function defineStatement<TStatement>(
   };
 }
 
+/** Returns a prepared function that inserts a row, whose integer `id` SQLite assigns. */
+export function defineInsert<TTable extends SQLiteTable>(
+  table: TTable,
+): (database: Database, row: Omit<TTable["$inferSelect"], "id">) => void {
+  const columnNames = Object.keys(getTableColumns(table)).filter((name) => name !== "id");
+  const values = Object.fromEntries(columnNames.map((name) => [name, sql.placeholder(name)]));
+  const getStatement = defineStatement((database) =>
+    database.insert<SQLiteTable>(table).values(values).prepare(),
+  );
+  return (database, row) => {
+    getStatement(database).run(row);
+  };
+}
+
 /** Returns a prepared function that inserts a whole row, or replaces the row with the same key. */
 export function defineUpsert<TTable extends SQLiteTable>(
   table: TTable,

@@ -3,12 +3,15 @@ import { countDistinct, desc, eq, getTableColumns, max, type SQL, sum } from "dr
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
+import { defineInsert } from "../database/statements";
 import { historyEntries } from "../history/tables";
 import { requireRow } from "../http/errors";
 import type { ExportSummary } from "./schemas";
 import { type PayrollExportRow, payrollExports, type PayrollLine, payrollLines } from "./tables";
 
 const PAGE_SIZE = 8;
+
+const insertLine = defineInsert(payrollLines);
 
 export function getExport(database: Database, exportNumber: number): PayrollExportRow {
   return requireRow(
@@ -78,10 +81,7 @@ export function insertExport(
       .returning()
       .get();
     for (const line of lines) {
-      database
-        .insert(payrollLines)
-        .values({ ...line, exportNumber: row.number })
-        .run();
+      insertLine(database, { exportNumber: row.number, ...line });
     }
     return row;
   });

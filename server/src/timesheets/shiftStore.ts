@@ -40,7 +40,7 @@ const getWorkerShiftsStatement = defineStatement((database) =>
 
 export function toShift(row: ShiftRow): Shift {
   const locked = row.approvedAt !== null || row.invoiceId !== null;
-  return { ...row, state: getShiftState(row), locked };
+  return { state: getShiftState(row), locked, ...row };
 }
 
 export function getShiftReference(shift: ShiftRow): RecordReference {
