@@ -8,7 +8,8 @@ export function serveTasks<TInput, TOutput>(
   runTask: (input: TInput, reportProgress: (fraction: number) => void) => Promise<TOutput>,
 ): void {
   function sendMessage(message: TaskMessage<TOutput>): void {
-    process.send?.(message);
+    // A send fails only when the parent has gone, and the work is then of no use.
+    process.send?.(message, undefined, undefined, (error) => error && process.exit());
   }
 
   process.on("message", async ({ input }: { input: TInput }) => {
