@@ -42,7 +42,7 @@ const SETTINGS = {
   email: "accounts@hobsonsbay.example",
   accountName: SAMPLE_BUSINESS_NAME,
   bsb: "063000",
-  accountNumber: "00123456",
+  accountNumber: "00774120",
   invoiceFooter: "Thanks for your business. All work complies with AS/NZS 3500.",
   nextInvoiceNumber: 2038,
   chargeOutRateCents: 11_000,
