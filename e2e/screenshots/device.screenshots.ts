@@ -1,6 +1,6 @@
 import { requestPairingCode } from "../../dev/consoleClient";
 import { callPreviewControl, pairPhone, pressButton, scanPairingCode, test } from "../fixtures";
-import { captureConsole, capturePhone } from "./capture";
+import { capturePhone } from "./capture";
 
 test("reminders", async ({ phonePage, consoleClient }) => {
   await pairPhone(phonePage, consoleClient);
@@ -24,9 +24,4 @@ test("typing an address", async ({ phonePage, consoleClient }) => {
   await phonePage.getByLabel("Network address").fill("127.0.0.1");
   await pressButton(phonePage, "Connect");
   await capturePhone(phonePage, "address-unreachable");
-});
-
-test("the computer's address", async ({ consolePage }) => {
-  await consolePage.getByRole("link", { name: "Phones" }).click();
-  await captureConsole(consolePage, "phones-address");
 });

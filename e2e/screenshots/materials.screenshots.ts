@@ -1,15 +1,5 @@
-import { uploadPriceFile } from "../console/priceFiles";
 import { callPreviewControl, openTab, pressButton, test } from "../fixtures";
-import { captureConsole, capturePhone, setPhoneTime } from "./capture";
-
-const PRICE_FILE = `Altona Gas and Water,,,,,
-Part No,Description,UOM,Price inc GST,Per,EAN
-GR20,Gas regulator 20 mm,EA,$64.90,1,9312345000302
-GH12,"Gas hose 1,200 mm, braided",EA,$38.50,1,9.31235E+12
-CL20,Pipe clip 20 mm,EA,$16.50,100,9312345000319
-PE25,Poly gas pipe 25 mm,MT,$4.95,1,
-SP01,Special order,EA,POA,1,
-`;
+import { capturePhone, setPhoneTime } from "./capture";
 
 async function openSampleJob(phonePage, customerName) {
   await setPhoneTime(phonePage, "14:12");
@@ -71,22 +61,4 @@ test("searching without the camera", async ({ phonePage }) => {
   await capturePhone(phonePage, "catalogue-no-results");
   await phonePage.getByLabel("Search catalogues").fill("15mm");
   await capturePhone(phonePage, "catalogue-search");
-});
-
-test("the console's catalogues", async ({ consolePage }) => {
-  await consolePage.getByRole("navigation").getByRole("link", { name: "Catalogues" }).click();
-  await captureConsole(consolePage, "catalogues");
-  await pressButton(consolePage, "Update prices of Westgate Trade Centre");
-  await captureConsole(consolePage, "price-file-upload");
-  await pressButton(consolePage, "Cancel");
-  for (const supplierName of ["Bayside Plumbing Supplies", "Westgate Trade Centre"]) {
-    await pressButton(consolePage, `Remove ${supplierName}`);
-    await pressButton(consolePage, "Remove");
-  }
-  await captureConsole(consolePage, "catalogues-empty");
-  await uploadPriceFile(consolePage, "Altona Gas and Water", PRICE_FILE);
-  await captureConsole(consolePage, "price-file-preview");
-  await pressButton(consolePage, "Import 4 items");
-  await consolePage.getByText("This list has 4 items").waitFor();
-  await captureConsole(consolePage, "price-file-report");
 });

@@ -9,7 +9,7 @@ import {
   scanPairingCode,
   test,
 } from "../fixtures";
-import { captureConsole, capturePhone, setPhoneTime } from "./capture";
+import { capturePhone, setPhoneTime } from "./capture";
 
 async function openSampleMe(phonePage) {
   await setPhoneTime(phonePage, "14:12");
@@ -50,7 +50,7 @@ test("leave on the phone", async ({ phonePage }) => {
   await capturePhone(phonePage, "leave-request");
 });
 
-test("a new worker", async ({ phonePage, consolePage, consoleClient }) => {
+test("a new worker", async ({ phonePage, consoleClient }) => {
   const displayName = "Alexandria Papadopoulos-Whitfield";
   await consoleClient.POST("/api/workers", {
     body: { displayName, payRateCents: 3100, weekStartsOn: 1 },
@@ -62,10 +62,6 @@ test("a new worker", async ({ phonePage, consolePage, consoleClient }) => {
   await phonePage.getByLabel("Your TFN").fill("876543210");
   await pressButton(phonePage, "Save details");
   await capturePhone(phonePage, "me-new-offline");
-  await openPage(consolePage, "Workers");
-  await captureConsole(consolePage, "workers-bank-changed");
-  await consolePage.getByRole("link", { name: `Details of ${displayName}` }).click();
-  await captureConsole(consolePage, "worker-empty");
 });
 
 test("a withdrawal that arrives after the decision", async ({
@@ -80,46 +76,17 @@ test("a withdrawal that arrives after the decision", async ({
   await pressButton(phonePage, "Send request");
   await openPage(consolePage, "Leave");
   await consolePage.getByRole("region", { name: "Cash-out" }).waitFor();
-  await captureConsole(consolePage, "leave");
   await callPreviewControl(phonePage, "setOffline", true);
   await pressRow(phonePage, "· 38 h");
   await pressButton(phonePage, "Withdraw request");
   await pressButton(phonePage, "Withdraw");
   await pressButton(consolePage.getByRole("region", { name: "· 38 h" }), "Approve");
   await consolePage.getByLabel("Note to the worker").fill("Enjoy the Prom.");
-  await captureConsole(consolePage, "leave-approve");
   await pressDialogButton(consolePage, "Approve");
-  await pressButton(consolePage, "Set balances");
-  await consolePage.getByLabel("Jo Tran, Annual leave").fill("lots");
-  await pressDialogButton(consolePage, "Save balances");
-  await captureConsole(consolePage, "leave-balances-invalid");
-  await consolePage.getByLabel("Jo Tran, Annual leave").fill("-7.6");
-  await pressDialogButton(consolePage, "Save balances");
-  await consolePage.getByText("−7.6 h").waitFor();
-  await captureConsole(consolePage, "leave-decided");
+  await consolePage.getByText("Leave approved").waitFor();
   await callPreviewControl(phonePage, "setOffline", false);
   await phonePage.getByText("Office’s reply").waitFor();
   await capturePhone(phonePage, "leave-request-locked");
   await pressButton(phonePage, "Review");
   await capturePhone(phonePage, "leave-request-locked-sync");
-});
-
-test("a worker in the console", async ({ consolePage }) => {
-  await openPage(consolePage, "Workers");
-  await consolePage.getByRole("link", { name: "Details of Sam Carter" }).click();
-  await pressButton(consolePage, "Reveal account number");
-  await captureConsole(consolePage, "worker");
-  await pressButton(consolePage, "Edit bank account");
-  await consolePage.getByLabel("BSB").fill("083-004");
-  await pressDialogButton(consolePage, "Save");
-  await captureConsole(consolePage, "worker-edit-bank");
-  await consolePage.getByRole("textbox", { name: "Account number" }).fill("0045 1290");
-  await pressDialogButton(consolePage, "Save");
-  await openPage(consolePage, "Workers");
-  await consolePage.getByRole("link", { name: "Details of Jo Tran" }).click();
-  await captureConsole(consolePage, "worker-bank-changed");
-  await pressButton(consolePage, "I’ve checked it");
-  await consolePage.getByText("Checked by the office").waitFor();
-  await consolePage.getByText("Leave balances").click();
-  await captureConsole(consolePage, "worker-balance-history");
 });

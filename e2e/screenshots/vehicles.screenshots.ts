@@ -1,5 +1,4 @@
 import { requestPairingCode } from "../../dev/consoleClient";
-import { openPage, pressDialogButton } from "../console/navigation";
 import {
   callPreviewControl,
   openTab,
@@ -8,7 +7,7 @@ import {
   scanPairingCode,
   test,
 } from "../fixtures";
-import { captureConsole, capturePhone, setPhoneTime } from "./capture";
+import { capturePhone, setPhoneTime } from "./capture";
 
 test.describe("in sample mode", () => {
   test.beforeEach(async ({ phonePage }) => {
@@ -77,7 +76,7 @@ test("a phone with no vehicles", async ({ consoleClient, phonePage }) => {
   await capturePhone(phonePage, "vehicle-empty");
 });
 
-test("vehicles in the office", async ({ consoleClient, consolePage: page, phonePage }) => {
+test("a reading with a photo", async ({ consoleClient, phonePage }) => {
   await pairPhone(phonePage, consoleClient);
   await openTab(phonePage, "Vehicle");
   await pressButton(phonePage, "Log odometer");
@@ -89,29 +88,4 @@ test("vehicles in the office", async ({ consoleClient, consolePage: page, phoneP
   await callPreviewControl(phonePage, "supplyPhoto", { uri, width: 560, height: 120 });
   await phonePage.getByText("Add a photo").click();
   await capturePhone(phonePage, "odometer-photo");
-
-  await openPage(page, "Vehicles");
-  await captureConsole(page, "vehicles");
-  await pressButton(page, "Add a vehicle");
-  await pressDialogButton(page, "Save");
-  await captureConsole(page, "vehicle-form");
-  await pressDialogButton(page, "Cancel");
-  await page.getByRole("link", { name: "Log book for Hilux" }).click();
-  await page.getByRole("table").waitFor();
-  await captureConsole(page, "log-book");
-  await page.pdf({
-    path: "build/screenshots/console/log-book.pdf",
-    format: "A4",
-    margin: { top: "1cm", right: "1cm", bottom: "1cm", left: "1cm" },
-  });
-  await page.getByLabel("From", { exact: true }).fill("2024-01-01");
-  await page.getByLabel("To", { exact: true }).fill("2024-01-31");
-  await captureConsole(page, "log-book-empty");
-
-  await pressButton(phonePage, "Save with note");
-  await page.getByText("Readings", { exact: true }).click();
-  await page.getByAltText("Photo of Odometer").waitFor();
-  await captureConsole(page, "odometer-readings");
-  await pressButton(page, "Correct 12 km");
-  await captureConsole(page, "odometer-reading-form");
 });
