@@ -1,4 +1,5 @@
 import { MAX_DOCKET_PAGE_COUNT } from "@utebook/domain/limits";
+import { formatCount } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
@@ -17,7 +18,6 @@ import { layout } from "../ui/layout";
 import { usePrompt } from "../ui/PromptProvider";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
-import { formatCount } from "../ui/textFormats";
 import { RADIUS, useColors } from "../ui/theme";
 import { useAction } from "../ui/useAction";
 import { usePdfPicker } from "./usePdfPicker";

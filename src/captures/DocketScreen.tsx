@@ -1,3 +1,4 @@
+import { joinDetails } from "@utebook/domain/textFormats";
 import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import type { ReactNode } from "react";
@@ -13,7 +14,6 @@ import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
-import { joinDetails } from "../ui/textFormats";
 import { CapturePhoto } from "./CapturePhoto";
 import { type CaptureEntry, getCaptureState } from "./captureState";
 import { DocketOptionButtons } from "./DocketOptionButtons";

@@ -1,9 +1,9 @@
 import { getContactTitle } from "@utebook/domain/contactRules";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import type { Capture, CardContact, LocalCapture } from "../entities/captures";
 import type { LocalRecord } from "../sync/entityDefinition";
 import type { Upload } from "../sync/uploadQueue";
-import { formatCount } from "../ui/textFormats";
 
 /** A capture with the other records that decide how it is shown. */
 export interface CaptureEntry {

@@ -1,4 +1,5 @@
 import { getContactTitle } from "@utebook/domain/contactRules";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
 import { IdentificationCardIcon } from "phosphor-react-native/src/icons/IdentificationCard";
 import { ReceiptIcon } from "phosphor-react-native/src/icons/Receipt";
@@ -12,7 +13,6 @@ import {
 import type { RecordPresenter } from "../session/recordPresenter";
 import { formatShortDate, formatTime } from "../ui/dateFormats";
 import type { IconComponent } from "../ui/Icon";
-import { joinDetails } from "../ui/textFormats";
 import { getCaptureTitle } from "./captureState";
 
 export function getCaptureIcon({ kind, mime }: Capture): IconComponent {

@@ -1,5 +1,6 @@
+import { joinDetails } from "@utebook/domain/textFormats";
+
 import { createJob, type Job } from "../entities/job";
-import { joinDetails } from "../ui/textFormats";
 
 /** Returns the job that `jobId` now refers to, following a merge. An unknown id gets a placeholder. */
 export function resolveJob(jobs: ReadonlyMap<string, Job>, jobId: string): Job {

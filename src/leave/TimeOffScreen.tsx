@@ -3,6 +3,7 @@ import { formatLeaveCentihours } from "@utebook/domain/leave";
 import { listWeekdays, STANDARD_DAY_CENTIHOURS } from "@utebook/domain/leaveDays";
 import { findLeavePeriodError } from "@utebook/domain/leaveRules";
 import { getLocalDate } from "@utebook/domain/localDate";
+import { formatCount } from "@utebook/domain/textFormats";
 import moment from "moment";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import type { ReactNode } from "react";
@@ -16,7 +17,6 @@ import { DateTimeField } from "../ui/DateTimeField";
 import { FormTextField } from "../ui/FormTextField";
 import { StackHeader } from "../ui/Header";
 import { Screen, ScrollBody } from "../ui/Screen";
-import { formatCount } from "../ui/textFormats";
 import { BalancePreview } from "./BalancePreview";
 import {
   changePeriodDate,

@@ -1,9 +1,9 @@
 import { formatLeaveHours } from "@utebook/domain/leave";
+import { joinDetails } from "@utebook/domain/textFormats";
 import moment from "moment";
 
 import type { LeaveRequest } from "../entities/leave";
 import { formatDateRange } from "../ui/dateFormats";
-import { joinDetails } from "../ui/textFormats";
 
 /** `22–26 Mar`, followed by the year when it is not the year of `now`. */
 export function formatLeavePeriod(fromDate: string, toDate: string, now: string): string {

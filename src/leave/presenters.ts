@@ -1,9 +1,9 @@
 import { LEAVE_TYPE_LABELS, type LeaveStatus } from "@utebook/domain/leave";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 
 import { type LeaveRequest, leaveRequestEntity } from "../entities/leave";
 import type { RecordPresenter } from "../session/recordPresenter";
-import { joinDetails } from "../ui/textFormats";
 import { describeRequest } from "./leaveLabels";
 
 const STATUS_LABELS: Record<LeaveStatus, string> = {

@@ -1,4 +1,5 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactNode, useState } from "react";
@@ -12,7 +13,6 @@ import { layout } from "../ui/layout";
 import { Row } from "../ui/Row";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
-import { joinDetails } from "../ui/textFormats";
 import { PAGE_MARGIN, useColors } from "../ui/theme";
 import { CatalogueNotice } from "./CatalogueNotice";
 import { ItemPrice } from "./ItemPrice";

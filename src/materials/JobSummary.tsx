@@ -3,6 +3,7 @@ import { formatHours } from "@utebook/domain/hours";
 import { getLineTotalCents } from "@utebook/domain/lineTotal";
 import { formatCents } from "@utebook/domain/money";
 import { sumShiftCentihours } from "@utebook/domain/shiftRules";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import { ArchiveIcon } from "phosphor-react-native/src/icons/Archive";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
@@ -21,7 +22,6 @@ import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { StatTile } from "../ui/StatTile";
 import { Text } from "../ui/Text";
-import { formatCount, joinDetails } from "../ui/textFormats";
 import { useAction } from "../ui/useAction";
 
 interface JobSummaryProps {

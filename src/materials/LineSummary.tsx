@@ -1,9 +1,9 @@
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { MaterialLine } from "../entities/materials";
 import { Text } from "../ui/Text";
-import { joinDetails } from "../ui/textFormats";
 import { formatPriceNote } from "./lineLabels";
 
 export function LineSummary({ line }: { line: MaterialLine }): ReactNode {

@@ -1,4 +1,5 @@
 import { formatQuantity, parseQuantity } from "@utebook/domain/quantity";
+import { formatCount } from "@utebook/domain/textFormats";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { StorefrontIcon } from "phosphor-react-native/src/icons/Storefront";
 import { type ReactNode, useState } from "react";
@@ -11,7 +12,6 @@ import { Columns } from "../ui/Columns";
 import { layout } from "../ui/layout";
 import { navigateBack } from "../ui/navigation";
 import { Text } from "../ui/Text";
-import { formatCount } from "../ui/textFormats";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { formatLineQuantity } from "./lineLabels";
 import { LineSummary } from "./LineSummary";

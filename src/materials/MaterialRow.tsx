@@ -1,5 +1,6 @@
 import { getLineTotalCents } from "@utebook/domain/lineTotal";
 import { formatCents } from "@utebook/domain/money";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { BarcodeIcon } from "phosphor-react-native/src/icons/Barcode";
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
@@ -20,7 +21,6 @@ import { layout } from "../ui/layout";
 import { Row } from "../ui/Row";
 import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
-import { joinDetails } from "../ui/textFormats";
 import { useColors } from "../ui/theme";
 import { canEditLine } from "./jobMaterials";
 import { formatLineAuthor, formatLineQuantity } from "./lineLabels";

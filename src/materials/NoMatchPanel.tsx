@@ -1,4 +1,5 @@
 import { formatBarcode } from "@utebook/domain/barcodes";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -6,7 +7,6 @@ import { View } from "react-native";
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
 import { Text } from "../ui/Text";
-import { joinDetails } from "../ui/textFormats";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { CatalogueNotice } from "./CatalogueNotice";
 

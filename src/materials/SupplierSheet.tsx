@@ -1,3 +1,4 @@
+import { joinDetails } from "@utebook/domain/textFormats";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
 import type { ReactNode } from "react";
@@ -6,7 +7,6 @@ import type { MaterialLine } from "../entities/materials";
 import { Icon } from "../ui/Icon";
 import { Row, RowGroup } from "../ui/Row";
 import { Sheet } from "../ui/Sheet";
-import { joinDetails } from "../ui/textFormats";
 import { ItemPrice } from "./ItemPrice";
 import { type CatalogueItem, getProductKey } from "./products";
 import { useLineActions } from "./useMaterials";

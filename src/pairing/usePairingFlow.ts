@@ -1,11 +1,11 @@
 import type { PairingCode } from "@utebook/domain/pairingCode";
+import { formatCount } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 
 import { useRuntime } from "../session/contexts";
 import { getNamespaceName } from "../session/pairingStore";
 import { usePrompt } from "../ui/PromptProvider";
-import { formatCount } from "../ui/textFormats";
 import { type PairingFailure, toPairingFailure } from "./pairingFailures";
 
 export type PairingStep =

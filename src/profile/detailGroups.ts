@@ -6,6 +6,7 @@ import {
   DETAIL_GROUP_LABELS,
   formatPhoneNumber,
 } from "@utebook/domain/personalDetails";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatMaskedTfn } from "@utebook/domain/tfn";
 import type { Href } from "expo-router";
 import { BankIcon } from "phosphor-react-native/src/icons/Bank";
@@ -25,7 +26,6 @@ import {
 } from "../entities/profile";
 import type { BaseRecord, EntityDefinition } from "../sync/entityDefinition";
 import type { IconComponent } from "../ui/Icon";
-import { joinDetails } from "../ui/textFormats";
 
 export interface DetailGroup<TRecord extends BaseRecord = BaseRecord> {
   entity: EntityDefinition<TRecord>;

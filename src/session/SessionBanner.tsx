@@ -1,3 +1,4 @@
+import { formatCount } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { CloudSlashIcon } from "phosphor-react-native/src/icons/CloudSlash";
 import { FlaskIcon } from "phosphor-react-native/src/icons/Flask";
@@ -7,7 +8,6 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "../ui/Banner";
-import { formatCount } from "../ui/textFormats";
 import { GAP, PAGE_MARGIN } from "../ui/theme";
 import { useRuntime, useSession } from "./contexts";
 import { useSampleReset } from "./useSampleReset";

@@ -1,3 +1,4 @@
+import { formatCount } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
@@ -5,7 +6,6 @@ import { useRuntime } from "../session/contexts";
 import { useSyncStatus } from "../session/useSyncStatus";
 import { useUnsentCounts } from "../session/useUnsentCounts";
 import { type PromptAction, usePrompt } from "../ui/PromptProvider";
-import { formatCount } from "../ui/textFormats";
 
 /** Returns a function that offers to unpair beneath `safeActions`. Unsent work is kept by default. */
 export function useUnpairPrompt(): (title: string, safeActions: PromptAction[]) => void {

@@ -4,6 +4,7 @@ import {
   getBreakMinutes,
   getShiftCentihours,
 } from "@utebook/domain/hours";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 
 import { jobEntity } from "../entities/job";
@@ -11,7 +12,6 @@ import { type Shift, shiftEntity } from "../entities/shift";
 import { formatJobTitle, resolveJob } from "../jobs/jobLabels";
 import type { RecordPresenter } from "../session/recordPresenter";
 import { formatShortDate, formatTime } from "../ui/dateFormats";
-import { joinDetails } from "../ui/textFormats";
 
 export const shiftPresenter: RecordPresenter<Shift> = {
   entity: shiftEntity,

@@ -1,5 +1,6 @@
 import { isInPeriod, type OdometerFlag } from "@utebook/domain/logBook";
 import { formatKm } from "@utebook/domain/odometer";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatVehicleName } from "@utebook/domain/vehicles";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -10,7 +11,6 @@ import { SummaryCard } from "../ui/Card";
 import { formatDateRange } from "../ui/dateFormats";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
-import { joinDetails } from "../ui/textFormats";
 import { LargeFigure } from "./LargeFigure";
 import type { LogBookState } from "./useLogBook";
 

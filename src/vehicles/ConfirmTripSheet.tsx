@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatRoute } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -10,7 +11,6 @@ import { Button } from "../ui/Button";
 import { formatLongDate } from "../ui/dateFormats";
 import { FieldError } from "../ui/Field";
 import { Sheet } from "../ui/Sheet";
-import { joinDetails } from "../ui/textFormats";
 import { applyTripDraft, createTripDraft, type TripDraft, tripDraftSchema } from "./tripDraft";
 import { TripFields } from "./TripFields";
 import { useTripActions } from "./useTripActions";

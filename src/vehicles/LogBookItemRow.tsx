@@ -1,4 +1,5 @@
 import { formatKm } from "@utebook/domain/odometer";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatRoute, isTripConfirmed } from "@utebook/domain/trips";
 import { router } from "expo-router";
 import { GaugeIcon } from "phosphor-react-native/src/icons/Gauge";
@@ -15,7 +16,6 @@ import { layout } from "../ui/layout";
 import { Row } from "../ui/Row";
 import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
-import { joinDetails } from "../ui/textFormats";
 import type { LogBookItem } from "./logBookSections";
 import { DECISION_LABELS } from "./tripLabels";
 

@@ -1,4 +1,5 @@
 import { formatKm } from "@utebook/domain/odometer";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatRoute } from "@utebook/domain/trips";
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
 import type { ReactNode } from "react";
@@ -14,7 +15,6 @@ import { formatShortDate } from "../ui/dateFormats";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
-import { joinDetails } from "../ui/textFormats";
 import { useVehicle } from "./useVehicleRecords";
 
 interface PendingTripCardProps {

@@ -1,3 +1,4 @@
+import { formatCount } from "@utebook/domain/textFormats";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { PathIcon } from "phosphor-react-native/src/icons/Path";
 import { type ReactNode, useMemo, useState } from "react";
@@ -8,7 +9,6 @@ import { Button } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
-import { formatCount } from "../ui/textFormats";
 import { useTapGuard } from "../ui/useTapGuard";
 import { ConfirmTripSheet } from "./ConfirmTripSheet";
 import { PendingTripCard } from "./PendingTripCard";

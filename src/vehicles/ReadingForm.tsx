@@ -1,4 +1,5 @@
 import { formatKm } from "@utebook/domain/odometer";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactNode, useRef, useState } from "react";
@@ -21,7 +22,6 @@ import { navigateBack } from "../ui/navigation";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
-import { joinDetails } from "../ui/textFormats";
 import { OdometerInput } from "./OdometerInput";
 import { isLowerDraft, type NewReading } from "./readingDraft";
 import { useReadingForm } from "./useReadingForm";

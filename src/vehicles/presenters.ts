@@ -1,4 +1,5 @@
 import { formatKm } from "@utebook/domain/odometer";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatRoute } from "@utebook/domain/trips";
 import { GaugeIcon } from "phosphor-react-native/src/icons/Gauge";
 import { PathIcon } from "phosphor-react-native/src/icons/Path";
@@ -12,7 +13,6 @@ import {
 } from "../entities/vehicles";
 import type { RecordPresenter } from "../session/recordPresenter";
 import { formatShortDate, formatTime } from "../ui/dateFormats";
-import { joinDetails } from "../ui/textFormats";
 import { DECISION_LABELS } from "./tripLabels";
 
 const readingPresenter: RecordPresenter<OdometerReading> = {

@@ -1,12 +1,13 @@
 import { Button, Checkbox, NumberInput, Stack, Text } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { ImageBrokenIcon, WarningIcon } from "@phosphor-icons/react";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { Form } from "../ui/Form";
-import { formatCount, formatRelativeTime, joinDetails } from "../ui/formats";
+import { formatRelativeTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { showSuccess } from "../ui/notifications";
 import { formatBackupTime } from "./describeBackup";

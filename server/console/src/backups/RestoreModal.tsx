@@ -1,11 +1,11 @@
 import { NativeSelect, PasswordInput, Text } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { HourglassIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { ApiError } from "../api/ApiError";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
 import { formatBackupTime } from "./describeBackup";

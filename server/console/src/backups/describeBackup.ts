@@ -1,5 +1,7 @@
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
+
 import type { Schemas } from "../api/types";
-import { formatCount, formatDate, formatTime, joinDetails } from "../ui/formats";
+import { formatDate, formatTime } from "../ui/formats";
 
 const TRIGGER_LABELS = { daily: "Daily", manual: "Made by you", restore: "Before a restore" };
 

@@ -6,10 +6,10 @@ import {
   MagnifyingGlassMinusIcon,
   MagnifyingGlassPlusIcon,
 } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 import { type ReactNode, useState } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatCount } from "../ui/formats";
 import { StatusChip } from "../ui/StatusChip";
 import classes from "./BillDocument.module.css";
 

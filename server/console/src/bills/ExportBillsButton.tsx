@@ -1,10 +1,10 @@
 import { Button } from "@mantine/core";
 import { DownloadSimpleIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import { confirmAction } from "../ui/confirmAction";
-import { formatCount } from "../ui/formats";
 import { showError } from "../ui/notifications";
 
 export function ExportBillsButton(): ReactNode {

@@ -1,7 +1,7 @@
 import { ReceiptIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import type { ConsoleFeature } from "../feature";
-import { formatCount } from "../ui/formats";
 import { BillPage } from "./BillPage";
 import { BillsPage } from "./BillsPage";
 import { useDraftBillCount } from "./queries";

@@ -1,12 +1,12 @@
 import { Button, Pagination, Stack, Text } from "@mantine/core";
 import { BarcodeIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 import { formatUnitPrice } from "@utebook/domain/unitPrice";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
-import { formatCount } from "../ui/formats";
 import { showError } from "../ui/notifications";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";

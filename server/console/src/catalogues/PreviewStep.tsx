@@ -1,11 +1,11 @@
 import { Button } from "@mantine/core";
 import { WarningIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
+import { formatCount } from "@utebook/domain/textFormats";
 import { type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { formatCount } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { showError } from "../ui/notifications";
 import { PageHeader } from "../ui/PageHeader";

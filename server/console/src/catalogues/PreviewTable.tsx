@@ -1,11 +1,11 @@
 import { Stack, Table } from "@mantine/core";
 import { formatBarcode } from "@utebook/domain/barcodes";
 import { getItemIdentity } from "@utebook/domain/catalogueShards";
+import { formatCount } from "@utebook/domain/textFormats";
 import { formatUnitPrice } from "@utebook/domain/unitPrice";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatCount } from "../ui/formats";
 import { SectionLabel } from "../ui/SectionLabel";
 import { TableCard } from "../ui/TableCard";
 

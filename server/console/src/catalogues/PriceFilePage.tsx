@@ -1,13 +1,14 @@
 import { Button, Card, Progress, SimpleGrid, Stack, Text } from "@mantine/core";
 import { CheckCircleIcon, WarningCircleIcon } from "@phosphor-icons/react";
 import { formatInteger } from "@utebook/domain/money";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link, useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
-import { formatCount, formatRelativeTime, joinDetails } from "../ui/formats";
+import { formatRelativeTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";
 import { RecordBoundary } from "../ui/RecordBoundary";

@@ -1,12 +1,13 @@
 import { Button } from "@mantine/core";
 import { FileCsvIcon, StorefrontIcon } from "@phosphor-icons/react";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
-import { formatCount, formatRelativeTime, joinDetails } from "../ui/formats";
+import { formatRelativeTime } from "../ui/formats";
 import { showError } from "../ui/notifications";
 import { Row } from "../ui/RowGroup";
 import { ImportStatusChip } from "./ImportStatusChip";

@@ -6,11 +6,11 @@ import {
   getContactTitle,
   MAX_CONTACT_PHONE_COUNT,
 } from "@utebook/domain/contactRules";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
 import { showSuccess } from "../ui/notifications";

@@ -1,12 +1,13 @@
 import { ActionIcon, Anchor, Button, Group, Table, Text, VisuallyHidden } from "@mantine/core";
 import { CopyIcon, TrashIcon } from "@phosphor-icons/react";
 import { getContactTitle } from "@utebook/domain/contactRules";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
-import { formatDate, joinDetails } from "../ui/formats";
+import { formatDate } from "../ui/formats";
 import { showError, showSuccess } from "../ui/notifications";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";

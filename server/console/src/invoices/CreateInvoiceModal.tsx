@@ -3,13 +3,13 @@ import { useForm } from "@mantine/form";
 import { InfoIcon, WarningIcon } from "@phosphor-icons/react";
 import type { InvoiceLine } from "@utebook/domain/invoice";
 import { getLocalDate } from "@utebook/domain/localDate";
+import { formatCount } from "@utebook/domain/textFormats";
 import { type ReactNode, useState } from "react";
 import { Link, useNavigate } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { DateInput } from "../ui/DateInput";
-import { formatCount } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
 import { ReviewedLines } from "./ReviewedLines";

@@ -2,10 +2,11 @@ import { Divider, Group, Stack, Text, Title } from "@mantine/core";
 import { formatAbn } from "@utebook/domain/abn";
 import { formatBsb } from "@utebook/domain/bankAccount";
 import { formatCents } from "@utebook/domain/money";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { joinDetails, formatLongDate } from "../ui/formats";
+import { formatLongDate } from "../ui/formats";
 import classes from "./InvoiceDocument.module.css";
 import { InvoiceLineTable } from "./InvoiceLineTable";
 

@@ -1,12 +1,12 @@
 import { Box, Button } from "@mantine/core";
 import { DownloadSimpleIcon, PrinterIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link, useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
-import { joinDetails } from "../ui/formats";
 import { showError } from "../ui/notifications";
 import { PageHeader } from "../ui/PageHeader";
 import { RecordBoundary } from "../ui/RecordBoundary";

@@ -3,6 +3,7 @@ import { CheckCircleIcon, TagIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import { formatHours } from "@utebook/domain/hours";
 import { formatCents } from "@utebook/domain/money";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
@@ -10,7 +11,6 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { JobStatusChip } from "../jobs/JobStatusChip";
 import { EmptyState } from "../ui/EmptyState";
-import { formatCount, joinDetails } from "../ui/formats";
 import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { PageFooter } from "../ui/PageFooter";
 import { QueryBoundary } from "../ui/QueryBoundary";

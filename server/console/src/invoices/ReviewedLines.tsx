@@ -1,9 +1,8 @@
 import { Box, Card, Divider, Group, Text } from "@mantine/core";
 import { formatLineQuantity, getInvoiceTotals, type InvoiceLine } from "@utebook/domain/invoice";
 import { formatCents } from "@utebook/domain/money";
+import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
-
-import { formatCount } from "../ui/formats";
 
 export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
   return (

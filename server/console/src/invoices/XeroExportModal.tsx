@@ -2,12 +2,12 @@ import { Button, Group, Modal, SimpleGrid, Stack, Text } from "@mantine/core";
 import { useInputState } from "@mantine/hooks";
 import { DownloadSimpleIcon } from "@phosphor-icons/react";
 import { getLocalDate } from "@utebook/domain/localDate";
+import { formatCount } from "@utebook/domain/textFormats";
 import dayjs from "dayjs";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import { DateInput } from "../ui/DateInput";
-import { formatCount } from "../ui/formats";
 import { useFocusRestore } from "../ui/useFocusRestore";
 
 export function XeroExportModal({ onClose }: { onClose: () => void }): ReactNode {

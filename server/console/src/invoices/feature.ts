@@ -1,8 +1,8 @@
 import { FileTextIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import { api } from "../api/client";
 import type { ConsoleFeature } from "../feature";
-import { formatCount } from "../ui/formats";
 import { InvoicePage } from "./InvoicePage";
 import { InvoicesPage } from "./InvoicesPage";
 

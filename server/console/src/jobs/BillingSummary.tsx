@@ -1,6 +1,7 @@
 import { Anchor, Button, Text, Title } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { type InvoiceLine, listMissingSettings } from "@utebook/domain/invoice";
+import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
@@ -8,7 +9,7 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { CreateInvoiceModal } from "../invoices/CreateInvoiceModal";
 import { confirmAction } from "../ui/confirmAction";
-import { formatCount, formatList, formatRelativeTime } from "../ui/formats";
+import { formatList, formatRelativeTime } from "../ui/formats";
 import { showError } from "../ui/notifications";
 import { PreviewTotals } from "./PreviewTotals";
 import type { LineSelection } from "./useLineSelection";

@@ -1,10 +1,10 @@
 import { WarningIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Navigate, useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";
 import { RecordBoundary } from "../ui/RecordBoundary";

@@ -1,9 +1,9 @@
 import { type ComboboxItem, Select, type SelectProps } from "@mantine/core";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { useJobSearch } from "./queries";
 
 function createOption(job: Schemas["Job"]): ComboboxItem {

@@ -1,9 +1,10 @@
 import { TimerIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatLineCalculation, formatLineQuantity } from "@utebook/domain/invoice";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatDate, joinDetails } from "../ui/formats";
+import { formatDate } from "../ui/formats";
 import { StatusChip } from "../ui/StatusChip";
 import { BillingRow } from "./BillingRow";
 import type { LineSelection } from "./useLineSelection";

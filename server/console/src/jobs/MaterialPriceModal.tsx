@@ -1,11 +1,11 @@
 import { Checkbox, Image, NumberInput, SimpleGrid, Text, TextInput } from "@mantine/core";
 import { useForm } from "@mantine/form";
 import { formatBarcode } from "@utebook/domain/barcodes";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { MoneyInput } from "../ui/MoneyInput";
 import { QuantityInput } from "./QuantityInput";

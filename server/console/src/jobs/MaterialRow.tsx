@@ -2,10 +2,11 @@ import { Button, Menu } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { TagIcon } from "@phosphor-icons/react";
 import { formatLineCalculation, formatLineQuantity } from "@utebook/domain/invoice";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatDate, joinDetails } from "../ui/formats";
+import { formatDate } from "../ui/formats";
 import { PhotoThumbnail } from "../ui/PhotoThumbnail";
 import { getToneProps } from "../ui/theme";
 import { BillingRow } from "./BillingRow";

@@ -1,7 +1,7 @@
 import { WrenchIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import type { ConsoleFeature } from "../feature";
-import { formatCount } from "../ui/formats";
 import { JobPage } from "./JobPage";
 import { JobsPage } from "./JobsPage";
 import { useProvisionalJobCount } from "./queries";

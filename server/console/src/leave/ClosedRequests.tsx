@@ -8,11 +8,11 @@ import {
 } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import type { LeaveStatus } from "@utebook/domain/leave";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { type ComponentProps, type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";

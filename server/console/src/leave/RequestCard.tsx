@@ -2,10 +2,11 @@ import { Box, Button, Card, Group, Stack, Text } from "@mantine/core";
 import { InfoIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatLeaveHours } from "@utebook/domain/leave";
 import { getCashOutAdvice } from "@utebook/domain/leaveRules";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatRelativeTime, joinDetails } from "../ui/formats";
+import { formatRelativeTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { useWorkerName } from "../workers/useWorkerName";
 import type { DraftDecision } from "./DecisionModal";

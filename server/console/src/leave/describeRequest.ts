@@ -1,7 +1,8 @@
 import { formatLeaveHours, LEAVE_TYPE_LABELS } from "@utebook/domain/leave";
+import { joinDetails } from "@utebook/domain/textFormats";
 
 import type { Schemas } from "../api/types";
-import { formatDateRange, joinDetails } from "../ui/formats";
+import { formatDateRange } from "../ui/formats";
 
 function describePeriod({ fromDate, toDate }: Schemas["LeaveRequest"]): string {
   return fromDate === null || toDate === null ? "Cash-out" : formatDateRange(fromDate, toDate);

@@ -1,7 +1,7 @@
 import { CalendarCheckIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import type { ConsoleFeature } from "../feature";
-import { formatCount } from "../ui/formats";
 import { LeavePage } from "./LeavePage";
 import { useUndecidedRequestCount } from "./queries";
 

@@ -2,12 +2,13 @@ import { Button, Card, Pagination, Stack } from "@mantine/core";
 import { DownloadSimpleIcon, FileTextIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import { formatHours } from "@utebook/domain/hours";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
-import { formatCount, formatDate, formatRelativeTime, joinDetails } from "../ui/formats";
+import { formatDate, formatRelativeTime } from "../ui/formats";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";

@@ -1,10 +1,11 @@
 import { Stack, Text } from "@mantine/core";
 import { CheckCircleIcon, InfoIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatHours } from "@utebook/domain/hours";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatCount, formatDate, joinDetails } from "../ui/formats";
+import { formatDate } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";

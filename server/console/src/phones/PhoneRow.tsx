@@ -1,11 +1,12 @@
 import { Button } from "@mantine/core";
 import { DeviceMobileIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
-import { formatRelativeTime, joinDetails } from "../ui/formats";
+import { formatRelativeTime } from "../ui/formats";
 import { showError } from "../ui/notifications";
 import { Row } from "../ui/RowGroup";
 import { useCurrentTime } from "../ui/useCurrentTime";

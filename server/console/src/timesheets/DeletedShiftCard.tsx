@@ -1,9 +1,9 @@
 import { Card, Stack, Text } from "@mantine/core";
 import { ProhibitIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { StatusChip } from "../ui/StatusChip";
 import { getHistoryTitle } from "./historyDescriptions";
 import { ShiftCardFooter } from "./ShiftCardFooter";

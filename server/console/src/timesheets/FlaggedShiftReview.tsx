@@ -1,11 +1,12 @@
 import { Button, Stack } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { CheckCircleIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
-import { formatCount, formatDate } from "../ui/formats";
+import { formatDate } from "../ui/formats";
 import { SectionLabel } from "../ui/SectionLabel";
 import { ShiftCard } from "./ShiftCard";
 import { ShiftDrawer } from "./ShiftDrawer";

@@ -1,10 +1,10 @@
 import { Button } from "@mantine/core";
 import { ClockCountdownIcon } from "@phosphor-icons/react";
 import { formatHours } from "@utebook/domain/hours";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { type ReactNode, useState } from "react";
 
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { OvertimeModal } from "./OvertimeModal";
 import { ORDINARY_WEEK_HOURS } from "./timesheetSummary";

@@ -4,11 +4,12 @@ import { ClockIcon } from "@phosphor-icons/react";
 import { sumBy } from "@utebook/domain/arithmetic";
 import { formatHours } from "@utebook/domain/hours";
 import { sumOvertime } from "@utebook/domain/overtime";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { formatDate, formatTime, joinDetails } from "../ui/formats";
+import { formatDate, formatTime } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { HoursInput } from "../ui/HoursInput";
 import { Notice } from "../ui/Notice";

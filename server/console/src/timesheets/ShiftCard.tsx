@@ -2,12 +2,13 @@ import { Anchor, Button, Card, Group, SimpleGrid, Stack, Text } from "@mantine/c
 import { ClockCountdownIcon, LockKeyIcon, TimerIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatHours, formatMinutes } from "@utebook/domain/hours";
 import { sumOvertime } from "@utebook/domain/overtime";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
 import { Detail } from "../ui/Detail";
-import { formatTime, joinDetails } from "../ui/formats";
+import { formatTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { StatusChip } from "../ui/StatusChip";
 import { ShiftCardFooter } from "./ShiftCardFooter";

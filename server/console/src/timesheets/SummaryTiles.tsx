@@ -2,10 +2,10 @@ import { SimpleGrid } from "@mantine/core";
 import { sumBy } from "@utebook/domain/arithmetic";
 import { formatCentihours } from "@utebook/domain/hours";
 import { formatCents } from "@utebook/domain/money";
+import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatCount } from "../ui/formats";
 import { StatTile } from "../ui/StatTile";
 import {
   isFlagged,

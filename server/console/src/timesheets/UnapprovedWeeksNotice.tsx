@@ -1,11 +1,12 @@
 import { Anchor } from "@mantine/core";
 import { CalendarCheckIcon } from "@phosphor-icons/react";
 import { listWeekDates, type LocalDate } from "@utebook/domain/localDate";
+import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
 import { api } from "../api/client";
-import { formatCount, formatWeek } from "../ui/formats";
+import { formatWeek } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 
 /** Links to the oldest unapproved week that does not contain `date`. */

@@ -1,10 +1,10 @@
 import { Text } from "@mantine/core";
 import { useForm } from "@mantine/form";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { ReasonInput } from "./ReasonInput";
 import { formatShiftSummary } from "./shiftFormats";

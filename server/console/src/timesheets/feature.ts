@@ -1,9 +1,9 @@
 import { ClockIcon } from "@phosphor-icons/react";
 import { sumBy } from "@utebook/domain/arithmetic";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import { api } from "../api/client";
 import type { ConsoleFeature } from "../feature";
-import { formatCount } from "../ui/formats";
 import { TimesheetsPage } from "./TimesheetsPage";
 
 function useUnapprovedTimesheetCount(): number {

@@ -1,8 +1,8 @@
 import { formatCents } from "@utebook/domain/money";
 import { NO_OVERTIME } from "@utebook/domain/overtime";
+import { joinDetails } from "@utebook/domain/textFormats";
 
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { formatOvertime, formatShiftSummary } from "./shiftFormats";
 
 type HistoryEntry = Schemas["ShiftHistoryEntry"];

@@ -1,9 +1,10 @@
 import { formatHours, formatMinutes } from "@utebook/domain/hours";
 import type { Overtime } from "@utebook/domain/overtime";
+import { joinDetails } from "@utebook/domain/textFormats";
 import dayjs from "dayjs";
 
 import type { Schemas } from "../api/types";
-import { formatDate, formatList, formatTime, joinDetails } from "../ui/formats";
+import { formatDate, formatList, formatTime } from "../ui/formats";
 
 type ShiftSummary = Pick<
   Schemas["TimesheetShift"],

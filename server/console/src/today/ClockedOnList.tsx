@@ -1,11 +1,12 @@
 import { Anchor, Stack } from "@mantine/core";
 import { CoffeeIcon, TimerIcon, WarningIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { formatRelativeTime, joinDetails } from "../ui/formats";
+import { formatRelativeTime } from "../ui/formats";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";

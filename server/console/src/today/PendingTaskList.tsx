@@ -1,13 +1,13 @@
 import { Button, Stack } from "@mantine/core";
 import { CheckCircleIcon, HardDrivesIcon, HourglassIcon, WarningIcon } from "@phosphor-icons/react";
 import { useIsFetching } from "@tanstack/react-query";
+import { formatCount } from "@utebook/domain/textFormats";
 import { type ReactNode, useContext } from "react";
 import { Link } from "react-router";
 
 import { useBackupTask } from "../backups/useBackupTask";
 import type { SidebarItem } from "../feature";
 import { SidebarItemsContext } from "../shell/sidebarItemsContext";
-import { formatCount } from "../ui/formats";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { SectionLabel } from "../ui/SectionLabel";
 import classes from "./PendingTaskList.module.css";

@@ -1,7 +1,8 @@
 import { TextInput, type TextInputProps } from "@mantine/core";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
-import { formatLongDate, joinDetails } from "./formats";
+import { formatLongDate } from "./formats";
 
 interface DateInputProps extends Omit<TextInputProps, "type" | "value" | "description"> {
   /** A local date, or an empty string while the field is incomplete. */

@@ -1,7 +1,6 @@
 import { Group, Pagination, Text } from "@mantine/core";
+import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
-
-import { formatCount } from "./formats";
 
 interface PageFooterProps {
   pageInfo: { totalCount: number; page: number; pageCount: number };

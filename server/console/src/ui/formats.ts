@@ -1,5 +1,4 @@
 import { getWeekEndDate, type LocalDate } from "@utebook/domain/localDate";
-import { formatInteger } from "@utebook/domain/money";
 import dayjs from "dayjs";
 
 /** Formats as `08:00`. */
@@ -61,17 +60,7 @@ export function formatWeekday(weekday: number): string {
   return dayjs().day(weekday).format("dddd");
 }
 
-/** Formats as `1 shift` or `2 shifts`. `noun` must have a regular plural. */
-export function formatCount(count: number, noun: string): string {
-  return `${formatInteger(count)} ${noun}${count === 1 ? "" : "s"}`;
-}
-
 /** Formats as `Sam, Jo and Mia`. */
 export function formatList(items: string[]): string {
   return new Intl.ListFormat("en-AU").format(items);
-}
-
-/** Joins the non-empty `parts` as `J-1042 · Williamstown`. */
-export function joinDetails(...parts: string[]): string {
-  return parts.filter((part) => part !== "").join(" · ");
 }

@@ -3,11 +3,12 @@ import { WarningIcon } from "@phosphor-icons/react";
 import { ODOMETER_FLAG_LABELS } from "@utebook/domain/logBook";
 import { formatInteger } from "@utebook/domain/money";
 import { formatKm } from "@utebook/domain/odometer";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatRoute } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { formatList, joinDetails, formatDateWithYear } from "../ui/formats";
+import { formatList, formatDateWithYear } from "../ui/formats";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";
 import classes from "./JourneyTable.module.css";

@@ -1,12 +1,12 @@
 import { SegmentedControl } from "@mantine/core";
 import { WarningIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import { formatVehicleName } from "@utebook/domain/vehicles";
 import { type ReactNode, useState } from "react";
 import { useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { joinDetails } from "../ui/formats";
 import { NotFoundPage } from "../ui/NotFoundPage";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";

@@ -1,8 +1,8 @@
 import { VanIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import { api } from "../api/client";
 import type { ConsoleFeature } from "../feature";
-import { formatCount } from "../ui/formats";
 import { VehiclePage } from "./VehiclePage";
 import { VehiclesPage } from "./VehiclesPage";
 

@@ -1,9 +1,10 @@
 import type { LocalDate } from "@utebook/domain/localDate";
 import { getPeriodStarting, type OdometerFlag } from "@utebook/domain/logBook";
 import { formatKm } from "@utebook/domain/odometer";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import type { Schemas } from "../api/types";
-import { formatCount, formatDateWithYear } from "../ui/formats";
+import { formatDateWithYear } from "../ui/formats";
 
 const FLAG_WARNINGS: Record<OdometerFlag, string> = {
   noReadings: "Business use needs an opening and a closing odometer reading.",

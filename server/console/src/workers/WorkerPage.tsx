@@ -1,12 +1,12 @@
 import { Button, SimpleGrid } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 import { useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { useLastSyncText } from "../phones/useLastSyncText";
-import { joinDetails } from "../ui/formats";
 import { NotFoundPage } from "../ui/NotFoundPage";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";

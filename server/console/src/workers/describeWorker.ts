@@ -1,7 +1,8 @@
 import { formatCents } from "@utebook/domain/money";
+import { joinDetails } from "@utebook/domain/textFormats";
 
 import type { Schemas } from "../api/types";
-import { formatWeekday, joinDetails } from "../ui/formats";
+import { formatWeekday } from "../ui/formats";
 
 export function describeWorker(worker: Schemas["Worker"]): string {
   return joinDetails(

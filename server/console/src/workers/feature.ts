@@ -1,7 +1,7 @@
 import { UsersIcon } from "@phosphor-icons/react";
+import { formatCount } from "@utebook/domain/textFormats";
 
 import type { ConsoleFeature } from "../feature";
-import { formatCount } from "../ui/formats";
 import { useBankAccountChangeCount } from "./useBankAccountChanges";
 import { WorkerPage } from "./WorkerPage";
 import { WorkersPage } from "./WorkersPage";
