@@ -1,8 +1,9 @@
 import { writeFile } from "node:fs/promises";
+import path from "node:path";
 
 import { createDraftBill, listOpenJobs } from "../bills/createDraftBill";
 import type { OfficeContext } from "../context";
-import { getStoredFilePath } from "../files/storedFiles";
+import { getStoredFilePath, storeFile } from "../files/storedFiles";
 import { TaskError } from "../processes/taskProcess";
 import { getSettings } from "../settings/service";
 import type { ExtractionResult, ExtractionTask } from "./extractionTask";
@@ -57,19 +58,27 @@ export async function extractCapture(
   }
 }
 
+async function storePages(
+  { config }: OfficeContext,
+  captureId: string,
+  pages: Buffer[],
+): Promise<void> {
+  const temporaryPath = path.join(config.dataDirectory, "page.tmp");
+  for (const [pageIndex, jpeg] of pages.entries()) {
+    await writeFile(temporaryPath, jpeg, { flush: true });
+    await storeFile(config, temporaryPath, getPageFileName(captureId, pageIndex));
+  }
+}
+
 /** Stores `result`, which takes the capture off the queue, unless the worker has discarded it. */
 export async function saveExtractionResult(
   context: OfficeContext,
   captureId: string,
   { pages, card, docket, failureMessage }: ExtractionResult,
 ): Promise<void> {
-  const { config, database } = context;
+  const { database } = context;
   if (pages && findCapture(database, captureId)) {
-    for (const [pageIndex, jpeg] of pages.entries()) {
-      await writeFile(getStoredFilePath(config, getPageFileName(captureId, pageIndex)), jpeg, {
-        flush: true,
-      });
-    }
+    await storePages(context, captureId, pages);
     updateCapture(database, captureId, { pageCount: pages.length });
   }
 
