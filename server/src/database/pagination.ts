@@ -13,12 +13,14 @@ export const pageInfoSchema = z.object({
   pageCount: z.number(),
 });
 
+export type PageInfo = z.infer<typeof pageInfoSchema>;
+
 /** Returns the position of the 1-based `requestedPage`, or of the last page if it is beyond it. */
 export function getPageInfo(
   totalCount: number,
   requestedPage: number,
   pageSize: number,
-): z.infer<typeof pageInfoSchema> & { offset: number } {
+): PageInfo & { offset: number } {
   const pageCount = Math.max(1, Math.ceil(totalCount / pageSize));
   const page = Math.min(requestedPage, pageCount);
   return { totalCount, page, pageCount, offset: (page - 1) * pageSize };

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { OfficeContext } from "../context";
+import { pageInfoSchema, pageNumberSchema } from "../database/pagination";
 import type { OfficeApp } from "../http/configureApp";
 import { idParamsSchema, noContentSchema } from "../http/schemas";
 import { listWorkers } from "../workers/service";
@@ -46,9 +47,9 @@ export function registerLeaveRoutes(app: OfficeApp, context: OfficeContext): voi
     "/leave/requests/closed",
     {
       schema: {
-        querystring: z.object({ page: z.coerce.number().int().min(1).max(100_000).default(1) }),
+        querystring: z.object({ page: pageNumberSchema }),
         response: {
-          200: z.object({ requests: z.array(leaveRequestSchema), pageCount: z.number() }),
+          200: pageInfoSchema.extend({ requests: z.array(leaveRequestSchema) }),
         },
       },
     },

@@ -2,6 +2,7 @@ import { count, desc, eq, ne, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
+import { getPageInfo, type PageInfo } from "../database/pagination";
 import { defineStatement, defineUpsert } from "../database/statements";
 import { appendHistoryEntry, type ChangeSource } from "../history/service";
 import type { EntityKey } from "../sync/entityDefinition";
@@ -57,16 +58,17 @@ export function listUndecidedRequests(database: Database): LeaveRequestRow[] {
 export function listClosedRequests(
   database: Database,
   page: number,
-): { requests: LeaveRequestRow[]; pageCount: number } {
+): PageInfo & { requests: LeaveRequestRow[] } {
   const isClosed = ne(leaveRequests.status, "sent");
+  const total = database.select({ rowCount: count() }).from(leaveRequests).where(isClosed).get();
+  const { offset, ...pageInfo } = getPageInfo(total?.rowCount ?? 0, page, PAGE_SIZE);
   const requests = database
     .select()
     .from(leaveRequests)
     .where(isClosed)
     .orderBy(desc(leaveRequests.requestedAt))
     .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE)
+    .offset(offset)
     .all();
-  const total = database.select({ rowCount: count() }).from(leaveRequests).where(isClosed).get();
-  return { requests, pageCount: Math.ceil((total?.rowCount ?? 0) / PAGE_SIZE) };
+  return { ...pageInfo, requests };
 }

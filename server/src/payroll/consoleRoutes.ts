@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { OfficeContext } from "../context";
+import { pageInfoSchema, pageNumberSchema } from "../database/pagination";
 import { sendDownload } from "../exports/downloads";
 import type { OfficeApp } from "../http/configureApp";
 import { localDateSchema, noContentSchema } from "../http/schemas";
@@ -41,15 +42,15 @@ export function registerPayrollRoutes(app: OfficeApp, context: OfficeContext): v
     "/payroll/exports",
     {
       schema: {
-        querystring: z.object({ page: ordinalSchema.default(1) }),
+        querystring: z.object({ page: pageNumberSchema }),
         response: {
-          200: z.object({ exports: z.array(exportSummarySchema), pageCount: z.number() }),
+          200: pageInfoSchema.extend({ exports: z.array(exportSummarySchema) }),
         },
       },
     },
     (request) => {
-      const { rows, pageCount } = listExportPage(database, request.query.page);
-      return { exports: rows.map((row) => summarizeExport(database, row)), pageCount };
+      const { rows, ...pageInfo } = listExportPage(database, request.query.page);
+      return { ...pageInfo, exports: rows.map((row) => summarizeExport(database, row)) };
     },
   );
 

@@ -3,6 +3,7 @@ import { countDistinct, desc, eq, getTableColumns, max, type SQL, sum } from "dr
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
+import { getPageInfo, type PageInfo } from "../database/pagination";
 import { defineInsert } from "../database/statements";
 import { historyEntries } from "../history/tables";
 import { requireRow } from "../http/errors";
@@ -28,16 +29,17 @@ export function findLastExport(database: Database): PayrollExportRow | undefined
 export function listExportPage(
   database: Database,
   page: number,
-): { rows: PayrollExportRow[]; pageCount: number } {
+): PageInfo & { rows: PayrollExportRow[] } {
+  const exportCount = findLastExport(database)?.number ?? 0;
+  const { offset, ...pageInfo } = getPageInfo(exportCount, page, PAGE_SIZE);
   const rows = database
     .select()
     .from(payrollExports)
     .orderBy(desc(payrollExports.number))
     .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE)
+    .offset(offset)
     .all();
-  const exportCount = findLastExport(database)?.number ?? 0;
-  return { rows, pageCount: Math.ceil(exportCount / PAGE_SIZE) };
+  return { ...pageInfo, rows };
 }
 
 export function listLinesWhere(database: Database, condition: SQL | undefined): PayrollLine[] {

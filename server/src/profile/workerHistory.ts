@@ -10,6 +10,7 @@ import { and, count, desc, eq, inArray } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Database } from "../database/database";
+import { getPageInfo, pageInfoSchema, pageNumberSchema } from "../database/pagination";
 import { historyEntries, type HistoryEntry } from "../history/tables";
 import { instantSchema } from "../http/schemas";
 import { LEAVE_BALANCES_ENTITY_KEY } from "../leave/balances";
@@ -30,7 +31,7 @@ const TOPIC_ENTITY_NAMES = {
 
 export const workerHistoryQuerySchema = z.object({
   topic: z.enum(["details", "leaveBalances"]).default("details"),
-  page: z.coerce.number().int().min(1).max(100_000).default(1),
+  page: pageNumberSchema,
 });
 
 export const workerHistorySchema = z
@@ -45,7 +46,7 @@ export const workerHistorySchema = z
         value: z.string().describe("The masked value after the action."),
       }),
     ),
-    pageCount: z.number(),
+    ...pageInfoSchema.shape,
   })
   .meta({ id: "WorkerHistory" });
 
@@ -88,17 +89,18 @@ export function listWorkerHistory(
     eq(historyEntries.entityId, workerId),
     inArray(historyEntries.entity, TOPIC_ENTITY_NAMES[topic]),
   );
+  const total = database.select({ rowCount: count() }).from(historyEntries).where(filter).get();
+  const { offset, ...pageInfo } = getPageInfo(total?.rowCount ?? 0, page, PAGE_SIZE);
   const rows = database
     .select()
     .from(historyEntries)
     .where(filter)
     .orderBy(desc(historyEntries.id))
     .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE)
+    .offset(offset)
     .all();
-  const total = database.select({ rowCount: count() }).from(historyEntries).where(filter).get();
   return {
     entries: rows.map((row) => ({ ...row, ...describeSnapshot(row) })),
-    pageCount: Math.ceil((total?.rowCount ?? 0) / PAGE_SIZE),
+    ...pageInfo,
   };
 }

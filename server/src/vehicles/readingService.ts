@@ -6,6 +6,7 @@ import { z } from "zod";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
+import { getPageInfo, pageInfoSchema } from "../database/pagination";
 import { createFieldError, requireRow } from "../http/errors";
 import { getPhotoUrl } from "../photos/store";
 import { publishEdit } from "../sync/recordVersions";
@@ -30,8 +31,8 @@ const listedReadingSchema = z
   })
   .meta({ id: "ListedOdometerReading" });
 
-export const readingPageSchema = z
-  .object({ readings: z.array(listedReadingSchema), page: z.number(), pageCount: z.number() })
+export const readingPageSchema = pageInfoSchema
+  .extend({ readings: z.array(listedReadingSchema) })
   .meta({ id: "OdometerReadingPage" });
 
 export function getReadingPage(
@@ -44,19 +45,15 @@ export function getReadingPage(
     .from(odometerReadings)
     .where(eq(odometerReadings.vehicleId, vehicleId))
     .get();
-  const pageCount = Math.max(1, Math.ceil((total?.rowCount ?? 0) / PAGE_SIZE));
-  const page = Math.min(requestedPage, pageCount);
+  const { offset, ...pageInfo } = getPageInfo(total?.rowCount ?? 0, requestedPage, PAGE_SIZE);
   // One extra row gives the page's last reading its predecessor.
-  const rows = listLatestReadings(database, vehicleId, {
-    limit: PAGE_SIZE + 1,
-    offset: (page - 1) * PAGE_SIZE,
-  });
+  const rows = listLatestReadings(database, vehicleId, { limit: PAGE_SIZE + 1, offset });
   const readings = rows.slice(0, PAGE_SIZE).map((reading, index) => ({
     ...reading,
     photoUrl: getPhotoUrl(database, reading.photoId),
     isLower: isLowerReading(reading, rows[index + 1]),
   }));
-  return { readings, page, pageCount };
+  return { ...pageInfo, readings };
 }
 
 export function saveReadingEdit(database: Database, reading: ReadingRow): ReadingRow {
