@@ -6,6 +6,7 @@ import type { OfficeApp } from "../http/configureApp";
 import { RequestError } from "../http/errors";
 import { idParamsSchema } from "../http/schemas";
 import { getSettings } from "../settings/service";
+import { listUnexportedInvoices, recordInvoiceExport } from "./exportHistory";
 import {
   invoicePeriodSchema,
   invoiceSchema,
@@ -59,6 +60,7 @@ export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): v
         throw new RequestError(409, { code: "invoiceVoid", message });
       }
       const text = formatXeroInvoices([invoice], getSettings(database));
+      recordInvoiceExport(context, [invoice]);
       return sendDownload(reply, `xero-invoice-${invoice.number}.csv`, text);
     },
   );
@@ -72,10 +74,9 @@ export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): v
       },
     },
     async ({ query }, reply) => {
-      const text = formatXeroInvoices(
-        listExportableInvoices(database, query),
-        getSettings(database),
-      );
+      const periodInvoices = listExportableInvoices(database, query);
+      const text = formatXeroInvoices(periodInvoices, getSettings(database));
+      recordInvoiceExport(context, periodInvoices);
       return sendDownload(reply, `xero-invoices-${query.fromDate}-to-${query.toDate}.csv`, text);
     },
   );
@@ -86,5 +87,13 @@ export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): v
       schema: { querystring: invoicePeriodSchema, response: { 200: z.object({ count: z.int() }) } },
     },
     (request) => ({ count: countExportableInvoices(database, request.query) }),
+  );
+
+  app.get(
+    "/invoices/unexported",
+    {
+      schema: { response: { 200: z.array(invoiceSchema.pick({ number: true, issueDate: true })) } },
+    },
+    () => listUnexportedInvoices(database),
   );
 }

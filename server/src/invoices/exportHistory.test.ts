@@ -1,0 +1,45 @@
+import { expect, it } from "vitest";
+
+import {
+  addExtraLine,
+  createInvoicingOffice,
+  requestInvoice,
+  voidInvoice,
+} from "../../test/testInvoices";
+
+async function issueInvoice(office, jobId, issueDate) {
+  await addExtraLine(office, jobId);
+  return (await requestInvoice(office, jobId, { issueDate })).json();
+}
+
+async function listUnexportedInvoices(office) {
+  return (await office.requestConsole("GET", "/api/invoices/unexported")).json();
+}
+
+it("lists the invoice that an exported period left out", async () => {
+  const { office, job } = await createInvoicingOffice();
+  await issueInvoice(office, job.id, "2026-12-30");
+  await issueInvoice(office, job.id, "2027-01-15");
+
+  await office.requestConsole("GET", "/api/invoices/export?fromDate=2027-01-01&toDate=2027-01-31");
+
+  expect(await listUnexportedInvoices(office)).toEqual([{ number: 1001, issueDate: "2026-12-30" }]);
+});
+
+it("does not list an invoice that was exported alone", async () => {
+  const { office, job } = await createInvoicingOffice();
+  const invoice = await issueInvoice(office, job.id, "2027-01-15");
+
+  await office.requestConsole("GET", `/api/invoices/${invoice.id}/export`);
+
+  expect(await listUnexportedInvoices(office)).toEqual([]);
+});
+
+it("does not list a void invoice", async () => {
+  const { office, job } = await createInvoicingOffice();
+  const invoice = await issueInvoice(office, job.id, "2027-01-15");
+
+  await voidInvoice(office, invoice.id);
+
+  expect(await listUnexportedInvoices(office)).toEqual([]);
+});
