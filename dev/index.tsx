@@ -12,6 +12,7 @@ import semiBoldFont from "../assets/fonts/AtkinsonHyperlegibleNext-SemiBold.ttf"
 import { AppRoot } from "../src/AppRoot";
 import { createAppRuntime } from "../src/shell/createAppRuntime";
 import { FONTS, PaletteContext } from "../src/ui/theme";
+import { simulateFontScale } from "./fontScale";
 import { PreviewPage } from "./panel/PreviewPage";
 import { createPreviewServices } from "./previewServices";
 import { createSamplePdf } from "./samplePdf";
@@ -40,6 +41,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 function createPhone(): ReactNode {
   const device = new SimulatedDevice();
   device.supplyDocument(createSamplePdf());
+  simulateFontScale(device.fontScale);
   window.parent.previewControls = device;
   return <AppRoot runtime={createAppRuntime(createPreviewServices(device))} />;
 }

@@ -14,6 +14,12 @@ export function DeviceControls(): ReactNode {
         onChange={(isOffline) => window.previewControls?.setOffline(isOffline)}
       />
       <ToggleControl
+        label="Text size"
+        offLabel="Standard text"
+        onLabel="200% text"
+        onChange={(isLarge) => window.previewControls?.setFontScale(isLarge ? 2 : 1)}
+      />
+      <ToggleControl
         label="Camera permission"
         offLabel="Camera allowed"
         onLabel="Denied"

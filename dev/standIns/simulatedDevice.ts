@@ -13,6 +13,7 @@ type SuppliedDocument = Pick<PickedDocument, "name" | "uri">;
 /** The state of the hardware that the stand-ins report. The preview's panel and tests set it. */
 export class SimulatedDevice {
   readonly isOffline = new Observable(false);
+  readonly fontScale = new Observable(1);
   readonly cameraPermission = new Observable<PermissionState>("granted");
   readonly isQrScannerOpen = new Observable(false);
   readonly scannedCode = new Observable<ScannedCode | null>(null);
@@ -38,6 +39,8 @@ export class SimulatedDevice {
   };
 
   setOffline = (isOffline: boolean): void => this.isOffline.setValue(isOffline);
+
+  setFontScale = (fontScale: number): void => this.fontScale.setValue(fontScale);
 
   scanCode = (text: string, format = "unknown"): void =>
     this.scannedCode.setValue({ text, format });
