@@ -1,9 +1,11 @@
-import type { PermissionState, ScannedCode } from "../../src/device/camera";
-import type { NewContact } from "../../src/device/contacts";
+import type { ContactFields } from "@utebook/domain/contactRules";
+
+import type { ScannedCode } from "../../src/device/camera";
 import type { DiscoveredService, Discovery } from "../../src/device/discovery";
 import type { PickedDocument } from "../../src/device/documentPicker";
 import type { ImageFile } from "../../src/device/images";
 import type { LocalNotification } from "../../src/device/notifications";
+import type { PermissionState } from "../../src/device/permission";
 import type { DeviceEvents } from "../../src/device/services";
 import { type HttpsTransport, TransportError } from "../../src/device/transport";
 import { Observable } from "../../src/storage/observable";
@@ -18,7 +20,7 @@ export class SimulatedDevice {
   readonly isQrScannerOpen = new Observable(false);
   readonly scannedCode = new Observable<ScannedCode | null>(null);
   readonly contactsPermission = new Observable<PermissionState>("granted");
-  readonly savedContacts: NewContact[] = [];
+  readonly savedContacts: ContactFields[] = [];
   /** What the camera sees. Like `document`, its URI is a base64 data URL. */
   readonly photo = new Observable<ImageFile | null>(null);
   readonly document = new Observable<SuppliedDocument | null>(null);

@@ -14,8 +14,8 @@ import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import { PAGE_MARGIN, useColors } from "../ui/theme";
 import { CaptureChip } from "./CaptureChip";
-import { type CaptureEntry, findFailureMessage, getCaptureTitle } from "./captureState";
-import { getCaptureIcon } from "./presenters";
+import { getCaptureIcon, getCaptureTitle } from "./captureLabels";
+import { type CaptureEntry, findFailureMessage } from "./captureState";
 import { UploadProgress } from "./UploadProgress";
 
 export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string }): ReactNode {

@@ -6,7 +6,7 @@ import { SyncRefreshControl } from "../session/SyncRefreshControl";
 import { TabScreen } from "../session/TabScreen";
 import { EmptyState } from "../ui/EmptyState";
 import { GroupedList } from "../ui/GroupedList";
-import { CaptureActions } from "./CaptureActions";
+import { CaptureButtons } from "./CaptureButtons";
 import { CaptureRow } from "./CaptureRow";
 import { type CaptureEntry, isAwaitingOffice } from "./captureState";
 import { useCaptureEntries } from "./useCaptureEntries";
@@ -24,7 +24,7 @@ export function CaptureScreen(): ReactNode {
   return (
     <TabScreen title="Capture">
       <GroupedList
-        header={<CaptureActions />}
+        header={<CaptureButtons />}
         sections={sections}
         getKey={getEntryKey}
         renderRow={(entry) => <CaptureRow entry={entry} now={now} />}

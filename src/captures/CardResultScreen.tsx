@@ -15,13 +15,13 @@ import { useColors } from "../ui/theme";
 import { type CaptureEntry, isAwaitingOffice } from "./captureState";
 import { CardPhoto } from "./CardPhoto";
 import { ContactFormScreen } from "./ContactFormScreen";
-import { useCaptureCommands } from "./useCaptureCommands";
+import { useCaptureActions } from "./useCaptureActions";
 
 /** Waits for the office to read a card, then shows its form. */
 export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode {
   const colors = useColors();
   const isOffline = useSyncStatus().failure !== null;
-  const { confirmDiscard } = useCaptureCommands(entry);
+  const { confirmDiscard } = useCaptureActions(entry);
   const [isTyping, setIsTyping] = useState(false);
   if (isTyping || !isAwaitingOffice(entry)) {
     return <ContactFormScreen entry={entry} />;

@@ -1,18 +1,19 @@
 import { router, useNavigation } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode } from "react";
 
 import type { ImageFile } from "../device/images";
 import { useServices } from "../device/ServicesContext";
+import { useNewRecordId } from "../device/useNewRecordId";
 import { useSession } from "../session/contexts";
 import { PaletteContext } from "../ui/theme";
 import { CameraScreen } from "./CameraScreen";
 import { queueCapture } from "./queueCapture";
 
 export function CardScanScreen(): ReactNode {
-  const { clock, imageEditor, random } = useServices();
+  const { clock, imageEditor } = useServices();
   const session = useSession();
   const navigation = useNavigation();
-  const [id] = useState(() => random.createUuid());
+  const id = useNewRecordId();
 
   async function sendCard(photo: ImageFile): Promise<void> {
     const { uri } = await imageEditor.exportJpeg(photo.uri);

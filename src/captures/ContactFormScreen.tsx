@@ -15,13 +15,13 @@ import { type CaptureEntry, isAwaitingOffice } from "./captureState";
 import { CardPhoto } from "./CardPhoto";
 import { ContactInputs } from "./ContactInputs";
 import { SampleResultBanner } from "./SampleResultBanner";
-import { useCaptureCommands } from "./useCaptureCommands";
+import { useCaptureActions } from "./useCaptureActions";
 import { useContactForm } from "./useContactForm";
 
 export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode {
   const isSample = useSession().mode === "sample";
-  const { form, isSaving, saveToBooks, saveToBooksAndPhone, leaveForm } = useContactForm(entry);
-  const { confirmDiscard } = useCaptureCommands(entry, leaveForm);
+  const { form, isSaving, saveToBooks, saveToBooksAndPhone, closeScreen } = useContactForm(entry);
+  const { confirmDiscard } = useCaptureActions(entry, closeScreen);
   const { capture, contact } = entry;
   const hasReadFields = Object.values(capture.card ?? {}).some((value) => value.length > 0);
   const isUnreadable = !contact && !isAwaitingOffice(entry) && !hasReadFields;

@@ -19,7 +19,7 @@ import { type CaptureEntry, getCaptureState } from "./captureState";
 import { DocketOptionButtons } from "./DocketOptionButtons";
 import { DocketSummary } from "./DocketSummary";
 import { SampleResultBanner } from "./SampleResultBanner";
-import { useCaptureCommands } from "./useCaptureCommands";
+import { useCaptureActions } from "./useCaptureActions";
 
 function LockedOptions({ capture: { jobId, isPaidByWorker } }: { capture: Capture }): ReactNode {
   const getJob = useJobLookup();
@@ -65,7 +65,7 @@ function DocketFiles({ capture }: { capture: Capture }): ReactNode {
 }
 
 export function DocketScreen({ entry }: { entry: CaptureEntry }): ReactNode {
-  const { setOptions, retryCapture, confirmDiscard } = useCaptureCommands(entry);
+  const { setOptions, retryCapture, confirmDiscard } = useCaptureActions(entry);
   const { capture } = entry;
   const state = getCaptureState(entry);
   const footer = (state === "failed" || state === "queued") && (

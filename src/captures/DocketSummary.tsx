@@ -10,7 +10,8 @@ import { Divider } from "../ui/Divider";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { CaptureChip } from "./CaptureChip";
-import { type CaptureEntry, findFailureMessage, getCaptureTitle } from "./captureState";
+import { getCaptureTitle } from "./captureLabels";
+import { type CaptureEntry, findFailureMessage } from "./captureState";
 import { UploadProgress } from "./UploadProgress";
 
 function BillField({ label, value }: { label: string; value: string | null }): ReactNode {

@@ -1,7 +1,4 @@
-import { getContactTitle } from "@utebook/domain/contactRules";
-import { formatCount } from "@utebook/domain/textFormats";
-
-import type { Capture, CardContact, LocalCapture } from "../entities/captures";
+import type { CardContact, LocalCapture } from "../entities/captures";
 import type { LocalRecord } from "../sync/entityDefinition";
 import type { Upload } from "../sync/uploadQueue";
 
@@ -45,16 +42,4 @@ export function getCaptureState(entry: CaptureEntry): CaptureState {
 
 export function isAwaitingOffice(entry: CaptureEntry): boolean {
   return ["queued", "sending", "sent"].includes(getCaptureState(entry));
-}
-
-export function getCaptureTitle(capture: Capture, contact?: CardContact): string {
-  if (capture.kind === "card") {
-    const fields = contact ?? capture.card;
-    return (fields && getContactTitle(fields)) || "Business card";
-  }
-  return (
-    capture.bill?.supplierName ||
-    capture.documentName ||
-    `Docket, ${formatCount(capture.fileCount, "page")}`
-  );
 }

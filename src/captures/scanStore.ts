@@ -66,7 +66,10 @@ export class ScanStore {
     const stored = await this.values.readValue(SCAN_KEY);
     const pages: ScanPage[] = [];
     for (const page of stored?.pages ?? []) {
-      pages.push(...(await this.locatePage(page)));
+      const uri = await this.findPageUri(page.id);
+      if (uri !== null) {
+        pages.push({ ...page, uri });
+      }
     }
     // The app can be killed after a scan is queued and before it is deleted.
     const isUnfinished =
@@ -75,12 +78,16 @@ export class ScanStore {
   }
 
   /** Replaces the page at `pageIndex`, or appends one when `pageIndex` is the page count. */
-  async savePage(pageIndex: number, { uri, width, height }: ImageFile): Promise<void> {
+  async savePage(pageIndex: number, photo: ImageFile): Promise<void> {
     const id = this.services.random.createUuid();
-    await this.session.namespace.files.importFile(uri, getPagePath(id));
-    const newPages = await this.locatePage({ id, width, height, ...NO_EDITS });
+    await this.session.namespace.files.importFile(photo.uri, getPagePath(id));
+    const uri = await this.findPageUri(id);
+    if (uri === null) {
+      throw new Error(`${getPagePath(id)} is missing after importFile`);
+    }
+    const page = { id, uri, width: photo.width, height: photo.height, ...NO_EDITS };
     await this.updateScan(({ pages }) => ({
-      pages: [...pages.slice(0, pageIndex), ...newPages, ...pages.slice(pageIndex + 1)],
+      pages: [...pages.slice(0, pageIndex), page, ...pages.slice(pageIndex + 1)],
     }));
   }
 
@@ -134,10 +141,8 @@ export class ScanStore {
     return scan;
   }
 
-  /** Returns the page with its file's current URI, or no page when the file is missing. */
-  private async locatePage(page: Omit<ScanPage, "uri">): Promise<ScanPage[]> {
-    const uri = await this.session.namespace.files.getUri(getPagePath(page.id));
-    return uri === null ? [] : [{ ...page, uri }];
+  private findPageUri(pageId: string): Promise<string | null> {
+    return this.session.namespace.files.getUri(getPagePath(pageId));
   }
 
   private updateScan(getChanges: (scan: Scan) => Partial<Scan>): Promise<void> {

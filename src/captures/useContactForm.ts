@@ -23,7 +23,7 @@ interface ContactFormState {
   isSaving: boolean;
   saveToBooks: () => void;
   saveToBooksAndPhone: () => void;
-  leaveForm: () => void;
+  closeScreen: () => void;
 }
 
 /** The form keeps the values that it opened with, so a late result never replaces typed text. */
@@ -39,7 +39,7 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
     resolver: zodResolver(contactFormSchema),
     mode: "onTouched",
   });
-  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   async function addPhoneContact(fields: ContactFields): Promise<void> {
     if (mode === "sample") {
@@ -59,7 +59,7 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
     async function saveContact(fields: ContactFields): Promise<void> {
       await records.saveRecord(cardContactEntity, { id: capture.id, ...fields });
       await onSaved(fields);
-      leaveForm();
+      closeScreen();
     }
     return form.handleSubmit(
       (values) => saving.runAction(() => saveContact(toContactFields(values))),
@@ -77,6 +77,6 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
         "Saved to the office books only. Your phone didn’t take the contact.",
       ),
     ),
-    leaveForm,
+    closeScreen,
   };
 }

@@ -33,11 +33,15 @@ describe("searchCatalogue", () => {
     expect(searchSkus(query)).toEqual(expected);
   });
 
-  it("puts an exact SKU first among more matches than it returns", () => {
+  describe("with 500 matches", () => {
     const items = Array.from({ length: 500 }, (_, index) => createItem(`${index}`, "Pipe 250"));
 
-    const skus = searchSkus("250", items);
+    it("returns 100", () => {
+      expect(searchSkus("250", items)).toHaveLength(100);
+    });
 
-    expect([skus[0], skus.length]).toEqual(["250", 100]);
+    it("returns an exact SKU first", () => {
+      expect(searchSkus("250", items)[0]).toBe("250");
+    });
   });
 });

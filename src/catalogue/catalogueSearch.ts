@@ -50,11 +50,10 @@ function findLines(shards: SearchableShard[], anchor: string, terms: string[]): 
       if (lineEnd === -1) {
         break;
       }
+      // A line's tab-separated fields start with the supplier's id, the SKU and the description.
       const skuStart = lowerCaseText.indexOf("\t", lineStart);
-      const descriptionEnd = lowerCaseText.indexOf(
-        "\t",
-        lowerCaseText.indexOf("\t", skuStart + 1) + 1,
-      );
+      const skuEnd = lowerCaseText.indexOf("\t", skuStart + 1);
+      const descriptionEnd = lowerCaseText.indexOf("\t", skuEnd + 1);
       const searchText = lowerCaseText.slice(skuStart, descriptionEnd + 1);
       if (terms.every((term) => searchText.includes(term))) {
         lines.push(text.slice(lineStart, lineEnd));

@@ -31,7 +31,7 @@ describe("syncCatalogue", () => {
     const failingClient = createClient(createPage({ nextShardIndex: 30 }));
     await expect(
       syncCatalogue(await CatalogueStore.open(storage), failingClient, "r1"),
-    ).rejects.toThrow();
+    ).rejects.toThrow("Offline");
     const client = createClient(createPage());
 
     await syncCatalogue(await CatalogueStore.open(storage), client, "r1");
@@ -62,7 +62,7 @@ describe("syncCatalogue", () => {
     const store = await openSyncedStore();
     const lines = VALVE_LINE.replace("1450", "9999");
     const lostPage = createPage({ revision: "r2", isSnapshot: false, lines, nextShardIndex: 30 });
-    await expect(syncCatalogue(store, createClient(lostPage), "r2")).rejects.toThrow();
+    await expect(syncCatalogue(store, createClient(lostPage), "r2")).rejects.toThrow("Offline");
 
     await syncCatalogue(store, createClient(createPage({ shards: [] }), createPage()), "r1");
 

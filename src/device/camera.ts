@@ -1,9 +1,7 @@
 import type { ComponentType, Ref } from "react";
 
 import type { ImageFile } from "./images";
-
-/** `blocked` means that the system no longer prompts, so only Settings can grant the permission. */
-export type PermissionState = "granted" | "requestable" | "blocked";
+import type { PermissionState } from "./permission";
 
 export type CodeFormat = "qr" | "ean13" | "ean8" | "upc_a" | "upc_e" | "itf14" | "code128";
 

@@ -1,15 +1,9 @@
-import type { PermissionState } from "./camera";
+import type { ContactFields } from "@utebook/domain/contactRules";
 
-export interface NewContact {
-  name: string;
-  company: string;
-  role: string;
-  phones: string[];
-  email: string;
-}
+import type { PermissionState } from "./permission";
 
 /** The phone's address book. The app only adds to it. */
 export interface Contacts {
   requestPermission(): Promise<PermissionState>;
-  addContact(contact: NewContact): Promise<void>;
+  addContact(contact: ContactFields): Promise<void>;
 }

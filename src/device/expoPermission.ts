@@ -1,6 +1,6 @@
 import type { PermissionResponse } from "expo";
 
-import type { PermissionState } from "./camera";
+import type { PermissionState } from "./permission";
 
 export function toPermissionState({ granted, canAskAgain }: PermissionResponse): PermissionState {
   if (granted) {

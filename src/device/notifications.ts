@@ -1,5 +1,5 @@
-import type { PermissionState } from "./camera";
 import type { Unsubscribe } from "./clock";
+import type { PermissionState } from "./permission";
 
 export interface LocalNotification {
   id: string;

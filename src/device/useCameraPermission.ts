@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 
-import type { PermissionState } from "./camera";
+import type { PermissionState } from "./permission";
 import { useServices } from "./ServicesContext";
 
 export interface CameraPermission {

@@ -10,6 +10,8 @@ import { MAX_NOTE_LENGTH } from "@utebook/domain/limits";
 import { addDays, DAYS_PER_WEEK, type LocalDate } from "@utebook/domain/localDate";
 import { z } from "zod";
 
+import { createTextSchema } from "../ui/textSchema";
+
 export interface LeavePeriod {
   fromDate: LocalDate;
   toDate: LocalDate;
@@ -46,7 +48,7 @@ export const timeOffSchema = leaveFieldsSchema
   .extend({
     fromDate: z.string(),
     toDate: z.string(),
-    note: z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`),
+    note: createTextSchema(MAX_NOTE_LENGTH),
   })
   .superRefine(({ fromDate, toDate, hours }, context) => {
     const periodError = findLeavePeriodError(fromDate, toDate);

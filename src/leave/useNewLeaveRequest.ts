@@ -1,6 +1,5 @@
-import { useState } from "react";
-
 import { useServices } from "../device/ServicesContext";
+import { useNewRecordId } from "../device/useNewRecordId";
 import { type LeaveRequest, leaveRequestEntity, type LocalLeaveRequest } from "../entities/leave";
 import { useSession } from "../session/contexts";
 import { useToast } from "../ui/Toast";
@@ -20,12 +19,12 @@ interface NewLeaveRequest {
 }
 
 export function useNewLeaveRequest(hasChanges: boolean): NewLeaveRequest {
-  const { clock, random } = useServices();
+  const { clock } = useServices();
   const { records, workerId } = useSession();
   const runAction = useAction();
   const showToast = useToast();
-  const closeForm = useUnsavedChangesGuard(hasChanges);
-  const [id] = useState(() => random.createUuid());
+  const closeScreen = useUnsavedChangesGuard(hasChanges);
+  const id = useNewRecordId();
 
   async function sendRequest(fields: RequestFields): Promise<void> {
     const request: LeaveRequest = {
@@ -39,7 +38,7 @@ export function useNewLeaveRequest(hasChanges: boolean): NewLeaveRequest {
     };
     if (await runAction(() => records.saveRecord(leaveRequestEntity, request))) {
       showToast({ message: "Request saved" });
-      closeForm();
+      closeScreen();
     }
   }
 

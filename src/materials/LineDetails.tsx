@@ -7,7 +7,7 @@ import type { MaterialLine } from "../entities/materials";
 import { JobRow } from "../jobs/JobRow";
 import { useJobLookup } from "../jobs/useJobs";
 import { SavedPhoto } from "../photos/SavedPhoto";
-import { formatShortDate, formatTime } from "../ui/dateFormats";
+import { formatInstant } from "../ui/dateFormats";
 import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
@@ -23,7 +23,7 @@ export function LineDetails({ line }: { line: MaterialLine }): ReactNode {
         <JobRow job={job} />
         <Row
           title={`Added by ${formatLineAuthor(line)}`}
-          subtitle={`${formatShortDate(line.addedAt)}, ${formatTime(line.addedAt)}`}
+          subtitle={formatInstant(line.addedAt)}
           leading={<IconTile icon={UserIcon} />}
         />
         {line.barcode !== null && (

@@ -17,13 +17,13 @@ import { SyncStateChip } from "../ui/SyncStateChip";
 import { useRetainedValue } from "../ui/useRetainedValue";
 import { useTapGuard } from "../ui/useTapGuard";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
-import { canEditLine } from "./jobMaterials";
 import { LineDetails } from "./LineDetails";
 import { LineFields } from "./LineFields";
 import { LineSummary } from "./LineSummary";
+import { canEditLine } from "./materialLines";
 import { QuantityStepper } from "./QuantityStepper";
+import { useLineActions } from "./useLineActions";
 import { useLineForm } from "./useLineForm";
-import { useLineActions } from "./useMaterials";
 
 function getReadOnlyMessage(line: LocalMaterialLine): string {
   return line.status === "invoiced"
@@ -36,11 +36,11 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
   const { updateLine, removeLine } = useLineActions();
   const guardTap = useTapGuard();
   const form = useLineForm({ description: line.description, qty: formatQuantity(line.qty) });
-  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty && isEditable);
+  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty && isEditable);
 
-  async function leaveAfter(change: Promise<boolean>): Promise<void> {
-    if (await change) {
-      leaveScreen();
+  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
+    if (await write) {
+      closeScreen();
     }
   }
 
@@ -56,14 +56,14 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
         size="large"
         isDisabled={!isEditable}
         isBusy={form.formState.isSubmitting}
-        onPress={form.handleSubmit((values) => leaveAfter(updateLine(line.id, values)))}
+        onPress={form.handleSubmit((values) => closeAfterWrite(updateLine(line.id, values)))}
       />
       <Button
         label="Remove from job"
         variant="destructive"
         size="compact"
         isDisabled={!isEditable}
-        onPress={() => guardTap(() => leaveAfter(removeLine(line)))}
+        onPress={() => guardTap(() => closeAfterWrite(removeLine(line)))}
       />
     </>
   );

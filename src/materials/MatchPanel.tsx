@@ -16,7 +16,7 @@ import { useAnnouncement } from "../ui/useAnnouncement";
 import { formatLineQuantity } from "./lineLabels";
 import { LineSummary } from "./LineSummary";
 import { QuantityStepper } from "./QuantityStepper";
-import { useLineActions } from "./useMaterials";
+import { useLineActions } from "./useLineActions";
 
 interface MatchPanelProps {
   line: MaterialLine;

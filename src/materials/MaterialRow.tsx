@@ -22,10 +22,10 @@ import { Row } from "../ui/Row";
 import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
-import { canEditLine } from "./jobMaterials";
 import { formatLineAuthor, formatLineQuantity } from "./lineLabels";
+import { canEditLine } from "./materialLines";
 import { UnpricedChip } from "./UnpricedChip";
-import { useLineActions } from "./useMaterials";
+import { useLineActions } from "./useLineActions";
 
 interface LineProps {
   line: LocalMaterialLine;

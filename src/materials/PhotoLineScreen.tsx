@@ -1,8 +1,9 @@
 import { formatBarcode } from "@utebook/domain/barcodes";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { useServices } from "../device/ServicesContext";
+import { useNewRecordId } from "../device/useNewRecordId";
 import { formatJobNumber } from "../jobs/jobLabels";
 import { PhotoField } from "../photos/PhotoField";
 import { savePhoto } from "../photos/savePhoto";
@@ -37,10 +38,10 @@ export function PhotoLineScreen(): ReactNode {
   const jobMaterials = useJobMaterials(job.id);
   const photo = usePhotoDraft();
   const form = useLineForm({ description, qty: qty ?? "1" });
-  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
+  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
   const runAction = useAction();
   const showToast = useToast();
-  const [id] = useState(() => services.random.createUuid());
+  const id = useNewRecordId();
 
   function getFormHref(): string {
     const query = new URLSearchParams({ jobId: job.id, barcode, ...form.getValues() });
@@ -64,7 +65,7 @@ export function PhotoLineScreen(): ReactNode {
       barcode: barcode || null,
     });
     showToast({ message: `Added ${values.description}` });
-    leaveScreen();
+    closeScreen();
   }
 
   const saveButton = (

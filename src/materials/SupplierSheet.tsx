@@ -9,7 +9,7 @@ import { Row, RowGroup } from "../ui/Row";
 import { Sheet } from "../ui/Sheet";
 import { ItemPrice } from "./ItemPrice";
 import { type CatalogueItem, getProductKey } from "./products";
-import { useLineActions } from "./useMaterials";
+import { useLineActions } from "./useLineActions";
 
 interface SupplierSheetProps {
   line: MaterialLine;

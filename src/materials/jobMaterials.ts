@@ -1,14 +1,13 @@
 import { CATALOGUE_RECORD_ID } from "@utebook/domain/catalogueShards";
-import { compareStrings } from "@utebook/domain/collections";
 import { addQuantity, MAX_QUANTITY } from "@utebook/domain/quantity";
 import { Mutex } from "async-mutex";
 
 import type { DeviceServices } from "../device/services";
-import { type Job, jobEntity } from "../entities/job";
+import { jobEntity } from "../entities/job";
 import { catalogueEntity, type MaterialLine, materialLineEntity } from "../entities/materials";
 import { workerEntity } from "../entities/worker";
-import { resolveJob } from "../jobs/jobLabels";
 import type { Session } from "../session/session";
+import { canEditLine, listJobLines } from "./materialLines";
 import {
   type CatalogueItem,
   compareUnitPrices,
@@ -25,22 +24,7 @@ export interface AddedLine {
 
 type NewLine = Product & Pick<MaterialLine, "id" | "qty" | "photoId">;
 
-export function canEditLine(line: MaterialLine, workerId: string): boolean {
-  return line.status === "draft" && line.addedByWorkerId === workerId;
-}
-
-/** Returns the lines of a job and of the jobs merged into it, latest first. */
-export function listJobLines<TLine extends MaterialLine>(
-  lines: readonly TLine[],
-  jobs: ReadonlyMap<string, Job>,
-  jobId: string,
-): TLine[] {
-  return lines
-    .filter((line) => resolveJob(jobs, line.jobId).id === jobId)
-    .sort((left, right) => compareStrings(right.addedAt, left.addedAt));
-}
-
-/** Adds products to one job. Adding one again raises the quantity of the worker's draft line. */
+/** Adds products to one job. Adding one again increments the quantity of the worker's draft line. */
 export class JobMaterials {
   private readonly mutex = new Mutex();
 
@@ -59,7 +43,7 @@ export class JobMaterials {
         (line) => line.barcode?.toLowerCase() === barcode.toLowerCase(),
       );
       if (draftLine) {
-        return { lineId: await this.raiseQuantity(draftLine), offers };
+        return { lineId: await this.incrementQuantity(draftLine), offers };
       }
       return cheapestOffer ? { lineId: await this.createLine(cheapestOffer), offers } : null;
     });
@@ -71,7 +55,7 @@ export class JobMaterials {
       const draftLine = this.listDraftLines().find(
         (line) => getProductKey(line) === getProductKey(item),
       );
-      const lineId = await (draftLine ? this.raiseQuantity(draftLine) : this.createLine(item));
+      const lineId = await (draftLine ? this.incrementQuantity(draftLine) : this.createLine(item));
       return { lineId, offers };
     });
   }
@@ -112,7 +96,7 @@ export class JobMaterials {
     return id;
   }
 
-  private async raiseQuantity({ id }: MaterialLine): Promise<string> {
+  private async incrementQuantity({ id }: MaterialLine): Promise<string> {
     await this.session.records.updateRecord(materialLineEntity, id, (line) => ({
       ...line,
       qty: Math.min(addQuantity(line.qty, 1), MAX_QUANTITY),

@@ -2,6 +2,7 @@ import { normalizeBarcode } from "@utebook/domain/barcodes";
 import { useState } from "react";
 
 import type { ScannedCode } from "../device/camera";
+import { getEpochMs } from "../device/clock";
 import { useServices } from "../device/ServicesContext";
 import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
@@ -10,7 +11,7 @@ import type { CatalogueItem } from "./products";
 import { createScanFilter } from "./scanFilter";
 import { useJobMaterials } from "./useMaterials";
 
-export interface Scanner {
+interface Scanner {
   /** One entry for each successful scan or pick since the scanner opened, latest last. */
   addedLines: AddedLine[];
   /** The last barcode scanned, when no catalogue has it. */
@@ -52,7 +53,7 @@ export function useScanner(jobId: string): Scanner {
 
   function handleCode({ text, format }: ScannedCode, isPaused: boolean): void {
     const barcode = normalizeBarcode(text, format);
-    if (barcode !== null && isNewInView(barcode, Date.parse(clock.getCurrentTime())) && !isPaused) {
+    if (barcode !== null && isNewInView(barcode, getEpochMs(clock)) && !isPaused) {
       addBarcode(barcode);
     }
   }

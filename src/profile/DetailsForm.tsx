@@ -47,18 +47,18 @@ export function DetailsForm<TValues extends FieldValues, TRecord extends Details
   const showToast = useToast();
   const rejection = useDetails(entity)?.rejection ?? null;
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const closeForm = useUnsavedChangesGuard(isDirty);
+  const closeScreen = useUnsavedChangesGuard(isDirty);
 
   async function saveValues(values: TValues): Promise<void> {
     // The office would flag an unchanged bank account as changed.
     if (!isDirty) {
-      closeForm();
+      closeScreen();
       return;
     }
     const record = createRecord(values, { id: workerId, updatedAt: clock.getCurrentTime() });
     if (await runAction(() => records.saveRecord(entity, record))) {
       showToast({ message: `${title} saved` });
-      closeForm();
+      closeScreen();
     }
   }
 

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 
-import type { PermissionState } from "../device/camera";
 import type { Unsubscribe } from "../device/clock";
+import type { PermissionState } from "../device/permission";
 import type { DeviceServices } from "../device/services";
 import {
   REMINDER_KINDS,

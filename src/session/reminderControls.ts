@@ -1,4 +1,4 @@
-import type { PermissionState } from "../device/camera";
+import type { PermissionState } from "../device/permission";
 import type { ReadonlyObservable } from "../storage/observable";
 
 /** Each is also the id of its notification. */

@@ -2,7 +2,7 @@ import moment from "moment";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SECOND_MS, useCurrentTime } from "../device/useCurrentTime";
+import { MS_PER_SECOND, useCurrentTime } from "../device/useCurrentTime";
 import type { Shift } from "../entities/shift";
 import { formatTime } from "../ui/dateFormats";
 import { Text } from "../ui/Text";
@@ -11,12 +11,14 @@ import { getTimerSeconds } from "./openShift";
 const SECONDS_PER_HOUR = 3_600;
 
 export function ShiftTimer({ shift }: { shift: Shift }): ReactNode {
-  const seconds = getTimerSeconds(shift, useCurrentTime(SECOND_MS));
+  const seconds = getTimerSeconds(shift, useCurrentTime(MS_PER_SECOND));
   const isOnBreak = shift.state === "onBreak";
   return (
     <View accessible role="timer" style={styles.timer}>
       <Text variant="timer" color={isOnBreak ? "info" : "accentText"}>
-        {moment.utc(seconds * SECOND_MS).format(seconds < SECONDS_PER_HOUR ? "m:ss" : "H:mm:ss")}
+        {moment
+          .utc(seconds * MS_PER_SECOND)
+          .format(seconds < SECONDS_PER_HOUR ? "m:ss" : "H:mm:ss")}
       </Text>
       <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3}>
         {isOnBreak ? "On break" : `since ${formatTime(shift.startAt)}`}

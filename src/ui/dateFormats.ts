@@ -17,6 +17,11 @@ export function formatShortDate(date: string): string {
   return moment(date).format("ddd D MMM");
 }
 
+/** `Mon 11 Jan, 15:48` */
+export function formatInstant(instant: string): string {
+  return `${formatShortDate(instant)}, ${formatTime(instant)}`;
+}
+
 /** `Monday 11 January` */
 export function formatLongDate(date: string): string {
   return moment(date).format("dddd D MMMM");

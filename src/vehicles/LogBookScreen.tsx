@@ -17,7 +17,7 @@ import { BusinessUseCard } from "./BusinessUseCard";
 import { LogBookItemRow } from "./LogBookItemRow";
 import { listLogBookSections } from "./logBookSections";
 import { useLogBook } from "./useLogBook";
-import { useVehicleParameter } from "./useVehicleRecords";
+import { useRouteVehicle } from "./useVehicleRecords";
 
 function LogBookList({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const state = useLogBook(vehicle);
@@ -47,7 +47,7 @@ function LogBookList({ vehicle }: { vehicle: Vehicle }): ReactNode {
 }
 
 export function LogBookScreen(): ReactNode {
-  const vehicle = useVehicleParameter();
+  const vehicle = useRouteVehicle();
   if (!vehicle) {
     return <MissingRecordScreen noun="Vehicle" />;
   }

@@ -1,24 +1,23 @@
 import { getLocalDate } from "@utebook/domain/localDate";
 import { useFocusEffect, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback } from "react";
 
-import { useServices } from "../device/ServicesContext";
 import { useCurrentTime } from "../device/useCurrentTime";
+import { useNewRecordId } from "../device/useNewRecordId";
 import { useSession } from "../session/contexts";
 import { useOpenShift } from "../timesheets/useShifts";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { navigateBack } from "../ui/navigation";
 import type { ClockEvent } from "./clockEvents";
 import { ReadingForm } from "./ReadingForm";
-import { useVehicleParameter } from "./useVehicleRecords";
+import { useRouteVehicle } from "./useVehicleRecords";
 
 export function NewReadingScreen(): ReactNode {
-  const { random } = useServices();
   const { workerId } = useSession();
   const { clockEvent } = useLocalSearchParams<{ clockEvent?: ClockEvent }>();
-  const vehicle = useVehicleParameter();
+  const vehicle = useRouteVehicle();
   const at = useCurrentTime();
-  const [id] = useState(() => random.createUuid());
+  const id = useNewRecordId();
 
   const isClockOffUndone = useOpenShift() !== undefined && clockEvent === "clockOff";
   useFocusEffect(
@@ -34,5 +33,5 @@ export function NewReadingScreen(): ReactNode {
   }
   const date = getLocalDate(new Date(at));
   const reading = { id, workerId, vehicleId: vehicle.id, at, date, photoId: null };
-  return <ReadingForm reading={reading} isOffered={clockEvent !== undefined} />;
+  return <ReadingForm reading={reading} isPrompted={clockEvent !== undefined} />;
 }

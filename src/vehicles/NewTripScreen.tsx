@@ -1,18 +1,19 @@
 import { getLocalDate } from "@utebook/domain/localDate";
-import { type ReactNode, useState } from "react";
+import { type ReactNode } from "react";
 
 import { useServices } from "../device/ServicesContext";
+import { useNewRecordId } from "../device/useNewRecordId";
 import type { Trip } from "../entities/vehicles";
 import { useSession } from "../session/contexts";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { TripForm } from "./TripForm";
-import { useVehicleParameter } from "./useVehicleRecords";
+import { useRouteVehicle } from "./useVehicleRecords";
 
 export function NewTripScreen(): ReactNode {
-  const { clock, random } = useServices();
+  const { clock } = useServices();
   const { workerId } = useSession();
-  const vehicle = useVehicleParameter();
-  const [id] = useState(() => random.createUuid());
+  const vehicle = useRouteVehicle();
+  const id = useNewRecordId();
   if (!vehicle) {
     return <MissingRecordScreen noun="Vehicle" />;
   }

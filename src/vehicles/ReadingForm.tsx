@@ -30,16 +30,16 @@ import { useVehicle } from "./useVehicleRecords";
 interface ReadingFormProps {
   reading: NewReading | LocalReading;
   /** True when the clock opened the form, rather than the worker. */
-  isOffered?: boolean;
+  isPrompted?: boolean;
 }
 
 /** Corrects a stored reading, or logs one that has not been saved yet. */
-export function ReadingForm({ reading, isOffered = false }: ReadingFormProps): ReactNode {
+export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): ReactNode {
   const { workerId } = useSession();
   const now = useCurrentTime();
   const vehicle = useVehicle(reading.vehicleId);
   const inputRef = useRef<TextInput>(null);
-  const { form, photo, previousReading, getFormHref, submitForm, leaveForm } =
+  const { form, photo, previousReading, getFormHref, submitForm, closeScreen } =
     useReadingForm(reading);
   const storedReading = "syncState" in reading ? reading : null;
   // Every number is lower until it is fully typed, so the warning waits for the worker to move on.
@@ -67,7 +67,7 @@ export function ReadingForm({ reading, isOffered = false }: ReadingFormProps): R
   const header = (
     <StackHeader title={storedReading ? "Correct reading" : "Log odometer"}>
       {storedReading && <SyncStateChip syncState={storedReading.syncState} />}
-      {isOffered && (
+      {isPrompted && (
         <Button label="Not now" variant="plain" size="compact" onPress={navigateBack} />
       )}
     </StackHeader>
@@ -135,7 +135,7 @@ export function ReadingForm({ reading, isOffered = false }: ReadingFormProps): R
             recordId={reading.id}
             noun="reading"
             message={`${formatKm(storedReading.km)} comes out of the log book.`}
-            onDeleted={leaveForm}
+            onDeleted={closeScreen}
           />
         )}
       </ScrollBody>

@@ -76,11 +76,11 @@ export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
     resolver: zodResolver(schema),
     mode: "onTouched",
   });
-  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
-  async function leaveAfter(write: Promise<boolean>): Promise<void> {
+  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
     if (await write) {
-      leaveForm();
+      closeScreen();
     }
   }
 
@@ -91,7 +91,7 @@ export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
         size="large"
         isBusy={form.formState.isSubmitting}
         onPress={form.handleSubmit(
-          (draft) => leaveAfter(saveTrip(applyTripDraft(trip, draft), "Trip saved")),
+          (draft) => closeAfterWrite(saveTrip(applyTripDraft(trip, draft), "Trip saved")),
           () => system.playHaptic("error"),
         )}
       />
@@ -100,7 +100,7 @@ export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
           label={isSuggested ? "Reject trip" : "Delete trip"}
           variant="destructive"
           size="compact"
-          onPress={() => guardTap(() => leaveAfter(removeTrip(trip)))}
+          onPress={() => guardTap(() => closeAfterWrite(removeTrip(trip)))}
         />
       )}
     </>

@@ -6,13 +6,13 @@ import { findOpenShift } from "../timesheets/openShift";
 export type ClockEvent = "clockOn" | "clockOff";
 
 /** True when this phone has just written `instant`. A pulled shift is never `pending`. */
-function isJustClocked(shift: LocalShift, instant: string, now: string): boolean {
+function isRecentLocalWrite(shift: LocalShift, instant: string, now: string): boolean {
   const elapsedMs = Math.abs(Date.parse(now) - Date.parse(instant));
   return shift.syncState === "pending" && elapsedMs < MS_PER_MINUTE;
 }
 
 function isFirstOfDay(shift: LocalShift, previousShifts: readonly LocalShift[]): boolean {
-  // A job switch after midnight starts the new day's first shift, but is no clock-on.
+  // A job switch after midnight starts the new day's first shift, but is not a clock-on.
   return previousShifts.every(
     (other) => other.workDate !== shift.workDate && other.endAt !== shift.startAt,
   );
@@ -30,10 +30,13 @@ export function detectClockEvent(
   const openShift = findOpenShift(shifts);
   if (openShift) {
     const isClockOn =
-      isJustClocked(openShift, openShift.startAt, now) && isFirstOfDay(openShift, previousShifts);
+      isRecentLocalWrite(openShift, openShift.startAt, now) &&
+      isFirstOfDay(openShift, previousShifts);
     return isClockOn ? "clockOn" : null;
   }
   const previousOpenShift = findOpenShift(previousShifts);
   const endedShift = shifts.find((shift) => shift.id === previousOpenShift?.id);
-  return endedShift?.endAt && isJustClocked(endedShift, endedShift.endAt, now) ? "clockOff" : null;
+  return endedShift?.endAt && isRecentLocalWrite(endedShift, endedShift.endAt, now)
+    ? "clockOff"
+    : null;
 }

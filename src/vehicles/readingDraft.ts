@@ -8,6 +8,7 @@ import {
 import { z } from "zod";
 
 import type { OdometerReading } from "../entities/vehicles";
+import { createTextSchema } from "../ui/textSchema";
 
 export interface ReadingDraft {
   km: string;
@@ -42,7 +43,7 @@ export function createReadingSchema(
   return z
     .object({
       km: z.string().refine((text) => parseOdometer(text) !== null, ODOMETER_MESSAGE),
-      note: z.string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`),
+      note: createTextSchema(MAX_NOTE_LENGTH),
     })
     .refine(({ km, note }) => note !== "" || !isLowerDraft(km, previous), {
       path: ["note"],

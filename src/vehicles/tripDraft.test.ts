@@ -15,8 +15,10 @@ describe("a trip draft", () => {
     expect(parseDraft({ km }).error.issues).toMatchObject([{ path: ["km"] }]);
   });
 
-  it("needs a purpose only for business", () => {
-    expect(parseDraft({ purpose: " ", decision: "business" }).success).toBe(false);
-    expect(parseDraft({ purpose: " ", decision: "private" }).success).toBe(true);
+  it.each([
+    ["business", false],
+    ["private", true],
+  ])("validates a %s trip with no purpose as %s", (decision, expected) => {
+    expect(parseDraft({ purpose: " ", decision }).success).toBe(expected);
   });
 });

@@ -8,13 +8,10 @@ import {
 import { z } from "zod";
 
 import type { Trip } from "../entities/vehicles";
+import { createTextSchema } from "../ui/textSchema";
 
 // Some keypads have only a decimal comma. `1,200` could mean either distance, so it is refused.
 const DISTANCE_PATTERN = /^\d*(\.\d{0,3}|,\d{0,2})?$/;
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer.`);
-}
 
 function parseDistance(text: string): number {
   return Number(text.replace(",", "."));

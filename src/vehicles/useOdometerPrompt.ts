@@ -15,7 +15,7 @@ import { findSelectedVehicle } from "./vehicleSelection";
 // Lets a job switch write its second shift, and the job picker close.
 const PROMPT_DELAY_MS = 700;
 
-async function offerOdometerForm(
+async function openOdometerForm(
   { namespace, records, workerId }: Session,
   clockEvent: ClockEvent,
 ): Promise<void> {
@@ -51,7 +51,7 @@ export function useOdometerPrompt(): void {
       if (clockEvent) {
         cancelPrompt?.();
         cancelPrompt = clock.setTimer(
-          () => void offerOdometerForm(session, clockEvent).catch(logError),
+          () => void openOdometerForm(session, clockEvent).catch(logError),
           PROMPT_DELAY_MS,
         );
       }

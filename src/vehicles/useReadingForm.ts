@@ -27,7 +27,7 @@ interface ReadingFormState {
   previousReading: LocalReading | undefined;
   getFormHref: () => string;
   submitForm: () => Promise<void>;
-  leaveForm: () => void;
+  closeScreen: () => void;
 }
 
 export function useReadingForm(reading: NewReading | LocalReading): ReadingFormState {
@@ -50,7 +50,7 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     resolver: zodResolver(createReadingSchema(previousReading)),
     mode: "onChange",
   });
-  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
+  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
 
   function getFormHref(): string {
     return `${pathname}?${new URLSearchParams({ vehicleId: reading.vehicleId, ...form.getValues() })}`;
@@ -65,7 +65,7 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     if (isSaved) {
       services.system.playHaptic("success");
       showToast({ message: "Reading saved" });
-      leaveForm();
+      closeScreen();
     }
   }
 
@@ -90,5 +90,5 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
   }
 
   const submitForm = form.handleSubmit(submitDraft, () => services.system.playHaptic("error"));
-  return { form, photo, previousReading, getFormHref, submitForm, leaveForm };
+  return { form, photo, previousReading, getFormHref, submitForm, closeScreen };
 }

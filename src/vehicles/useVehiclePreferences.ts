@@ -29,11 +29,9 @@ export function useVehiclePreferences(): PreferencesState {
     });
   }, [storage, logError]);
 
-  // A native switch springs back unless its value changes at once, so a failed write is reverted.
   async function savePreferences(nextPreferences: VehiclePreferences): Promise<void> {
-    setPreferences(nextPreferences);
-    if (!(await runAction(() => writePreferences(storage, nextPreferences)))) {
-      setPreferences(preferences);
+    if (await runAction(() => writePreferences(storage, nextPreferences))) {
+      setPreferences(nextPreferences);
     }
   }
 

@@ -15,7 +15,7 @@ export function useVehicle(vehicleId: string): Vehicle | undefined {
 }
 
 /** Returns the vehicle named by the route's `vehicleId` parameter. */
-export function useVehicleParameter(): Vehicle | undefined {
+export function useRouteVehicle(): Vehicle | undefined {
   return useVehicle(useLocalSearchParams<{ vehicleId: string }>().vehicleId);
 }
 

@@ -34,7 +34,7 @@ function ActionTile({ icon, label, onPress }: LabelledAction & { icon: IconCompo
   );
 }
 
-export function CaptureActions(): ReactNode {
+export function CaptureButtons(): ReactNode {
   const colors = useColors();
   const { scan, store } = useScan();
   const pickPdf = usePdfPicker();

@@ -6,16 +6,16 @@ import { useAction } from "../ui/useAction";
 import type { CaptureEntry } from "./captureState";
 import type { DocketOptions } from "./scanStore";
 
-interface CaptureCommands {
+interface CaptureActions {
   setOptions: (options: Partial<DocketOptions>) => void;
   retryCapture: () => void;
   confirmDiscard: () => void;
 }
 
-export function useCaptureCommands(
+export function useCaptureActions(
   { capture, upload }: CaptureEntry,
-  leaveScreen = navigateBack,
-): CaptureCommands {
+  closeScreen = navigateBack,
+): CaptureActions {
   const { records, uploadQueue } = useSession();
   const runAction = useAction();
   const showPrompt = usePrompt();
@@ -38,7 +38,7 @@ export function useCaptureCommands(
 
   async function discardCapture(): Promise<void> {
     if (await runAction(() => records.deleteRecord(captureEntity, capture.id))) {
-      leaveScreen();
+      closeScreen();
     }
   }
 
