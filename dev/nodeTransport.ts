@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { type IncomingMessage, request as requestHttp } from "node:http";
 import { buffer } from "node:stream/consumers";
-import { connect } from "node:tls";
+import { connect, createSecureContext } from "node:tls";
 import { gunzipSync } from "node:zlib";
 
 import {
@@ -15,6 +15,8 @@ import {
 type RequestTarget = Omit<PinnedRequest, "body">;
 
 const LOOPBACK_PATTERN = /^127(\.\d+){3}$/;
+// Node would otherwise build one for every connection.
+const secureContext = createSecureContext();
 
 async function sendPinnedRequest(target: RequestTarget, body: Buffer): Promise<PinnedResponse> {
   const { hostname, host, port, pathname, search } = new URL(target.url);
@@ -22,7 +24,12 @@ async function sendPinnedRequest(target: RequestTarget, body: Buffer): Promise<P
     throw new TransportError("unreachable", `url must be on loopback, received ${target.url}`);
   }
   // The fingerprint check below replaces chain validation.
-  const socket = connect({ host: hostname, port: Number(port), rejectUnauthorized: false });
+  const socket = connect({
+    host: hostname,
+    port: Number(port),
+    secureContext,
+    rejectUnauthorized: false,
+  });
   socket.setNoDelay();
   socket.setTimeout(target.timeoutMs, () =>
     socket.destroy(new TransportError("timeout", `No activity for ${target.timeoutMs} ms`)),

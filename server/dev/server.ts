@@ -1,3 +1,5 @@
+import "zod/compile";
+
 import { fileURLToPath } from "node:url";
 
 import { LOOPBACK_ADDRESS, readConfig } from "../src/config";

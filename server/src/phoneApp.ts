@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from "node:zlib";
+
 import compress from "@fastify/compress";
 import Fastify from "fastify";
 
@@ -22,7 +24,11 @@ export async function buildPhoneApp(context: OfficeContext): Promise<OfficeApp> 
       forceCloseConnections: true,
     }),
   );
-  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+  });
 
   registerPublicPhoneRoutes(app, context);
   await app.register(async (pairedScope: OfficeApp) => {

@@ -1,5 +1,3 @@
-import { constants as zlibConstants } from "node:zlib";
-
 import { SHARD_COUNT } from "@utebook/domain/catalogueShards";
 
 import type { OfficeContext } from "../context";
@@ -51,10 +49,7 @@ function getCataloguePage(database: Database, cursor: CatalogueCursor): Catalogu
 export function registerCataloguePhoneRoutes(app: OfficeApp, { database }: OfficeContext): void {
   app.get(
     "/catalogue",
-    {
-      compress: { zlibOptions: { level: zlibConstants.Z_BEST_SPEED } },
-      schema: { querystring: catalogueCursorSchema, response: { 200: cataloguePageSchema } },
-    },
+    { schema: { querystring: catalogueCursorSchema, response: { 200: cataloguePageSchema } } },
     (request) => getCataloguePage(database, request.query),
   );
 }

@@ -10,10 +10,10 @@ import type {
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
+import type { z } from "zod";
 
 import { errorResponseSchema, handleError } from "./errors";
 
@@ -28,7 +28,12 @@ export type OfficeApp = FastifyInstance<
 /** Adds what both Fastify instances share: zod schemas, errors, uploads and OpenAPI output. */
 export async function configureApp(app: FastifyInstance): Promise<OfficeApp> {
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's serializer calls `encode`, which bypasses zod's compiled parsers.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (body) =>
+        JSON.stringify(schema.parse(body)),
+  );
   app.setErrorHandler(handleError);
   app.addHook("onRoute", ({ schema }) => {
     if (schema?.response) {

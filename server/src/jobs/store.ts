@@ -3,7 +3,7 @@ import { desc, eq, isNull, type SQL, sql } from "drizzle-orm";
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { countRows } from "../database/search";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState } from "../sync/recordVersions";
@@ -14,13 +14,7 @@ export const JOB_ENTITY_KEY: EntityKey = { name: "job", isShared: true };
 
 const upsertJob = defineUpsert(jobs, [jobs.id]);
 
-const getJobStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(jobs)
-    .where(eq(jobs.id, sql.placeholder("jobId")))
-    .prepare(),
-);
+export const findJob = defineFind(jobs, [jobs.id]);
 
 export function createJobRow(
   context: OfficeContext,
@@ -45,10 +39,6 @@ export function createJobRow(
 
 export function toJob(row: JobRow): Job {
   return { ...row, status: row.closedAt === null ? "open" : "closed" };
-}
-
-export function findJob(database: Database, jobId: string): JobRow | undefined {
-  return getJobStatement(database).get({ jobId });
 }
 
 export function getJob(database: Database, jobId: string): JobRow {

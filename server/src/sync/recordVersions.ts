@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { and, eq, max, sql } from "drizzle-orm";
+import { max } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineStatement, defineUpsert } from "../database/statements";
 import type { EntityKey } from "./entityDefinition";
 import { type RecordVersion, recordVersions } from "./tables";
 
@@ -13,33 +13,18 @@ export interface RecordReference {
   ownerWorkerId: string | null;
 }
 
-const upsertVersion = defineUpsert(recordVersions, [
-  recordVersions.entity,
-  recordVersions.entityId,
-]);
+const KEY_COLUMNS = [recordVersions.entity, recordVersions.entityId];
 
-const getVersionStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(recordVersions)
-    .where(
-      and(
-        eq(recordVersions.entity, sql.placeholder("entity")),
-        eq(recordVersions.entityId, sql.placeholder("entityId")),
-      ),
-    )
-    .prepare(),
-);
+const upsertVersion = defineUpsert(recordVersions, KEY_COLUMNS);
+const findVersionRow = defineFind(recordVersions, KEY_COLUMNS);
 
-const getLastSequenceStatement = defineStatement((database) =>
-  database
-    .select({ sequence: max(recordVersions.sequence) })
-    .from(recordVersions)
-    .prepare(),
-);
+const getLastSequenceStatement = defineStatement((database) => {
+  const query = database.select({ sequence: max(recordVersions.sequence) }).from(recordVersions);
+  return database.$client.prepare<[], number | null>(query.toSQL().sql).pluck();
+});
 
 export function getLastSequence(database: Database): number {
-  return getLastSequenceStatement(database).get()?.sequence ?? 0;
+  return getLastSequenceStatement(database).get() ?? 0;
 }
 
 export function findVersion(
@@ -47,7 +32,7 @@ export function findVersion(
   entity: EntityKey,
   entityId: string,
 ): RecordVersion | undefined {
-  return getVersionStatement(database).get({ entity: entity.name, entityId });
+  return findVersionRow(database, entity.name, entityId);
 }
 
 /** Stores `changeIds` under the next sequence number, which puts the record in the next pull. */

@@ -24,14 +24,14 @@ export const shiftEntity: EntityDefinition<Shift, ShiftPayload> = {
         throw new RejectionError(violation, SHIFT_VIOLATION_MESSAGES[violation]);
       }
       const shift: ShiftRow = {
-        ...payload,
         id: entityId,
         workerId,
-        jobId: resolveJob(context, payload.jobId, workerId).id,
         receivedAt: context.getCurrentTime(),
         approvedAt: null,
         approvedPayRateCents: null,
         invoiceId: null,
+        ...payload,
+        jobId: resolveJob(context, payload.jobId, workerId).id,
       };
       saveShift(context, shift, WORKER_SOURCE);
     },

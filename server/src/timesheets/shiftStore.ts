@@ -5,7 +5,7 @@ import { and, between, eq, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineStatement, defineUpsert } from "../database/statements";
 import { appendHistoryEntry, type ChangeSource, OFFICE_SOURCE } from "../history/service";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState, type RecordReference } from "../sync/recordVersions";
@@ -16,13 +16,7 @@ export const SHIFT_ENTITY_KEY: EntityKey = { name: "shift", isShared: false };
 
 const upsertShift = defineUpsert(shifts, [shifts.id]);
 
-const getShiftStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(shifts)
-    .where(eq(shifts.id, sql.placeholder("shiftId")))
-    .prepare(),
-);
+export const findShift = defineFind(shifts, [shifts.id]);
 
 const getWorkerShiftsStatement = defineStatement((database) =>
   database
@@ -45,10 +39,6 @@ export function toShift(row: ShiftRow): Shift {
 
 export function getShiftReference(shift: ShiftRow): RecordReference {
   return { entity: SHIFT_ENTITY_KEY, entityId: shift.id, ownerWorkerId: shift.workerId };
-}
-
-export function findShift(database: Database, shiftId: string): ShiftRow | undefined {
-  return getShiftStatement(database).get({ shiftId });
 }
 
 /** Returns a worker's shifts in start order. Both dates are inclusive. */
