@@ -14,8 +14,8 @@ export function createHttpsOfficeClient(
   saveComputerDetails: (details: ComputerDetails) => Promise<void>,
 ): OfficeClient {
   return {
-    async pushItems(position, items) {
-      const body = { position: position ?? undefined, items };
+    async pushItems(position, items, cursor) {
+      const body = { position: position ?? undefined, cursor, items };
       return parseResponse(await connection.sendRequest("POST", "/sync", body), pushResponseSchema);
     },
 

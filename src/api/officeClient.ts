@@ -10,7 +10,8 @@ export interface UploadRequest<TFile = UploadFile> {
 
 /** The office as the sync loops see it. A request that fails rejects with `OfficeError`. */
 export interface OfficeClient {
-  pushItems(position: string | null, items: SyncItem[]): Promise<PushResponse>;
+  /** With `cursor`, the response can also hold the next page of other changes. */
+  pushItems(position: string | null, items: SyncItem[], cursor?: number): Promise<PushResponse>;
   pullChanges(position: string | null, cursor: number): Promise<PullResponse>;
   pullCatalogue(cursor: CatalogueCursor): Promise<CataloguePage>;
   uploadFiles(request: UploadRequest, onProgress: ProgressListener): Promise<void>;

@@ -32,6 +32,12 @@ const recordChangeSchema: z.ZodType<RecordChange> = z.object({
   record: z.unknown(),
 });
 
+const changePageSchema = z.object({
+  changes: z.array(recordChangeSchema),
+  cursor: z.number(),
+  hasMore: z.boolean(),
+});
+
 export const pushResponseSchema: z.ZodType<PushResponse> = z.object({
   position: z.string(),
   results: z.array(
@@ -41,13 +47,12 @@ export const pushResponseSchema: z.ZodType<PushResponse> = z.object({
       change: recordChangeSchema.nullable(),
     }),
   ),
+  page: changePageSchema.optional(),
 });
 
 export const pullResponseSchema: z.ZodType<PullResponse & ComputerDetails> = z.object({
   position: z.string(),
-  changes: z.array(recordChangeSchema),
-  cursor: z.number(),
-  hasMore: z.boolean(),
+  ...changePageSchema.shape,
   computerName: z.string(),
   addresses: z.array(z.ipv4()),
 });

@@ -26,13 +26,13 @@ export interface SyncResult extends Omit<ApiSchemas["SyncResult"], "change"> {
   change: RecordChange | null;
 }
 
-export interface PushResponse extends Omit<ApiSchemas["PushResponse"], "results"> {
-  results: SyncResult[];
-}
-
-export interface PullResponse extends Pick<
-  ApiSchemas["PullResponse"],
-  "position" | "cursor" | "hasMore"
-> {
+export interface ChangePage extends Pick<ApiSchemas["PullResponse"], "cursor" | "hasMore"> {
   changes: RecordChange[];
 }
+
+export interface PushResponse extends Pick<ApiSchemas["PushResponse"], "position"> {
+  results: SyncResult[];
+  page?: ChangePage;
+}
+
+export type PullResponse = ChangePage & Pick<ApiSchemas["PullResponse"], "position">;

@@ -4,13 +4,11 @@ import { splitIntoBatches } from "./batches";
 import type { OutboxItem } from "./outbox";
 import type { Replica } from "./replica";
 
-/** Writes the office's records first: a crash before the outbox changes only repeats the push. */
 async function applyResults(
   replica: Replica,
   sentItems: OutboxItem[],
   results: SyncResult[],
 ): Promise<void> {
-  await replica.saveConfirmed(results.flatMap((result) => result.change ?? []));
   const acceptedItems: OutboxItem[] = [];
   const refusedItems: OutboxItem[] = [];
   for (const [index, { status, rejection }] of results.entries()) {
@@ -29,14 +27,27 @@ async function applyResults(
   await replica.outbox.removeItems(acceptedItems);
 }
 
-/** Sends every outbox item that the office has not refused, in order. */
-export async function pushOutbox(replica: Replica, client: OfficeClient): Promise<void> {
+/**
+ * Sends every outbox item that the office has not refused, in order. Returns the cursor that the
+ * stored records have reached, which the caller stores.
+ */
+export async function pushOutbox(replica: Replica, client: OfficeClient): Promise<number> {
   const { checkpoints } = replica;
+  let { position, cursor } = checkpoints.checkpoint.getValue();
   const pendingItems = replica.outbox.listItems().filter((item) => item.rejection === null);
   for (const items of splitIntoBatches(pendingItems)) {
     const syncItems = await Promise.all(items.map((item) => replica.outbox.createSyncItem(item)));
-    const response = await client.pushItems(checkpoints.checkpoint.getValue().position, syncItems);
-    await checkpoints.updateCheckpoint({ position: response.position });
-    await replica.runWrite(items, () => applyResults(replica, items, response.results));
+    const response = await client.pushItems(position, syncItems, cursor);
+    const { results, page } = response;
+    position = response.position;
+    await checkpoints.updateCheckpoint({ position, cursor });
+    const changes = [...results.flatMap((result) => result.change ?? []), ...(page?.changes ?? [])];
+    // The office's records go first: a crash before the outbox changes only repeats the push.
+    await replica.runWrite([...items, ...(page?.changes ?? [])], async () => {
+      await replica.saveConfirmed(changes);
+      await applyResults(replica, items, results);
+    });
+    cursor = page?.cursor ?? cursor;
   }
+  return cursor;
 }

@@ -56,6 +56,22 @@ describe("pushing the outbox", () => {
     expect(listShifts(phone)).toMatchObject([{ note: "Second", syncState: "synced" }]);
   });
 
+  it("stores the changes that come with the results, and pulls only those after them", async () => {
+    const { phone, server } = await startPairedPhone();
+    server.publishRecord("shift", createShift({ note: "Office" }));
+    const { "POST /sync": applyItems, "GET /sync/pull": listChanges } = server.routes;
+    server.routes["POST /sync"] = (request) => {
+      const query = new URLSearchParams({ cursor: JSON.parse(request.body).cursor });
+      return { body: { ...applyItems(request).body, page: listChanges({ query }).body } };
+    };
+    const handlePull = (server.routes["GET /sync/pull"] = vi.fn(listChanges));
+
+    await saveAndSync(phone, createShift({ note: "Worker" }));
+
+    expect(listShifts(phone).map((shift) => shift.note)).toEqual(["Worker", "Office"]);
+    expect(handlePull.mock.results.flatMap(({ value }) => value.body.changes)).toEqual([]);
+  });
+
   it("keeps a rejected item without blocking later ones", async () => {
     const { phone, server } = await startPairedPhone();
     server.refuseItems({ reason: "invalid", message: "Refused." });

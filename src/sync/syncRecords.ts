@@ -6,9 +6,14 @@ import { pushOutbox } from "./pushOutbox";
 import { recoverFromRestore } from "./recoverFromRestore";
 import type { Replica } from "./replica";
 
-async function exchangeRecords(replica: Replica, client: OfficeClient): Promise<void> {
-  await pushOutbox(replica, client);
-  await pullChanges(replica, client);
+async function exchangeRecords(
+  replica: Replica,
+  client: OfficeClient,
+  clock: Clock,
+): Promise<void> {
+  const cursor = await pushOutbox(replica, client);
+  const progress = await pullChanges(replica, client, cursor);
+  await replica.checkpoints.updateCheckpoint({ ...progress, lastSyncAt: clock.getCurrentTime() });
 }
 
 /** One pass of the record loop. */
@@ -18,13 +23,12 @@ export async function syncRecords(
   clock: Clock,
 ): Promise<void> {
   try {
-    await exchangeRecords(replica, client);
+    await exchangeRecords(replica, client, clock);
   } catch (error) {
     if (!hasOfficeErrorCode(error, "restored")) {
       throw error;
     }
     await recoverFromRestore(replica, client);
-    await exchangeRecords(replica, client);
+    await exchangeRecords(replica, client, clock);
   }
-  await replica.checkpoints.updateCheckpoint({ lastSyncAt: clock.getCurrentTime() });
 }

@@ -46,3 +46,28 @@ describe("GET /sync/pull", () => {
     expect(changes.filter((change) => change.entity === "shift")).toHaveLength(1000);
   });
 });
+
+describe("POST /sync with a cursor", () => {
+  async function pushShiftAfterNewJob() {
+    const { office, phone, job } = await createPairedOffice();
+    const { cursor } = await phone.pullChanges();
+    const newJob = await addJob(office, { customerName: "Northcote Dental" });
+    const items = [createShiftItem({ jobId: job.id })];
+    const { page } = (await phone.request("POST", "/sync", { cursor, items })).json();
+    return { phone, newJob, page };
+  }
+
+  it("returns the office's changes without the pushed records", async () => {
+    const { page, newJob } = await pushShiftAfterNewJob();
+
+    expect(page.changes.map((change) => change.entityId)).toEqual([newJob.id]);
+  });
+
+  it("returns a cursor that is past the pushed records", async () => {
+    const { phone, page } = await pushShiftAfterNewJob();
+
+    const { changes } = await phone.pullChanges(page.cursor);
+
+    expect(changes).toEqual([]);
+  });
+});

@@ -1,4 +1,4 @@
-import { and, eq, gt, or, sql } from "drizzle-orm";
+import { and, eq, gt, notInArray, or, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { defineStatement } from "../database/statements";
@@ -19,6 +19,8 @@ export interface RecordChange {
   changeIds: string[];
   isWritable: boolean;
   record: unknown;
+  /** Not sent to phones. */
+  sequence: number;
 }
 
 export interface ChangePage {
@@ -36,6 +38,10 @@ const getPageStatement = defineStatement((database) =>
     .where(
       and(
         gt(recordVersions.sequence, sql.placeholder("cursor")),
+        notInArray(
+          recordVersions.sequence,
+          sql`(select value from json_each(${sql.placeholder("excludedSequences")}))`,
+        ),
         or(
           eq(recordVersions.isShared, true),
           eq(recordVersions.ownerWorkerId, sql.placeholder("workerId")),
@@ -58,13 +64,22 @@ export function getRecordChange(scope: SyncScope, version: RecordVersion): Recor
     changeIds: version.changeIds,
     isWritable: entity.writer !== undefined && version.ownerWorkerId === scope.workerId,
     record: entity.findRecord(scope.context, version.entityId) ?? null,
+    sequence: version.sequence,
   };
 }
 
 /** Returns the current state of the worker's records that changed after `cursor`. */
-export function listChanges(scope: SyncScope, cursor: number): ChangePage {
+export function listChanges(
+  scope: SyncScope,
+  cursor: number,
+  excludedChanges: RecordChange[] = [],
+): ChangePage {
   const { database } = scope.context;
-  const versions = getPageStatement(database).all({ cursor, workerId: scope.workerId });
+  const versions = getPageStatement(database).all({
+    cursor,
+    workerId: scope.workerId,
+    excludedSequences: JSON.stringify(excludedChanges.map((change) => change.sequence)),
+  });
   const pageEnd = versions[PAGE_SIZE - 1];
   return {
     changes: versions.map((version) => getRecordChange(scope, version)),

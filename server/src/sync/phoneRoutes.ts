@@ -34,18 +34,24 @@ export function registerSyncRoutes(
       change: recordChangeSchema.nullable().describe("The office’s current record, if it has one."),
     })
     .meta({ id: "SyncResult" });
+  const changePageSchema = z.object({
+    changes: z.array(recordChangeSchema),
+    cursor: z.number(),
+    hasMore: z.boolean(),
+  });
   const pushResponseSchema = z
     .object({
       position: positionSchema,
       results: z.array(syncResultSchema).describe("One result per item, in the same order."),
+      page: changePageSchema
+        .optional()
+        .describe("The changes after `cursor`, without those that `results` holds."),
     })
     .meta({ id: "PushResponse" });
   const pullResponseSchema = z
     .object({
       position: positionSchema,
-      changes: z.array(recordChangeSchema),
-      cursor: z.number(),
-      hasMore: z.boolean(),
+      ...changePageSchema.shape,
       computerName: z.string(),
       addresses: z.array(z.string()),
     })
@@ -58,10 +64,13 @@ export function registerSyncRoutes(
       schema: { body: pushRequestSchema, response: { 200: pushResponseSchema } },
     },
     (request) => {
-      const { workerId } = getAuthenticatedPhone(request);
-      requireKnownPosition(database, request.body.position);
-      const results = applyItems({ context, entities, workerId }, request.body.items);
-      return { position: getPosition(database), results };
+      const { position, cursor, items } = request.body;
+      const scope = { context, entities, workerId: getAuthenticatedPhone(request).workerId };
+      requireKnownPosition(database, position);
+      const results = applyItems(scope, items);
+      const returnedChanges = results.flatMap((result) => result.change ?? []);
+      const page = cursor === undefined ? undefined : listChanges(scope, cursor, returnedChanges);
+      return { position: getPosition(database), results, page };
     },
   );
 

@@ -19,6 +19,7 @@ export type SyncItem = z.infer<typeof syncItemSchema>;
 
 export const pushRequestSchema = z.object({
   position: positionSchema.optional(),
+  cursor: z.int().min(0).optional().describe("Asks for `page` in the response."),
   items: z
     .array(syncItemSchema)
     .max(MAX_SYNC_ITEM_COUNT, `A sync holds at most ${MAX_SYNC_ITEM_COUNT} items.`),
