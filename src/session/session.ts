@@ -10,6 +10,7 @@ import { type Namespace, openNamespace } from "../storage/namespace";
 import type { ReadonlyObservable } from "../storage/observable";
 import { AttachmentFiles } from "../sync/attachmentFiles";
 import type { Checkpoint } from "../sync/checkpoint";
+import { deleteExpiredFiles } from "../sync/deleteExpiredFiles";
 import { RecordStore } from "../sync/recordStore";
 import { Replica } from "../sync/replica";
 import { SyncEngine } from "../sync/syncEngine";
@@ -75,7 +76,9 @@ export async function openSession(
   const uploadLoop: SyncLoop = sync.addLoop(() =>
     uploadQueue.sendUploads(client, () => void sync.recordLoop.requestPass()),
   );
-  await uploadQueue.deleteExpiredFiles(services.clock.getCurrentTime()).catch(services.logError);
+  await deleteExpiredFiles(replica, attachments, ENTITIES, services.clock.getCurrentTime()).catch(
+    services.logError,
+  );
 
   const catalogue = await CatalogueStore.open(namespace.storage);
   addCatalogueLoop({ catalogue, records, sync }, client);

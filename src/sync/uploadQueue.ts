@@ -1,5 +1,3 @@
-import moment from "moment";
-
 import type { OfficeClient } from "../api/officeClient";
 import { OfficeError } from "../api/officeError";
 import type { Rejection } from "../api/types";
@@ -27,7 +25,6 @@ export interface Upload extends RecordReference, UploadState {
   request: AttachmentRequest;
 }
 
-const RETENTION_DAY_COUNT = 90;
 const WAITING: UploadState = { progress: null, rejection: null, isSent: false };
 
 /** Returns null for a failure that is not about the files, which the loop retries. */
@@ -97,23 +94,6 @@ export class UploadQueue {
   retryUpload({ record }: Upload): void {
     this.setState(record, WAITING);
     this.onUploadReady();
-  }
-
-  /** Deletes the files of deleted records, and those that the office has had for 90 days. */
-  deleteExpiredFiles(now: string): Promise<void> {
-    const expiryTime = moment(now).subtract(RETENTION_DAY_COUNT, "days").toISOString();
-    return this.files.deleteFiles((entityId) =>
-      this.entities.some(({ name, attachments }) => {
-        const reference = { entity: name, entityId };
-        const confirmed = this.replica.findConfirmed(reference);
-        if (!confirmed || this.replica.outbox.findItem(reference)) {
-          return false;
-        }
-        return (
-          !confirmed.record || (attachments?.getUploadTime(confirmed.record) ?? now) < expiryTime
-        );
-      }),
-    );
   }
 
   /** A restore can undo an upload, and the office refuses files until their record is sent again. */

@@ -55,7 +55,7 @@ function checkFiles(simulation, officeRows) {
   for (const row of officeRows) {
     const wasDeleted = simulation.getRecordModel(row).changes.has(DELETED);
     const phone = simulation.fileOwners.get(row.entityId);
-    if (phone && !phone.hasPassedFileRetention && !wasDeleted) {
+    if (phone && !wasDeleted) {
       assert(row.record.uploadedAt, `${row.entity} ${row.entityId}: the office lacks its file`);
     }
   }

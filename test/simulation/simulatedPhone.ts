@@ -41,8 +41,6 @@ export class SimulatedPhone {
   /** Timers follow this clock, because a phone's timers ignore changes to its date and time. */
   monotonicClock = this.testServices.services.clock;
   clockOffsetMs = 0;
-  /** True once the clock has been far enough ahead for the app to delete its uploaded files. */
-  hasPassedFileRetention = false;
   appProcess = null;
   /** The office's id for this phone's latest pairing. */
   pairingId = null;

@@ -37,7 +37,9 @@ export const rejectionSchema = z
 export type Rejection = z.infer<typeof rejectionSchema>;
 
 /** Returns a union, discriminated by `entity`, of a change to each registered entity. */
-export function createRecordChangeSchema(entities: EntityDefinition[]): z.ZodType<RecordChange> {
+export function createRecordChangeSchema(
+  entities: EntityDefinition[],
+): z.ZodType<Omit<RecordChange, "sequence">> {
   const [firstSchema, ...otherSchemas] = entities.map((entity) =>
     z.object({
       entity: z.literal(entity.name),
