@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useServices } from "../device/ServicesContext";
 import { cardContactEntity } from "../entities/captures";
 import { useSession } from "../session/contexts";
+import { useFormSaver } from "../session/useFormSaver";
 import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useOpenSettings } from "../ui/useOpenSettings";
@@ -29,7 +30,8 @@ interface ContactFormState {
 /** The form keeps the values that it opened with, so a late result never replaces typed text. */
 export function useContactForm({ capture, contact }: CaptureEntry): ContactFormState {
   const { contacts, system } = useServices();
-  const { mode, records } = useSession();
+  const { mode } = useSession();
+  const saveRecord = useFormSaver(cardContactEntity, capture.id);
   const openSettings = useOpenSettings();
   const runAction = useAction();
   const saving = useExclusiveAction();
@@ -57,7 +59,7 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
 
   function createSubmitHandler(onSaved: (fields: ContactFields) => unknown): () => void {
     async function saveContact(fields: ContactFields): Promise<void> {
-      await records.saveRecord(cardContactEntity, { id: capture.id, ...fields });
+      await saveRecord({ id: capture.id, ...fields });
       await onSaved(fields);
       closeScreen();
     }

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useServices } from "../device/ServicesContext";
 import { useSession } from "../session/contexts";
 import { RejectionBanner } from "../session/RejectionBanner";
+import { useFormSaver } from "../session/useFormSaver";
 import { usePairing } from "../session/usePairing";
 import type { EntityDefinition } from "../sync/entityDefinition";
 import { Button } from "../ui/Button";
@@ -41,7 +42,8 @@ export function DetailsForm<TValues extends FieldValues, TRecord extends Details
   children,
 }: DetailsFormProps<TValues, TRecord>): ReactNode {
   const { clock } = useServices();
-  const { records, workerId } = useSession();
+  const { workerId } = useSession();
+  const saveRecord = useFormSaver(entity, workerId);
   const pairing = usePairing();
   const runAction = useAction();
   const showToast = useToast();
@@ -56,7 +58,7 @@ export function DetailsForm<TValues extends FieldValues, TRecord extends Details
       return;
     }
     const record = createRecord(values, { id: workerId, updatedAt: clock.getCurrentTime() });
-    if (await runAction(() => records.saveRecord(entity, record))) {
+    if (await runAction(() => saveRecord(record))) {
       showToast({ message: `${title} saved` });
       closeScreen();
     }

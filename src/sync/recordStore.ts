@@ -58,6 +58,23 @@ export class RecordStore {
     return this.queueItem(entity, record.id, "upsert", () => record);
   }
 
+  /**
+   * Returns a `saveRecord` for a form that opens now. Its change is based on the version shown now,
+   * so the office reports a conflict instead of losing a correction that arrives while it is open.
+   */
+  createFormSaver<TRecord extends BaseRecord>(
+    entity: EntityDefinition<TRecord>,
+    entityId: string,
+  ): (record: TRecord) => Promise<void> {
+    const reference = { entity: entity.name, entityId };
+    let baseChangeIds = this.getShownChangeIds(reference);
+    return (record) =>
+      this.replica.runWrite([reference], async () => {
+        const payload = entity.schema.parse(record);
+        baseChangeIds = await this.saveItem({ ...reference, op: "upsert", payload }, baseChangeIds);
+      });
+  }
+
   /** Saves `update(record)`, reading the record after every earlier write has finished. */
   updateRecord<TRecord extends BaseRecord>(
     entity: EntityDefinition<TRecord>,
@@ -110,23 +127,28 @@ export class RecordStore {
   ): Promise<void> {
     const reference = { entity: entity.name, entityId };
     return this.replica.runWrite([reference], async () => {
-      const item = this.replica.outbox.findItem(reference);
-      const isRefusedDelete = item?.op === "delete" && item.rejection !== null;
-      const shownVersion =
-        item && isItemShown(item) && !isRefusedDelete
-          ? item
-          : this.replica.findConfirmed(reference);
       const payload = entity.schema.parse(getPayload());
-      await this.saveItem({ ...reference, op, payload }, shownVersion?.changeIds ?? []);
+      await this.saveItem({ ...reference, op, payload }, this.getShownChangeIds(reference));
     });
   }
 
+  /** Returns the change ids of the version that screens show: the outbox item's or the office's. */
+  private getShownChangeIds(reference: RecordReference): string[] {
+    const item = this.replica.outbox.findItem(reference);
+    const isRefusedDelete = item?.op === "delete" && item.rejection !== null;
+    const shownVersion =
+      item && isItemShown(item) && !isRefusedDelete ? item : this.replica.findConfirmed(reference);
+    return shownVersion?.changeIds ?? [];
+  }
+
+  /** Returns the saved item's change ids. */
   private async saveItem(
     item: Pick<OutboxItem, "entity" | "entityId" | "op" | "payload">,
     previousChangeIds: string[],
-  ): Promise<void> {
+  ): Promise<string[]> {
     const changeIds = [...previousChangeIds, this.random.createUuid()];
     await this.replica.outbox.saveItems([{ ...item, changeIds, rejection: null }]);
     this.onItemQueued();
+    return changeIds;
   }
 }

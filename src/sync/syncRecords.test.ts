@@ -127,6 +127,36 @@ describe("pushing the outbox", () => {
   });
 });
 
+describe("saving a form", () => {
+  it("leaves out an office change that arrived while the form was open", async () => {
+    const { phone, server } = await startPairedPhone();
+    const shift = createShift();
+    await saveAndSync(phone, shift);
+    const saveRecord = phone.session.records.createFormSaver(shiftEntity, shift.id);
+    server.publishRecord("shift", { ...shift, note: "Office" }, ["office-edit"]);
+    await phone.runSync();
+
+    await saveRecord({ ...shift, note: "Worker" });
+    await phone.runSync();
+
+    expect(server.receivedItems[1].changeIds).not.toContain("office-edit");
+  });
+
+  it("bases a second save on the first", async () => {
+    const { phone, server } = await startPairedPhone();
+    const shift = createShift();
+    const saveRecord = phone.session.records.createFormSaver(shiftEntity, shift.id);
+    await saveRecord(shift);
+    await phone.runSync();
+
+    await saveRecord(shift);
+    await phone.runSync();
+
+    const [firstItem, secondItem] = server.receivedItems;
+    expect(secondItem.changeIds).toEqual([...firstItem.changeIds, expect.any(String)]);
+  });
+});
+
 describe("pulling changes", () => {
   it("makes one request when nothing has changed", async () => {
     const { phone, server } = await startPairedPhone();

@@ -5,6 +5,7 @@ import { useServices } from "../device/ServicesContext";
 import { type Shift, shiftEntity } from "../entities/shift";
 import { useJobLookup } from "../jobs/useJobs";
 import { useSession } from "../session/contexts";
+import { useFormSaver } from "../session/useFormSaver";
 import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
@@ -23,6 +24,7 @@ interface ShiftFormState {
 export function useShiftForm(shift: Shift): ShiftFormState {
   const { clock, system } = useServices();
   const { records } = useSession();
+  const saveRecord = useFormSaver(shiftEntity, shift.id);
   const getJob = useJobLookup();
   const runAction = useAction();
   const showToast = useToast();
@@ -56,11 +58,7 @@ export function useShiftForm(shift: Shift): ShiftFormState {
   }
 
   async function saveDraft(draft: ShiftDraft): Promise<void> {
-    if (
-      await runAction(() =>
-        records.saveRecord(shiftEntity, applyDraft(shift, draft, clock.getCurrentTime())),
-      )
-    ) {
+    if (await runAction(() => saveRecord(applyDraft(shift, draft, clock.getCurrentTime())))) {
       showToast({ message: "Shift saved" });
       leaveForm();
     }

@@ -8,6 +8,7 @@ import { type LocalReading, type OdometerReading, readingEntity } from "../entit
 import { savePhoto } from "../photos/savePhoto";
 import { type PhotoDraft, usePhotoDraft } from "../photos/usePhotoDraft";
 import { useSession } from "../session/contexts";
+import { useFormSaver } from "../session/useFormSaver";
 import { usePrompt } from "../ui/PromptProvider";
 import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
@@ -33,6 +34,7 @@ interface ReadingFormState {
 export function useReadingForm(reading: NewReading | LocalReading): ReadingFormState {
   const services = useServices();
   const session = useSession();
+  const saveRecord = useFormSaver(readingEntity, reading.id);
   const runAction = useAction();
   const showPrompt = usePrompt();
   const showToast = useToast();
@@ -60,7 +62,7 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     const isSaved = await runAction(async () => {
       const photoId =
         photo.uri === null ? reading.photoId : await savePhoto(session, services, photo.uri);
-      await session.records.saveRecord(readingEntity, { ...editedReading, photoId });
+      await saveRecord({ ...editedReading, photoId });
     });
     if (isSaved) {
       services.system.playHaptic("success");
