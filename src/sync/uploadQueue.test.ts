@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from "vitest";
 import { createShift, toInstant } from "../../test/factories";
 import { createErrorReply } from "../../test/fakeServer";
 import { startPairedPhone } from "../../test/pairedPhone";
-import { getPhotoFileName, photoEntity } from "../entities/photo";
+import { photoEntity } from "../entities/photo";
 import { shiftEntity } from "../entities/shift";
 import { savePhoto } from "../photos/savePhoto";
 

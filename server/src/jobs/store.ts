@@ -1,4 +1,4 @@
-import { desc, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { desc, isNull, type SQL } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
