@@ -1,4 +1,5 @@
 import { type ChildProcess, fork } from "node:child_process";
+import { constants, setPriority } from "node:os";
 
 import { Mutex } from "async-mutex";
 
@@ -65,6 +66,10 @@ export class TaskProcess<TInput, TOutput> {
         execArgv: ["--import", "tsx"],
         serialization: "advanced",
       });
+      // The server answers phones first. `pid` is undefined when the fork failed.
+      if (this.child.pid !== undefined) {
+        setPriority(this.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+      }
     }
     return this.child;
   }
