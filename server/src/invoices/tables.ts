@@ -33,7 +33,9 @@ export const invoices = sqliteTable(
   },
   (table) => [
     index("invoices_job").on(table.jobId),
-    index("invoices_issue_date").on(table.issueDate),
+    // Covering indexes, because `lines` makes the rows slow to scan.
+    index("invoices_issue_date").on(table.issueDate, table.number, table.voidedAt, table.id),
+    index("invoices_search").on(table.number, table.buyerName, table.jobNumber, table.reference),
   ],
 );
 

@@ -31,7 +31,7 @@ export const payrollLines = sqliteTable(
     workerName: text().notNull(),
     date: text().notNull(),
     category: text().$type<PayCategory>().notNull(),
-    /** Negative when a correction takes back exported hours. */
+    /** Negative when a correction reverses exported hours. */
     centihours: integer().notNull(),
     isCorrection: integer({ mode: "boolean" }).notNull(),
     /** Null for leave, whose job number and customer name are empty. */
@@ -40,7 +40,7 @@ export const payrollLines = sqliteTable(
     customerName: text().notNull(),
   },
   (table) => [
-    index("payroll_lines_export").on(table.exportNumber),
+    index("payroll_lines_export").on(table.exportNumber, table.workerId, table.centihours),
     index("payroll_lines_source").on(table.sourceType, table.sourceId),
   ],
 );
