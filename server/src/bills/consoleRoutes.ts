@@ -21,7 +21,7 @@ import {
 import { approveBill, discardBill, reopenBill, saveDraftBill } from "./service";
 import { toBill } from "./store";
 import { bills } from "./tables";
-import { createBillExport, formatBillExport, UNEXPORTED_CONDITION } from "./xeroExport";
+import { createBillExport, streamBillExport, UNEXPORTED_CONDITION } from "./xeroExport";
 
 export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void {
   const { database } = context;
@@ -107,7 +107,7 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
     },
     ({ params }, reply) => {
       const fileName = `xero-bills-${getLocalDate(new Date(context.getCurrentTime()))}.csv`;
-      return sendDownload(reply, fileName, formatBillExport(database, params.id));
+      return sendDownload(reply, fileName, streamBillExport(database, params.id));
     },
   );
 }

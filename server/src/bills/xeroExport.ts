@@ -5,11 +5,11 @@ import { and, eq, isNull } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
-import { formatExportAmount, formatExportDate } from "../exports/downloads";
-import { formatXeroTable, XERO_ACCOUNT_COLUMNS, XERO_CONTACT_COLUMNS } from "../exports/xero";
+import { formatExportAmount, formatExportDate } from "../exports/delimitedText";
+import { streamXeroFile, XERO_ACCOUNT_COLUMNS, XERO_CONTACT_COLUMNS } from "../exports/xero";
 import { RequestError } from "../http/errors";
 import { approvedFieldsSchema, type Bill } from "./schemas";
-import { getSignedCents, toBill } from "./store";
+import { getBill, getSignedCents, toBill } from "./store";
 import { bills } from "./tables";
 
 const COLUMNS = [
@@ -81,15 +81,15 @@ export function createBillExport({ database, getCurrentTime }: OfficeContext): s
   return exportId;
 }
 
-export function formatBillExport(database: Database, exportId: string): string {
-  const rows = database
-    .select()
+export function streamBillExport(database: Database, exportId: string): AsyncIterable<string> {
+  const billIds = database
+    .select({ id: bills.id })
     .from(bills)
     .where(eq(bills.exportId, exportId))
     .orderBy(bills.invoiceDate)
-    .all();
-  return formatXeroTable(
-    COLUMNS,
-    rows.flatMap((row) => listXeroRows(toBill(database, row))),
+    .all()
+    .map(({ id }) => id);
+  return streamXeroFile(COLUMNS, billIds, (billId) =>
+    listXeroRows(toBill(database, getBill(database, billId))),
   );
 }

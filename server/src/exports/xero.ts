@@ -1,4 +1,4 @@
-import { formatTable } from "./downloads";
+import { formatRows, streamBatches } from "./delimitedText";
 
 /** The first columns of both Xero's sales invoice template and its bill template. */
 export const XERO_CONTACT_COLUMNS = [
@@ -25,10 +25,13 @@ export const XERO_ACCOUNT_COLUMNS = [
   "Currency",
 ] as const;
 
-/** Formats a Xero import file. A column that a row omits is left empty. */
-export function formatXeroTable<TColumn extends string>(
+/** Streams a Xero import file of the records that have `ids`. A column that a row omits is empty. */
+export function streamXeroFile<TColumn extends string>(
   columns: readonly TColumn[],
-  rows: Partial<Record<NoInfer<TColumn>, string>>[],
-): string {
-  return formatTable([[...columns], ...rows.map((row) => columns.map((name) => row[name] ?? ""))]);
+  ids: string[],
+  listRows: (id: string) => Partial<Record<NoInfer<TColumn>, string>>[],
+): AsyncIterable<string> {
+  return streamBatches(formatRows([[...columns]]), ids, (batchIds) =>
+    formatRows(batchIds.flatMap(listRows).map((row) => columns.map((name) => row[name] ?? ""))),
+  );
 }

@@ -1,17 +1,16 @@
 import { z } from "zod";
 
 import type { OfficeContext } from "../context";
+import { searchQuerySchema } from "../database/search";
 import { sendDownload } from "../exports/downloads";
 import type { OfficeApp } from "../http/configureApp";
 import { RequestError } from "../http/errors";
 import { idParamsSchema } from "../http/schemas";
-import { getSettings } from "../settings/service";
 import { listUnexportedInvoices, recordInvoiceExport } from "./exportHistory";
 import {
   invoicePeriodSchema,
   invoiceSchema,
   invoiceSearchResultSchema,
-  invoiceSearchSchema,
   newInvoiceSchema,
 } from "./schemas";
 import { createInvoice, voidInvoice } from "./service";
@@ -21,14 +20,14 @@ import {
   listExportableInvoices,
   searchInvoices,
 } from "./store";
-import { formatXeroInvoices } from "./xeroExport";
+import { streamXeroInvoices } from "./xeroExport";
 
 export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): void {
   const { database } = context;
 
   app.get(
     "/invoices",
-    { schema: { querystring: invoiceSearchSchema, response: { 200: invoiceSearchResultSchema } } },
+    { schema: { querystring: searchQuerySchema, response: { 200: invoiceSearchResultSchema } } },
     (request) => searchInvoices(database, request.query),
   );
 
@@ -59,9 +58,9 @@ export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): v
         const message = "A void invoice can’t be exported.";
         throw new RequestError(409, { code: "invoiceVoid", message });
       }
-      const text = formatXeroInvoices([invoice], getSettings(database));
+      const content = streamXeroInvoices(database, [invoice.id]);
       recordInvoiceExport(context, [invoice]);
-      return sendDownload(reply, `xero-invoice-${invoice.number}.csv`, text);
+      return sendDownload(reply, `xero-invoice-${invoice.number}.csv`, content);
     },
   );
 
@@ -75,9 +74,12 @@ export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): v
     },
     async ({ query }, reply) => {
       const periodInvoices = listExportableInvoices(database, query);
-      const text = formatXeroInvoices(periodInvoices, getSettings(database));
+      const content = streamXeroInvoices(
+        database,
+        periodInvoices.map(({ id }) => id),
+      );
       recordInvoiceExport(context, periodInvoices);
-      return sendDownload(reply, `xero-invoices-${query.fromDate}-to-${query.toDate}.csv`, text);
+      return sendDownload(reply, `xero-invoices-${query.fromDate}-to-${query.toDate}.csv`, content);
     },
   );
 

@@ -8,7 +8,10 @@ import { type InvoiceRow, invoices } from "./tables";
 
 const EXPORT_ACTION = "invoiceExported";
 
-export function recordInvoiceExport(context: OfficeContext, exportedInvoices: InvoiceRow[]): void {
+export function recordInvoiceExport(
+  context: OfficeContext,
+  exportedInvoices: Pick<InvoiceRow, "id" | "number">[],
+): void {
   runInTransaction(context.database, () => {
     for (const { id, number } of exportedInvoices) {
       appendHistoryEntry(context, {

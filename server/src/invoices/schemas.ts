@@ -1,8 +1,8 @@
 import { INVOICE_LINE_KINDS } from "@utebook/domain/invoice";
-import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@utebook/domain/limits";
+import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import { z } from "zod";
 
-import { pageInfoSchema, pageNumberSchema } from "../database/pagination";
+import { pageInfoSchema } from "../database/pagination";
 import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
 
 const MAX_BUYER_ADDRESS_LENGTH = 400;
@@ -83,15 +83,6 @@ export const invoiceSchema = z
 export const invoicePeriodSchema = z.object({ fromDate: localDateSchema, toDate: localDateSchema });
 
 export type InvoicePeriod = z.infer<typeof invoicePeriodSchema>;
-
-export const invoiceSearchSchema = z.object({
-  text: createTextSchema(MAX_DESCRIPTION_LENGTH)
-    .default("")
-    .describe("Every word must occur in the number, customer, job number or reference."),
-  page: pageNumberSchema,
-});
-
-export type InvoiceSearch = z.infer<typeof invoiceSearchSchema>;
 
 export const invoiceSearchResultSchema = pageInfoSchema.extend({
   invoices: z.array(invoiceSummarySchema),

@@ -1,23 +1,18 @@
-import { and, between, count, desc, eq, isNull, type SQL } from "drizzle-orm";
+import { and, between, desc, eq, inArray, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
-import { matchWords } from "../database/search";
+import { countRows, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
 import { requireRow } from "../http/errors";
-import type { InvoicePeriod, InvoiceSearch, InvoiceSearchResult } from "./schemas";
+import type { InvoicePeriod, InvoiceSearchResult } from "./schemas";
 import { type InvoiceRow, invoices } from "./tables";
 
-const PAGE_SIZE = 25;
 const SEARCHABLE_COLUMNS = [
   invoices.number,
   invoices.buyerName,
   invoices.jobNumber,
   invoices.reference,
 ];
-
-function countInvoices(database: Database, condition: SQL | undefined): number {
-  return database.select({ value: count() }).from(invoices).where(condition).get()?.value ?? 0;
-}
 
 function buildExportCondition({ fromDate, toDate }: InvoicePeriod): SQL | undefined {
   return and(isNull(invoices.voidedAt), between(invoices.issueDate, fromDate, toDate));
@@ -41,32 +36,41 @@ export function listJobInvoices(database: Database, jobId: string): InvoiceRow[]
 }
 
 /** Returns one page of the matching invoices, newest first. */
-export function searchInvoices(database: Database, search: InvoiceSearch): InvoiceSearchResult {
+export function searchInvoices(database: Database, search: SearchQuery): InvoiceSearchResult {
   const condition = matchWords(SEARCHABLE_COLUMNS, search.text);
   const { offset, ...pageInfo } = getPageInfo(
-    countInvoices(database, condition),
+    countRows(database, invoices, condition),
     search.page,
     PAGE_SIZE,
   );
-  const rows = database
-    .select()
+  // This subquery reads only the index `invoices_search`, which is far smaller than the rows.
+  const invoiceNumbers = database
+    .select({ number: invoices.number })
     .from(invoices)
     .where(condition)
     .orderBy(desc(invoices.number))
     .limit(PAGE_SIZE)
-    .offset(offset)
+    .offset(offset);
+  const rows = database
+    .select()
+    .from(invoices)
+    .where(inArray(invoices.number, invoiceNumbers))
+    .orderBy(desc(invoices.number))
     .all();
   return { ...pageInfo, invoices: rows };
 }
 
 export function countExportableInvoices(database: Database, period: InvoicePeriod): number {
-  return countInvoices(database, buildExportCondition(period));
+  return countRows(database, invoices, buildExportCondition(period));
 }
 
 /** Returns the invoices issued in `period`, both dates inclusive, that are not void. */
-export function listExportableInvoices(database: Database, period: InvoicePeriod): InvoiceRow[] {
+export function listExportableInvoices(
+  database: Database,
+  period: InvoicePeriod,
+): Pick<InvoiceRow, "id" | "number">[] {
   return database
-    .select()
+    .select({ id: invoices.id, number: invoices.number })
     .from(invoices)
     .where(buildExportCondition(period))
     .orderBy(invoices.number)

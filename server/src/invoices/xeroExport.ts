@@ -1,9 +1,12 @@
 import { formatLineCalculation, type InvoiceLine } from "@utebook/domain/invoice";
 import { formatQuantity } from "@utebook/domain/quantity";
 
-import { formatExportAmount, formatExportDate } from "../exports/downloads";
-import { formatXeroTable, XERO_ACCOUNT_COLUMNS, XERO_CONTACT_COLUMNS } from "../exports/xero";
+import type { Database } from "../database/database";
+import { formatExportAmount, formatExportDate } from "../exports/delimitedText";
+import { streamXeroFile, XERO_ACCOUNT_COLUMNS, XERO_CONTACT_COLUMNS } from "../exports/xero";
 import type { Settings } from "../settings/schemas";
+import { getSettings } from "../settings/service";
+import { getInvoice } from "./store";
 import type { InvoiceRow } from "./tables";
 
 const COLUMNS = [
@@ -55,10 +58,13 @@ function createRows(invoice: InvoiceRow, settings: Settings): SalesRow[] {
   }));
 }
 
-/** Amounts are ex GST. Account codes are today's, so a wrong code can be fixed and exported again. */
-export function formatXeroInvoices(invoices: InvoiceRow[], settings: Settings): string {
-  return formatXeroTable(
-    COLUMNS,
-    invoices.flatMap((invoice) => createRows(invoice, settings)),
+/** Amounts are ex GST. Account codes are the current ones, so one can be corrected and exported again. */
+export function streamXeroInvoices(
+  database: Database,
+  invoiceIds: string[],
+): AsyncIterable<string> {
+  const settings = getSettings(database);
+  return streamXeroFile(COLUMNS, invoiceIds, (invoiceId) =>
+    createRows(getInvoice(database, invoiceId), settings),
   );
 }

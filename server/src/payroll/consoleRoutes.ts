@@ -32,10 +32,7 @@ export function registerPayrollRoutes(app: OfficeApp, context: OfficeContext): v
         response: { 201: exportSummarySchema },
       },
     },
-    (request, reply) => {
-      reply.code(201);
-      return summarizeExport(database, createExport(context, request.body.toDate));
-    },
+    async (request, reply) => reply.code(201).send(createExport(context, request.body.toDate)),
   );
 
   app.get(
@@ -63,8 +60,8 @@ export function registerPayrollRoutes(app: OfficeApp, context: OfficeContext): v
       },
     },
     ({ params }, reply) => {
-      const { fileName, text } = createExportFile(database, params.number, params.format);
-      return sendDownload(reply, fileName, text);
+      const { fileName, content } = createExportFile(database, params.number, params.format);
+      return sendDownload(reply, fileName, content);
     },
   );
 

@@ -27,6 +27,18 @@ it("writes CSV", async () => {
   ]);
 });
 
+it("writes a correction with the details of the original line", async () => {
+  const { office, correctShift, job } = await createOfficeWithExport();
+  await correctShift({ endTime: "17:00" });
+  await office.requestConsole("POST", "/api/payroll/exports", { toDate: "2027-01-17" });
+
+  const { body } = await office.requestConsole("GET", "/api/payroll/exports/2/csv");
+
+  expect(body.split("\r\n")[1]).toBe(
+    `Sam Carter,,11/01/2027,Base Hourly,0.50,42.50,${job.number},Harbour View Cafe,Yes`,
+  );
+});
+
 it("writes MYOB's timesheet format", async () => {
   const { downloadLines, job } = await createOfficeWithExport();
 

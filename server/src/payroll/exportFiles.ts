@@ -1,8 +1,13 @@
 import { formatCentihours } from "@utebook/domain/hours";
 
 import type { Database } from "../database/database";
-import { formatExportAmount, formatExportDate, formatTable } from "../exports/downloads";
-import { getExport, listExportLines } from "./exportStore";
+import {
+  formatExportAmount,
+  formatExportDate,
+  formatRows,
+  streamBatches,
+} from "../exports/delimitedText";
+import { getExport, listExportLineIds, listLines } from "./exportStore";
 import { getCategoryNames, getEmployeeIds } from "./settings";
 import type { PayrollLine } from "./tables";
 
@@ -40,12 +45,14 @@ const MYOB_COLUMNS: Columns = {
   "Employee Card ID": (line) => line.employeeId,
 };
 
+const FILE_LAYOUTS = {
+  csv: { fileNameSuffix: ".csv", preamble: "", columns: CSV_COLUMNS, delimiter: "," },
+  myob: { fileNameSuffix: "-myob.txt", preamble: "{}\r\n", columns: MYOB_COLUMNS, delimiter: "\t" },
+};
+
 /** Collapses white space, so that no cell contains a tab or a line break. */
-function formatLines(lines: FileLine[], columns: Columns, delimiter: string): string {
-  const rows = lines.map((line) =>
-    Object.values(columns).map((getCell) => getCell(line).replace(/\s+/g, " ").trim()),
-  );
-  return formatTable([Object.keys(columns), ...rows], delimiter);
+function createRow(line: FileLine, columns: Columns): string[] {
+  return Object.values(columns).map((getCell) => getCell(line).replace(/\s+/g, " ").trim());
 }
 
 /**
@@ -56,16 +63,27 @@ export function createExportFile(
   database: Database,
   exportNumber: number,
   format: (typeof EXPORT_FORMATS)[number],
-): { fileName: string; text: string } {
-  const fileStem = `payroll-${exportNumber}-to-${getExport(database, exportNumber).toDate}`;
+): { fileName: string; content: AsyncIterable<string> } {
+  const { fileNameSuffix, preamble, columns, delimiter } = FILE_LAYOUTS[format];
+  const { toDate } = getExport(database, exportNumber);
   const categoryNames = getCategoryNames(database);
   const employeeIds = getEmployeeIds(database);
-  const lines = listExportLines(database, exportNumber).map((line) => ({
-    ...line,
-    categoryName: categoryNames[line.category],
-    employeeId: employeeIds.get(line.workerId) ?? "",
-  }));
-  return format === "csv"
-    ? { fileName: `${fileStem}.csv`, text: formatLines(lines, CSV_COLUMNS, ",") }
-    : { fileName: `${fileStem}-myob.txt`, text: `{}\r\n${formatLines(lines, MYOB_COLUMNS, "\t")}` };
+
+  function formatBatch(lineIds: number[]): string {
+    const lines = listLines(database, lineIds).map((line) => ({
+      categoryName: categoryNames[line.category],
+      employeeId: employeeIds.get(line.workerId) ?? "",
+      ...line,
+    }));
+    return formatRows(
+      lines.map((line) => createRow(line, columns)),
+      delimiter,
+    );
+  }
+
+  const header = preamble + formatRows([Object.keys(columns)], delimiter);
+  return {
+    fileName: `payroll-${exportNumber}-to-${toDate}${fileNameSuffix}`,
+    content: streamBatches(header, listExportLineIds(database, exportNumber), formatBatch),
+  };
 }

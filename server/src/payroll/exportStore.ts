@@ -1,18 +1,37 @@
 import type { LocalDate } from "@utebook/domain/localDate";
-import { countDistinct, desc, eq, getTableColumns, max, type SQL, sum } from "drizzle-orm";
+import {
+  and,
+  countDistinct,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  max,
+  type SQL,
+  sql,
+  type SQLWrapper,
+  sum,
+} from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
-import { type Database, runInTransaction } from "../database/database";
+import type { Database } from "../database/database";
 import { getPageInfo, type PageInfo } from "../database/pagination";
 import { defineInsert } from "../database/statements";
 import { historyEntries } from "../history/tables";
 import { requireRow } from "../http/errors";
+import type { EntityKey } from "../sync/entityDefinition";
 import type { ExportSummary } from "./schemas";
 import { type PayrollExportRow, payrollExports, type PayrollLine, payrollLines } from "./tables";
 
 const PAGE_SIZE = 8;
 
-const insertLine = defineInsert(payrollLines);
+const FILE_ORDER = [
+  sql`${payrollLines.workerName} collate nocase`,
+  payrollLines.date,
+  payrollLines.id,
+];
+
+export const insertLine = defineInsert(payrollLines);
 
 export function getExport(database: Database, exportNumber: number): PayrollExportRow {
   return requireRow(
@@ -42,13 +61,47 @@ export function listExportPage(
   return { ...pageInfo, rows };
 }
 
-export function listLinesWhere(database: Database, condition: SQL | undefined): PayrollLine[] {
-  const { id, exportNumber, ...lineColumns } = getTableColumns(payrollLines);
-  return database.select(lineColumns).from(payrollLines).where(condition).orderBy(id).all();
+/** Returns the query for the ids of the `entity` records that changed after `lastExport`. */
+export function selectChangedIds(entity: EntityKey, lastExport: PayrollExportRow): SQL {
+  return sql`select ${historyEntries.entityId} from ${historyEntries}
+    where ${historyEntries.id} > ${lastExport.lastHistoryEntryId}
+    and ${historyEntries.entity} = ${entity.name}`;
 }
 
-export function listExportLines(database: Database, exportNumber: number): PayrollLine[] {
-  return listLinesWhere(database, eq(payrollLines.exportNumber, exportNumber));
+/** Returns the exported lines of the sources that `sourceIds` selects, oldest first. */
+export function listSourceLines(
+  database: Database,
+  sourceType: PayrollLine["sourceType"],
+  sourceIds: SQLWrapper,
+): PayrollLine[] {
+  const { id, exportNumber, ...lineColumns } = getTableColumns(payrollLines);
+  return database
+    .select(lineColumns)
+    .from(payrollLines)
+    .where(and(eq(payrollLines.sourceType, sourceType), inArray(payrollLines.sourceId, sourceIds)))
+    .orderBy(id)
+    .all();
+}
+
+/** Returns the ids of an export's lines, in file order. */
+export function listExportLineIds(database: Database, exportNumber: number): number[] {
+  return database
+    .select({ id: payrollLines.id })
+    .from(payrollLines)
+    .where(eq(payrollLines.exportNumber, exportNumber))
+    .orderBy(...FILE_ORDER)
+    .all()
+    .map(({ id }) => id);
+}
+
+/** Returns the lines that have `lineIds`, in file order. */
+export function listLines(database: Database, lineIds: number[]): PayrollLine[] {
+  return database
+    .select()
+    .from(payrollLines)
+    .where(inArray(payrollLines.id, lineIds))
+    .orderBy(...FILE_ORDER)
+    .all();
 }
 
 export function summarizeExport(database: Database, row: PayrollExportRow): ExportSummary {
@@ -63,28 +116,18 @@ export function summarizeExport(database: Database, row: PayrollExportRow): Expo
   return { ...row, ...requireRow(totals, "export") };
 }
 
+/** Call it in the transaction that inserts the export's lines. */
 export function insertExport(
   { database, getCurrentTime }: OfficeContext,
   toDate: LocalDate,
-  lines: PayrollLine[],
 ): PayrollExportRow {
-  return runInTransaction(database, () => {
-    const lastHistoryEntry = database
-      .select({ id: max(historyEntries.id) })
-      .from(historyEntries)
-      .get();
-    const row = database
-      .insert(payrollExports)
-      .values({
-        toDate,
-        lastHistoryEntryId: lastHistoryEntry?.id ?? 0,
-        createdAt: getCurrentTime(),
-      })
-      .returning()
-      .get();
-    for (const line of lines) {
-      insertLine(database, { exportNumber: row.number, ...line });
-    }
-    return row;
-  });
+  const lastHistoryEntry = database
+    .select({ id: max(historyEntries.id) })
+    .from(historyEntries)
+    .get();
+  return database
+    .insert(payrollExports)
+    .values({ toDate, lastHistoryEntryId: lastHistoryEntry?.id ?? 0, createdAt: getCurrentTime() })
+    .returning()
+    .get();
 }

@@ -1,13 +1,14 @@
 import { type LeaveDay, splitLeaveByDay } from "@utebook/domain/leaveDays";
 import { getLocalDate } from "@utebook/domain/localDate";
-import { eq } from "drizzle-orm";
+import { and, eq, gt, isNull, or, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
+import { LEAVE_REQUEST_ENTITY_KEY } from "../leave/requestStore";
 import { type LeaveRequestRow, leaveRequests } from "../leave/tables";
-import { workers } from "../workers/tables";
-import { listLinesWhere } from "./exportStore";
+import { getWorker } from "../workers/service";
+import { listSourceLines, selectChangedIds } from "./exportStore";
 import { listLineDifferences } from "./lineDifferences";
-import { type PayrollLine, payrollLines } from "./tables";
+import type { PayrollExportRow, PayrollLine } from "./tables";
 
 /** A cash-out has no period, so it is dated the day of the request. */
 function listLeaveDays({ fromDate, toDate, centihours, requestedAt }: LeaveRequestRow): LeaveDay[] {
@@ -16,7 +17,8 @@ function listLeaveDays({ fromDate, toDate, centihours, requestedAt }: LeaveReque
     : splitLeaveByDay(fromDate, toDate, centihours);
 }
 
-function listPayableLines(request: LeaveRequestRow, workerName: string): PayrollLine[] {
+function listPayableLines(database: Database, request: LeaveRequestRow): PayrollLine[] {
+  const workerName = getWorker(database, request.workerId).displayName;
   return listLeaveDays(request).map((day) => ({
     ...day,
     sourceType: "leaveRequest",
@@ -31,15 +33,30 @@ function listPayableLines(request: LeaveRequestRow, workerName: string): Payroll
   }));
 }
 
-/** Returns the approved leave, of any date, that payroll has not received. Cancelled leave is taken back. */
-export function listUnexportedLeaveLines(database: Database): PayrollLine[] {
+/** The last export covered every request that ended by its `toDate` and has not changed since. */
+function matchCandidates(lastExport: PayrollExportRow): SQL | undefined {
+  return or(
+    isNull(leaveRequests.toDate),
+    gt(leaveRequests.toDate, lastExport.toDate),
+    sql`${leaveRequests.id} in (${selectChangedIds(LEAVE_REQUEST_ENTITY_KEY, lastExport)})`,
+  );
+}
+
+/** Returns the approved leave, of any date, that payroll has not received. Cancelled leave is reversed. */
+export function listUnexportedLeaveLines(
+  database: Database,
+  lastExport?: PayrollExportRow,
+): PayrollLine[] {
+  const isCandidate = lastExport && matchCandidates(lastExport);
   const payableLines = database
-    .select({ request: leaveRequests, workerName: workers.displayName })
+    .select()
     .from(leaveRequests)
-    .innerJoin(workers, eq(workers.id, leaveRequests.workerId))
-    .where(eq(leaveRequests.status, "approved"))
+    .where(and(isCandidate, eq(leaveRequests.status, "approved")))
     .all()
-    .flatMap(({ request, workerName }) => listPayableLines(request, workerName));
-  const exportedLines = listLinesWhere(database, eq(payrollLines.sourceType, "leaveRequest"));
-  return listLineDifferences(payableLines, exportedLines);
+    .flatMap((request) => listPayableLines(database, request));
+  const candidateIds = database
+    .select({ id: leaveRequests.id })
+    .from(leaveRequests)
+    .where(isCandidate);
+  return listLineDifferences(payableLines, listSourceLines(database, "leaveRequest", candidateIds));
 }

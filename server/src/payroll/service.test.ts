@@ -5,7 +5,7 @@ import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
 
 import { createOfficeWithShift } from "../../test/officeShifts";
-import { createEditItem } from "../../test/syncItems";
+import { createEditItem, createItem } from "../../test/syncItems";
 import { approveWeek } from "../../test/testOffice";
 import { createPairedOffice } from "../../test/testPhone";
 import { leaveRequests } from "../leave/tables";
@@ -22,6 +22,10 @@ async function exportRows(office, toDate = "2027-01-17") {
   expect(body).toMatch(/^Worker,/);
   const { data } = Papa.parse(body, { header: true, skipEmptyLines: true });
   return data.map((row) => [row.Date, row["Payroll category"], row.Hours]);
+}
+
+async function previewExport(office) {
+  return (await office.requestConsole("GET", "/api/payroll/next-export?toDate=2027-01-17")).json();
 }
 
 async function createOfficeWithExportedShift() {
@@ -68,18 +72,59 @@ describe("exporting shifts", () => {
     expect(await exportRows(office)).toEqual([["12/01/2027", "Base Hourly", "8.00"]]);
   });
 
+  it("keeps a shift with overtime after the last date for the next export", async () => {
+    const { office, addShift, markOvertime } = await createOfficeWithShift();
+    await markOvertime(200);
+    await addShift({ workDate: "2027-01-08" });
+    await approveWeek(office, "2027-01-08");
+    await approveWeek(office);
+    await exportRows(office, "2027-01-10");
+
+    expect(await exportRows(office)).toEqual([
+      ["11/01/2027", "Base Hourly", "6.00"],
+      ["11/01/2027", "Overtime (1.5x)", "2.00"],
+    ]);
+  });
+
+  it("does not repeat a shift after an export with an earlier last date", async () => {
+    const { office, addShift } = await createOfficeWithExportedShift();
+    await addShift({ workDate: "2027-01-08" });
+    await approveWeek(office, "2027-01-08");
+    await exportRows(office, "2027-01-10");
+
+    expect(await exportRows(office)).toEqual([]);
+  });
+
+  it("has no line for a shift of under a minute", async () => {
+    const { office } = await createOfficeWithShift({
+      endAt: "2027-01-10T21:00:30.000Z",
+      breaks: [],
+    });
+    await approveWeek(office);
+
+    expect(await exportRows(office)).toEqual([]);
+  });
+
+  it("previews a new shift and a correction in one total", async () => {
+    const { office, addShift, correctShift } = await createOfficeWithShift();
+    await addShift({ workDate: "2027-01-12" });
+    await approveWeek(office);
+    await exportRows(office, "2027-01-11");
+    await correctShift({ endTime: "17:00" });
+
+    expect(await previewExport(office)).toMatchObject({
+      workerTotals: [{ fromDate: "2027-01-11", toDate: "2027-01-12", ordinaryCentihours: 850 }],
+      corrections: [{ date: "2027-01-11", centihours: 50 }],
+    });
+  });
+
   it("previews each worker's totals and the shifts left out", async () => {
     const { office, markOvertime, addShift } = await createOfficeWithShift();
     await markOvertime(150);
     await approveWeek(office);
     await addShift({ workDate: "2027-01-12" });
 
-    const response = await office.requestConsole(
-      "GET",
-      "/api/payroll/next-export?toDate=2027-01-17",
-    );
-
-    expect(response.json()).toMatchObject({
+    expect(await previewExport(office)).toMatchObject({
       workerTotals: [{ ordinaryCentihours: 650, overtimeCentihours: 150, leaveCentihours: 0 }],
       unapprovedShiftCount: 1,
     });
@@ -110,7 +155,7 @@ describe("an exported shift", () => {
     expect(await exportRows(office)).toEqual([["11/01/2027", "Base Hourly", "0.50"]]);
   });
 
-  it("is taken back after it is voided", async () => {
+  it("is reversed after it is voided", async () => {
     const { office, voidShift } = await createOfficeWithExportedShift();
     await voidShift();
 
@@ -161,21 +206,25 @@ describe("an exported shift", () => {
 });
 
 describe("exporting leave", () => {
-  /** By default, annual leave from Friday 15 to Monday 18 January 2027. */
+  /** Annual leave from Friday 15 to Monday 18 January 2027. */
+  const LEAVE_FIELDS = {
+    kind: "timeOff",
+    type: "annual",
+    fromDate: "2027-01-15",
+    toDate: "2027-01-18",
+    centihours: 1520,
+    note: "",
+    status: "approved",
+    requestedAt: "2027-01-10T21:00:00.000Z",
+  };
+
   async function createOfficeWithLeave(overrides = {}) {
     const { office, worker } = await createPairedOffice();
     const request = {
+      ...LEAVE_FIELDS,
       id: randomUUID(),
       workerId: worker.id,
-      kind: "timeOff",
-      type: "annual",
-      fromDate: "2027-01-15",
-      toDate: "2027-01-18",
-      centihours: 1520,
-      note: "",
-      status: "approved",
       reply: "",
-      requestedAt: "2027-01-10T21:00:00.000Z",
       ...overrides,
     };
     office.context.database.insert(leaveRequests).values(request).run();
@@ -203,7 +252,24 @@ describe("exporting leave", () => {
     expect(await exportRows(office)).toEqual([["11/01/2027", "Annual Leave Cash Out", "15.20"]]);
   });
 
-  it("takes back only the exported days of cancelled leave", async () => {
+  it("exports leave that is approved after its period was exported", async () => {
+    const { office, phone } = await createOfficeWithExportedShift();
+    const item = createItem("leaveRequest", {
+      ...LEAVE_FIELDS,
+      fromDate: "2027-01-14",
+      toDate: "2027-01-14",
+      centihours: 760,
+      status: "sent",
+    });
+    await phone.pushItems(item);
+    const decision = { status: "approved", reply: "" };
+
+    await office.requestConsole("PUT", `/api/leave/requests/${item.entityId}/decision`, decision);
+
+    expect(await exportRows(office)).toEqual([["14/01/2027", "Annual Leave Pay", "7.60"]]);
+  });
+
+  it("reverses only the exported days of cancelled leave", async () => {
     const office = await createOfficeWithLeave();
     await exportRows(office, "2027-01-17");
 

@@ -1,68 +1,66 @@
-import { sumBy } from "@utebook/domain/arithmetic";
-import { compareStrings, groupBy } from "@utebook/domain/collections";
+import { compareStrings } from "@utebook/domain/collections";
 import type { LocalDate } from "@utebook/domain/localDate";
 
 import type { OfficeContext } from "../context";
+import { runInTransaction } from "../database/database";
 import { RequestError } from "../http/errors";
 import { countUnapprovedShifts } from "../timesheets/unapprovedShifts";
-import { insertExport } from "./exportStore";
+import { listWorkers } from "../workers/service";
+import { findLastExport, insertExport, insertLine, summarizeExport } from "./exportStore";
 import { listUnexportedLeaveLines } from "./leaveLines";
-import type { ExportPreview, WorkerTotal } from "./schemas";
+import { type ExportPeriod, insertOrdinaryLines, listOrdinarySubtotals } from "./ordinaryShifts";
+import type { ExportPreview, ExportSummary } from "./schemas";
 import { listUnexportedShiftLines } from "./shiftLines";
-import type { PayrollExportRow, PayrollLine } from "./tables";
+import type { PayrollLine } from "./tables";
+import { listWorkerTotals } from "./workerTotals";
 
-/** Corrections ignore `toDate`, so both halves of a shift that moved to another day stay together. */
-function listNextExportLines(context: OfficeContext, toDate: LocalDate): PayrollLine[] {
-  return [...listUnexportedShiftLines(context), ...listUnexportedLeaveLines(context.database)]
-    .filter((line) => line.isCorrection || line.date <= toDate)
-    .toSorted(
-      (left, right) =>
-        left.workerName.localeCompare(right.workerName) || compareStrings(left.date, right.date),
-    );
+/** An export holds the new ordinary shifts of `period`, and `otherLines`. */
+interface ExportPlan {
+  period: ExportPeriod;
+  otherLines: PayrollLine[];
 }
 
-function sumLines(lines: PayrollLine[]): number {
-  return sumBy(lines, (line) => line.centihours);
+/** Corrections ignore `toDate`, so both lines of a shift that moved to another day stay together. */
+function planExport(context: OfficeContext, toDate: LocalDate): ExportPlan {
+  const lastExport = findLastExport(context.database);
+  const otherLines = [
+    ...listUnexportedShiftLines(context, lastExport),
+    ...listUnexportedLeaveLines(context.database, lastExport),
+  ].filter((line) => line.isCorrection || line.date <= toDate);
+  return { period: { afterDate: lastExport?.toDate ?? "", toDate }, otherLines };
 }
 
-/** Each worker's `lines` must be in date order. */
-function listWorkerTotals(lines: PayrollLine[]): WorkerTotal[] {
-  return [...groupBy(lines, (line) => line.workerId).values()].flatMap((workerLines) => {
-    const firstLine = workerLines.at(0);
-    const lastLine = workerLines.at(-1);
-    if (!firstLine || !lastLine) {
-      return [];
-    }
-    const centihours = sumLines(workerLines);
-    const ordinaryCentihours = sumLines(workerLines.filter((line) => line.category === "ordinary"));
-    const leaveCentihours = sumLines(workerLines.filter((line) => line.sourceType !== "shift"));
-    return {
-      workerId: firstLine.workerId,
-      workerName: firstLine.workerName,
-      fromDate: firstLine.date,
-      toDate: lastLine.date,
-      ordinaryCentihours,
-      overtimeCentihours: centihours - ordinaryCentihours - leaveCentihours,
-      leaveCentihours,
-      centihours,
-    };
-  });
+function compareLines(left: PayrollLine, right: PayrollLine): number {
+  return left.workerName.localeCompare(right.workerName) || compareStrings(left.date, right.date);
 }
 
 export function previewExport(context: OfficeContext, toDate: LocalDate): ExportPreview {
-  const lines = listNextExportLines(context, toDate);
+  const { database } = context;
+  const { period, otherLines } = planExport(context, toDate);
   return {
-    workerTotals: listWorkerTotals(lines),
-    corrections: lines.filter((line) => line.isCorrection),
-    unapprovedShiftCount: countUnapprovedShifts(context.database, toDate),
+    workerTotals: listWorkerTotals(listWorkers(database), [
+      ...listOrdinarySubtotals(database, period),
+      ...otherLines.map((line) => ({ fromDate: line.date, toDate: line.date, ...line })),
+    ]),
+    corrections: otherLines.filter((line) => line.isCorrection).toSorted(compareLines),
+    unapprovedShiftCount: countUnapprovedShifts(database, toDate),
   };
 }
 
-export function createExport(context: OfficeContext, toDate: LocalDate): PayrollExportRow {
-  const lines = listNextExportLines(context, toDate);
-  if (lines.length === 0) {
-    const message = "Everything approved up to that date has already been exported.";
-    throw new RequestError(409, { code: "nothingToExport", message });
-  }
-  return insertExport(context, toDate, lines);
+export function createExport(context: OfficeContext, toDate: LocalDate): ExportSummary {
+  const { database } = context;
+  return runInTransaction(database, () => {
+    const { period, otherLines } = planExport(context, toDate);
+    const row = insertExport(context, toDate);
+    insertOrdinaryLines(database, row.number, period);
+    for (const line of otherLines) {
+      insertLine(database, { exportNumber: row.number, ...line });
+    }
+    const summary = summarizeExport(database, row);
+    if (summary.workerCount === 0) {
+      const message = "Everything approved up to that date has already been exported.";
+      throw new RequestError(409, { code: "nothingToExport", message });
+    }
+    return summary;
+  });
 }

@@ -1,22 +1,22 @@
 import { getShiftCentihours } from "@utebook/domain/hours";
 import { sumOvertime } from "@utebook/domain/overtime";
-import { and, eq, gt, inArray } from "drizzle-orm";
+import { and, inArray, not, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
-import { historyEntries } from "../history/tables";
+import type { Database } from "../database/database";
 import { getJob } from "../jobs/store";
 import { getOvertime } from "../timesheets/overtime";
 import { SHIFT_ENTITY_KEY } from "../timesheets/shiftStore";
-import { type ShiftRow, shifts } from "../timesheets/tables";
-import { workers } from "../workers/tables";
-import { findLastExport, listLinesWhere } from "./exportStore";
+import { shiftOvertime, type ShiftRow, shifts } from "../timesheets/tables";
+import { getWorker } from "../workers/service";
+import { listSourceLines, selectChangedIds } from "./exportStore";
 import { listLineDifferences } from "./lineDifferences";
-import { type PayrollLine, payrollLines } from "./tables";
+import { HAS_OVERTIME, matchOrdinaryShifts, matchShiftsAfter } from "./ordinaryShifts";
+import type { PayrollExportRow, PayrollLine } from "./tables";
 
 function listPayableLines(
   { database, getCurrentTime }: OfficeContext,
   shift: ShiftRow,
-  workerName: string,
 ): PayrollLine[] {
   const job = getJob(database, shift.jobId);
   const centihours = getShiftCentihours(shift, getCurrentTime());
@@ -25,7 +25,7 @@ function listPayableLines(
     sourceType: "shift",
     sourceId: shift.id,
     workerId: shift.workerId,
-    workerName,
+    workerName: getWorker(database, shift.workerId).displayName,
     date: shift.workDate,
     category: "ordinary",
     centihours: centihours - sumOvertime(overtime),
@@ -41,45 +41,46 @@ function listPayableLines(
   ];
 }
 
-/**
- * Returns the approved hours, of any date, that payroll has not received. A deleted shift is taken
- * back. An unlocked shift stays as it was exported until it is approved again.
- */
-export function listUnexportedShiftLines(context: OfficeContext): PayrollLine[] {
-  const { database } = context;
-  // The last export settled every shift except those dated after it and those changed since.
-  const { toDate = "", lastHistoryEntryId = 0 } = findLastExport(database) ?? {};
-  const changedShiftIds = database
-    .select({ id: historyEntries.entityId })
-    .from(historyEntries)
-    .where(
-      and(
-        gt(historyEntries.id, lastHistoryEntryId),
-        eq(historyEntries.entity, SHIFT_ENTITY_KEY.name),
-      ),
-    );
-  const unsettledShiftIds = database
+/** The last export covered every shift except those dated after it and those changed since. */
+function selectCandidateIds(database: Database, lastExport?: PayrollExportRow): SQLWrapper {
+  if (!lastExport) {
+    return database.select({ id: shiftOvertime.shiftId }).from(shiftOvertime);
+  }
+  const laterOvertimeIds = database
     .select({ id: shifts.id })
     .from(shifts)
-    .where(gt(shifts.workDate, toDate))
-    .unionAll(changedShiftIds);
+    .where(and(matchShiftsAfter(lastExport.toDate), HAS_OVERTIME));
+  const changedIds = selectChangedIds(SHIFT_ENTITY_KEY, lastExport);
+  return sql`(${changedIds} union all ${laterOvertimeIds.getSQL()})`;
+}
 
-  const rows = database
-    .select({ shift: shifts, workerName: workers.displayName })
+/**
+ * Returns the approved hours, of any date, that payroll has not received, except those of
+ * `ordinaryShifts.ts`. A deleted shift is reversed. An unlocked shift stays as it was exported
+ * until it is approved again.
+ */
+export function listUnexportedShiftLines(
+  context: OfficeContext,
+  lastExport?: PayrollExportRow,
+): PayrollLine[] {
+  const { database } = context;
+  const candidateIds = selectCandidateIds(database, lastExport);
+  const candidateShifts = database
+    .select()
     .from(shifts)
-    .innerJoin(workers, eq(workers.id, shifts.workerId))
-    .where(inArray(shifts.id, unsettledShiftIds))
+    .where(
+      and(inArray(shifts.id, candidateIds), not(matchOrdinaryShifts(lastExport?.toDate ?? ""))),
+    )
     .orderBy(shifts.startAt)
     .all();
   const unapprovedIds = new Set(
-    rows.filter(({ shift }) => shift.approvedAt === null).map(({ shift }) => shift.id),
+    candidateShifts.filter((shift) => shift.approvedAt === null).map((shift) => shift.id),
   );
-  const exportedLines = listLinesWhere(
-    database,
-    and(eq(payrollLines.sourceType, "shift"), inArray(payrollLines.sourceId, unsettledShiftIds)),
-  );
-  const payableLines = rows.flatMap((row) => listPayableLines(context, row.shift, row.workerName));
-  return listLineDifferences(payableLines, exportedLines).filter(
+  const payableLines = candidateShifts
+    .filter((shift) => !unapprovedIds.has(shift.id))
+    .flatMap((shift) => listPayableLines(context, shift));
+  const exportedLines = listSourceLines(database, "shift", candidateIds).filter(
     (line) => !unapprovedIds.has(line.sourceId),
   );
+  return listLineDifferences(payableLines, exportedLines);
 }

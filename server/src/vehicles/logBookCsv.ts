@@ -2,7 +2,7 @@ import { ODOMETER_FLAG_LABELS, type OdometerSpan } from "@utebook/domain/logBook
 import { formatKm } from "@utebook/domain/odometer";
 import { formatRoute } from "@utebook/domain/trips";
 
-import { formatExportDate, formatTable } from "../exports/downloads";
+import { formatExportDate, formatRows } from "../exports/delimitedText";
 import type { VehicleLogBook } from "./logBook";
 
 const JOURNEY_HEADER = [
@@ -55,7 +55,7 @@ function createReadingRow(label: string, reading: OdometerSpan["openingReading"]
 /** Returns the journeys under one header row, followed by the vehicle and the period's totals. */
 export function formatLogBookCsv(logBook: VehicleLogBook): string {
   const { vehicle } = logBook;
-  return formatTable([
+  return formatRows([
     JOURNEY_HEADER,
     ...logBook.days.map(createJourneyRow),
     [""],
