@@ -1,6 +1,12 @@
-import { requestPairingCode } from "../../dev/consoleClient";
-import { callPreviewControl, pairPhone, pressButton, scanPairingCode, test } from "../fixtures";
+import { callPreviewControl, pairPhone, pressButton, test } from "../fixtures";
 import { capturePhone } from "./capture";
+
+/** Runs in the page, whose storage is IndexedDB. */
+function failStorageMethod(methodName) {
+  IDBObjectStore.prototype[methodName] = () => {
+    throw new Error(`Simulated failure of ${methodName}`);
+  };
+}
 
 test("reminders", async ({ phonePage, consoleClient }) => {
   await pairPhone(phonePage, consoleClient);
@@ -11,17 +17,18 @@ test("reminders", async ({ phonePage, consoleClient }) => {
   await phonePage.getByLabel("Sync status").click();
   await capturePhone(phonePage, "sync-connected");
   await callPreviewControl(phonePage, "setNotificationPermission", "blocked");
-  await callPreviewControl(phonePage, "setOffline", true);
   await phonePage.getByRole("switch", { name: "Work not sent" }).click();
   await capturePhone(phonePage, "reminders-blocked");
 });
 
-test("typing an address", async ({ phonePage, consoleClient }) => {
-  await callPreviewControl(phonePage, "setOffline", true);
-  await scanPairingCode(phonePage, await requestPairingCode(consoleClient, "Sam Carter"));
-  await phonePage.getByText("Type the computer’s address").click();
-  await capturePhone(phonePage, "address-empty");
-  await phonePage.getByLabel("Network address").fill("127.0.0.1");
-  await pressButton(phonePage, "Connect");
-  await capturePhone(phonePage, "address-unreachable");
+test("storage failures", async ({ phonePage }) => {
+  await pressButton(phonePage, "Try with sample data");
+  await phonePage.getByRole("heading", { name: "Time" }).waitFor();
+  await phonePage.evaluate(failStorageMethod, "put");
+  await pressButton(phonePage, "Clock on");
+  await capturePhone(phonePage, "time-save-failed");
+  await phonePage.addInitScript(failStorageMethod, "get");
+  await phonePage.reload();
+  await phonePage.getByText("Try again", { exact: true }).waitFor();
+  await capturePhone(phonePage, "load-failed");
 });
