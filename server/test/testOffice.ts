@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -6,24 +6,23 @@ import { onTestFinished } from "vitest";
 
 import { buildServer } from "../src/app";
 import { readConfig } from "../src/config";
-import { createContext } from "../src/context";
+import { createContext, DATABASE_FILE_NAME } from "../src/context";
 
 export const OWNER_PASSWORD = "correct horse battery";
 
+const TEMPORARY_DIRECTORY_PREFIX = path.join(tmpdir(), "utebook-test-");
+
 export function createTemporaryDirectory() {
-  const directory = mkdtempSync(path.join(tmpdir(), "utebook-test-"));
+  const directory = mkdtempSync(TEMPORARY_DIRECTORY_PREFIX);
   onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
   return directory;
 }
 
-/** Builds a server on its own database, with a clock that tests set through `setCurrentTime`. */
-export async function buildTestServer(dataDirectory = createTemporaryDirectory()) {
+async function openOffice(dataDirectory, cookies) {
   let currentTime = "2027-01-15T06:00:00.000Z";
   const config = readConfig({ UTEBOOK_DATA_DIRECTORY: dataDirectory, UTEBOOK_HOST: "127.0.0.1" });
   const context = { ...(await createContext(config)), getCurrentTime: () => currentTime };
   const server = await buildServer(context);
-  onTestFinished(server.close);
-  const cookies = {};
 
   /** Calls the console's API as a browser would, keeping its cookies. */
   async function requestConsole(method, url, payload?, headers?) {
@@ -41,15 +40,37 @@ export async function buildTestServer(dataDirectory = createTemporaryDirectory()
   return { ...server, requestConsole, setCurrentTime };
 }
 
-/** Builds a server that is set up, with the owner signed in. */
-export async function createTestOffice() {
-  const office = await buildTestServer();
+/** Runs first-run set-up and returns the resulting database file and session cookie. */
+async function createOfficeTemplate() {
+  const dataDirectory = mkdtempSync(TEMPORARY_DIRECTORY_PREFIX);
+  const cookies = {};
+  const office = await openOffice(dataDirectory, cookies);
   await office.requestConsole("POST", "/api/setup", {
     businessName: "Test Plumbing",
     computerName: "Front desk",
     password: OWNER_PASSWORD,
   });
+  const databaseBytes = office.context.database.$client.serialize();
+  await office.close();
+  rmSync(dataDirectory, { recursive: true });
+  return { databaseBytes, cookies };
+}
+
+// Migrating and hashing the password cost more than most tests, so each Vitest worker does it once.
+const OFFICE_TEMPLATE = await createOfficeTemplate();
+
+/** Builds a server on its own database, with a clock that tests set through `setCurrentTime`. */
+export async function buildTestServer(dataDirectory = createTemporaryDirectory(), cookies = {}) {
+  const office = await openOffice(dataDirectory, { ...cookies });
+  onTestFinished(office.close);
   return office;
+}
+
+/** Builds a server that is set up, with the owner signed in. */
+export function createTestOffice() {
+  const dataDirectory = createTemporaryDirectory();
+  writeFileSync(path.join(dataDirectory, DATABASE_FILE_NAME), OFFICE_TEMPLATE.databaseBytes);
+  return buildTestServer(dataDirectory, OFFICE_TEMPLATE.cookies);
 }
 
 export async function addWorker(office, overrides = {}) {
