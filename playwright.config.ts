@@ -1,7 +1,13 @@
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell, which is also Playwright's default, draws no browser window around each page.
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 /** Undefined selects the browser that `npx playwright install chromium` downloads. */
 function findChromium(): string | undefined {
@@ -15,6 +21,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 2,
+  fullyParallel: true,
   forbidOnly: true,
   reporter: "list",
   projects: [
@@ -25,6 +32,7 @@ export default defineConfig({
       testDir: "e2e/screenshots",
       testMatch: "**/*.screenshots.ts",
       timeout: 300_000,
+      use: { phoneScaleFactor: 2 },
     },
   ],
   use: {
@@ -33,6 +41,7 @@ export default defineConfig({
     timezoneId: "Australia/Sydney",
     viewport: { width: 1360, height: 900 },
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    // Without a graphics card, Chromium would emulate one on the CPU.
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
   },
 });

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 import { requestPairingCode, signInToConsole, TEST_PASSWORD } from "../dev/consoleClient";
-import { startTestServer } from "../test/testServer";
+import { startOfficeProcess } from "./officeProcess";
 import { startPreviewServer } from "./previewServer";
 
 export { expect };
@@ -10,9 +10,22 @@ export const test = baseTest.extend({
   /** Set to false with `test.use` for an office that has not been set up. */
   isSeeded: [true, { option: true }],
 
-  /** A real server of this test's own. */
-  server: async ({ isSeeded }, provide) => {
-    const server = await startTestServer({ isSeeded });
+  /** The phone's device pixels per point. */
+  phoneScaleFactor: [1, { option: true }],
+
+  officeProcess: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+    async ({}, provide) => {
+      const officeProcess = await startOfficeProcess();
+      await provide(officeProcess);
+      await officeProcess.stopProcess();
+    },
+    { scope: "worker" },
+  ],
+
+  /** The real server, on this test's own data directory and ports. */
+  server: async ({ officeProcess, isSeeded }, provide) => {
+    const server = await officeProcess.startOffice({ isSeeded });
     await provide(server);
     await server.stop();
   },
@@ -38,9 +51,9 @@ export const test = baseTest.extend({
   },
 
   /** The phone app on its Welcome screen, at the size and safe area of a phone. */
-  phonePage: async ({ browser, previewUrl }, provide) => {
+  phonePage: async ({ browser, previewUrl, phoneScaleFactor }, provide) => {
     // Its own context gives the phone a clock that a test can set apart from the console's.
-    const context = await browser.newContext({ deviceScaleFactor: 2 });
+    const context = await browser.newContext({ deviceScaleFactor: phoneScaleFactor });
     const page = await context.newPage();
     const pageErrors = [];
     page.on("pageerror", (error) => pageErrors.push(error));

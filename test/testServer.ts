@@ -1,40 +1,13 @@
-import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { cp, mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { createInterface } from "node:readline";
+import { cp } from "node:fs/promises";
 
-const READY_PATTERN = /Open (\S+) \(phones use port (\d+)\)/;
+import { createServerEnvironment, readAddresses, spawnServerProcess } from "./serverProcess";
+import { createTemporaryDirectory, deleteDirectory } from "./temporaryDirectory";
 
-async function readAddresses(serverProcess) {
-  for await (const line of createInterface({ input: serverProcess.stdout })) {
-    const [, consoleUrl, phonePort] = READY_PATTERN.exec(line) ?? [];
-    if (consoleUrl) {
-      return { consoleUrl, phonePort: Number(phonePort) };
-    }
-  }
-  throw new Error("The server process exited before it printed its addresses");
-}
-
-async function spawnServer({
-  entryPoint,
-  dataDirectory,
-  logChunks,
-  phonePort = 0,
-  consolePort = 0,
-}) {
-  const serverProcess = spawn(process.execPath, ["--import", "tsx", entryPoint], {
-    cwd: path.resolve("server"),
+async function spawnServer({ entryPoint, logChunks, ...settings }) {
+  const serverProcess = spawnServerProcess(entryPoint, {
     stdio: ["ignore", "pipe", "pipe"],
-    env: {
-      ...process.env,
-      TZ: "Australia/Sydney",
-      UTEBOOK_DATA_DIRECTORY: dataDirectory,
-      UTEBOOK_HOST: "127.0.0.1",
-      UTEBOOK_PHONE_PORT: String(phonePort),
-      UTEBOOK_CONSOLE_PORT: String(consolePort),
-    },
+    environment: createServerEnvironment(settings),
   });
   const exitEvent = once(serverProcess, "exit");
   const recordOutput = (stream) =>
@@ -56,7 +29,7 @@ async function spawnServer({
  * the development entry point, which adds the sample business and the test login.
  */
 export async function startTestServer({ isSeeded = false, phonePort: requestedPort = 0 } = {}) {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), "utebook-test-"));
+  const dataDirectory = await createTemporaryDirectory();
   const snapshotDirectory = `${dataDirectory}-snapshot`;
   const entryPoint = isSeeded ? "dev/server.ts" : "src/server.ts";
   const options = { entryPoint, dataDirectory, logChunks: [] };
@@ -77,7 +50,7 @@ export async function startTestServer({ isSeeded = false, phonePort: requestedPo
   /** Restarts the server on the same ports with the data that `saveSnapshot` copied. */
   async function restoreSnapshot() {
     await server.stopProcess();
-    await rm(dataDirectory, { recursive: true });
+    await deleteDirectory(dataDirectory);
     await cp(snapshotDirectory, dataDirectory, { recursive: true });
     server = await spawnServer(restartOptions);
   }
@@ -90,8 +63,8 @@ export async function startTestServer({ isSeeded = false, phonePort: requestedPo
 
   async function stop() {
     await server.stopProcess();
-    await rm(dataDirectory, { recursive: true, force: true });
-    await rm(snapshotDirectory, { recursive: true, force: true });
+    await deleteDirectory(dataDirectory);
+    await deleteDirectory(snapshotDirectory);
   }
 
   return {

@@ -3,7 +3,7 @@ import { SAMPLE_BUSINESS_NAME, SAMPLE_JOBS, SAMPLE_WORKERS } from "@utebook/doma
 
 import type { OfficeContext } from "../src/context";
 import { createJob } from "../src/jobs/service";
-import { setUpOffice } from "../src/office/service";
+import { findOffice, setUpOffice } from "../src/office/service";
 import { createWorker } from "../src/workers/service";
 import { seedCaptures } from "./seedCaptures";
 import { seedCatalogue } from "./seedCatalogue";
@@ -22,8 +22,11 @@ const FEATURE_SEEDS: ((context: OfficeContext) => Promise<void> | void)[] = [
   seedProfiles,
 ];
 
-/** Fills an empty database with the sample business, behind the test login. */
-export async function seedDatabase(context: OfficeContext): Promise<void> {
+/** Adds the sample business and the test login, unless the office is already set up. */
+export async function seedEmptyDatabase(context: OfficeContext): Promise<void> {
+  if (findOffice(context.database)) {
+    return;
+  }
   await setUpOffice(context, {
     businessName: SAMPLE_BUSINESS_NAME,
     computerName: "Front office iMac",

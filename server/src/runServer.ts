@@ -5,15 +5,22 @@ import { applyRestore } from "./backups/applyRestore";
 import type { Config } from "./config";
 import { createContext, type OfficeContext } from "./context";
 
-/**
- * Serves until SIGINT or SIGTERM, reopening on the same ports after each restore. `prepareData`
- * runs each time before the server listens.
- */
+interface RunOptions {
+  /** Runs each time before the server listens. */
+  prepareData?: (context: OfficeContext) => Promise<void>;
+  /** Defaults to the first SIGINT or SIGTERM. */
+  stopEvent?: Promise<unknown>;
+}
+
+function waitForExitSignal(): Promise<unknown> {
+  return Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+}
+
+/** Serves until `stopEvent`, reopening on the same ports after each restore. */
 export async function runServer(
   config: Config,
-  prepareData?: (context: OfficeContext) => Promise<void>,
+  { prepareData, stopEvent = waitForExitSignal() }: RunOptions = {},
 ): Promise<void> {
-  const exitSignal = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
   let shouldReopen: boolean;
   do {
     await applyRestore(config);
@@ -21,10 +28,7 @@ export async function runServer(
     await prepareData?.(server.context);
     const restoreEvent = once(server.context.events, "restoreStaged");
     const stopServer = await startServer(server);
-    shouldReopen = await Promise.race([
-      exitSignal.then(() => false),
-      restoreEvent.then(() => true),
-    ]);
+    shouldReopen = await Promise.race([stopEvent.then(() => false), restoreEvent.then(() => true)]);
     await stopServer();
   } while (shouldReopen);
 }
