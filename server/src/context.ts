@@ -5,11 +5,11 @@ import path from "node:path";
 
 import type { LocalDate } from "@utebook/domain/localDate";
 import type { FastifyBaseLogger } from "fastify";
-import { pino } from "pino";
 
 import { BackupActivity } from "./backups/activity";
 import type { Config } from "./config";
 import { type Database, openDatabase } from "./database/database";
+import { createLogger } from "./logger";
 import { type Certificate, loadCertificate } from "./office/certificate";
 import { loadEncryptionKey } from "./profile/encryption";
 
@@ -51,7 +51,7 @@ export async function createContext(config: Config): Promise<OfficeContext> {
     encryptionKey: await loadEncryptionKey(config.dataDirectory),
     backupActivity: new BackupActivity(),
     events: new EventEmitter<OfficeEvents>(),
-    logger: pino({ level: "warn" }),
+    logger: createLogger("warn"),
     getCurrentTime: () => new Date().toISOString(),
   };
 }
