@@ -26,8 +26,13 @@ export async function buildServer(context: OfficeContext): Promise<OfficeServer>
   const stopFunctions = FEATURES.flatMap((feature) => feature.startBackgroundWork?.(context) ?? []);
 
   async function close(): Promise<void> {
-    await Promise.all([phoneApp.close(), consoleApp.close()]);
-    await Promise.all(stopFunctions.map((stopBackgroundWork) => stopBackgroundWork()));
+    // Ctrl+C also ends the child processes. Background work is cancelled before the first await,
+    // so that it does not record their exit as a failed task.
+    await Promise.all([
+      ...stopFunctions.map((stopBackgroundWork) => stopBackgroundWork()),
+      phoneApp.close(),
+      consoleApp.close(),
+    ]);
     context.database.$client.close();
   }
 
@@ -50,8 +55,7 @@ export async function startServer(server: OfficeServer): Promise<() => Promise<v
   );
 
   async function stopServer(): Promise<void> {
-    await Promise.all(stopFunctions.map((stopWork) => stopWork()));
-    await server.close();
+    await Promise.all([...stopFunctions.map((stopWork) => stopWork()), server.close()]);
   }
 
   console.log(

@@ -1,10 +1,19 @@
 import { Mutex } from "async-mutex";
 
-/** The in-memory state of backups. A failure is kept here because a full disk could not store it. */
+import { RequestError } from "../http/errors";
+
+/** The in-memory state of backups. It includes the last failure, which a full disk could not store. */
 export class BackupActivity {
+  private readonly stopController = new AbortController();
   /** Held during a backup, a restore and a change of location. */
   readonly mutex = new Mutex();
-  /** Aborts when the server closes. */
-  readonly stopController = new AbortController();
+  readonly stopSignal = this.stopController.signal;
   lastFailure: { failedAt: string; message: string } | null = null;
+
+  /** Cancels the running backup or restore, and resolves once it has removed its temporary files. */
+  stop(): Promise<void> {
+    const message = "Utebook Office was stopped before this finished. Start it and try again.";
+    this.stopController.abort(new RequestError(503, { code: "serverStopped", message }));
+    return this.mutex.waitForUnlock();
+  }
 }

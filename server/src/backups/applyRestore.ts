@@ -9,6 +9,7 @@ import { DATABASE_FILE_NAME } from "../context";
 import { flushDirectory } from "../files/flushDirectory";
 import { CERTIFICATE_FILE_NAME } from "../office/certificate";
 import { KEY_FILE_NAME } from "../profile/encryption";
+import { getArchiveName } from "./archives";
 
 const PENDING_DIRECTORY_NAME = "pending-restore";
 /** It stays inside the pending directory until it holds all of the data that is replaced. */
@@ -43,8 +44,8 @@ export async function commitRestore(
 }
 
 /**
- * Swaps in the pending restore, if there is one, and keeps the files that it replaces. The database
- * must be closed. After a crash at any step, the next call continues from that step.
+ * Swaps in the pending restore, if there is one, and archives the files that it replaces. The
+ * database must be closed. After a crash at any step, the next call continues from it.
  */
 export async function applyRestore({ dataDirectory }: Config): Promise<void> {
   const pendingDirectory = path.join(dataDirectory, PENDING_DIRECTORY_NAME);
@@ -54,8 +55,7 @@ export async function applyRestore({ dataDirectory }: Config): Promise<void> {
   const replacedDirectory = path.join(pendingDirectory, REPLACED_DIRECTORY_NAME);
   if (existsSync(replacedDirectory)) {
     await moveDataFiles(dataDirectory, replacedDirectory);
-    const archiveName = `${REPLACED_DIRECTORY_NAME}-${dayjs().format("YYYY-MM-DD-HHmmss-SSS")}`;
-    await rename(replacedDirectory, path.join(dataDirectory, archiveName));
+    await rename(replacedDirectory, path.join(dataDirectory, getArchiveName(dayjs())));
     await flushDirectory(pendingDirectory);
   }
   await moveDataFiles(pendingDirectory, dataDirectory);

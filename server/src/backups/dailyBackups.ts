@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 
 import type { OfficeContext } from "../context";
 import type { StopBackgroundWork } from "../feature";
+import { RequestError } from "../http/errors";
 import { findOffice } from "../office/service";
 import { createBackup } from "./service";
 import { findUnconfirmedRestore, getBackupState } from "./store";
@@ -35,11 +36,15 @@ export async function createBackupIfDue(context: OfficeContext): Promise<void> {
 export function startDailyBackups(context: OfficeContext): StopBackgroundWork {
   const { backupActivity, logger } = context;
   const timer = setInterval(() => {
-    createBackupIfDue(context).catch((error: unknown) => logger.error(error));
+    createBackupIfDue(context).catch((error: unknown) => {
+      // A `RequestError` is a cancellation, or a failure that `createBackup` has already logged.
+      if (!(error instanceof RequestError)) {
+        logger.error(error);
+      }
+    });
   }, POLL_INTERVAL_MS);
-  return async () => {
+  return () => {
     clearInterval(timer);
-    backupActivity.stopController.abort();
-    await backupActivity.mutex.waitForUnlock();
+    return backupActivity.stop();
   };
 }

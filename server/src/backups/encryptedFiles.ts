@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { stat, writeFile } from "node:fs/promises";
+import { stat } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
 
 const ALGORITHM = "aes-256-gcm";
@@ -11,11 +11,6 @@ type Chunks = AsyncIterable<Buffer> | Iterable<Buffer>;
 
 /** An encrypted file is missing or unreadable, or it failed authentication. */
 export class DamagedFileError extends Error {}
-
-/** Writes a file that only its owner can read, and resolves once its content is durable. */
-export function writePrivateFile(filePath: string, data: string | Chunks): Promise<void> {
-  return writeFile(filePath, data, { mode: 0o600, flush: true });
-}
 
 /** Yields the nonce, the ciphertext and the tag. */
 export async function* encryptChunks(key: Buffer, chunks: Chunks): AsyncGenerator<Buffer> {

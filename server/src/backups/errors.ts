@@ -22,7 +22,7 @@ export function getErrorCode(error: unknown): string {
   return error instanceof Error && "code" in error ? String(error.code) : "";
 }
 
-/** Returns what the owner reads when a directory cannot be read or a backup cannot be written. */
+/** Returns the owner's message for a failure to read a directory or write a backup. */
 export function describeFileError(error: unknown): string {
   return (
     FILE_ERROR_MESSAGES[getErrorCode(error)] ??

@@ -22,7 +22,7 @@ export const manifestVersionsSchema = z.object({
   databaseVersion: z.int(),
 });
 
-/** What a backup shows without the password. */
+/** A backup's unencrypted metadata. */
 export const manifestSchema = manifestVersionsSchema.extend({
   createdAt: z.iso.datetime({ precision: 3 }),
   trigger: z.enum(["daily", "manual", "restore"]),
@@ -56,7 +56,7 @@ function computeHmac(key: Buffer | KeyObject, label: string): Buffer {
   return createHmac("sha256", key).update(label).digest();
 }
 
-/** Returns the value that tells an incorrect password from a damaged file. */
+/** Returns the value that distinguishes an incorrect password from a damaged file. */
 export function getKeyCheck(backupKey: Buffer): string {
   return computeHmac(backupKey, "key check").toString("hex");
 }

@@ -4,14 +4,9 @@ import path from "node:path";
 import type { Config } from "../config";
 import type { OfficeContext } from "../context";
 import { flushDirectory } from "../files/flushDirectory";
+import { writePrivateFile } from "../files/privateFiles";
 import { getFilesDirectory, getStoredFilePath, storeFile } from "../files/storedFiles";
-import {
-  DamagedFileError,
-  decryptFile,
-  encryptChunks,
-  readChunks,
-  writePrivateFile,
-} from "./encryptedFiles";
+import { DamagedFileError, decryptFile, encryptChunks, readChunks } from "./encryptedFiles";
 import { getErrorCode } from "./errors";
 import {
   type BackupContents,
@@ -59,7 +54,7 @@ export async function backUpFiles(
   const objectNames = new Set(await readdir(objectsDirectory));
   const files: BackedUpFile[] = [];
   for await (const file of listStoredFiles(config)) {
-    backupActivity.stopController.signal.throwIfAborted();
+    backupActivity.stopSignal.throwIfAborted();
     const object = deriveObject(encryptionKey, file);
     try {
       if (!objectNames.has(object.name)) {
@@ -91,7 +86,7 @@ export async function restoreFiles(
   const temporaryPath = path.join(config.dataDirectory, TEMPORARY_FILE_NAME);
   let lostFileCount = 0;
   for (const file of contents.files) {
-    backupActivity.stopController.signal.throwIfAborted();
+    backupActivity.stopSignal.throwIfAborted();
     if ((await findStoredFile(config, file.name))?.byteCount === file.byteCount) {
       continue;
     }

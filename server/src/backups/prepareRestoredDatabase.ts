@@ -9,7 +9,7 @@ import { getSettings, updateSettings } from "../settings/service";
 import { getBackupState, updateBackupState } from "./store";
 import { type UnconfirmedRestore, unconfirmedRestore } from "./tables";
 
-/** Ends what was in progress when the backup was made, and requires the owner's confirmation. */
+/** Deletes the backup's sessions and pairing codes, and requires the owner's confirmation. */
 export function markAsRestored(
   restoredDatabase: Database,
   restore: Omit<UnconfirmedRestore, "id">,
@@ -23,8 +23,8 @@ export function markAsRestored(
 }
 
 /**
- * Copies what a restore must not undo, if `currentDatabase` is the same business: the password,
- * the backup location, revoked phones and used invoice numbers.
+ * Copies the state that a restore must not revert, if `currentDatabase` is the same business: the
+ * password, the backup location, revoked phones and used invoice numbers.
  */
 export function copyCurrentState(currentDatabase: Database, restoredDatabase: Database): void {
   const currentOffice = findOffice(currentDatabase);

@@ -2,9 +2,10 @@ import path from "node:path";
 import { json } from "node:stream/consumers";
 
 import type { Database } from "../database/database";
+import { writePrivateFile } from "../files/privateFiles";
 import { createFieldError, RequestError } from "../http/errors";
 import { deriveBackupKey } from "../office/password";
-import { DamagedFileError, decryptFile, writePrivateFile } from "./encryptedFiles";
+import { DamagedFileError, decryptFile } from "./encryptedFiles";
 import { createDamagedBackupError, getErrorCode } from "./errors";
 import {
   BACKUP_FORMAT_VERSION,
@@ -46,6 +47,7 @@ export async function decryptBackup(
   backup: Backup,
   password: string,
   databasePath: string,
+  signal: AbortSignal,
 ): Promise<BackupContents> {
   const backupKey = await deriveBackupKey(password, backup.passwordSalt);
   if (getKeyCheck(backupKey) !== backup.keyCheck) {
@@ -55,7 +57,7 @@ export async function decryptBackup(
   const encryptedDatabasePath = path.join(backup.directory, ENCRYPTED_DATABASE_FILE_NAME);
   try {
     await writePrivateFile(databasePath, decryptFile(backupKey, encryptedDatabasePath));
-    await runDatabaseTask({ databasePath });
+    await runDatabaseTask({ databasePath }, signal);
     return contentsSchema.parse(await json(decryptFile(backupKey, contentsPath)));
   } catch (error) {
     const isDamaged = error instanceof DamagedFileError || getErrorCode(error) === "SQLITE_CORRUPT";

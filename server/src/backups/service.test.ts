@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { addStoredFile, createBackup, listObjectPaths } from "../../test/backups";
 import { createTemporaryDirectory, createTestOffice } from "../../test/testOffice";
@@ -94,6 +94,35 @@ describe("a backup", () => {
     }
 
     expect(objectCounts).toEqual([1, 1, 1, 1, 0]);
+  });
+});
+
+describe("a backup that is running when the server stops", () => {
+  async function stopDuringBackup() {
+    const office = await createTestOffice();
+    const { context } = office;
+    const logError = vi.spyOn(context.logger, "error");
+    const { directory } = await getStatus(office);
+    addStoredFile(office, "photo.jpg", "photo bytes");
+    const backupOutcome = Promise.allSettled([createBackupIfDue(context)]);
+    const snapshotDirectory = path.join(context.config.dataDirectory, "snapshot.tmp");
+    await vi.waitUntil(() => existsSync(snapshotDirectory), { interval: 1, timeout: 30_000 });
+    await office.close();
+    await backupOutcome;
+    return { context, logError, directory };
+  }
+
+  it("is not reported as a failure", async () => {
+    const { context, logError } = await stopDuringBackup();
+
+    expect(logError).not.toHaveBeenCalled();
+    expect(context.backupActivity.lastFailure).toBeNull();
+  });
+
+  it("leaves nothing in the backup directory", async () => {
+    const { directory } = await stopDuringBackup();
+
+    expect(readdirSync(directory)).toEqual([]);
   });
 });
 

@@ -4,6 +4,7 @@ import dayjs from "dayjs";
 
 import type { OfficeContext } from "../context";
 import { createFieldError, RequestError } from "../http/errors";
+import { pruneArchives } from "./archives";
 import { describeFileError } from "./errors";
 import type { Manifest } from "./format";
 import { getRepositoryDirectory, listBackups, resolveRepository } from "./repository";
@@ -23,7 +24,7 @@ async function prepareRepository(context: OfficeContext): Promise<string> {
   return directory;
 }
 
-/** Writes a backup and deletes expired ones. The caller holds `backupActivity.mutex`. */
+/** Writes a backup and deletes expired data. The caller holds `backupActivity.mutex`. */
 export async function addBackup(
   context: OfficeContext,
   trigger: Manifest["trigger"],
@@ -34,6 +35,7 @@ export async function addBackup(
   // The backup that is being restored must not expire.
   if (trigger !== "restore") {
     await pruneBackups(repositoryDirectory);
+    await pruneArchives(context.config, context.getCurrentTime());
   }
 }
 
@@ -45,6 +47,8 @@ export function createBackup(context: OfficeContext, trigger: Manifest["trigger"
       await addBackup(context, trigger);
       backupActivity.lastFailure = null;
     } catch (error) {
+      // A cancellation says nothing about the backup directory.
+      backupActivity.stopSignal.throwIfAborted();
       logger.error(error);
       const message = describeFileError(error);
       backupActivity.lastFailure = { failedAt: context.getCurrentTime(), message };

@@ -2,11 +2,11 @@ import path from "node:path";
 
 import { DATABASE_FILE_NAME, type OfficeContext } from "../context";
 import { type Database, openDatabase } from "../database/database";
+import { writePrivateFile } from "../files/privateFiles";
 import { CERTIFICATE_FILE_NAME } from "../office/certificate";
 import { findOffice } from "../office/service";
 import { KEY_FILE_NAME } from "../profile/encryption";
 import { commitRestore } from "./applyRestore";
-import { writePrivateFile } from "./encryptedFiles";
 import { restoreFiles } from "./objects";
 import { copyCurrentState, markAsRestored } from "./prepareRestoredDatabase";
 import { decryptBackup, readBackup } from "./readBackup";
@@ -25,6 +25,7 @@ async function preserveCurrentData(
       await addBackup(context, "restore");
     }
   } catch (error) {
+    context.backupActivity.stopSignal.throwIfAborted();
     context.logger.error(error);
   }
 }
@@ -43,9 +44,14 @@ export function stageRestore(
 
   async function writeStagedData(): Promise<void> {
     const backup = await readBackup(context.database, directory);
-    const contents = await decryptBackup(backup, password, databasePath);
+    const contents = await decryptBackup(
+      backup,
+      password,
+      databasePath,
+      context.backupActivity.stopSignal,
+    );
     const keyBytes = Buffer.from(contents.encryptionKey, "hex");
-    await writePrivateFile(path.join(stagingDirectory, KEY_FILE_NAME), [keyBytes]);
+    await writePrivateFile(path.join(stagingDirectory, KEY_FILE_NAME), keyBytes);
     await writePrivateFile(
       path.join(stagingDirectory, CERTIFICATE_FILE_NAME),
       contents.certificatePem,

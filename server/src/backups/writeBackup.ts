@@ -2,13 +2,15 @@ import { randomBytes } from "node:crypto";
 import { rename, stat } from "node:fs/promises";
 import path from "node:path";
 
+import { sumBy } from "@utebook/domain/arithmetic";
 import dayjs from "dayjs";
 
 import type { OfficeContext } from "../context";
 import { flushDirectory } from "../files/flushDirectory";
+import { writePrivateFile } from "../files/privateFiles";
 import { getPasswordSalt } from "../office/password";
 import { getOffice } from "../office/service";
-import { encryptChunks, readChunks, writePrivateFile } from "./encryptedFiles";
+import { encryptChunks, readChunks } from "./encryptedFiles";
 import {
   BACKUP_FORMAT_VERSION,
   type BackupContents,
@@ -26,14 +28,15 @@ import { runWithTemporaryDirectory } from "./temporaryDirectory";
 
 /** Returns the database's size. Its unencrypted snapshot never leaves the data directory. */
 function writeDatabase(
-  { config, database }: OfficeContext,
+  { config, database, backupActivity }: OfficeContext,
   directory: string,
   backupKey: Buffer,
 ): Promise<number> {
   const snapshotDirectory = path.join(config.dataDirectory, "snapshot.tmp");
   return runWithTemporaryDirectory(snapshotDirectory, async () => {
     const databasePath = path.join(snapshotDirectory, "snapshot.sqlite");
-    await runDatabaseTask({ sourcePath: database.$client.name, databasePath });
+    const task = { sourcePath: database.$client.name, databasePath };
+    await runDatabaseTask(task, backupActivity.stopSignal);
     await writePrivateFile(
       path.join(directory, ENCRYPTED_DATABASE_FILE_NAME),
       encryptChunks(backupKey, readChunks(databasePath)),
@@ -84,7 +87,7 @@ export function writeBackup(
       trigger,
       businessName: office.businessName,
       fileCount: files.length,
-      byteCount: files.reduce((total, file) => total + file.byteCount, databaseByteCount),
+      byteCount: databaseByteCount + sumBy(files, (file) => file.byteCount),
       passwordSalt: getPasswordSalt(office.passwordHash),
       keyCheck: getKeyCheck(backupKey),
     };

@@ -1,7 +1,7 @@
 import { KeyObject, webcrypto, X509Certificate } from "node:crypto";
-import { existsSync } from "node:fs";
-import { readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
+
+import { readOrCreatePrivateFile } from "../files/privateFiles";
 
 export interface Certificate {
   /** The private key followed by the certificate. */
@@ -36,12 +36,7 @@ async function generatePem(): Promise<string> {
 /** Reads the phone API's self-signed certificate, generating it on first run. */
 export async function loadCertificate(dataDirectory: string): Promise<Certificate> {
   const filePath = path.join(dataDirectory, CERTIFICATE_FILE_NAME);
-  if (!existsSync(filePath)) {
-    const temporaryPath = `${filePath}.tmp`;
-    await writeFile(temporaryPath, await generatePem(), { mode: 0o600, flush: true });
-    await rename(temporaryPath, filePath);
-  }
-  const pem = await readFile(filePath, "utf8");
+  const pem = String(await readOrCreatePrivateFile(filePath, generatePem));
   const fingerprint = new X509Certificate(pem).fingerprint256.replaceAll(":", "").toLowerCase();
   return { pem, fingerprint };
 }

@@ -5,10 +5,9 @@ import {
   type KeyObject,
   randomBytes,
 } from "node:crypto";
-import { existsSync } from "node:fs";
-import { readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import { readOrCreatePrivateFile } from "../files/privateFiles";
 import { RequestError } from "../http/errors";
 
 export const KEY_FILE_NAME = "encryption.key";
@@ -20,12 +19,7 @@ const TAG_BYTE_COUNT = 16;
 /** Reads the key from `dataDirectory`, generating it on first run. */
 export async function loadEncryptionKey(dataDirectory: string): Promise<KeyObject> {
   const filePath = path.join(dataDirectory, KEY_FILE_NAME);
-  if (!existsSync(filePath)) {
-    const temporaryPath = `${filePath}.tmp`;
-    await writeFile(temporaryPath, randomBytes(KEY_BYTE_COUNT), { mode: 0o600, flush: true });
-    await rename(temporaryPath, filePath);
-  }
-  const bytes = await readFile(filePath);
+  const bytes = await readOrCreatePrivateFile(filePath, () => randomBytes(KEY_BYTE_COUNT));
   if (bytes.length !== KEY_BYTE_COUNT) {
     throw new Error(`${filePath} must hold ${KEY_BYTE_COUNT} bytes, found ${bytes.length}`);
   }
