@@ -6,6 +6,6 @@ it.each([
   ["11223491505", true],
   ["11223493504", false],
   ["1122349150", false],
-])("judges %s as valid: %s", (abn, expectedResult) => {
+])("isValidAbn for %s returns %s", (abn, expectedResult) => {
   expect(isValidAbn(abn)).toBe(expectedResult);
 });

@@ -18,7 +18,7 @@ export function isGtin(text: string): boolean {
   return /^\d{8,14}$/.test(text) && text.endsWith(getCheckDigit(text.slice(0, -1)));
 }
 
-/** Restores the zeros that an 8-digit UPC-E code omits. Its seventh digit says where they were. */
+/** Restores the zeros that an 8-digit UPC-E code omits. Its seventh digit encodes their position. */
 function expandUpcE(code: string): string {
   const mode = code.charAt(6);
   const checkDigit = code.charAt(7);

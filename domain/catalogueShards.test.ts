@@ -39,14 +39,14 @@ describe("catalogue shards", () => {
     expect(decodeItem(encodeItem(7, VALVE))).toEqual({ supplierId: 7, ...VALVE });
   });
 
-  it("leaves unchanged items out of a diff", () => {
+  it("omits unchanged items from a diff", () => {
     const oldShard = createShard({}, { sku: "BV20" });
     const newShard = createShard({}, { sku: "BV20", unitPriceCents: 1900 });
 
     expect(diffShards(oldShard, newShard)).toBe("1\tBV20\tBall valve\t\teach\t1900\t1\n");
   });
 
-  it("reaches the last version from any version that the diffs pass through", () => {
+  it("produces the last version when the diffs are applied to any intermediate version", () => {
     const property = fc.property(shardArbitrary, shardArbitrary, shardArbitrary, (...versions) => {
       const changes = diffShards(versions[0], versions[1]) + diffShards(versions[1], versions[2]);
 

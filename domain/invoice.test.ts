@@ -33,7 +33,7 @@ it("adds the lines' own GST, so that the printed column adds up", () => {
   });
 });
 
-it("lets a discount cancel an equal charge exactly", () => {
+it("totals a charge and an equal discount as exactly zero", () => {
   const lines = [createLine({ unitPriceCents: 105 }), createLine({ unitPriceCents: -105 })];
 
   expect(getInvoiceTotals(lines).totalCents).toBe(0);

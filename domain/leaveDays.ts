@@ -32,7 +32,7 @@ export function getProposedCentihours(fromDate: LocalDate, toDate: LocalDate): n
 }
 
 /**
- * Spreads `centihours` evenly over the period's weekdays, or over all its days when it has none.
+ * Divides `centihours` evenly over the period's weekdays, or over all its days when it has none.
  * The earliest days take the remainder, so the result adds up to `centihours` exactly.
  */
 export function splitLeaveByDay(

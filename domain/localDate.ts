@@ -4,7 +4,7 @@ export type LocalDate = string;
 export const DAYS_PER_WEEK = 7;
 export const MONDAY = 1;
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 function formatUtcDate(epochMs: number): LocalDate {
   return new Date(epochMs).toISOString().slice(0, 10);

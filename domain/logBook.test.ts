@@ -19,7 +19,7 @@ describe("business use", () => {
     expect(buildLogBook(PERIOD, readings, [createTrip(6_600)]).businessPercent).toBe(60);
   });
 
-  it.each(["private", "pending", "rejected"])("leaves out a %s trip", (decision) => {
+  it.each(["private", "pending", "rejected"])("omits a %s trip", (decision) => {
     expect(buildLogBook(PERIOD, readings, [createTrip(100, { decision })]).businessKm).toBe(0);
   });
 
@@ -63,7 +63,7 @@ describe("a day with 22.8 km of trips", () => {
     expect(buildLogBook(PERIOD, readings, [createTrip(22.8)]).days[0].flag).toBe(expectedFlag);
   });
 
-  it("takes no reading from the days around it", () => {
+  it("uses no reading from an adjacent day", () => {
     const readings = [createReading(100), createReading(123, "2027-01-13")];
 
     const { days } = buildLogBook(PERIOD, readings, [createTrip(22.8, { date: "2027-01-12" })]);

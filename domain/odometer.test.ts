@@ -10,7 +10,7 @@ describe("isImplausibleJump", () => {
     ["a day's driving", 199105, "2027-01-12", false],
     ["3,000 km in a day", 201900, "2027-01-12", true],
     ["3,000 km in a month", 201900, "2027-02-11", false],
-  ])("judges %s", (_, km, date, expected) => {
+  ])("classifies %s", (_description, km, date, expected) => {
     expect(isImplausibleJump({ km, at: `${date}T00:00:00.000Z` }, previous)).toBe(expected);
   });
 });

@@ -1,4 +1,5 @@
 import { compareStrings } from "./collections";
+import { MS_PER_DAY } from "./localDate";
 import { formatInteger } from "./money";
 
 export interface ReadingValue {
@@ -9,7 +10,6 @@ export interface ReadingValue {
 export const MAX_ODOMETER_KM = 9_999_999;
 export const ODOMETER_MESSAGE = "Enter the odometer in whole kilometres, up to 7 digits.";
 
-const MS_PER_DAY = 86_400_000;
 const PLAUSIBLE_BASE_KM = 1_000;
 const PLAUSIBLE_KM_PER_DAY = 300;
 

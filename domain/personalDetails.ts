@@ -1,6 +1,6 @@
 import { formatBsb, formatMaskedNumber } from "./bankAccount";
 
-export interface ContactFields {
+export interface ContactDetailFields {
   phone: string;
   addressLine1: string;
   addressLine2: string;
@@ -40,12 +40,14 @@ export function formatPhoneNumber(phone: string): string {
 }
 
 /** `14 Mason Street, Newport VIC 3015` */
-export function formatAddress(contact: ContactFields): string {
+export function formatAddress(contact: ContactDetailFields): string {
   const locality = joinParts([contact.suburb, contact.state, contact.postcode], " ");
   return joinParts([contact.addressLine1, contact.addressLine2, locality], ", ");
 }
 
-export function getContactFormValues(contact: ContactFields | undefined): ContactFields {
+export function getContactFormValues(
+  contact: ContactDetailFields | undefined,
+): ContactDetailFields {
   return {
     phone: formatPhoneNumber(contact?.phone ?? ""),
     addressLine1: contact?.addressLine1 ?? "",
@@ -56,7 +58,7 @@ export function getContactFormValues(contact: ContactFields | undefined): Contac
   };
 }
 
-export function describeContactDetails(contact: ContactFields): string {
+export function describeContactDetails(contact: ContactDetailFields): string {
   return joinParts([formatPhoneNumber(contact.phone), formatAddress(contact)], " · ");
 }
 

@@ -36,7 +36,7 @@ function getEndInstant(workDate: LocalDate, startAt: string, time: string): stri
 
 /**
  * Picking the time that a field already shows changes nothing, in this function and the next: in
- * the hour that repeats when daylight saving ends, only the stored instant says which one it was.
+ * the hour that repeats when daylight saving ends, only the stored instant is unambiguous.
  */
 export function setStartTime(times: Interval, workDate: LocalDate, time: string): Interval {
   if (time === getLocalTime(times.startAt)) {

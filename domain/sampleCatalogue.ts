@@ -74,7 +74,7 @@ export const SAMPLE_SUPPLIERS: SampleSupplier[] = [
   },
 ];
 
-/** Barcodes that show each outcome of a scan, for people who have no product at hand. */
+/** Barcodes that show each outcome of a scan, for use without a physical product. */
 export const SAMPLE_BARCODES = [
   { label: "Ball valve", barcode: createBarcode(1) },
   { label: "Saddle clip", barcode: createBarcode(18) },

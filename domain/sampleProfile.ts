@@ -1,10 +1,10 @@
 import type { LeaveKind, LeaveType } from "./leave";
 import { getProposedCentihours } from "./leaveDays";
 import { addDays, getLocalDate, getWeekStartDate, type LocalDate, MONDAY } from "./localDate";
-import type { BankAccountFields, ContactFields, SuperFundFields } from "./personalDetails";
+import type { BankAccountFields, ContactDetailFields, SuperFundFields } from "./personalDetails";
 
 // The sample worker's invented details. The phone number is one that the ACMA reserves for fiction.
-export const SAMPLE_CONTACT: ContactFields = {
+export const SAMPLE_CONTACT: ContactDetailFields = {
   phone: "0491570006",
   addressLine1: "14 Mason Street",
   addressLine2: "",

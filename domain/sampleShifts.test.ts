@@ -16,7 +16,7 @@ describe.each(["2027-01-11T00:05", "2027-01-11T06:00", "2027-01-17T23:00"])(
       expect(createSampleShifts(now).filter((shift) => new Date(shift.endAt) > now)).toEqual([]);
     });
 
-    it("break no shift rule", () => {
+    it("violate no shift rule", () => {
       expect(createSampleShifts(now).filter(findShiftViolation)).toEqual([]);
     });
   },

@@ -101,11 +101,11 @@ function createEarlyCallOut(now: Date, rotation: number): SampleShift {
 export function createSampleShifts(now: Date, workerIndex = 0): SampleShift[] {
   const currentMonday = getWeekStartDate(getLocalDate(now), MONDAY);
   const shifts: SampleShift[] = [];
-  for (let weeksAgo = PAST_WEEK_COUNT; weeksAgo >= 0; weeksAgo -= 1) {
-    const monday = addDays(currentMonday, -weeksAgo * DAYS_PER_WEEK);
+  for (let weekOffset = PAST_WEEK_COUNT; weekOffset >= 0; weekOffset -= 1) {
+    const monday = addDays(currentMonday, -weekOffset * DAYS_PER_WEEK);
     for (const template of WORKER_WEEKS[workerIndex] ?? STANDARD_WEEK) {
       const workDate = addDays(monday, template.weekday - getWeekday(monday));
-      shifts.push(createShift(template, workDate, weeksAgo + workerIndex));
+      shifts.push(createShift(template, workDate, weekOffset + workerIndex));
     }
   }
   const endedShifts = shifts.filter((shift) => shift.endAt <= now.toISOString());

@@ -66,7 +66,7 @@ describe("listTripLegs", () => {
     ]);
   });
 
-  it("leaves out the return while a shift is running", () => {
+  it("omits the return while a shift is running", () => {
     expect(listLegs([CAFE], { endAt: null }).map(formatRoute)).toEqual(["Depot to Williamstown"]);
   });
 });

@@ -111,9 +111,9 @@ export function listTripLegs(
 }
 
 interface LegMatching<TTrip> {
-  /** Each leg, with the trip that already stands for it. */
+  /** Each leg, with its existing trip. */
   matches: { leg: TripLeg; trip: TTrip | undefined }[];
-  /** Undecided trips that no leg needs. */
+  /** Undecided trips that match no leg. */
   obsoleteTrips: TTrip[];
 }
 
@@ -132,8 +132,8 @@ export function matchTripLegs<TTrip extends TripValues>(
     const pendingTrips = routeTrips.filter((trip) => trip.decision === "pending");
     return surplusCount > 0 ? pendingTrips.slice(-surplusCount) : [];
   });
-  const keptTrips = trips.filter((trip) => !obsoleteTrips.includes(trip));
-  const queues = groupBy(keptTrips, getRouteKey);
-  const matches = legs.map((leg) => ({ leg, trip: queues.get(getRouteKey(leg))?.shift() }));
+  const retainedTrips = trips.filter((trip) => !obsoleteTrips.includes(trip));
+  const tripQueues = groupBy(retainedTrips, getRouteKey);
+  const matches = legs.map((leg) => ({ leg, trip: tripQueues.get(getRouteKey(leg))?.shift() }));
   return { matches, obsoleteTrips };
 }

@@ -3,7 +3,7 @@ import { formatCents, formatInteger } from "./money";
 
 type UnitPrice = Pick<PriceListItem, "unit" | "unitPriceCents" | "unitsPerPrice">;
 
-/** True for a unit that needs no mention beside a quantity. */
+/** True for a unit that is not displayed beside a quantity. */
 export function isCountedUnit(unit: string): boolean {
   return unit === "" || unit === "each";
 }

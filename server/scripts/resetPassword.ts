@@ -2,7 +2,8 @@ import { createInterface } from "node:readline";
 
 import { readConfig } from "../src/config";
 import { createContext } from "../src/context";
-import { findOffice, setupInputSchema } from "../src/office/service";
+import { setupInputSchema } from "../src/office/schemas";
+import { findOffice } from "../src/office/service";
 import { resetPassword } from "../src/sessions/resetPassword";
 
 function exitWithError(message: string): never {
@@ -10,7 +11,7 @@ function exitWithError(message: string): never {
   process.exit(1);
 }
 
-async function readHiddenAnswers(prompts: string[]): Promise<string[]> {
+async function readHiddenLines(prompts: string[]): Promise<string[]> {
   // Without an output stream, readline does not echo what is typed.
   const reader = createInterface({ input: process.stdin, terminal: process.stdin.isTTY });
   const lines = reader[Symbol.asyncIterator]();
@@ -31,7 +32,7 @@ if (!office) {
 }
 
 console.log(`Choose a new password for ${office.businessName}. It won’t show as you type.`);
-const [answer, repeatedAnswer] = await readHiddenAnswers(["New password: ", "Type it again: "]);
+const [answer, repeatedAnswer] = await readHiddenLines(["New password: ", "Type it again: "]);
 const password = setupInputSchema.shape.password.safeParse(answer);
 if (!password.success) {
   exitWithError(password.error.issues.map(({ message }) => message).join(" "));

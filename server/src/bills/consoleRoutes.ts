@@ -1,14 +1,12 @@
 import { getLocalDate } from "@utebook/domain/localDate";
-import { eq } from "drizzle-orm";
 import { z } from "zod";
 
 import type { OfficeContext } from "../context";
-import { countRows } from "../database/search";
 import { sendDownload } from "../exports/downloads";
 import type { OfficeApp } from "../http/configureApp";
 import { idParamsSchema } from "../http/schemas";
 import { findDuplicateBill } from "./duplicates";
-import { getBillReview, searchBills } from "./queries";
+import { countBills, getBillReview, searchBills } from "./queries";
 import {
   approvedFieldsSchema,
   billFieldsSchema,
@@ -20,12 +18,11 @@ import {
 } from "./schemas";
 import { approveBill, discardBill, reopenBill, saveDraftBill } from "./service";
 import { toBill } from "./store";
-import { bills } from "./tables";
-import { createBillExport, streamBillExport, UNEXPORTED_CONDITION } from "./xeroExport";
+import { createBillExport, streamBillExport } from "./xeroExport";
 
 export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void {
   const { database } = context;
-  const reviewRoute = { params: idParamsSchema, response: { 200: billReviewSchema } };
+  const reviewRouteSchema = { params: idParamsSchema, response: { 200: billReviewSchema } };
 
   app.get(
     "/bills",
@@ -36,13 +33,10 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
   app.get(
     "/bills/counts",
     { schema: { response: { 200: z.object({ draftCount: z.int(), unexportedCount: z.int() }) } } },
-    () => ({
-      draftCount: countRows(database, bills, eq(bills.status, "draft")),
-      unexportedCount: countRows(database, bills, UNEXPORTED_CONDITION),
-    }),
+    () => countBills(database),
   );
 
-  app.get("/bills/:id", { schema: { ...reviewRoute } }, ({ params }) =>
+  app.get("/bills/:id", { schema: reviewRouteSchema }, ({ params }) =>
     getBillReview(database, params.id),
   );
 
@@ -65,7 +59,7 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
 
   app.put(
     "/bills/:id",
-    { schema: { ...reviewRoute, body: billFieldsSchema } },
+    { schema: { ...reviewRouteSchema, body: billFieldsSchema } },
     ({ params, body }) => {
       saveDraftBill(database, params.id, body);
       return getBillReview(database, params.id);
@@ -74,19 +68,19 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
 
   app.post(
     "/bills/:id/approve",
-    { schema: { ...reviewRoute, body: approvedFieldsSchema } },
+    { schema: { ...reviewRouteSchema, body: approvedFieldsSchema } },
     ({ params, body }) => {
       approveBill(context, params.id, body);
       return getBillReview(database, params.id);
     },
   );
 
-  app.post("/bills/:id/discard", { schema: { ...reviewRoute } }, ({ params }) => {
+  app.post("/bills/:id/discard", { schema: reviewRouteSchema }, ({ params }) => {
     discardBill(context, params.id);
     return getBillReview(database, params.id);
   });
 
-  app.post("/bills/:id/reopen", { schema: { ...reviewRoute } }, ({ params }) => {
+  app.post("/bills/:id/reopen", { schema: reviewRouteSchema }, ({ params }) => {
     reopenBill(context, params.id);
     return getBillReview(database, params.id);
   });

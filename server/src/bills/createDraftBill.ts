@@ -1,23 +1,14 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { updateCapture } from "../captures/store";
 import type { CaptureRow } from "../captures/tables";
 import type { OfficeContext } from "../context";
-import { type Database, runInTransaction } from "../database/database";
+import { runInTransaction } from "../database/database";
 import type { DocketFields } from "../extraction/docket/parseDocket";
-import { type JobRow, jobs } from "../jobs/tables";
+import { listOpenJobs } from "../jobs/store";
 import { getSettings } from "../settings/service";
 import { toMatchKey } from "./duplicates";
 import { bills, billSuppliers } from "./tables";
-
-/** Returns the jobs that a number printed on a docket can select. */
-export function listOpenJobs(database: Database): JobRow[] {
-  return database
-    .select()
-    .from(jobs)
-    .where(and(isNull(jobs.closedAt), eq(jobs.isProvisional, false), eq(jobs.isBillable, true)))
-    .all();
-}
 
 function removeSign(cents: number | null = null): number | null {
   return cents && Math.abs(cents);
@@ -34,7 +25,7 @@ export function createDraftBill(
   const supplier = database.select().from(billSuppliers).where(eq(billSuppliers.abn, abn)).get();
   const jobId =
     listOpenJobs(database).find((job) => job.number === fields.jobNumber)?.id ?? capture.jobId;
-  const isJobDoubtful = capture.jobId !== null && capture.jobId !== jobId;
+  const hasJobConflict = capture.jobId !== null && capture.jobId !== jobId;
   runInTransaction(database, () => {
     database
       .insert(bills)
@@ -55,7 +46,7 @@ export function createDraftBill(
         isChargedToCustomer: false,
         doubtfulFields: [
           ...(fields.doubtfulFields ?? []).filter((name) => !supplier || name !== "supplierName"),
-          ...(isJobDoubtful ? ["jobId"] : []),
+          ...(hasJobConflict ? ["jobId"] : []),
         ],
         createdAt: getCurrentTime(),
       })

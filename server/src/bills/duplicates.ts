@@ -6,7 +6,7 @@ import { type BillRow, bills } from "./tables";
 type BillIdentity = Pick<BillRow, "id" | "supplierName" | "abn" | "invoiceNumber"> &
   Partial<Pick<BillRow, "invoiceDate" | "totalCents">>;
 
-/** Drops case, spaces and punctuation, which OCR and typing vary. */
+/** Drops case, spaces and punctuation, which vary between OCR output and typed text. */
 export function toMatchKey(text: string): string {
   return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
 }

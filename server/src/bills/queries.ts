@@ -1,11 +1,11 @@
-import { asc, desc, eq, and } from "drizzle-orm";
+import { and, asc, desc, eq } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
 import { countRows, matchWords, PAGE_SIZE } from "../database/search";
 import { findDuplicateBill } from "./duplicates";
 import type { BillReview, BillSearch, BillSearchResult } from "./schemas";
-import { getBill, toBill } from "./store";
+import { getBill, IS_UNEXPORTED, toBill } from "./store";
 import { bills } from "./tables";
 
 /** Returns one page: drafts oldest first, as they are checked, and other bills newest first. */
@@ -15,7 +15,7 @@ export function searchBills(database: Database, search: BillSearch): BillSearchR
     eq(bills.status, search.status),
     matchWords([bills.supplierName, bills.invoiceNumber, bills.abn], search.text),
   );
-  const { offset, ...page } = getPageInfo(
+  const { offset, ...pageInfo } = getPageInfo(
     countRows(database, bills, condition),
     search.page,
     PAGE_SIZE,
@@ -29,7 +29,7 @@ export function searchBills(database: Database, search: BillSearch): BillSearchR
     .offset(offset)
     .all();
   return {
-    ...page,
+    ...pageInfo,
     bills: rows.map((row) => ({
       ...toBill(database, row),
       hasDuplicate: isDraft && findDuplicateBill(database, row) !== undefined,
@@ -51,5 +51,12 @@ export function getBillReview(database: Database, billId: string): BillReview {
     draftIndex,
     draftCount: draftIds.length,
     nextDraftId: draftIds[draftIndex + 1] ?? draftIds.find((id) => id !== billId) ?? null,
+  };
+}
+
+export function countBills(database: Database): { draftCount: number; unexportedCount: number } {
+  return {
+    draftCount: countRows(database, bills, eq(bills.status, "draft")),
+    unexportedCount: countRows(database, bills, IS_UNEXPORTED),
   };
 }

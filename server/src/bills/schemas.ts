@@ -1,4 +1,3 @@
-import { isValidAbn } from "@utebook/domain/abn";
 import { removeSeparators } from "@utebook/domain/bankAccount";
 import { findAmountsError, PAYMENT_TERMS } from "@utebook/domain/billRules";
 import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
@@ -7,6 +6,7 @@ import { z } from "zod";
 import { pageInfoSchema } from "../database/pagination";
 import { searchQuerySchema } from "../database/search";
 import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
+import { abnSchema } from "../settings/schemas";
 import { bills } from "./tables";
 
 const MAX_AMOUNT_CENTS = 100_000_000;
@@ -23,10 +23,7 @@ const billStatusSchema = z.enum(bills.status.enumValues);
 /** A draft's fields, any of which may be empty. */
 export const billFieldsSchema = z.object({
   supplierName: createTextSchema(MAX_NAME_LENGTH),
-  abn: z
-    .string()
-    .overwrite(removeSeparators)
-    .refine((abn) => abn === "" || isValidAbn(abn), "That isn’t a valid ABN. Check its 11 digits."),
+  abn: abnSchema,
   invoiceNumber: createTextSchema(MAX_NAME_LENGTH),
   invoiceDate: localDateSchema.nullable(),
   jobId: z.uuid().nullable(),

@@ -5,30 +5,30 @@ import { addJob } from "../../test/testOffice";
 import { createPairedOffice } from "../../test/testPhone";
 
 async function createOfficeWithDraft() {
-  const paired = await createPairedOffice();
-  return { ...paired, ...(await addDraftBill(paired, { jobNumber: paired.job.number })) };
+  const fixture = await createPairedOffice();
+  return { ...fixture, ...(await addDraftBill(fixture, { jobNumber: fixture.job.number })) };
 }
 
 describe("a draft bill", () => {
   it("marks the job as doubtful when the docket and the worker disagree", async () => {
-    const paired = await createPairedOffice();
-    const otherJob = await addJob(paired.office);
+    const fixture = await createPairedOffice();
+    const otherJob = await addJob(fixture.office);
 
     const { bill } = await addDraftBill(
-      paired,
-      { jobNumber: paired.job.number },
+      fixture,
+      { jobNumber: fixture.job.number },
       { jobId: otherJob.id },
     );
 
-    expect(bill).toMatchObject({ jobId: paired.job.id, doubtfulFields: ["jobId"] });
+    expect(bill).toMatchObject({ jobId: fixture.job.id, doubtfulFields: ["jobId"] });
   });
 
   it("takes the name, terms and account code last approved for its ABN", async () => {
-    const paired = await createOfficeWithDraft();
+    const fixture = await createOfficeWithDraft();
     const supplier = { supplierName: "Bayside Trade", terms: "endOfNextMonth", accountCode: "315" };
-    await approveBill(paired.office, paired.bill, supplier);
+    await approveBill(fixture.office, fixture.bill, supplier);
 
-    const { bill } = await addDraftBill(paired, {
+    const { bill } = await addDraftBill(fixture, {
       supplierName: "8AYSIDE",
       doubtfulFields: ["supplierName"],
     });
@@ -37,12 +37,12 @@ describe("a draft bill", () => {
   });
 
   it("keeps only its unchanged doubtful fields when saved", async () => {
-    const paired = await createPairedOffice();
-    const { bill } = await addDraftBill(paired, {
+    const fixture = await createPairedOffice();
+    const { bill } = await addDraftBill(fixture, {
       doubtfulFields: ["invoiceNumber", "totalCents"],
     });
 
-    const response = await paired.office.requestConsole("PUT", `/api/bills/${bill.id}`, {
+    const response = await fixture.office.requestConsole("PUT", `/api/bills/${bill.id}`, {
       ...bill,
       invoiceNumber: "7",
     });
@@ -119,21 +119,21 @@ describe("the duplicate warning", () => {
       false,
     ],
   ])("for %s", async (_description, fields, expected) => {
-    const paired = await createOfficeWithDraft();
+    const fixture = await createOfficeWithDraft();
 
-    await addDraftBill(paired, fields);
+    await addDraftBill(fixture, fields);
 
-    const { bills } = (await paired.office.requestConsole("GET", "/api/bills")).json();
+    const { bills } = (await fixture.office.requestConsole("GET", "/api/bills")).json();
     expect(bills.map((bill) => bill.hasDuplicate)).toEqual([expected, expected]);
   });
 
   it("ignores a discarded bill", async () => {
-    const paired = await createOfficeWithDraft();
-    await addDraftBill(paired);
+    const fixture = await createOfficeWithDraft();
+    await addDraftBill(fixture);
 
-    await paired.office.requestConsole("POST", `/api/bills/${paired.bill.id}/discard`);
+    await fixture.office.requestConsole("POST", `/api/bills/${fixture.bill.id}/discard`);
 
-    expect((await paired.office.requestConsole("GET", "/api/bills")).json().bills).toMatchObject([
+    expect((await fixture.office.requestConsole("GET", "/api/bills")).json().bills).toMatchObject([
       { hasDuplicate: false },
     ]);
   });

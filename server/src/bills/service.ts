@@ -80,7 +80,7 @@ export function discardBill({ database, getCurrentTime }: OfficeContext, billId:
   updateBill(database, id, { status: "discarded", decidedAt: getCurrentTime() });
 }
 
-/** Makes a bill a draft again and takes its charge off the job. Throws a 409 once that is invoiced. */
+/** Reverts a bill to a draft and removes its line from the job. Throws a 409 once that is invoiced. */
 export function reopenBill(context: OfficeContext, billId: string): void {
   const { database } = context;
   const { materialLineId } = getBill(database, billId);

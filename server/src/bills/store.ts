@@ -1,9 +1,9 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 
 import { getPdfUrl, listPageUrls } from "../captures/files";
 import { getCapture, getCaptureReference } from "../captures/store";
 import { type Database, runInTransaction } from "../database/database";
-import { defineStatement } from "../database/statements";
+import { defineFind } from "../database/statements";
 import { requireRow } from "../http/errors";
 import { getJob } from "../jobs/store";
 import { publishState } from "../sync/recordVersions";
@@ -11,17 +11,9 @@ import { getWorker } from "../workers/service";
 import type { Bill } from "./schemas";
 import { type BillRow, bills } from "./tables";
 
-const getBillStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(bills)
-    .where(eq(bills.id, sql.placeholder("billId")))
-    .prepare(),
-);
+export const IS_UNEXPORTED = and(eq(bills.status, "approved"), isNull(bills.exportId));
 
-export function findBill(database: Database, billId: string): BillRow | undefined {
-  return getBillStatement(database).get({ billId });
-}
+export const findBill = defineFind(bills, [bills.id]);
 
 export function getBill(database: Database, billId: string): BillRow {
   return requireRow(findBill(database, billId), "bill");

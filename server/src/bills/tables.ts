@@ -45,7 +45,7 @@ export const bills = sqliteTable(
 
 export type BillRow = typeof bills.$inferSelect;
 
-/** What the owner last approved for an ABN. It fills in that supplier's later drafts. */
+/** The values last approved for an ABN, which are the defaults of that supplier's later drafts. */
 export const billSuppliers = sqliteTable("bill_suppliers", {
   abn: text().primaryKey(),
   supplierName: text().notNull(),

@@ -5,9 +5,9 @@ import { addDraftBill, approveBill } from "../../test/captures";
 import { createPairedOffice } from "../../test/testPhone";
 
 async function exportBill(changes = {}, captureOverrides = {}) {
-  const paired = await createPairedOffice();
-  const { office } = paired;
-  const { bill } = await addDraftBill(paired, {}, captureOverrides);
+  const fixture = await createPairedOffice();
+  const { office } = fixture;
+  const { bill } = await addDraftBill(fixture, {}, captureOverrides);
   await approveBill(office, bill, changes);
   const { id } = (await office.requestConsole("POST", "/api/bill-exports")).json();
   const { body } = await office.requestConsole("GET", `/api/bill-exports/${id}`);

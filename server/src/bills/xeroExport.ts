@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getDueDate, getTaxableCents } from "@utebook/domain/billRules";
-import { and, eq, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
@@ -9,7 +9,7 @@ import { formatExportAmount, formatExportDate } from "../exports/delimitedText";
 import { streamXeroFile, XERO_ACCOUNT_COLUMNS, XERO_CONTACT_COLUMNS } from "../exports/xero";
 import { RequestError } from "../http/errors";
 import { approvedFieldsSchema, type Bill } from "./schemas";
-import { getBill, getSignedCents, toBill } from "./store";
+import { getBill, getSignedCents, IS_UNEXPORTED, toBill } from "./store";
 import { bills } from "./tables";
 
 const COLUMNS = [
@@ -25,8 +25,6 @@ const COLUMNS = [
 ] as const;
 
 type XeroRow = Partial<Record<(typeof COLUMNS)[number], string>>;
-
-export const UNEXPORTED_CONDITION = and(eq(bills.status, "approved"), isNull(bills.exportId));
 
 /** Returns a bill's taxable line and its GST-free line, ex GST, omitting one that is zero. */
 function listXeroRows(bill: Bill): XeroRow[] {
@@ -70,7 +68,7 @@ export function createBillExport({ database, getCurrentTime }: OfficeContext): s
   const { changes } = database
     .update(bills)
     .set({ exportId, exportedAt: getCurrentTime() })
-    .where(UNEXPORTED_CONDITION)
+    .where(IS_UNEXPORTED)
     .run();
   if (changes === 0) {
     throw new RequestError(409, {

@@ -17,33 +17,35 @@ describe("a capture from a phone", () => {
   });
 
   it("keeps the job read from the docket when an earlier edit arrives", async () => {
-    const paired = await createPairedOffice();
-    const { item } = await addDraftBill(paired, { jobNumber: paired.job.number });
+    const fixture = await createPairedOffice();
+    const { item } = await addDraftBill(fixture, { jobNumber: fixture.job.number });
 
-    const [result] = await paired.phone.pushItems(createEditItem(item, { isPaidByWorker: true }));
+    const [result] = await fixture.phone.pushItems(createEditItem(item, { isPaidByWorker: true }));
 
     expect(result).toMatchObject({
       status: "accepted",
-      change: { record: { jobId: paired.job.id, isPaidByWorker: true } },
+      change: { record: { jobId: fixture.job.id, isPaidByWorker: true } },
     });
   });
 
   it("moves its draft bill to a job that the worker then chooses", async () => {
-    const paired = await createPairedOffice();
-    const { item } = await addDraftBill(paired);
+    const fixture = await createPairedOffice();
+    const { item } = await addDraftBill(fixture);
 
-    await paired.phone.pushItems(createEditItem(item, { jobId: paired.job.id, jobChangeCount: 1 }));
+    await fixture.phone.pushItems(
+      createEditItem(item, { jobId: fixture.job.id, jobChangeCount: 1 }),
+    );
 
-    const { bills } = (await paired.office.requestConsole("GET", "/api/bills")).json();
-    expect(bills).toMatchObject([{ jobId: paired.job.id }]);
+    const { bills } = (await fixture.office.requestConsole("GET", "/api/bills")).json();
+    expect(bills).toMatchObject([{ jobId: fixture.job.id }]);
   });
 
   it("is locked once its bill is approved", async () => {
-    const paired = await createPairedOffice();
-    const { item, bill } = await addDraftBill(paired);
-    await approveBill(paired.office, bill);
+    const fixture = await createPairedOffice();
+    const { item, bill } = await addDraftBill(fixture);
+    await approveBill(fixture.office, bill);
 
-    const [result] = await paired.phone.pushItems(createDeleteItem(item));
+    const [result] = await fixture.phone.pushItems(createDeleteItem(item));
 
     expect(result.status).toBe("locked");
   });
@@ -71,7 +73,7 @@ describe("a capture from a phone", () => {
     expect((await office.requestConsole("GET", "/api/bills")).json().totalCount).toBe(0);
   });
 
-  it("follows its job into a merge", async () => {
+  it("moves to the target job when its job is merged", async () => {
     const { office, phone, job } = await createPairedOffice();
     const jobId = randomUUID();
     await phone.pushItems(createCaptureItem({ jobId }));

@@ -57,12 +57,12 @@ export function startExtractionQueue(context: OfficeContext): StopBackgroundWork
   }
 
   async function drainQueue(): Promise<void> {
-    for (
-      let next = findNextCapture(database);
-      next && !signal.aborted;
-      next = findNextCapture(database)
-    ) {
-      await processCapture(next);
+    while (!signal.aborted) {
+      const capture = findNextCapture(database);
+      if (!capture) {
+        return;
+      }
+      await processCapture(capture);
     }
   }
 

@@ -17,7 +17,7 @@ export function getUploadFileName({ id, mime }: CaptureRow, fileIndex: number): 
   return mime === "application/pdf" ? `capture-${id}.pdf` : getPageFileName(id, fileIndex);
 }
 
-/** Returns where the console loads each page. */
+/** Returns the console URL of each page. */
 export function listPageUrls({ id, pageCount }: CaptureRow): string[] {
   return Array.from(
     { length: pageCount },
@@ -30,10 +30,8 @@ export function getPdfUrl({ id, mime }: CaptureRow): string | null {
 }
 
 export async function deleteCaptureFiles(config: Config, capture: CaptureRow): Promise<void> {
-  for (const fileName of [
-    getUploadFileName(capture, 0),
-    ...listPageFileNames(capture.id, capture.pageCount),
-  ]) {
+  const pageFileNames = listPageFileNames(capture.id, capture.pageCount);
+  for (const fileName of [getUploadFileName(capture, 0), ...pageFileNames]) {
     await rm(getStoredFilePath(config, fileName), { force: true });
   }
 }

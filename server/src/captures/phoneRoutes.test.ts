@@ -6,10 +6,10 @@ import { createPairedOffice, pairPhone } from "../../test/testPhone";
 import { createJpeg } from "../../test/uploads";
 
 async function createOfficeWithCapture(overrides?) {
-  const paired = await createPairedOffice();
+  const fixture = await createPairedOffice();
   const item = createCaptureItem(overrides);
-  await paired.phone.pushItems(item);
-  return { ...paired, item };
+  await fixture.phone.pushItems(item);
+  return { ...fixture, item };
 }
 
 describe("POST /captures", { timeout: 120_000 }, () => {

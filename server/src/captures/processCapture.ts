@@ -1,9 +1,10 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { createDraftBill, listOpenJobs } from "../bills/createDraftBill";
+import { createDraftBill } from "../bills/createDraftBill";
 import type { OfficeContext } from "../context";
 import { getStoredFilePath, storeFile } from "../files/storedFiles";
+import { listOpenJobs } from "../jobs/store";
 import { TaskError } from "../processes/taskProcess";
 import { getSettings } from "../settings/service";
 import type { ExtractionResult, ExtractionTask } from "./extractionTask";

@@ -1,8 +1,8 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { defineStatement } from "../database/statements";
+import { defineFind } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState, type RecordReference } from "../sync/recordVersions";
@@ -11,17 +11,7 @@ import { type CaptureRow, captures } from "./tables";
 
 export const CAPTURE_ENTITY_KEY: EntityKey = { name: "capture", isShared: false };
 
-const getCaptureStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(captures)
-    .where(eq(captures.id, sql.placeholder("captureId")))
-    .prepare(),
-);
-
-export function findCapture(database: Database, captureId: string): CaptureRow | undefined {
-  return getCaptureStatement(database).get({ captureId });
-}
+export const findCapture = defineFind(captures, [captures.id]);
 
 export function getCapture(database: Database, captureId: string): CaptureRow {
   return requireRow(findCapture(database, captureId), "capture");
@@ -74,11 +64,8 @@ export function moveJobCaptures(
   sourceJobId: string,
   targetJobId: string,
 ): void {
-  for (const { id } of database
-    .select()
-    .from(captures)
-    .where(eq(captures.jobId, sourceJobId))
-    .all()) {
+  const jobCaptures = database.select().from(captures).where(eq(captures.jobId, sourceJobId)).all();
+  for (const { id } of jobCaptures) {
     updateCapture(database, id, { jobId: targetJobId });
   }
 }

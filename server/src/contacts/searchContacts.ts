@@ -31,7 +31,7 @@ function toContact(database: Database, row: ContactRow): Contact {
 /** Returns one page of the matching contacts in alphabetical order. */
 export function searchContacts(database: Database, search: SearchQuery): ContactSearchResult {
   const condition = matchWords(SEARCHABLE_VALUES, search.text);
-  const { offset, ...page } = getPageInfo(
+  const { offset, ...pageInfo } = getPageInfo(
     countRows(database, contacts, condition),
     search.page,
     PAGE_SIZE,
@@ -48,5 +48,5 @@ export function searchContacts(database: Database, search: SearchQuery): Contact
     .limit(PAGE_SIZE)
     .offset(offset)
     .all();
-  return { ...page, contacts: rows.map((row) => toContact(database, row)) };
+  return { ...pageInfo, contacts: rows.map((row) => toContact(database, row)) };
 }

@@ -1,11 +1,11 @@
 import type { ContactFields } from "@utebook/domain/contactRules";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { deleteCapture, findCapture, getCaptureReference } from "../captures/store";
 import type { CaptureRow } from "../captures/tables";
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishEdit } from "../sync/recordVersions";
@@ -16,17 +16,7 @@ export const CONTACT_ENTITY_KEY: EntityKey = { name: "cardContact", isShared: fa
 
 const upsertContact = defineUpsert(contacts, [contacts.id]);
 
-const getContactStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(contacts)
-    .where(eq(contacts.id, sql.placeholder("contactId")))
-    .prepare(),
-);
-
-export function findContact(database: Database, contactId: string): ContactRow | undefined {
-  return getContactStatement(database).get({ contactId });
-}
+export const findContact = defineFind(contacts, [contacts.id]);
 
 /** Returns the capture of the contact's card, which must be from the worker who added it. */
 export function findContactCard(database: Database, contact: ContactRow): CaptureRow | undefined {

@@ -11,7 +11,7 @@ import { RequestError } from "../http/errors";
 
 export interface ReceivedFile {
   temporaryPath: string;
-  /** As the client sent it. It says nothing reliable about the content. */
+  /** Untrusted: it need not match the content's type. */
   fileName: string;
   byteCount: number;
 }

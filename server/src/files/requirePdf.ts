@@ -8,7 +8,7 @@ import type { ReceivedFile } from "./receiveUpload";
 
 const HEADER_BYTES = 1_024;
 
-/** Refuses a file unless its content starts as a PDF's does. Nothing is parsed. */
+/** Refuses a file unless its content has a PDF header. Nothing is parsed. */
 export async function requirePdf({ temporaryPath, byteCount }: ReceivedFile): Promise<void> {
   const header = await text(createReadStream(temporaryPath, { end: HEADER_BYTES - 1 }));
   const message = findPdfError({ byteCount, header });

@@ -5,11 +5,14 @@ import { eq, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
+import { defineFind } from "../database/statements";
 import { requireRow } from "../http/errors";
 import { getInvoiceableJob } from "../jobs/service";
 import { requireUninvoiced } from "../materials/service";
 import type { ExtraLineFields } from "./billingSchemas";
 import { type ExtraLineRow, extraLines } from "./tables";
+
+const findExtraLine = defineFind(extraLines, [extraLines.id]);
 
 function toColumns(
   fields: ExtraLineFields,
@@ -22,10 +25,7 @@ function toColumns(
 }
 
 function getExtraLine(database: Database, lineId: string): ExtraLineRow {
-  return requireRow(
-    database.select().from(extraLines).where(eq(extraLines.id, lineId)).get(),
-    "line",
-  );
+  return requireRow(findExtraLine(database, lineId), "line");
 }
 
 export function listExtraLines(database: Database, jobId: string): ExtraLineRow[] {

@@ -1,10 +1,9 @@
-import { groupBy, indexById } from "@utebook/domain/collections";
+import { groupBy } from "@utebook/domain/collections";
 import { getShiftCentihours } from "@utebook/domain/hours";
 import type { InvoiceLine } from "@utebook/domain/invoice";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
-import { requireRow } from "../http/errors";
 import { getJob, toJob } from "../jobs/store";
 import type { JobRow } from "../jobs/tables";
 import { listJobMaterialLines, toMaterialLine } from "../materials/store";
@@ -14,7 +13,7 @@ import type { Settings } from "../settings/schemas";
 import { getSettings } from "../settings/service";
 import { getShiftFlags } from "../timesheets/shiftFlags";
 import { listJobShifts } from "../timesheets/shiftStore";
-import { listWorkers } from "../workers/service";
+import { getWorker, listWorkers } from "../workers/service";
 import type { BillingItem, JobBilling } from "./billingSchemas";
 import { listExtraLines } from "./extraLines";
 import { createExtraLine, createLabourLine, createMarkedUpLine } from "./lines";
@@ -56,14 +55,13 @@ function createItem(
 }
 
 function listLabourItems(scope: BillingScope, now: string): JobBilling["labour"] {
-  const workers = indexById(listWorkers(scope.database));
   const rows = listJobShifts(scope.database, scope.job.id);
   const rowsByWorkerId = groupBy(rows, (row) => row.workerId);
   return rows.map((row) => {
     const nearbyShifts = rowsByWorkerId.get(row.workerId) ?? [];
     const shift = {
       ...row,
-      workerName: requireRow(workers.get(row.workerId), "worker").displayName,
+      workerName: getWorker(scope.database, row.workerId).displayName,
       centihours: row.endAt === null ? 0 : getShiftCentihours(row, now),
       flags: getShiftFlags({
         shift: row,

@@ -5,7 +5,7 @@ import { and, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
-import { countJobs } from "../jobs/store";
+import { countRows } from "../database/search";
 import { type JobRow, jobs } from "../jobs/tables";
 import { materialLines } from "../materials/tables";
 import { shifts } from "../timesheets/tables";
@@ -15,20 +15,28 @@ import { extraLines, waivers } from "./tables";
 
 const PAGE_SIZE = 10;
 
-function selectUninvoicedJobIds(
-  table: typeof shifts | typeof materialLines | typeof extraLines,
-): SQL {
-  return sql`select ${table.jobId} from ${table} where ${table.invoiceId} is null
+type SourceTable = typeof shifts | typeof materialLines | typeof extraLines;
+
+function selectUninvoicedJobIds(table: SourceTable): SQL {
+  return sql`select ${table.jobId} from ${table} where ${table.invoiceId} is null`;
+}
+
+function selectChargeableRows(table: SourceTable): SQL {
+  return sql`${selectUninvoicedJobIds(table)} and ${table.jobId} = ${jobs.id}
     and ${table.id} not in (select ${waivers.sourceId} from ${waivers})`;
 }
 
+// Shifts on Travel and Workshop are never invoiced, so there can be years of them. The union reads
+// only indexes, and the rows are then read only for billable jobs.
 const IS_READY = and(
-  eq(jobs.isBillable, true),
-  eq(jobs.isProvisional, false),
-  sql`${jobs.id} in (
-    ${selectUninvoicedJobIds(shifts)} and ${shifts.endAt} is not null
+  sql`${jobs.id} in (${selectUninvoicedJobIds(shifts)}
     union ${selectUninvoicedJobIds(materialLines)}
     union ${selectUninvoicedJobIds(extraLines)})`,
+  eq(jobs.isBillable, true),
+  eq(jobs.isProvisional, false),
+  sql`(exists (${selectChargeableRows(shifts)} and ${shifts.endAt} is not null)
+    or exists (${selectChargeableRows(materialLines)})
+    or exists (${selectChargeableRows(extraLines)}))`,
 );
 
 function toReadyJob(context: OfficeContext, job: JobRow): ReadyJob {
@@ -47,7 +55,7 @@ function toReadyJob(context: OfficeContext, job: JobRow): ReadyJob {
 export function listReadyJobs(context: OfficeContext, requestedPage: number): ReadyJobPage {
   const { database } = context;
   const { offset, ...pageInfo } = getPageInfo(
-    countJobs(database, IS_READY),
+    countRows(database, jobs, IS_READY),
     requestedPage,
     PAGE_SIZE,
   );
@@ -63,5 +71,5 @@ export function listReadyJobs(context: OfficeContext, requestedPage: number): Re
 }
 
 export function countClosedReadyJobs(database: Database): number {
-  return countJobs(database, and(IS_READY, isNotNull(jobs.closedAt)));
+  return countRows(database, jobs, and(IS_READY, isNotNull(jobs.closedAt)));
 }

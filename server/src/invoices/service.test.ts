@@ -63,7 +63,7 @@ describe("a new invoice", () => {
     expect(await phone.pullRecords("shift")).toMatchObject([{ locked: true }]);
   });
 
-  it("leaves out work that arrived after the owner looked", async () => {
+  it("omits work that arrived after the owner's review", async () => {
     const { office, job, phone } = await createWorkedJob();
     const lines = await listBillingLines(office, job.id);
     await phone.pushItems(
@@ -121,7 +121,7 @@ describe("an invoice is refused", () => {
     ],
     ["the rate changed", ({ office }) => updateSettings(office, { chargeOutRateCents: 12_000 })],
     ["the work was invoiced", ({ office, job }) => requestInvoice(office, job.id)],
-  ])("when %s after the owner looked", async (_name, applyChange) => {
+  ])("when %s after the owner's review", async (_name, applyChange) => {
     const workedJob = await createWorkedJob();
     const lines = await listBillingLines(workedJob.office, workedJob.job.id);
     await applyChange(workedJob);

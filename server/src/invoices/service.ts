@@ -27,7 +27,7 @@ function requireInvoiceSettings(settings: Settings): void {
   }
 }
 
-/** Returns the ready lines that the owner chose. Throws unless each is exactly as they saw it. */
+/** Returns the ready lines that the owner chose. Throws unless each equals its reviewed copy. */
 function selectReviewedLines(
   readyLines: InvoiceLine[],
   reviewedLines: InvoiceLine[],

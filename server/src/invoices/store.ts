@@ -3,6 +3,7 @@ import { and, between, desc, eq, inArray, isNull, type SQL } from "drizzle-orm";
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
 import { countRows, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
+import { defineFind } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { InvoicePeriod, InvoiceSearchResult } from "./schemas";
 import { type InvoiceRow, invoices } from "./tables";
@@ -14,15 +15,14 @@ const SEARCHABLE_COLUMNS = [
   invoices.reference,
 ];
 
-function buildExportCondition({ fromDate, toDate }: InvoicePeriod): SQL | undefined {
+const findInvoice = defineFind(invoices, [invoices.id]);
+
+function matchExportableInvoices({ fromDate, toDate }: InvoicePeriod): SQL | undefined {
   return and(isNull(invoices.voidedAt), between(invoices.issueDate, fromDate, toDate));
 }
 
 export function getInvoice(database: Database, invoiceId: string): InvoiceRow {
-  return requireRow(
-    database.select().from(invoices).where(eq(invoices.id, invoiceId)).get(),
-    "invoice",
-  );
+  return requireRow(findInvoice(database, invoiceId), "invoice");
 }
 
 /** Returns a job's invoices, void ones included, newest first. */
@@ -61,7 +61,7 @@ export function searchInvoices(database: Database, search: SearchQuery): Invoice
 }
 
 export function countExportableInvoices(database: Database, period: InvoicePeriod): number {
-  return countRows(database, invoices, buildExportCondition(period));
+  return countRows(database, invoices, matchExportableInvoices(period));
 }
 
 /** Returns the invoices issued in `period`, both dates inclusive, that are not void. */
@@ -72,7 +72,7 @@ export function listExportableInvoices(
   return database
     .select({ id: invoices.id, number: invoices.number })
     .from(invoices)
-    .where(buildExportCondition(period))
+    .where(matchExportableInvoices(period))
     .orderBy(invoices.number)
     .all();
 }

@@ -1,19 +1,13 @@
-import { eq, inArray, sql } from "drizzle-orm";
+import { inArray } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineStatement } from "../database/statements";
+import { defineFind } from "../database/statements";
 import { waivers } from "./tables";
 
-const getWaiverStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(waivers)
-    .where(eq(waivers.sourceId, sql.placeholder("sourceId")))
-    .prepare(),
-);
+const findWaiver = defineFind(waivers, [waivers.sourceId]);
 
 export function isWaived(database: Database, sourceId: string): boolean {
-  return getWaiverStatement(database).get({ sourceId }) !== undefined;
+  return findWaiver(database, sourceId) !== undefined;
 }
 
 export function addWaivers(database: Database, sourceIds: string[]): void {

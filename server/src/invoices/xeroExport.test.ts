@@ -72,7 +72,7 @@ it("writes a discount as a negative number", async () => {
   ]);
 });
 
-it("leaves out void invoices and those of other dates", async () => {
+it("omits void invoices and those of other dates", async () => {
   const { office, job } = await createInvoicingOffice();
   await addExtraLine(office, job.id);
   await voidInvoice(office, (await requestInvoice(office, job.id)).json().id);

@@ -1,7 +1,8 @@
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import { z } from "zod";
 
-import { pageInfoSchema, pageNumberSchema } from "../database/pagination";
+import { pageInfoSchema } from "../database/pagination";
+import { searchQuerySchema } from "../database/search";
 import { createTextSchema } from "../http/schemas";
 
 const DISTANCE_MESSAGE = "Enter a distance from 0 to 5,000 km.";
@@ -44,13 +45,9 @@ export const jobSchema = z
 
 export type Job = z.infer<typeof jobSchema>;
 
-export const jobSearchSchema = z.object({
-  text: createTextSchema(MAX_DESCRIPTION_LENGTH)
-    .default("")
-    .describe("Every word must occur in the number, customer, site or description."),
+export const jobSearchSchema = searchQuerySchema.extend({
   status: jobStatusSchema.optional(),
   isProvisional: z.stringbool().optional(),
-  page: pageNumberSchema,
 });
 
 export type JobSearch = z.infer<typeof jobSearchSchema>;

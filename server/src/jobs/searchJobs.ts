@@ -2,9 +2,9 @@ import { and, desc, eq, isNotNull, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
-import { matchWords, PAGE_SIZE } from "../database/search";
+import { countRows, matchWords, PAGE_SIZE } from "../database/search";
 import type { JobSearch, JobSearchResult } from "./schemas";
-import { countJobs, toJob } from "./store";
+import { toJob } from "./store";
 import { jobs } from "./tables";
 
 const STATUS_CONDITIONS = { open: isNull(jobs.closedAt), closed: isNotNull(jobs.closedAt) };
@@ -16,7 +16,7 @@ const SEARCHABLE_COLUMNS = [
   jobs.description,
 ];
 
-function buildCondition({ text, status, isProvisional }: JobSearch): SQL | undefined {
+function matchJobs({ text, status, isProvisional }: JobSearch): SQL | undefined {
   return and(
     isNull(jobs.mergedIntoJobId),
     status && STATUS_CONDITIONS[status],
@@ -27,9 +27,9 @@ function buildCondition({ text, status, isProvisional }: JobSearch): SQL | undef
 
 /** Returns one page of the matching jobs: provisional jobs first, then newest first. */
 export function searchJobs(database: Database, search: JobSearch): JobSearchResult {
-  const condition = buildCondition(search);
+  const condition = matchJobs(search);
   const { offset, ...pageInfo } = getPageInfo(
-    countJobs(database, condition),
+    countRows(database, jobs, condition),
     search.page,
     PAGE_SIZE,
   );

@@ -9,11 +9,11 @@ import { createPairedOffice } from "../../test/testPhone";
 const createJobItem = () => createItem("job", { customerName: "Mrs Patel", siteSuburb: "Altona" });
 
 async function createOfficeWithCallOut() {
-  const paired = await createPairedOffice();
+  const fixture = await createPairedOffice();
   const jobItem = createJobItem();
   const shiftItem = createShiftItem({ jobId: jobItem.entityId, endAt: null });
-  await paired.phone.pushItems(jobItem, shiftItem);
-  return { ...paired, jobUrl: `/api/jobs/${jobItem.entityId}`, shiftItem };
+  await fixture.phone.pushItems(jobItem, shiftItem);
+  return { ...fixture, jobUrl: `/api/jobs/${jobItem.entityId}`, shiftItem };
 }
 
 describe("jobs", () => {
@@ -60,7 +60,7 @@ describe("a provisional job", () => {
     expect(response.json()).toMatchObject({ number: "J-1002", isProvisional: false });
   });
 
-  it("gives its shifts to the job that it is merged into", async () => {
+  it("moves its shifts to the job that it is merged into", async () => {
     const { office, phone, job, jobUrl } = await createOfficeWithCallOut();
 
     await office.requestConsole("POST", `${jobUrl}/merge`, { targetJobId: job.id });

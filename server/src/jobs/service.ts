@@ -1,44 +1,19 @@
 import { randomUUID } from "node:crypto";
 
 import { DEFAULT_JOBS } from "@utebook/domain/defaultJobs";
-import { and, like, ne, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { createFieldError, RequestError } from "../http/errors";
 import { listJobShifts } from "../timesheets/shiftStore";
-import { type Job, type JobFields, jobFieldsSchema } from "./schemas";
+import { resolveJobNumber } from "./jobNumbers";
+import type { Job, JobFields } from "./schemas";
 import { createJobRow, findJob, getJob, saveJob } from "./store";
-import { type JobRow, jobs } from "./tables";
-
-const JOB_NUMBER_PREFIX = "J-";
-const FIRST_JOB_NUMBER = 1001;
-
-function getNextJobNumber(database: Database): string {
-  const numericPart = sql`cast(substr(${jobs.number}, ${JOB_NUMBER_PREFIX.length + 1}) as integer)`;
-  const row = database
-    .select({ nextNumber: sql<number | null>`max(${numericPart}) + 1` })
-    .from(jobs)
-    .where(like(jobs.number, `${JOB_NUMBER_PREFIX}%`))
-    .get();
-  const number = `${JOB_NUMBER_PREFIX}${row?.nextNumber ?? FIRST_JOB_NUMBER}`;
-  if (!jobFieldsSchema.shape.number.safeParse(number).success) {
-    throw createFieldError("number", "Enter a job number. The next one would be too long.");
-  }
-  return number;
-}
+import type { JobRow } from "./tables";
 
 /** Saves `job` as a confirmed job with a unique number. An empty number takes the next one. */
 function saveConfirmedJob(database: Database, job: JobRow): JobRow {
-  const number = job.number === "" ? getNextJobNumber(database) : job.number;
-  const duplicate = database
-    .select()
-    .from(jobs)
-    .where(and(sql`${jobs.number} = ${number} collate nocase`, ne(jobs.id, job.id)))
-    .get();
-  if (duplicate) {
-    throw createFieldError("number", `${duplicate.customerName} already has this number.`);
-  }
+  const number = resolveJobNumber(database, job);
   return saveJob(database, { ...job, number, isProvisional: false });
 }
 

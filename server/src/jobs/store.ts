@@ -1,8 +1,7 @@
-import { desc, isNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNull } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { countRows } from "../database/search";
 import { defineFind, defineUpsert } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
@@ -55,8 +54,13 @@ export function listJobs(database: Database): JobRow[] {
     .all();
 }
 
-export function countJobs(database: Database, condition: SQL | undefined): number {
-  return countRows(database, jobs, condition);
+/** Returns the open, confirmed, billable jobs. */
+export function listOpenJobs(database: Database): JobRow[] {
+  return database
+    .select()
+    .from(jobs)
+    .where(and(isNull(jobs.closedAt), eq(jobs.isProvisional, false), eq(jobs.isBillable, true)))
+    .all();
 }
 
 export function saveJob(database: Database, job: JobRow): JobRow {

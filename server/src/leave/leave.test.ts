@@ -131,7 +131,7 @@ describe("a decision", () => {
 });
 
 describe("a withdrawal that races a decision", () => {
-  it("wins when it arrives first", async () => {
+  it("takes effect when it arrives first", async () => {
     const { phone, item, decideRequest, pullBalances } = await createOfficeWithRequest();
     await phone.pushItems(createEditItem(item, { status: "withdrawn" }));
 

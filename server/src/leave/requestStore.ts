@@ -1,33 +1,19 @@
-import { count, desc, eq, ne, sql } from "drizzle-orm";
+import { desc, eq, ne } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
 import { getPageInfo, type PageInfo } from "../database/pagination";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { countRows, PAGE_SIZE } from "../database/search";
+import { defineFind, defineUpsert } from "../database/statements";
 import { appendHistoryEntry, type ChangeSource } from "../history/service";
 import type { EntityKey } from "../sync/entityDefinition";
 import { type LeaveRequestRow, leaveRequests } from "./tables";
 
 export const LEAVE_REQUEST_ENTITY_KEY: EntityKey = { name: "leaveRequest", isShared: false };
 
-const PAGE_SIZE = 25;
-
 const upsertRequest = defineUpsert(leaveRequests, [leaveRequests.id]);
 
-const getRequestStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(leaveRequests)
-    .where(eq(leaveRequests.id, sql.placeholder("requestId")))
-    .prepare(),
-);
-
-export function findLeaveRequest(
-  database: Database,
-  requestId: string,
-): LeaveRequestRow | undefined {
-  return getRequestStatement(database).get({ requestId });
-}
+export const findLeaveRequest = defineFind(leaveRequests, [leaveRequests.id]);
 
 export function saveLeaveRequest(
   context: OfficeContext,
@@ -60,8 +46,8 @@ export function listClosedRequests(
   page: number,
 ): PageInfo & { requests: LeaveRequestRow[] } {
   const isClosed = ne(leaveRequests.status, "sent");
-  const total = database.select({ rowCount: count() }).from(leaveRequests).where(isClosed).get();
-  const { offset, ...pageInfo } = getPageInfo(total?.rowCount ?? 0, page, PAGE_SIZE);
+  const totalCount = countRows(database, leaveRequests, isClosed);
+  const { offset, ...pageInfo } = getPageInfo(totalCount, page, PAGE_SIZE);
   const requests = database
     .select()
     .from(leaveRequests)

@@ -1,8 +1,8 @@
 import { fromThousandths } from "@utebook/domain/quantity";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState, type RecordReference } from "../sync/recordVersions";
 import { getWorker } from "../workers/service";
@@ -14,13 +14,7 @@ export const MATERIAL_LINE_ENTITY_KEY: EntityKey = { name: "materialLine", isSha
 /** Adds or replaces a line. The caller publishes the change. */
 export const upsertMaterialLine = defineUpsert(materialLines, [materialLines.id]);
 
-const getLineStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(materialLines)
-    .where(eq(materialLines.id, sql.placeholder("lineId")))
-    .prepare(),
-);
+export const findMaterialLine = defineFind(materialLines, [materialLines.id]);
 
 export function toMaterialLine(database: Database, row: MaterialLineRow): MaterialLine {
   return {
@@ -40,10 +34,6 @@ export function getMaterialLineReference(line: MaterialLineRow): RecordReference
     entityId: line.id,
     ownerWorkerId: line.addedByWorkerId,
   };
-}
-
-export function findMaterialLine(database: Database, lineId: string): MaterialLineRow | undefined {
-  return getLineStatement(database).get({ lineId });
 }
 
 /** Returns a job's lines in the order in which they were added. */

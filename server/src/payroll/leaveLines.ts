@@ -19,8 +19,9 @@ function listLeaveDays({ fromDate, toDate, centihours, requestedAt }: LeaveReque
 
 function listPayableLines(database: Database, request: LeaveRequestRow): PayrollLine[] {
   const workerName = getWorker(database, request.workerId).displayName;
-  return listLeaveDays(request).map((day) => ({
-    ...day,
+  return listLeaveDays(request).map(({ date, centihours }) => ({
+date,
+centihours,
     sourceType: "leaveRequest",
     sourceId: request.id,
     workerId: request.workerId,

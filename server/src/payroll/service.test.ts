@@ -36,7 +36,7 @@ async function createOfficeWithExportedShift() {
 }
 
 describe("exporting shifts", () => {
-  it("leaves out unapproved hours", async () => {
+  it("omits unapproved hours", async () => {
     const { office } = await createOfficeWithShift();
 
     expect(await exportRows(office)).toEqual([]);
@@ -63,7 +63,7 @@ describe("exporting shifts", () => {
     expect(await exportRows(office, "2027-01-31")).toEqual([]);
   });
 
-  it("keeps an approved shift after the last date for the next export", async () => {
+  it("defers an approved shift after the last date to the next export", async () => {
     const { office, addShift } = await createOfficeWithShift();
     await addShift({ workDate: "2027-01-12" });
     await approveWeek(office);
@@ -72,7 +72,7 @@ describe("exporting shifts", () => {
     expect(await exportRows(office)).toEqual([["12/01/2027", "Base Hourly", "8.00"]]);
   });
 
-  it("keeps a shift with overtime after the last date for the next export", async () => {
+  it("defers a shift with overtime after the last date to the next export", async () => {
     const { office, addShift, markOvertime } = await createOfficeWithShift();
     await markOvertime(200);
     await addShift({ workDate: "2027-01-08" });
@@ -118,7 +118,7 @@ describe("exporting shifts", () => {
     });
   });
 
-  it("previews each worker's totals and the shifts left out", async () => {
+  it("previews each worker's totals and the number of unapproved shifts", async () => {
     const { office, markOvertime, addShift } = await createOfficeWithShift();
     await markOvertime(150);
     await approveWeek(office);
@@ -242,7 +242,7 @@ describe("exporting leave", () => {
     ]);
   });
 
-  it("leaves out an undecided request", async () => {
+  it("omits an undecided request", async () => {
     expect(await exportRows(await createOfficeWithLeave({ status: "sent" }))).toEqual([]);
   });
 

@@ -16,7 +16,7 @@ async function createOfficeWithCode() {
 }
 
 describe("POST /pairing", () => {
-  it("makes the secret in the code useless afterwards", async () => {
+  it("invalidates the secret in the code", async () => {
     const { office, code } = await createOfficeWithCode();
     await redeemCode(office, code);
 
@@ -98,7 +98,7 @@ describe("a paired phone", () => {
     expect((await phone.request("GET", "/sync/pull")).statusCode).toBe(401);
   });
 
-  it("leaves the list when it unpairs itself", async () => {
+  it("is removed from the list when it unpairs itself", async () => {
     const { office, phone } = await createPairedOffice();
 
     await phone.request("DELETE", "/pairing");

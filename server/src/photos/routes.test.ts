@@ -6,10 +6,10 @@ import { createPairedOffice, pairPhone } from "../../test/testPhone";
 import { createJpeg, createMultipartBody } from "../../test/uploads";
 
 async function createOfficeWithPhotoRecord() {
-  const paired = await createPairedOffice();
+  const fixture = await createPairedOffice();
   const item = createItem("photo", { takenAt: "2027-01-11T01:00:00.000Z" });
-  await paired.phone.pushItems(item);
-  return { ...paired, photoPath: `/photos/${item.entityId}` };
+  await fixture.phone.pushItems(item);
+  return { ...fixture, photoPath: `/photos/${item.entityId}` };
 }
 
 describe("PUT /photos/:id", () => {

@@ -2,16 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { getAccountLastDigits } from "@utebook/domain/bankAccount";
 import { NEW_BSB_MESSAGE } from "@utebook/domain/personalDetailRules";
-import { eq } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
-import type { Database } from "../database/database";
-import { defineUpsert } from "../database/statements";
-import { OFFICE_SOURCE } from "../history/service";
-import { createFieldError, requireRow } from "../http/errors";
+import { defineFind, defineUpsert } from "../database/statements";
+import { createFieldError } from "../http/errors";
 import { RejectionError } from "../sync/entityDefinition";
-import { appendDetailHistory, type DetailGroup, saveDetails } from "./detailGroup";
-import { decryptText, encryptText } from "./encryption";
+import { type DetailGroup, saveDetails } from "./detailGroup";
+import { encryptText } from "./encryption";
 import {
   type BankAccount,
   type BankAccountPayload,
@@ -22,9 +19,7 @@ import { type BankAccountRow, bankAccounts } from "./tables";
 
 const upsertBankAccount = defineUpsert(bankAccounts, [bankAccounts.id]);
 
-export function findBankAccount(database: Database, workerId: string): BankAccountRow | undefined {
-  return database.select().from(bankAccounts).where(eq(bankAccounts.id, workerId)).get();
-}
+export const findBankAccount = defineFind(bankAccounts, [bankAccounts.id]);
 
 /** A masked payload keeps the stored number, and is refused unless it refers to that number. */
 function resolveNumber(
@@ -38,12 +33,12 @@ function resolveNumber(
       lastDigits: getAccountLastDigits(accountNumber),
     };
   }
-  const stored = findBankAccount(context.database, workerId);
-  if (stored?.numberId !== numberId || stored.bsb !== bsb) {
+  const storedAccount = findBankAccount(context.database, workerId);
+  if (storedAccount?.numberId !== numberId || storedAccount.bsb !== bsb) {
     const message = "The office doesn’t have this account number. Enter it again.";
     throw new RejectionError("numberRequired", message);
   }
-  return { encryptedNumber: stored.encryptedNumber, lastDigits: stored.lastDigits };
+  return { encryptedNumber: storedAccount.encryptedNumber, lastDigits: storedAccount.lastDigits };
 }
 
 export const bankAccountGroup: DetailGroup<BankAccount, BankAccountPayload> = {
@@ -70,23 +65,11 @@ export function saveOfficeBankAccount(
   workerId: string,
   fields: Omit<BankAccountPayload, "numberId">,
 ): void {
-  const stored = findBankAccount(context.database, workerId);
-  const storedNumberId = stored?.bsb === fields.bsb ? stored.numberId : undefined;
+  const storedAccount = findBankAccount(context.database, workerId);
+  const storedNumberId = storedAccount?.bsb === fields.bsb ? storedAccount.numberId : undefined;
   const numberId = fields.accountNumber === undefined ? storedNumberId : randomUUID();
   if (numberId === undefined) {
     throw createFieldError("accountNumber", NEW_BSB_MESSAGE);
   }
   saveDetails(context, bankAccountGroup, { workerId, payload: { ...fields, numberId } });
-}
-
-/** Returns the whole account number, and records in the worker's history that it was shown. */
-export function revealAccountNumber(context: OfficeContext, workerId: string): string {
-  const row = requireRow(findBankAccount(context.database, workerId), "bank account");
-  const accountNumber = decryptText(context.encryptionKey, workerId, row.encryptedNumber);
-  appendDetailHistory(context, bankAccountGroup, {
-    workerId,
-    action: "revealed",
-    source: OFFICE_SOURCE,
-  });
-  return accountNumber;
 }

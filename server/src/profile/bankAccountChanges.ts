@@ -18,7 +18,7 @@ export function listBankAccountChanges(database: Database): BankAccountChange[] 
     .flatMap(({ id, workerId }) => (id === null ? [] : { id, workerId }));
 }
 
-/** Clears the flag only while `changeId` is the latest change, so a newer one cannot pass unseen. */
+/** Clears the flag only while `changeId` is the latest change, so a newer one stays flagged. */
 export function acknowledgeBankAccountChange(context: OfficeContext, changeId: string): void {
   runInTransaction(context.database, () => {
     const [account] = context.database

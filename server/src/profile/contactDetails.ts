@@ -1,19 +1,17 @@
-import type { ContactFields } from "@utebook/domain/personalDetails";
-import { eq } from "drizzle-orm";
+import type { ContactDetailFields } from "@utebook/domain/personalDetails";
 
-import { defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import type { DetailGroup } from "./detailGroup";
-import { type ContactDetails, contactDetailsSchema, contactFieldsSchema } from "./schemas";
+import { type ContactDetails, contactDetailsSchema, contactDetailFieldsSchema } from "./schemas";
 import { contactDetails } from "./tables";
 
 const upsertContactDetails = defineUpsert(contactDetails, [contactDetails.id]);
 
-export const contactDetailsGroup: DetailGroup<ContactDetails, ContactFields> = {
+export const contactDetailsGroup: DetailGroup<ContactDetails, ContactDetailFields> = {
   name: "contactDetails",
   recordSchema: contactDetailsSchema,
-  payloadSchema: contactFieldsSchema,
-  findRow: (database, workerId) =>
-    database.select().from(contactDetails).where(eq(contactDetails.id, workerId)).get(),
+  payloadSchema: contactDetailFieldsSchema,
+  findRow: defineFind(contactDetails, [contactDetails.id]),
   saveRow: ({ database, getCurrentTime }, workerId, fields) =>
     upsertContactDetails(database, { ...fields, id: workerId, updatedAt: getCurrentTime() }),
 };

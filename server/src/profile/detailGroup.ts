@@ -29,9 +29,9 @@ interface DetailEvent {
 }
 
 /** Appends the group's current masked record to the worker's history. */
-export function appendDetailHistory<TRecord, TPayload>(
+export function appendDetailHistory(
   context: OfficeContext,
-  group: DetailGroup<TRecord, TPayload>,
+  group: DetailGroup<unknown, unknown>,
   { workerId, action, source }: DetailEvent,
 ): void {
   const snapshot = group.recordSchema.parse(group.findRow(context.database, workerId));

@@ -8,7 +8,7 @@ import { contactDetailsGroup } from "./contactDetails";
 import { saveDetails } from "./detailGroup";
 import {
   bankAccountFieldsSchema,
-  contactFieldsSchema,
+  contactDetailFieldsSchema,
   officeTaxFieldsSchema,
   superFundFieldsSchema,
 } from "./schemas";
@@ -20,7 +20,7 @@ const EDIT_SCHEMA = { params: idParamsSchema, response: { 204: noContentSchema }
 export function registerDetailEditRoutes(app: OfficeApp, context: OfficeContext): void {
   app.put(
     "/workers/:id/contact-details",
-    { schema: { ...EDIT_SCHEMA, body: contactFieldsSchema } },
+    { schema: { ...EDIT_SCHEMA, body: contactDetailFieldsSchema } },
     ({ params, body }, reply) => {
       saveDetails(context, contactDetailsGroup, { workerId: params.id, payload: body });
       return reply.code(204).send();

@@ -4,13 +4,19 @@ import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
 import { idParamsSchema, noContentSchema } from "../http/schemas";
 import { getWorker } from "../workers/service";
-import { findBankAccount, revealAccountNumber } from "./bankAccount";
+import { findBankAccount } from "./bankAccount";
 import { acknowledgeBankAccountChange, listBankAccountChanges } from "./bankAccountChanges";
 import { contactDetailsGroup } from "./contactDetails";
-import { bankAccountChangeSchema, personalDetailsSchema } from "./schemas";
+import { revealNumber } from "./revealNumber";
+import {
+  bankAccountChangeSchema,
+  personalDetailsSchema,
+  workerHistoryQuerySchema,
+  workerHistorySchema,
+} from "./schemas";
 import { superFundGroup } from "./superFund";
-import { revealTfn, taxDetailsGroup } from "./taxDetails";
-import { listWorkerHistory, workerHistoryQuerySchema, workerHistorySchema } from "./workerHistory";
+import { taxDetailsGroup } from "./taxDetails";
+import { listWorkerHistory } from "./workerHistory";
 
 export function registerDetailReviewRoutes(app: OfficeApp, context: OfficeContext): void {
   const { database } = context;
@@ -39,10 +45,7 @@ export function registerDetailReviewRoutes(app: OfficeApp, context: OfficeContex
         response: { 200: z.object({ value: z.string() }) },
       },
     },
-    ({ params, body }) => {
-      const revealNumber = body.field === "tfn" ? revealTfn : revealAccountNumber;
-      return { value: revealNumber(context, params.id) };
-    },
+    ({ params, body }) => ({ value: revealNumber(context, params.id, body.field) }),
   );
 
   app.get(

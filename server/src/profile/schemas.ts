@@ -4,6 +4,7 @@ import {
 } from "@utebook/domain/personalDetailRules";
 import { z } from "zod";
 
+import { pageInfoSchema, pageNumberSchema } from "../database/pagination";
 import { instantSchema, wellFormedTextSchema } from "../http/schemas";
 
 function createFieldSchema(rule: FieldRule): z.ZodString {
@@ -18,7 +19,7 @@ const numberIdSchema = z
 
 const maskedNumberShape = { numberId: numberIdSchema, lastDigits: z.string() };
 
-export const contactFieldsSchema = z.object({
+export const contactDetailFieldsSchema = z.object({
   phone: createFieldSchema(RULES.phone),
   addressLine1: createFieldSchema(RULES.addressLine),
   addressLine2: createFieldSchema(RULES.addressLine),
@@ -27,7 +28,7 @@ export const contactFieldsSchema = z.object({
   postcode: createFieldSchema(RULES.postcode),
 });
 
-export const contactDetailsSchema = contactFieldsSchema
+export const contactDetailsSchema = contactDetailFieldsSchema
   .extend(recordShape)
   .meta({ id: "ContactDetails" });
 
@@ -93,3 +94,28 @@ export const bankAccountChangeSchema = z
   .meta({ id: "BankAccountChange" });
 
 export type BankAccountChange = z.infer<typeof bankAccountChangeSchema>;
+
+export const workerHistoryQuerySchema = z.object({
+  topic: z.enum(["details", "leaveBalances"]).default("details"),
+  page: pageNumberSchema,
+});
+
+export type WorkerHistoryQuery = z.infer<typeof workerHistoryQuerySchema>;
+
+export const workerHistorySchema = z
+  .object({
+    entries: z.array(
+      z.object({
+        id: z.number(),
+        actor: z.enum(["worker", "office"]),
+        action: z.string(),
+        recordedAt: instantSchema,
+        label: z.string(),
+        value: z.string().describe("The masked value after the action."),
+      }),
+    ),
+    ...pageInfoSchema.shape,
+  })
+  .meta({ id: "WorkerHistory" });
+
+export type WorkerHistory = z.infer<typeof workerHistorySchema>;

@@ -1,7 +1,6 @@
 import type { SuperFundFields } from "@utebook/domain/personalDetails";
-import { eq } from "drizzle-orm";
 
-import { defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import type { DetailGroup } from "./detailGroup";
 import { type SuperFund, superFundFieldsSchema, superFundSchema } from "./schemas";
 import { superFunds } from "./tables";
@@ -12,8 +11,7 @@ export const superFundGroup: DetailGroup<SuperFund, SuperFundFields> = {
   name: "superFund",
   recordSchema: superFundSchema,
   payloadSchema: superFundFieldsSchema,
-  findRow: (database, workerId) =>
-    database.select().from(superFunds).where(eq(superFunds.id, workerId)).get(),
+  findRow: defineFind(superFunds, [superFunds.id]),
   saveRow: ({ database, getCurrentTime }, workerId, fields) =>
     upsertSuperFund(database, { ...fields, id: workerId, updatedAt: getCurrentTime() }),
 };

@@ -43,8 +43,6 @@ export const taxDetails = sqliteTable("worker_tax_details", {
   updatedAt: text().notNull(),
 });
 
-export type TaxDetailsRow = typeof taxDetails.$inferSelect;
-
 export const superFunds = sqliteTable("worker_super_funds", {
   id: text()
     .primaryKey()

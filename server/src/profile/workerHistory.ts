@@ -6,13 +6,12 @@ import {
   DETAIL_GROUP_LABELS,
 } from "@utebook/domain/personalDetails";
 import { formatMaskedTfn } from "@utebook/domain/tfn";
-import { and, count, desc, eq, inArray } from "drizzle-orm";
-import { z } from "zod";
+import { and, desc, eq, inArray } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { getPageInfo, pageInfoSchema, pageNumberSchema } from "../database/pagination";
+import { getPageInfo } from "../database/pagination";
+import { countRows } from "../database/search";
 import { historyEntries, type HistoryEntry } from "../history/tables";
-import { instantSchema } from "../http/schemas";
 import { LEAVE_BALANCES_ENTITY_KEY } from "../leave/balances";
 import { leaveBalanceSchema } from "../leave/schemas";
 import {
@@ -20,6 +19,8 @@ import {
   contactDetailsSchema,
   superFundSchema,
   taxDetailsSchema,
+  type WorkerHistory,
+  type WorkerHistoryQuery,
 } from "./schemas";
 
 const PAGE_SIZE = 10;
@@ -28,27 +29,6 @@ const TOPIC_ENTITY_NAMES = {
   details: Object.keys(DETAIL_GROUP_LABELS),
   leaveBalances: [LEAVE_BALANCES_ENTITY_KEY.name],
 };
-
-export const workerHistoryQuerySchema = z.object({
-  topic: z.enum(["details", "leaveBalances"]).default("details"),
-  page: pageNumberSchema,
-});
-
-export const workerHistorySchema = z
-  .object({
-    entries: z.array(
-      z.object({
-        id: z.number(),
-        actor: z.enum(["worker", "office"]),
-        action: z.string(),
-        recordedAt: instantSchema,
-        label: z.string(),
-        value: z.string().describe("The masked value after the action."),
-      }),
-    ),
-    ...pageInfoSchema.shape,
-  })
-  .meta({ id: "WorkerHistory" });
 
 function describeSnapshot({ entity, snapshot }: HistoryEntry): { label: string; value: string } {
   switch (entity) {
@@ -83,18 +63,18 @@ function describeSnapshot({ entity, snapshot }: HistoryEntry): { label: string; 
 export function listWorkerHistory(
   database: Database,
   workerId: string,
-  { topic, page }: z.infer<typeof workerHistoryQuerySchema>,
-): z.infer<typeof workerHistorySchema> {
-  const filter = and(
+  { topic, page }: WorkerHistoryQuery,
+): WorkerHistory {
+  const condition = and(
     eq(historyEntries.entityId, workerId),
     inArray(historyEntries.entity, TOPIC_ENTITY_NAMES[topic]),
   );
-  const total = database.select({ rowCount: count() }).from(historyEntries).where(filter).get();
-  const { offset, ...pageInfo } = getPageInfo(total?.rowCount ?? 0, page, PAGE_SIZE);
+  const totalCount = countRows(database, historyEntries, condition);
+  const { offset, ...pageInfo } = getPageInfo(totalCount, page, PAGE_SIZE);
   const rows = database
     .select()
     .from(historyEntries)
-    .where(filter)
+    .where(condition)
     .orderBy(desc(historyEntries.id))
     .limit(PAGE_SIZE)
     .offset(offset)

@@ -46,7 +46,7 @@ describe("the owner's session", () => {
     expect((await office.requestConsole("GET", "/api/workers")).statusCode).toBe(401);
   });
 
-  it("starts with the right password, in a strict HTTP-only cookie", async () => {
+  it("starts with the correct password, in a strict HTTP-only cookie", async () => {
     const office = await createSignedOutOffice();
 
     const response = await office.requestConsole("POST", "/api/session", {
@@ -56,7 +56,7 @@ describe("the owner's session", () => {
     expect(response.cookies).toMatchObject([{ httpOnly: true, sameSite: "Strict" }]);
   });
 
-  it("does not start with a wrong password", async () => {
+  it("does not start with an incorrect password", async () => {
     const office = await createSignedOutOffice();
 
     await office.requestConsole("POST", "/api/session", { password: "incorrect" });

@@ -9,7 +9,8 @@ import type { OfficeApp } from "../http/configureApp";
 import { createFieldError } from "../http/errors";
 import { noContentSchema } from "../http/schemas";
 import { verifyPassword } from "../office/password";
-import { findOffice, getOffice, setupInputSchema, setUpOffice } from "../office/service";
+import { setupInputSchema } from "../office/schemas";
+import { findOffice, getOffice, setUpOffice } from "../office/service";
 import { endSession, hasSession, PASSWORD_ROUTE_CONFIG, startSession } from "./service";
 
 const sessionSchema = z

@@ -1,7 +1,8 @@
 import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
 import { noContentSchema } from "../http/schemas";
-import { changePassword, passwordChangeSchema } from "../office/service";
+import { passwordChangeSchema } from "../office/schemas";
+import { changePassword } from "../office/service";
 import { endOtherSessions, PASSWORD_ROUTE_CONFIG } from "../sessions/service";
 import { settingsChangesSchema, settingsSchema } from "./schemas";
 import { getSettings, updateSettings } from "./service";

@@ -4,7 +4,7 @@ import { RequestError, requireRow } from "../http/errors";
 import { getWorker } from "../workers/service";
 import { findShift, saveShiftState } from "./shiftStore";
 
-/** A shift as the owner saw it. `receivedAt` detects an edit that arrived since. */
+/** A shift as the owner reviewed it. `receivedAt` detects an edit that arrived since. */
 export interface ReviewedShift {
   id: string;
   receivedAt: string;

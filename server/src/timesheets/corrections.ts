@@ -29,7 +29,7 @@ import type { ShiftRow } from "./tables";
 // A date field turns a two-digit year such as 27 into the year 0027.
 const MIN_WORK_DATE = "2000-01-01";
 
-function getChangeableShift(database: Database, { id, receivedAt }: ReviewedShift): ShiftRow {
+function getEditableShift(database: Database, { id, receivedAt }: ReviewedShift): ShiftRow {
   const shift = requireRow(findShift(database, id), "shift");
   if (shift.invoiceId !== null) {
     const message = "This shift is on an invoice. Void the invoice to change it.";
@@ -58,7 +58,7 @@ function validateTimes(shift: ShiftRow, now: string): void {
 }
 
 /** An overlap that `previousShift` already had is allowed, so that it can be corrected in steps. */
-function rejectNewOverlap(database: Database, shift: ShiftRow, previousShift?: ShiftRow): void {
+function requireNoNewOverlap(database: Database, shift: ShiftRow, previousShift?: ShiftRow): void {
   const overlappingShift = listWorkerShifts(database, {
     workerId: shift.workerId,
     fromDate: addDays(shift.workDate, -1),
@@ -80,7 +80,7 @@ function saveOfficeShift(context: OfficeContext, shift: ShiftRow, reason: string
     throw createFieldError("jobId", "That job was merged into another. Choose that one.");
   }
   validateTimes(shift, context.getCurrentTime());
-  rejectNewOverlap(database, shift, findShift(database, shift.id));
+  requireNoNewOverlap(database, shift, findShift(database, shift.id));
   runInTransaction(database, () => {
     saveShift(context, shift, { actor: "office", reason });
     publishEdit(database, getShiftReference(shift));
@@ -117,7 +117,7 @@ export function correctShift(
   correction: ShiftCorrection,
 ): void {
   const { jobId, workDate, note, reason } = correction;
-  const shift = getChangeableShift(context.database, reviewedShift);
+  const shift = getEditableShift(context.database, reviewedShift);
   const times = resolvePickedTimes(correction, shift);
   const receivedAt = context.getCurrentTime();
   saveOfficeShift(context, { ...shift, ...times, jobId, workDate, note, receivedAt }, reason);
@@ -128,7 +128,7 @@ export function voidShift(
   reviewedShift: ReviewedShift,
   reason: string,
 ): void {
-  const shift = getChangeableShift(context.database, reviewedShift);
+  const shift = getEditableShift(context.database, reviewedShift);
   runInTransaction(context.database, () => {
     deleteShift(context, shift, { actor: "office", reason });
     publishEdit(context.database, getShiftReference(shift));

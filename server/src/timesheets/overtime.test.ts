@@ -18,7 +18,7 @@ it("keeps overtime when the phone edits the shift", async () => {
   expect((await getTimesheet()).shifts[0].overtime.timeAndAHalfCentihours).toBe(150);
 });
 
-it("takes removed time off the highest rate first", async () => {
+it("subtracts removed time from the highest rate first", async () => {
   const { markOvertime, correctShift, getTimesheet } = await createOfficeWithShift();
   await markOvertime(200, 100);
 

@@ -2,11 +2,10 @@ import { isDeepStrictEqual } from "node:util";
 
 import { formatHours, getShiftCentihours } from "@utebook/domain/hours";
 import { NO_OVERTIME, type Overtime, sumOvertime } from "@utebook/domain/overtime";
-import { eq, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import { OFFICE_SOURCE } from "../history/service";
 import { createFieldError, requireRow } from "../http/errors";
 import { findShift, recordShiftAction } from "./shiftStore";
@@ -14,20 +13,14 @@ import { shiftOvertime } from "./tables";
 
 const upsertOvertime = defineUpsert(shiftOvertime, [shiftOvertime.shiftId]);
 
-const getOvertimeStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(shiftOvertime)
-    .where(eq(shiftOvertime.shiftId, sql.placeholder("shiftId")))
-    .prepare(),
-);
+const findOvertimeRow = defineFind(shiftOvertime, [shiftOvertime.shiftId]);
 
 /**
  * Returns the overtime of a shift that now lasts `centihours`. Time removed since the marking comes
  * off double time first, then time and a half, so a correction never turns ordinary hours into overtime.
  */
 export function getOvertime(database: Database, shiftId: string, centihours: number): Overtime {
-  const row = getOvertimeStatement(database).get({ shiftId });
+  const row = findOvertimeRow(database, shiftId);
   if (!row) {
     return NO_OVERTIME;
   }

@@ -21,7 +21,7 @@ export function isLongShift(shift: ShiftRow, now: string): boolean {
   return getIntervalMinutes(shift, now) > LONG_SHIFT_MINUTES;
 }
 
-/** Returns what the owner should check before approving. An approved shift has no flags. */
+/** Returns the warnings to review before approval. An approved shift has no flags. */
 export function getShiftFlags(input: ShiftFlagInput): ShiftFlag[] {
   const { shift, job, nearbyShifts, isWeekApproved, now } = input;
   if (shift.approvedAt !== null) {

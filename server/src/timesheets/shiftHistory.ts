@@ -68,7 +68,7 @@ export function listDeletedShifts(
     )
     .orderBy(historyEntries.id)
     .all();
-  // "Keep mine" on the phone restores a voided shift, which can then be voided again.
+  // A conflict resolved with the phone's version restores a voided shift, which can be voided again.
   const lastEntries = new Map(entries.map((entry) => [entry.entityId, entry]));
   return [...lastEntries.values()]
     .filter((entry) => !findShift(database, entry.entityId))

@@ -1,8 +1,9 @@
 import { addDays, DAYS_PER_WEEK, getLocalDate, type LocalDate } from "@utebook/domain/localDate";
-import { and, count, countDistinct, eq, isNull, lte, sql } from "drizzle-orm";
+import { and, countDistinct, eq, isNull, lte, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
+import { countRows } from "../database/search";
 import { jobs } from "../jobs/tables";
 import { workers } from "../workers/tables";
 import type { RunningShift, UnapprovedWeek } from "./schemas";
@@ -28,12 +29,7 @@ export function listUnapprovedWeeks({ database, getCurrentTime }: OfficeContext)
 }
 
 export function countUnapprovedShifts(database: Database, toDate: LocalDate): number {
-  const row = database
-    .select({ shiftCount: count() })
-    .from(shifts)
-    .where(and(IS_UNAPPROVED, lte(shifts.workDate, toDate)))
-    .get();
-  return row?.shiftCount ?? 0;
+  return countRows(database, shifts, and(IS_UNAPPROVED, lte(shifts.workDate, toDate)));
 }
 
 export function listRunningShifts({ database, getCurrentTime }: OfficeContext): RunningShift[] {

@@ -1,9 +1,9 @@
 import { addDays, getLocalDate } from "@utebook/domain/localDate";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import { createFieldError } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState } from "../sync/recordVersions";
@@ -18,16 +18,10 @@ const BACKFILL_DAY_COUNT = 7;
 
 const upsertAssignment = defineUpsert(vehicleAssignments, [vehicleAssignments.workerId]);
 
-const getAssignmentStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(vehicleAssignments)
-    .where(eq(vehicleAssignments.workerId, sql.placeholder("workerId")))
-    .prepare(),
-);
+const findAssignment = defineFind(vehicleAssignments, [vehicleAssignments.workerId]);
 
 export function getAssignment(database: Database, workerId: string): AssignmentRow {
-  const assignment = getAssignmentStatement(database).get({ workerId });
+  const assignment = findAssignment(database, workerId);
   return assignment ?? { workerId, vehicleId: null, startLocation: "depot" };
 }
 

@@ -1,9 +1,11 @@
 import type { Feature } from "../feature";
 import { assignmentEntity, readingEntity, vehicleEntity } from "./entities";
 import { registerLogBookRoutes } from "./logBookRoutes";
+import { moveJobTrips } from "./mergedJobs";
+import { registerReadingRoutes } from "./readingRoutes";
 import { enqueueWorkDay } from "./suggestionQueue";
 import { startTripSuggestions } from "./suggestTrips";
-import { moveJobTrips, tripEntity } from "./tripEntity";
+import { tripEntity } from "./tripEntity";
 import { registerVehicleRoutes } from "./vehicleRoutes";
 
 export const vehiclesFeature: Feature = {
@@ -11,6 +13,7 @@ export const vehiclesFeature: Feature = {
   registerConsoleRoutes(app, context) {
     registerVehicleRoutes(app, context);
     registerLogBookRoutes(app, context);
+    registerReadingRoutes(app, context);
   },
   subscribeToEvents({ database, events }) {
     events.on("workDayChanged", (workDay) => enqueueWorkDay(database, workDay));

@@ -1,51 +1,15 @@
 import { addDays } from "@utebook/domain/localDate";
-import { buildLogBook, ODOMETER_FLAGS, type Period } from "@utebook/domain/logBook";
+import { buildLogBook, type Period } from "@utebook/domain/logBook";
 import { and, between, eq, getTableColumns } from "drizzle-orm";
-import { z } from "zod";
 
 import type { Database } from "../database/database";
 import { createFieldError } from "../http/errors";
-import { localDateSchema } from "../http/schemas";
 import { workers } from "../workers/tables";
-import { readingFieldsSchema, tripSchema, vehicleSchema } from "./schemas";
+import type { VehicleLogBook } from "./logBookSchemas";
 import { odometerReadings, trips } from "./tables";
 import { getVehicle } from "./vehicleStore";
 
 const MAX_PERIOD_DAYS = 366;
-
-const spanReadingSchema = readingFieldsSchema.omit({ note: true }).nullable();
-
-const spanShape = {
-  openingReading: spanReadingSchema,
-  closingReading: spanReadingSchema,
-  odometerKm: z.number().nullable(),
-  businessKm: z.number(),
-  flag: z.enum(ODOMETER_FLAGS).nullable(),
-};
-
-const logBookDaySchema = z
-  .object({
-    ...spanShape,
-    date: localDateSchema,
-    privateKm: z.number(),
-    trips: z.array(z.object({ ...tripSchema.shape, workerName: z.string() })),
-  })
-  .meta({ id: "LogBookDay" });
-
-export const logBookSchema = z
-  .object({
-    ...spanShape,
-    vehicle: vehicleSchema,
-    fromDate: localDateSchema,
-    toDate: localDateSchema,
-    days: z.array(logBookDaySchema),
-    unmeasuredBusinessKm: z.number().describe("Outside the opening and closing readings’ days."),
-    businessPercent: z.number().nullable(),
-    pendingTripCount: z.number(),
-  })
-  .meta({ id: "LogBook" });
-
-export type VehicleLogBook = z.infer<typeof logBookSchema>;
 
 function requireValidPeriod({ fromDate, toDate }: Period): void {
   if (toDate < fromDate) {

@@ -3,7 +3,7 @@ import { formatKm } from "@utebook/domain/odometer";
 import { formatRoute } from "@utebook/domain/trips";
 
 import { formatExportDate, formatRows } from "../exports/delimitedText";
-import type { VehicleLogBook } from "./logBook";
+import type { VehicleLogBook } from "./logBookSchemas";
 
 const JOURNEY_HEADER = [
   "Start date",

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { isLowerReading } from "@utebook/domain/odometer";
-import { count, eq } from "drizzle-orm";
-import { z } from "zod";
+import { eq } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { getPageInfo, pageInfoSchema } from "../database/pagination";
+import { getPageInfo } from "../database/pagination";
+import { countRows, PAGE_SIZE } from "../database/search";
 import { createFieldError, requireRow } from "../http/errors";
 import { getPhotoUrl } from "../photos/store";
 import { publishEdit } from "../sync/recordVersions";
@@ -17,35 +17,21 @@ import {
   listLatestReadings,
   upsertReading,
 } from "./readingStore";
-import { type ReadingFields, readingSchema } from "./schemas";
+import type { ReadingFields, ReadingPage } from "./schemas";
 import { odometerReadings, type ReadingRow } from "./tables";
 import { getVehicle } from "./vehicleStore";
-
-const PAGE_SIZE = 25;
-
-const listedReadingSchema = z
-  .object({
-    ...readingSchema.shape,
-    photoUrl: z.string().nullable(),
-    isLower: z.boolean().describe("True when the reading before it in time is higher."),
-  })
-  .meta({ id: "ListedOdometerReading" });
-
-export const readingPageSchema = pageInfoSchema
-  .extend({ readings: z.array(listedReadingSchema) })
-  .meta({ id: "OdometerReadingPage" });
 
 export function getReadingPage(
   database: Database,
   vehicleId: string,
   requestedPage: number,
-): z.infer<typeof readingPageSchema> {
-  const total = database
-    .select({ rowCount: count() })
-    .from(odometerReadings)
-    .where(eq(odometerReadings.vehicleId, vehicleId))
-    .get();
-  const { offset, ...pageInfo } = getPageInfo(total?.rowCount ?? 0, requestedPage, PAGE_SIZE);
+): ReadingPage {
+  const totalCount = countRows(
+    database,
+    odometerReadings,
+    eq(odometerReadings.vehicleId, vehicleId),
+  );
+  const { offset, ...pageInfo } = getPageInfo(totalCount, requestedPage, PAGE_SIZE);
   // One extra row gives the page's last reading its predecessor.
   const rows = listLatestReadings(database, vehicleId, { limit: PAGE_SIZE + 1, offset });
   const readings = rows.slice(0, PAGE_SIZE).map((reading, index) => ({

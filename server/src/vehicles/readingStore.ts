@@ -1,7 +1,7 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { desc, eq } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState, type RecordReference } from "../sync/recordVersions";
 import { odometerReadings, type ReadingRow } from "./tables";
@@ -11,20 +11,10 @@ export const READING_ENTITY_KEY: EntityKey = { name: "odometerReading", isShared
 
 export const upsertReading = defineUpsert(odometerReadings, [odometerReadings.id]);
 
-const getReadingStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(odometerReadings)
-    .where(eq(odometerReadings.id, sql.placeholder("readingId")))
-    .prepare(),
-);
+export const findReading = defineFind(odometerReadings, [odometerReadings.id]);
 
 export function getReadingReference(reading: ReadingRow): RecordReference {
   return { entity: READING_ENTITY_KEY, entityId: reading.id, ownerWorkerId: reading.workerId };
-}
-
-export function findReading(database: Database, readingId: string): ReadingRow | undefined {
-  return getReadingStatement(database).get({ readingId });
 }
 
 /** Returns a vehicle's readings by the time that they were taken, latest first. */

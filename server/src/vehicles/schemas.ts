@@ -11,6 +11,7 @@ import {
 } from "@utebook/domain/trips";
 import { z } from "zod";
 
+import { pageInfoSchema } from "../database/pagination";
 import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
 
 export const vehicleFieldsSchema = z.object({
@@ -59,6 +60,20 @@ export const readingPayloadSchema = readingFieldsSchema.extend({
 export const readingSchema = z
   .object({ id: z.string(), workerId: z.string().nullable(), ...readingPayloadSchema.shape })
   .meta({ id: "OdometerReading" });
+
+const listedReadingSchema = z
+  .object({
+    ...readingSchema.shape,
+    photoUrl: z.string().nullable(),
+    isLower: z.boolean().describe("True when the reading before it in time is higher."),
+  })
+  .meta({ id: "ListedOdometerReading" });
+
+export const readingPageSchema = pageInfoSchema
+  .extend({ readings: z.array(listedReadingSchema) })
+  .meta({ id: "OdometerReadingPage" });
+
+export type ReadingPage = z.infer<typeof readingPageSchema>;
 
 const locationIdSchema = createTextSchema(MAX_NAME_LENGTH)
   .nullable()

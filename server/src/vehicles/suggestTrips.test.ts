@@ -14,17 +14,17 @@ import { createPhoneClient } from "../../test/testPhone";
 import { createDecisionItem, createOfficeWithVehicle } from "../../test/vehicles";
 
 async function createSuggestedDay() {
-  const setup = await createOfficeWithVehicle();
-  const shiftItem = createShiftItem({ jobId: setup.job.id });
-  await setup.phone.pushItems(shiftItem);
-  const [outboundTrip] = await setup.pullTrips();
+  const fixture = await createOfficeWithVehicle();
+  const shiftItem = createShiftItem({ jobId: fixture.job.id });
+  await fixture.phone.pushItems(shiftItem);
+  const [outboundTrip] = await fixture.pullTrips();
 
   async function moveShiftToNorthcote() {
-    const otherJob = await addJob(setup.office, { siteSuburb: "Northcote" });
-    await setup.phone.pushItems(createEditItem(shiftItem, { jobId: otherJob.id }));
+    const otherJob = await addJob(fixture.office, { siteSuburb: "Northcote" });
+    await fixture.phone.pushItems(createEditItem(shiftItem, { jobId: otherJob.id }));
   }
 
-  return { ...setup, shiftItem, outboundTrip, moveShiftToNorthcote };
+  return { ...fixture, shiftItem, outboundTrip, moveShiftToNorthcote };
 }
 
 const describeTrips = (trips) =>
@@ -68,7 +68,7 @@ describe("suggesting trips", () => {
     expect((await pullTrips())[1]).toMatchObject({ id: returnTrip.id, km: 18.2 });
   });
 
-  it("publishes nothing when an edit leaves the trips as they were", async () => {
+  it("publishes nothing when an edit changes no trip", async () => {
     const { phone, pullTrips, shiftItem } = await createSuggestedDay();
     await phone.pushItems(createEditItem(shiftItem, { note: "Done" }));
     const { cursor } = await phone.pullChanges();
@@ -106,7 +106,7 @@ describe("a decided trip", () => {
   ];
   const DECIDED_DAY = ["business Depot to Williamstown", "pending Williamstown to Depot"];
 
-  it("is left alone when its shift is edited", async () => {
+  it("is unchanged when its shift is edited", async () => {
     const { moveShiftToNorthcote, outboundTrip, phone, pullTrips } = await createSuggestedDay();
     await phone.pushItems(createDecisionItem(outboundTrip));
 

@@ -33,7 +33,7 @@ function getDayAssignment(assignment: AssignmentRow, dayTrips: TripRow[]): Assig
   return { ...assignment, vehicleId: decidedTrip.vehicleId, startLocation };
 }
 
-/** Brings a day's undecided trips in line with its shifts. Decided trips are never changed. */
+/** Reconciles a day's undecided trips with its shifts. Decided trips are never changed. */
 function suggestDayTrips(database: Database, workDay: WorkDay): void {
   const { workerId, workDate: date } = workDay;
   const dayTrips = listSuggestedTrips(database, workDay);
@@ -80,7 +80,7 @@ export function suggestQueuedTrips(database: Database): void {
   }
 }
 
-/** Works through the queue one batch at a time, so that requests are served between batches. */
+/** Drains the queue one batch at a time, so that requests are served between batches. */
 export function startTripSuggestions({
   database,
   events,

@@ -1,48 +1,23 @@
 import { getRouteKey, includesOtherHome } from "@utebook/domain/tripLegs";
 import { isTripSuggested } from "@utebook/domain/trips";
-import { eq, or } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Database } from "../database/database";
-import { findJob } from "../jobs/store";
 import { type EntityDefinition, RejectionError } from "../sync/entityDefinition";
+import { resolveLocations } from "./mergedJobs";
 import { tripPayloadSchema, tripSchema } from "./schemas";
 import { enqueueWorkDay } from "./suggestionQueue";
-import { type TripRow, trips } from "./tables";
+import type { TripRow } from "./tables";
 import {
   deleteTrip,
   findTrip,
   listPendingDays,
   listSuggestedTrips,
-  saveTripState,
   TRIP_ENTITY_KEY,
   upsertTrip,
   withdrawSuggestion,
 } from "./tripStore";
 import { resolveVehicleId } from "./vehicleStore";
-
-/** Returns `trip` with each merged job replaced by the job that it was merged into. */
-function resolveLocations(database: Database, trip: TripRow): TripRow {
-  const resolveLocationId = (locationId: string | null): string | null =>
-    locationId && (findJob(database, locationId)?.mergedIntoJobId ?? locationId);
-  return {
-    ...trip,
-    fromLocationId: resolveLocationId(trip.fromLocationId),
-    toLocationId: resolveLocationId(trip.toLocationId),
-  };
-}
-
-/** Keeps the trips of a merged job matched to its shifts, so that none is suggested again. */
-export function moveJobTrips(database: Database, mergedJobId: string): void {
-  const jobTrips = database
-    .select()
-    .from(trips)
-    .where(or(eq(trips.fromLocationId, mergedJobId), eq(trips.toLocationId, mergedJobId)))
-    .all();
-  for (const trip of jobTrips) {
-    saveTripState(database, resolveLocations(database, trip));
-  }
-}
 
 function saveSuggestedTrip(database: Database, trip: TripRow): void {
   const workDay = { workerId: trip.workerId, workDate: trip.date };

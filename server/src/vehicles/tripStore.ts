@@ -2,7 +2,7 @@ import type { Route } from "@utebook/domain/tripLegs";
 import { and, desc, eq, inArray, isNotNull, or, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineStatement, defineUpsert } from "../database/statements";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState } from "../sync/recordVersions";
 import { type TripRow, trips, type WorkDay } from "./tables";
@@ -18,13 +18,7 @@ const EITHER_DIRECTION = or(
   and(eq(trips.fromLocationId, TO_ID), eq(trips.toLocationId, FROM_ID)),
 );
 
-const getTripStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(trips)
-    .where(eq(trips.id, sql.placeholder("tripId")))
-    .prepare(),
-);
+export const findTrip = defineFind(trips, [trips.id]);
 
 const getSuggestedTripsStatement = defineStatement((database) =>
   database
@@ -58,10 +52,6 @@ const getPendingDaysStatement = defineStatement((database) =>
     .where(and(EITHER_DIRECTION, eq(trips.decision, "pending")))
     .prepare(),
 );
-
-export function findTrip(database: Database, tripId: string): TripRow | undefined {
-  return getTripStatement(database).get({ tripId });
-}
 
 /** Returns a day's suggested trips, decided or not, in driving order. */
 export function listSuggestedTrips(database: Database, workDay: WorkDay): TripRow[] {

@@ -20,7 +20,7 @@ describe("vehicles", () => {
     });
   });
 
-  it("takes an archived vehicle away from its drivers", async () => {
+  it("unassigns an archived vehicle from its drivers", async () => {
     const { office, phone, vehicle } = await createOfficeWithVehicle();
 
     await office.requestConsole("PUT", `/api/vehicles/${vehicle.id}/archived`, {

@@ -1,7 +1,7 @@
-import { eq, isNull, sql } from "drizzle-orm";
+import { isNull, sql } from "drizzle-orm";
 
 import { type Database, runInTransaction } from "../database/database";
-import { defineStatement, defineUpsert } from "../database/statements";
+import { defineFind, defineUpsert } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState } from "../sync/recordVersions";
@@ -11,17 +11,11 @@ export const VEHICLE_ENTITY_KEY: EntityKey = { name: "vehicle", isShared: true }
 
 const upsertVehicle = defineUpsert(vehicles, [vehicles.id]);
 
-const getVehicleStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(vehicles)
-    .where(eq(vehicles.id, sql.placeholder("vehicleId")))
-    .prepare(),
-);
+const findVehicleRow = defineFind(vehicles, [vehicles.id]);
 
 /** Returns undefined for a vehicle that is unknown or was merged into another. */
 export function findVehicle(database: Database, vehicleId: string): VehicleRow | undefined {
-  const vehicle = getVehicleStatement(database).get({ vehicleId });
+  const vehicle = findVehicleRow(database, vehicleId);
   return vehicle?.mergedIntoVehicleId === null ? vehicle : undefined;
 }
 
@@ -55,7 +49,7 @@ export function saveVehicle(database: Database, vehicle: VehicleRow): VehicleRow
  * a placeholder for an unknown `vehicleId`, so that no record is refused for lack of a vehicle.
  */
 export function resolveVehicleId(database: Database, vehicleId: string): string {
-  const vehicle = getVehicleStatement(database).get({ vehicleId });
+  const vehicle = findVehicleRow(database, vehicleId);
   if (!vehicle) {
     saveVehicle(database, {
       id: vehicleId,

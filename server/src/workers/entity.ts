@@ -1,13 +1,9 @@
-import { eq } from "drizzle-orm";
-
 import type { EntityDefinition } from "../sync/entityDefinition";
 import { type Worker, workerSchema } from "./schemas";
-import { workers } from "./tables";
+import { findWorker, WORKER_ENTITY_KEY } from "./service";
 
 export const workerEntity: EntityDefinition<Worker> = {
-  name: "worker",
-  isShared: false,
+  ...WORKER_ENTITY_KEY,
   recordSchema: workerSchema,
-  findRecord: ({ database }, workerId) =>
-    database.select().from(workers).where(eq(workers.id, workerId)).get(),
+  findRecord: ({ database }, workerId) => findWorker(database, workerId),
 };

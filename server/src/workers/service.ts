@@ -1,38 +1,47 @@
 import { randomUUID } from "node:crypto";
 
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { type Database, runInTransaction } from "../database/database";
-import { defineUpsert } from "../database/statements";
+import { defineFind, defineStatement, defineUpsert } from "../database/statements";
 import { requireRow } from "../http/errors";
+import type { EntityKey } from "../sync/entityDefinition";
 import { publishState } from "../sync/recordVersions";
-import { workerEntity } from "./entity";
 import type { WorkerFields } from "./schemas";
 import { type WorkerRow, workers } from "./tables";
 
+export const WORKER_ENTITY_KEY: EntityKey = { name: "worker", isShared: false };
+
 const upsertWorker = defineUpsert(workers, [workers.id]);
+
+export const findWorker = defineFind(workers, [workers.id]);
+
+const getWorkersStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(workers)
+    .orderBy(sql`${workers.displayName} collate nocase`)
+    .prepare(),
+);
 
 function saveWorker(database: Database, worker: WorkerRow): WorkerRow {
   runInTransaction(database, () => {
     upsertWorker(database, worker);
-    publishState(database, { entity: workerEntity, entityId: worker.id, ownerWorkerId: worker.id });
+    publishState(database, {
+      entity: WORKER_ENTITY_KEY,
+      entityId: worker.id,
+      ownerWorkerId: worker.id,
+    });
   });
   return worker;
 }
 
 export function listWorkers(database: Database): WorkerRow[] {
-  return database
-    .select()
-    .from(workers)
-    .orderBy(sql`${workers.displayName} collate nocase`)
-    .all();
+  return getWorkersStatement(database).all();
 }
 
 export function getWorker(database: Database, workerId: string): WorkerRow {
-  return requireRow(
-    database.select().from(workers).where(eq(workers.id, workerId)).get(),
-    "worker",
-  );
+  return requireRow(findWorker(database, workerId), "worker");
 }
 
 export function createWorker(database: Database, fields: WorkerFields): WorkerRow {

@@ -29,7 +29,7 @@ async function createSessionToken(office) {
   return (await office.requestConsole("POST", "/api/session", payload)).cookies[0].value;
 }
 
-function findUnrefusedRoutes(app, routes, headers, refusalStatusCode) {
+function findAccessibleRoutes(app, routes, headers, refusalStatusCode) {
   return findUnexpectedStatuses(
     routes,
     (route) => app.inject({ method: route.method, url: createUrl(route), headers }),
@@ -127,21 +127,26 @@ it("finds every route of the server in openapi.json", async () => {
 
 describe.each(INVALID_PHONE_CREDENTIALS)("the phone API with $name", (credential) => {
   it("answers 401 on every route but the public ones", async () => {
-    const paired = await createPairedOffice();
-    const headers = await credential.createHeaders(paired);
+    const fixture = await createPairedOffice();
+    const headers = await credential.createHeaders(fixture);
 
-    const statuses = await findUnrefusedRoutes(paired.office.phoneApp, PHONE_ROUTES, headers, 401);
+    const statuses = await findAccessibleRoutes(
+      fixture.office.phoneApp,
+      PHONE_ROUTES,
+      headers,
+      401,
+    );
 
     expect(statuses).toEqual(PUBLIC_PHONE_STATUSES);
   });
 
   it("pairs no phone", async () => {
-    const paired = await createPairedOffice();
+    const fixture = await createPairedOffice();
 
-    const response = await paired.office.phoneApp.inject({
+    const response = await fixture.office.phoneApp.inject({
       method: "POST",
       url: "/pairing",
-      headers: await credential.createHeaders(paired),
+      headers: await credential.createHeaders(fixture),
       payload: { secret: createToken(), deviceName: "iPhone" },
     });
 
@@ -153,7 +158,7 @@ it("accepts an unused code for nothing but pairing", async () => {
   const { office, worker } = await createPairedOffice();
   const headers = createBearerHeaders((await requestPairingCode(office, worker.id)).pairingSecret);
 
-  const statuses = await findUnrefusedRoutes(office.phoneApp, PHONE_ROUTES, headers, 401);
+  const statuses = await findAccessibleRoutes(office.phoneApp, PHONE_ROUTES, headers, 401);
 
   expect(statuses).toEqual(PUBLIC_PHONE_STATUSES);
 });
@@ -162,7 +167,7 @@ it("serves no console route on the phones' port", async () => {
   const { office, phone } = await createPairedOffice();
   const headers = createBearerHeaders(phone.secret);
 
-  expect(await findUnrefusedRoutes(office.phoneApp, CONSOLE_ROUTES, headers, 404)).toEqual({});
+  expect(await findAccessibleRoutes(office.phoneApp, CONSOLE_ROUTES, headers, 404)).toEqual({});
 });
 
 describe("the console", () => {
@@ -178,11 +183,11 @@ describe("the console", () => {
   it.each(INVALID_CONSOLE_CREDENTIALS)(
     "answers $name with 401 on every route but the public ones",
     async ({ createHeaders }) => {
-      const paired = await createPairedOffice();
-      const { consoleApp } = paired.office;
-      const headers = await createHeaders(paired);
+      const fixture = await createPairedOffice();
+      const { consoleApp } = fixture.office;
+      const headers = await createHeaders(fixture);
 
-      const statuses = await findUnrefusedRoutes(consoleApp, CONSOLE_ROUTES, headers, 401);
+      const statuses = await findAccessibleRoutes(consoleApp, CONSOLE_ROUTES, headers, 401);
 
       expect(statuses).toEqual(PUBLIC_CONSOLE_STATUSES);
     },
@@ -198,6 +203,6 @@ describe("the console", () => {
     const { office } = await createPairedOffice();
     const headers = { ...createCookieHeaders(await createSessionToken(office)), ...foreignHeaders };
 
-    expect(await findUnrefusedRoutes(office.consoleApp, CONSOLE_ROUTES, headers, 403)).toEqual({});
+    expect(await findAccessibleRoutes(office.consoleApp, CONSOLE_ROUTES, headers, 403)).toEqual({});
   });
 });

@@ -27,7 +27,7 @@ export function createUrl({ path, parameters }, values = {}) {
   return `${path.replace(/{(\w+)}/g, (_, name) => getValue(name))}?${new URLSearchParams(query)}`;
 }
 
-/** Requests every route, and returns the status of each that `isExpected` refuses, by route name. */
+/** Requests every route, and returns the status of each for which `isExpected` is false, by route name. */
 export async function findUnexpectedStatuses(routes, sendRequest, isExpected) {
   const statusCodes = {};
   for (const route of routes) {

@@ -15,11 +15,15 @@ function isNonZeroText(text: string): boolean {
   return /[^0.]/.test(text);
 }
 
-/** Returns the best heading for the field, passing over columns that hold only blanks and zeros. */
-function findColumn(table: Table, fieldName: FieldName, usedName?: string | null): string | null {
+/** Returns the best heading for the field, skipping columns that hold only blanks and zeros. */
+function findColumn(
+  table: Table,
+  fieldName: FieldName,
+  excludedName?: string | null,
+): string | null {
   const candidates = table.columnNames
     .map((name, index) => ({ name, index, rank: getHeadingRank(fieldName, name) }))
-    .filter(({ name, rank }) => rank >= 0 && name !== usedName)
+    .filter(({ name, rank }) => rank >= 0 && name !== excludedName)
     .sort((left, right) => left.rank - right.rank || compareGst(left.name, right.name));
   const isValue = fieldName === "price" ? isPriceAboveZero : isNonZeroText;
   const filledColumn = candidates.find(({ index }) =>
@@ -37,7 +41,7 @@ function compareGst(leftHeading: string, rightHeading: string): number {
   return Number(isGstIncluded(leftHeading)) - Number(isGstIncluded(rightHeading));
 }
 
-/** Completes a mapping from what the heading of its price column says. */
+/** Completes a mapping from the heading of its price column. */
 export function createMapping(columns: ColumnMapping["columns"]): ColumnMapping {
   const priceHeading = columns.price ?? "";
   const quantityText = UNITS_PER_PRICE_PATTERN.exec(normalizeHeading(priceHeading))?.[1] ?? "1";

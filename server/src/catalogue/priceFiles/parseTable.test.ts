@@ -28,7 +28,7 @@ async function parseContent(content) {
   return requireItems(parseTable(table, detectMapping(table)));
 }
 
-describe("price files as people save them", () => {
+describe("variants of a valid price file", () => {
   it.each([
     ["semicolons", CLEAN_FILE.replaceAll(",", ";")],
     ["tabs", CLEAN_FILE.replaceAll(",", "\t")],
@@ -90,7 +90,7 @@ describe("price files as people save them", () => {
   });
 });
 
-describe("rows with a fault", () => {
+describe("invalid rows", () => {
   it.each([
     ["A1,Flue,EA,POA,", 'Skipped: "POA" is not a price.'],
     ["A1,Flue,EA,-5,", 'Skipped: "-5" is not a price.'],
@@ -98,7 +98,7 @@ describe("rows with a fault", () => {
     ["A1,,EA,5,", "Skipped: it has no description."],
     ["0042,Flue,EA,5,", 'Skipped: "0042" is already on row 2.'],
     ["A1,Flue,EA,1,250.00,93123457", expect.stringContaining("more cells than the header")],
-  ])("skips %s and says why", async (row, message) => {
+  ])("skips %s and reports the reason", async (row, message) => {
     expect(await parseContent(CLEAN_FILE + row)).toMatchObject({
       items: [HEATER],
       warnings: [{ rowNumber: 3, message }],

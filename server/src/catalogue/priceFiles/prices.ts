@@ -25,17 +25,17 @@ const QUANTITY_WORDS = new Map([
 /** Returns an amount such as `$1,234.50` in millionths of a dollar, or null for any other text. */
 export function parseMicros(text: string, decimalMark: DecimalMark): number | null {
   const amountText = text.normalize("NFKC").replace(CURRENCY_PATTERN, "");
-  const [, whole = "", fraction = "", exponent = ""] =
+  const [, integer = "", fraction = "", exponent = ""] =
     AMOUNT_PATTERNS[decimalMark].exec(amountText) ?? [];
-  if (whole === "" && fraction === "") {
+  if (integer === "" && fraction === "") {
     return null;
   }
   // Rounding removes a spreadsheet's binary noise, as in 14.499999999999998.
-  const dollars = Number(`0${whole.replace(/\D/g, "")}.${fraction}0${exponent}`);
+  const dollars = Number(`0${integer.replace(/\D/g, "")}.${fraction}0${exponent}`);
   return Math.round(dollars * MICROS_PER_DOLLAR);
 }
 
-/** Returns the mark with which more of `priceTexts` parse. A tie, as for `1,234`, is Australian. */
+/** Returns the mark with which more of `priceTexts` parse. A tie, as for `1,234`, selects `.`. */
 export function detectDecimalMark(priceTexts: string[]): DecimalMark {
   const countPrices = (decimalMark: DecimalMark): number =>
     priceTexts.filter((text) => parseMicros(text, decimalMark) !== null).length;

@@ -33,8 +33,8 @@ function countFilledCells(rows: string[][]): number[] {
   return rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.filter(cleanCell).length);
 }
 
-/** Orders candidate readings of a file: most recognised headings first, then most cells. */
-function compareReadings(left: { rows: string[][] }, right: { rows: string[][] }): number {
+/** Orders candidate delimiters or sheets: most recognised headings first, then most cells. */
+function compareCandidates(left: { rows: string[][] }, right: { rows: string[][] }): number {
   return (
     findHeader(right.rows).fieldCount - findHeader(left.rows).fieldCount ||
     Math.max(0, ...countFilledCells(right.rows)) - Math.max(0, ...countFilledCells(left.rows))
@@ -96,11 +96,11 @@ function readCsvTable(bytes: Buffer): Table {
   const decodedText = decodeText(bytes);
   requireBoundedLineCount(decodedText);
   const text = decodedText.replace(/\r{0,2}\n|\r/g, "\n");
-  const [bestReading] = DELIMITERS.map((delimiter) => ({
+  const [bestCandidate] = DELIMITERS.map((delimiter) => ({
     delimiter,
     rows: Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data,
-  })).sort(compareReadings);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: bestReading?.delimiter });
+  })).sort(compareCandidates);
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: bestCandidate?.delimiter });
   // An unpaired quote joins the rows after it into one cell, so no later row can be trusted.
   const [error] = errors;
   if (error) {
@@ -112,7 +112,7 @@ function readCsvTable(bytes: Buffer): Table {
 }
 
 async function readWorkbookTable(bytes: Buffer): Promise<Table> {
-  const [bestSheet, ...otherSheets] = (await readWorkbook(bytes)).sort(compareReadings);
+  const [bestSheet, ...otherSheets] = (await readWorkbook(bytes)).sort(compareCandidates);
   const warnings = otherSheets
     .filter((sheet) => findHeader(sheet.rows).fieldCount >= MIN_HEADER_FIELD_COUNT)
     .map(({ name }) => ({
