@@ -1,6 +1,8 @@
 import { isGtin, normalizeBarcode } from "@utebook/domain/barcodes";
 
 const MAX_BARCODE_LENGTH = 48;
+// It skips a single space, so that a typical cell has no match and is not copied.
+const IRREGULAR_WHITESPACE_PATTERN = /(?! [^\s\p{Cc}\u200b])[\s\p{Cc}\u200b]+/gu;
 // Spreadsheets keep digits as text when they are written as '0123 or ="0123".
 const TEXT_MARKER_PATTERN = /^(?:'(\d.*)|="(.*)")$/;
 const NO_BARCODE_PATTERN = /^(?:[0.\s-]*|#?n\/?a|nan|nil|null|none|tb[ac]|no barcode)$/i;
@@ -15,11 +17,21 @@ const UNIT_PATTERNS: [unit: string, pattern: RegExp][] = [
 ];
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}\u200b]+/gu, " ").trim();
+  return text.replace(IRREGULAR_WHITESPACE_PATTERN, " ").trim();
 }
 
 export function cleanCell(cell: string): string {
   return collapseWhitespace(cell).replace(TEXT_MARKER_PATTERN, "$1$2");
+}
+
+/** Never splits a surrogate pair, whose first half SQLite would store as three characters. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength
+    ? text
+    : text
+        .slice(0, maxLength)
+        .replace(/\p{Surrogate}$/u, "")
+        .trim();
 }
 
 export function parseUnit(text: string): string {

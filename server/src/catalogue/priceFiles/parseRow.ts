@@ -2,7 +2,7 @@ import type { PriceListItem } from "@utebook/domain/catalogueShards";
 import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
 
 import type { ColumnMapping } from "../schemas";
-import { parseBarcode, parseUnit } from "./cells";
+import { parseBarcode, parseUnit, truncateText } from "./cells";
 import type { FieldName } from "./headers";
 import {
   type DecimalMark,
@@ -68,9 +68,9 @@ export function parseRow(
   }
   const item = {
     sku,
-    description: description.slice(0, MAX_DESCRIPTION_LENGTH).trim(),
+    description: truncateText(description, MAX_DESCRIPTION_LENGTH),
     barcode,
-    unit: parseUnit(unitText).slice(0, MAX_UNIT_LENGTH).trim(),
+    unit: truncateText(parseUnit(unitText), MAX_UNIT_LENGTH),
     ...toPrice(micros, unitsPerPrice, mapping.isGstIncluded),
   };
   return { item, messages };

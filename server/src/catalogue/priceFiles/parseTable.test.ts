@@ -39,6 +39,7 @@ describe("variants of a valid price file", () => {
       "other headings",
       CLEAN_FILE.replace(HEADER, "PART_NO,ItemDescription,u.o.m.,Nett Price,EAN13"),
     ],
+    ["irregular white space", CLEAN_FILE.replace("Gas heater", " Gas \u00a0\u200bheater ")],
     ["a currency format", CLEAN_FILE.replace("1234.50", '"$1,234.50"')],
     ["a decimal comma", CLEAN_FILE.replace("1234.50", '"1.234,50"')],
     ["binary noise", CLEAN_FILE.replace("1234.50", "1234.4999999999998")],
@@ -111,6 +112,14 @@ describe("invalid rows", () => {
 
     expect(items).toEqual([{ ...HEATER, barcode: null }]);
     expect(warnings).toEqual([{ rowNumber: 2, message: expect.stringContaining(barcode) }]);
+  });
+
+  it("shortens a description without splitting an emoji", async () => {
+    const description = "x".repeat(199);
+
+    const { items } = await parseContent(CLEAN_FILE.replace("Gas heater", `${description}🔥`));
+
+    expect(items).toEqual([{ ...HEATER, description }]);
   });
 
   it("keeps a placeholder barcode on at most 20 items", async () => {
