@@ -8,10 +8,6 @@ export function getPageFileName(captureId: string, pageIndex: number): string {
   return `capture-${captureId}-${pageIndex}.jpg`;
 }
 
-function listPageFileNames(captureId: string, pageCount: number): string[] {
-  return Array.from({ length: pageCount }, (_, pageIndex) => getPageFileName(captureId, pageIndex));
-}
-
 /** Returns the stored name of a file that the phone uploads. */
 export function getUploadFileName({ id, mime }: CaptureRow, fileIndex: number): string {
   return mime === "application/pdf" ? `capture-${id}.pdf` : getPageFileName(id, fileIndex);
@@ -29,9 +25,17 @@ export function getPdfUrl({ id, mime }: CaptureRow): string | null {
   return mime === "application/pdf" ? `/api/captures/${id}/pdf` : null;
 }
 
-export async function deleteCaptureFiles(config: Config, capture: CaptureRow): Promise<void> {
-  const pageFileNames = listPageFileNames(capture.id, capture.pageCount);
-  for (const fileName of [getUploadFileName(capture, 0), ...pageFileNames]) {
-    await rm(getStoredFilePath(config, fileName), { force: true });
+export async function deletePageFiles(
+  config: Config,
+  captureId: string,
+  pageCount: number,
+): Promise<void> {
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    await rm(getStoredFilePath(config, getPageFileName(captureId, pageIndex)), { force: true });
   }
+}
+
+export async function deleteCaptureFiles(config: Config, capture: CaptureRow): Promise<void> {
+  await rm(getStoredFilePath(config, getUploadFileName(capture, 0)), { force: true });
+  await deletePageFiles(config, capture.id, capture.pageCount);
 }

@@ -8,7 +8,7 @@ import { listOpenJobs } from "../jobs/store";
 import { TaskError } from "../processes/taskProcess";
 import { getSettings } from "../settings/service";
 import type { ExtractionResult, ExtractionTask } from "./extractionTask";
-import { getPageFileName, getUploadFileName } from "./files";
+import { deletePageFiles, getPageFileName, getUploadFileName } from "./files";
 import { findCapture, updateCapture } from "./store";
 import type { CaptureRow } from "./tables";
 
@@ -60,7 +60,7 @@ export async function extractCapture(
 }
 
 async function storePages(
-  { config }: OfficeContext,
+  { config, database }: OfficeContext,
   captureId: string,
   pages: Buffer[],
 ): Promise<void> {
@@ -68,6 +68,12 @@ async function storePages(
   for (const [pageIndex, jpeg] of pages.entries()) {
     await writeFile(temporaryPath, jpeg, { flush: true });
     await storeFile(config, temporaryPath, getPageFileName(captureId, pageIndex));
+  }
+  // The worker can discard the capture at any time, including during these writes.
+  if (findCapture(database, captureId)) {
+    updateCapture(database, captureId, { pageCount: pages.length });
+  } else {
+    await deletePageFiles(config, captureId, pages.length);
   }
 }
 
@@ -78,11 +84,9 @@ export async function saveExtractionResult(
   { pages, card, docket, failureMessage }: ExtractionResult,
 ): Promise<void> {
   const { database } = context;
-  if (pages && findCapture(database, captureId)) {
+  if (pages) {
     await storePages(context, captureId, pages);
-    updateCapture(database, captureId, { pageCount: pages.length });
   }
-
   const capture = findCapture(database, captureId);
   if (failureMessage !== undefined) {
     updateCapture(database, captureId, { status: "failed", error: failureMessage });
