@@ -47,6 +47,9 @@ export const jobBillingSchema = z
     job: jobSchema,
     settings: settingsSchema,
     labour: z.array(labourItemSchema),
+    earlierShiftCount: z
+      .int()
+      .describe("The shifts that `labour` omits. It is 0 for a billable job."),
     materials: z.array(materialItemSchema),
     extras: z.array(billingItemSchema),
     invoices: z.array(invoiceSummarySchema),

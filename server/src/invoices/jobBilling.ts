@@ -12,10 +12,11 @@ import { getPhotoUrl } from "../photos/store";
 import type { Settings } from "../settings/schemas";
 import { getSettings } from "../settings/service";
 import { getShiftFlags } from "../timesheets/shiftFlags";
-import { listJobShifts } from "../timesheets/shiftStore";
+import type { ShiftRow } from "../timesheets/tables";
 import { getWorker, listWorkers } from "../workers/service";
 import type { BillingItem, JobBilling } from "./billingSchemas";
 import { listExtraLines } from "./extraLines";
+import { listDisplayedShifts } from "./jobShifts";
 import { createExtraLine, createLabourLine, createMarkedUpLine } from "./lines";
 import { listJobInvoices } from "./store";
 import type { InvoiceRow } from "./tables";
@@ -54,8 +55,7 @@ function createItem(
   );
 }
 
-function listLabourItems(scope: BillingScope, now: string): JobBilling["labour"] {
-  const rows = listJobShifts(scope.database, scope.job.id);
+function listLabourItems(scope: BillingScope, rows: ShiftRow[], now: string): JobBilling["labour"] {
   const rowsByWorkerId = groupBy(rows, (row) => row.workerId);
   return rows.map((row) => {
     const nearbyShifts = rowsByWorkerId.get(row.workerId) ?? [];
@@ -111,7 +111,8 @@ export function getJobBilling(
   const invoices = listJobInvoices(database, jobId);
   const invoicedItems = indexInvoicedItems(invoices);
   const scope = { database, job, settings, invoicedItems };
-  const labour = listLabourItems(scope, getCurrentTime());
+  const { rows: shifts, earlierShiftCount } = listDisplayedShifts(database, job);
+  const labour = listLabourItems(scope, shifts, getCurrentTime());
   const materials = listMaterialItems(scope);
   const extras = listExtraLines(database, jobId).map((row) =>
     createItem(scope, createExtraLine(row), "ready"),
@@ -120,7 +121,16 @@ export function getJobBilling(
     ...labour.map((item) => item.workerId),
     ...materials.map((item) => item.material.addedByWorkerId),
   ]);
-  return { job: toJob(job), settings, labour, materials, extras, invoices, workerSyncs };
+  return {
+    job: toJob(job),
+    settings,
+    labour,
+    earlierShiftCount,
+    materials,
+    extras,
+    invoices,
+    workerSyncs,
+  };
 }
 
 /** Returns the lines that can be invoiced now, in printed order. */

@@ -17,6 +17,13 @@ import { LabourRow } from "./LabourRow";
 import { MaterialRow } from "./MaterialRow";
 import { useLineSelection } from "./useLineSelection";
 
+function describeHours({ labour, earlierShiftCount }: Schemas["JobBilling"]): string {
+  const hours = formatHours(sumBy(labour, (item) => item.centihours));
+  return earlierShiftCount > 0
+    ? `${hours} in the latest ${labour.length} shifts`
+    : `${hours} logged`;
+}
+
 export function JobBilling({ billing }: { billing: Schemas["JobBilling"] }): ReactNode {
   const { job, settings } = billing;
   const selection = useLineSelection(job);
@@ -27,7 +34,7 @@ export function JobBilling({ billing }: { billing: Schemas["JobBilling"] }): Rea
       <Stack>
         <BillingSection
           title="Hours"
-          detail={`${formatHours(sumBy(billing.labour, (item) => item.centihours))} logged`}
+          detail={describeHours(billing)}
           emptyMessage="No hours yet. Shifts on this job appear when a phone syncs."
           items={billing.labour}
           selection={selection}
