@@ -1,9 +1,10 @@
 import "@expo/metro-runtime";
+import "./polyfills";
 
 import { registerRootComponent } from "expo";
 import { useFonts } from "expo-font";
 import type { ReactNode } from "react";
-import { TextInput, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 
 import boldFont from "../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf";
 import extraBoldFont from "../assets/fonts/AtkinsonHyperlegibleNext-ExtraBold.ttf";
@@ -34,9 +35,6 @@ const FONT_FILES = {
   [FONTS.bold]: boldFont,
   [FONTS.extraBold]: extraBoldFont,
 };
-
-// The bottom sheet's input calls this on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 function createPhone(): ReactNode {
   const device = new SimulatedDevice();

@@ -25,20 +25,20 @@ function AddressForm({ location, onVerified }: AddressFormProps): ReactNode {
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
   const [isChecking, setIsChecking] = useState(false);
-  const attempt = useRef<AbortController | null>(null);
-  useEffect(() => () => attempt.current?.abort(), []);
+  const abortControllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function changeText(nextText: string): void {
-    attempt.current?.abort();
+    abortControllerRef.current?.abort();
     setText(nextText);
     setError(undefined);
     setIsChecking(false);
   }
 
   async function submitAddress(): Promise<void> {
-    attempt.current?.abort();
-    attempt.current = new AbortController();
-    const { signal } = attempt.current;
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     setIsChecking(true);
     const result = await verifyTypedAddress(transport, location, text);
     if (signal.aborted) {

@@ -15,6 +15,7 @@ import { ProgressBar } from "../ui/ProgressBar";
 import { Row, RowGroup } from "../ui/Row";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { useColors } from "../ui/theme";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface ConnectingScreenProps {
   code: PairingCode;
@@ -24,7 +25,8 @@ interface ConnectingScreenProps {
 
 export function ConnectingScreen({ code, isAccepted }: ConnectingScreenProps): ReactNode {
   const colors = useColors();
-  const status = isAccepted ? (
+  useAnnouncement(`Connecting to ${code.computerName} as ${code.workerName}`);
+  const statusIcon = isAccepted ? (
     <Icon icon={CheckCircleIcon} label="Confirmed" size={24} color="success" weight="fill" />
   ) : (
     <ActivityIndicator aria-label="Checking" color={colors.muted} />
@@ -49,13 +51,13 @@ export function ConnectingScreen({ code, isAccepted }: ConnectingScreenProps): R
                 title={code.computerName}
                 subtitle="Computer"
                 leading={<IconTile icon={DesktopIcon} />}
-                trailing={status}
+                trailing={statusIcon}
               />
               <Row
                 title={code.workerName}
                 subtitle="Worker"
                 leading={<IconTile icon={UserIcon} />}
-                trailing={status}
+                trailing={statusIcon}
               />
             </RowGroup>
           </View>

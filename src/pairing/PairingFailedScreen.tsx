@@ -1,14 +1,15 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { PairingCode } from "@utebook/domain/pairingCode";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { mergeAddresses } from "../session/pairingStore";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { StackHeader } from "../ui/Header";
 import { Screen, ScrollBody } from "../ui/Screen";
+import { SheetProvider } from "../ui/SheetProvider";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { AddressSheet } from "./AddressSheet";
 import { ConnectionTips } from "./ConnectionTips";
@@ -38,15 +39,17 @@ export function PairingFailedScreen({
     </>
   );
   return (
-    <BottomSheetModalProvider>
+    <SheetProvider>
       <Screen header={<StackHeader title="Pair with computer" />} footer={actions}>
         <ScrollBody>
-          <EmptyState
-            icon={isUnreachable ? WifiSlashIcon : QrCodeIcon}
-            tone="warning"
-            {...PAIRING_FAILURES[failure]}
-          />
-          {isUnreachable && <ConnectionTips onEnterAddress={() => setIsAddressOpen(true)} />}
+          <View style={styles.content}>
+            <EmptyState
+              icon={isUnreachable ? WifiSlashIcon : QrCodeIcon}
+              tone="warning"
+              {...PAIRING_FAILURES[failure]}
+            />
+            {isUnreachable && <ConnectionTips onEnterAddress={() => setIsAddressOpen(true)} />}
+          </View>
         </ScrollBody>
       </Screen>
       <AddressSheet
@@ -57,6 +60,10 @@ export function PairingFailedScreen({
           onRetry({ ...code, addresses: mergeAddresses([address], code.addresses) })
         }
       />
-    </BottomSheetModalProvider>
+    </SheetProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { marginVertical: "auto" },
+});

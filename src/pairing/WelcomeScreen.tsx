@@ -13,7 +13,7 @@ import { layout } from "../ui/layout";
 import { Logo } from "../ui/Logo";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import { PaletteContext } from "../ui/theme";
+import { FONTS, PaletteContext } from "../ui/theme";
 import { useTapGuard } from "../ui/useTapGuard";
 
 const HIGHLIGHTS = [
@@ -50,7 +50,7 @@ export function WelcomeScreen(): ReactNode {
             <Text role="heading" variant="display">
               Utebook
             </Text>
-            <Text color="muted" style={styles.tagline}>
+            <Text variant="heading" color="muted" style={styles.tagline}>
               Hours, parts, dockets and kilometres, sorted on site.
             </Text>
             {HIGHLIGHTS.map(({ icon, text }) => (
@@ -70,5 +70,5 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: "center", gap: 14, paddingLeft: 12, paddingBottom: 32 },
-  tagline: { maxWidth: 290, marginBottom: 20, fontSize: 21, lineHeight: 29 },
+  tagline: { maxWidth: 320, marginBottom: 20, fontFamily: FONTS.regular },
 });

@@ -18,7 +18,7 @@ export function createPairedConnection(
 ): OfficeConnection {
   return new OfficeConnection(services, {
     bearerToken: pairing.pairingSecret,
-    // The pin does not follow the store: this token must never meet another pairing's certificate.
+    // The fingerprint is fixed, so that this token is never sent to another pairing's computer.
     getLocation() {
       const { addresses, port } = pairingStore.pairing.getValue() ?? pairing;
       return { addresses, port, certFingerprint: pairing.certFingerprint };

@@ -8,7 +8,7 @@ import { getNamespaceName } from "../session/pairingStore";
 import { usePrompt } from "../ui/PromptProvider";
 import { type PairingFailure, toPairingFailure } from "./pairingFailures";
 
-export type PairingStep =
+type PairingStep =
   | { name: "enteringCode" }
   | { name: "connecting" | "syncing" | "done"; code: PairingCode }
   | { name: "failed"; code: PairingCode; failure: PairingFailure };
@@ -16,7 +16,7 @@ export type PairingStep =
 interface PairingFlow {
   step: PairingStep;
   submitCode: (code: PairingCode) => void;
-  /** Abandons the attempt and returns to the first step. */
+  /** Aborts the attempt and returns to the first step. */
   restartFlow: () => void;
 }
 
@@ -24,10 +24,10 @@ export function usePairingFlow(): PairingFlow {
   const runtime = useRuntime();
   const showPrompt = usePrompt();
   const [step, setStep] = useState<PairingStep>({ name: "enteringCode" });
-  const attempt = useRef<AbortController | null>(null);
+  const abortControllerRef = useRef<AbortController | null>(null);
   const { logError, system } = runtime.services;
 
-  useEffect(() => () => attempt.current?.abort(), []);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
   // An effect, because the session's routes exist only once the new state has rendered.
   useEffect(() => {
     if (step.name === "done") {
@@ -35,9 +35,9 @@ export function usePairingFlow(): PairingFlow {
     }
   }, [step.name]);
 
-  async function connect(code: PairingCode): Promise<void> {
+  async function startPairing(code: PairingCode): Promise<void> {
     const controller = new AbortController();
-    attempt.current = controller;
+    abortControllerRef.current = controller;
     const showStep = (nextStep: PairingStep): void => {
       if (!controller.signal.aborted) {
         setStep(nextStep);
@@ -60,8 +60,8 @@ export function usePairingFlow(): PairingFlow {
     }
   }
 
-  /** Unsent work stays with its computer and worker, so pairing as another leaves it waiting. */
-  function countStrandedItems(code: PairingCode): number {
+  /** The outbox belongs to one computer and worker, so a `code` for another cannot send it. */
+  function countItemsInOtherNamespace(code: PairingCode): number {
     const state = runtime.state.getValue();
     const isOtherNamespace =
       state.status === "active" && state.session.namespace.name !== getNamespaceName(code);
@@ -70,28 +70,28 @@ export function usePairingFlow(): PairingFlow {
 
   function submitCode(code: PairingCode): void {
     // The camera reports a code many times before the next render.
-    if (attempt.current?.signal.aborted === false) {
+    if (abortControllerRef.current?.signal.aborted === false) {
       return;
     }
-    const strandedCount = countStrandedItems(code);
-    if (strandedCount === 0) {
+    const unsentCount = countItemsInOtherNamespace(code);
+    if (unsentCount === 0) {
       system.playHaptic("success");
-      void connect(code);
+      void startPairing(code);
       return;
     }
     showPrompt({
-      title: `${formatCount(strandedCount, "change")} not sent yet`,
+      title: `${formatCount(unsentCount, "change")} not sent yet`,
       message:
         "This code is for a different computer or worker. Your unsent work stays on this phone, hidden, until you pair the old way again.",
       actions: [
         { label: "Cancel", onPress: () => router.back() },
-        { label: "Pair anyway", variant: "destructive", onPress: () => connect(code) },
+        { label: "Pair anyway", variant: "destructive", onPress: () => startPairing(code) },
       ],
     });
   }
 
   function restartFlow(): void {
-    attempt.current?.abort();
+    abortControllerRef.current?.abort();
     setStep({ name: "enteringCode" });
   }
 

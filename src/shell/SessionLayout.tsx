@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -6,10 +5,10 @@ import { useInterruptedPhotoForm } from "../photos/usePhotoDraft";
 import { useReminderNavigation } from "../reminders/useReminderNavigation";
 import { useReminderOffer } from "../reminders/useReminderOffer";
 import { SessionContext, useRuntime } from "../session/contexts";
-import { useSessionNotice } from "../session/SessionBanner";
 import { useObservable } from "../session/useObservable";
-import { useAnnouncement } from "../ui/useAnnouncement";
+import { SheetProvider } from "../ui/SheetProvider";
 import { useStackOptions } from "./useStackOptions";
+import { useSyncAnnouncements } from "./useSyncAnnouncements";
 import { useRevocationPrompt } from "./useUnpairPrompt";
 
 function SessionStack(): ReactNode {
@@ -17,7 +16,7 @@ function SessionStack(): ReactNode {
   useReminderOffer();
   useRevocationPrompt();
   useInterruptedPhotoForm();
-  useAnnouncement(useSessionNotice()?.message);
+  useSyncAnnouncements();
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="(tabs)" />
@@ -32,9 +31,9 @@ export function SessionLayout(): ReactNode {
   }
   return (
     <SessionContext value={state.session}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <SessionStack />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </SessionContext>
   );
 }

@@ -1,4 +1,5 @@
 import type { NativeStackNavigationOptions } from "expo-router";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { useColors } from "../ui/theme";
 
@@ -6,6 +7,7 @@ import { useColors } from "../ui/theme";
 export function useStackOptions(): NativeStackNavigationOptions {
   return {
     headerShown: false,
+    animation: useReducedMotion() ? "fade" : "default",
     // From iOS 26 a drag anywhere goes back by default, which would take over the crop handles.
     fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: useColors().background },

@@ -6,7 +6,7 @@ import { Icon, type IconComponent } from "./Icon";
 import { layout } from "./layout";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
-import { type ColorName, CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, useColors } from "./theme";
+import { type ColorName, CONTROL_HEIGHT, MIN_TOUCH_SIZE, useColors } from "./theme";
 
 export type ButtonVariant = "primary" | "secondary" | "plain" | "destructive";
 
@@ -86,7 +86,8 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 6,
-    borderRadius: RADIUS.full,
+    // Fully round for one line of text, without cutting into the corners of several.
+    borderRadius: MIN_HEIGHTS.large / 2,
     borderWidth: 1,
     borderColor: "transparent",
   },

@@ -18,7 +18,7 @@ export function Chip({ label, icon, tone = "neutral" }: ChipProps): ReactNode {
   return (
     <View style={[layout.tightRow, styles.chip, { backgroundColor: useColors()[background] }]}>
       <Icon icon={icon} size={14} color={foreground} weight="bold" />
-      <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.4} style={layout.shrink}>
+      <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.6} style={layout.shrink}>
         {label}
       </Text>
     </View>

@@ -94,5 +94,5 @@ export function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: FIELD_PADDING },
+  box: { paddingHorizontal: FIELD_PADDING, paddingVertical: 10 },
 });

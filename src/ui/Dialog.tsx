@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { Keyboard, Modal, ScrollView, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { Card } from "./Card";
 import { Text } from "./Text";
@@ -21,7 +22,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={useReducedMotion() ? "none" : "fade"}
       aria-label={title}
       onRequestClose={onDismiss}
     >

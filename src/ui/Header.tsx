@@ -3,6 +3,7 @@ import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { FIXED_AREA_MAX_FONT_SCALE } from "./fontScale";
 import { IconButton } from "./IconButton";
 import { layout } from "./layout";
 import { navigateBack } from "./navigation";
@@ -32,7 +33,7 @@ export function StackHeader({ title, exit = "back", children }: StackHeaderProps
         role="heading"
         variant="stackTitle"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={FIXED_AREA_MAX_FONT_SCALE}
         style={styles.stackTitle}
       >
         {title}

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { Card } from "./Card";
 import { Divider } from "./Divider";
+import { useIsLargeText } from "./fontScale";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";
@@ -29,15 +30,16 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
       <View style={layout.fill}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="muted" numberOfLines={3}>
+          <Text variant="secondary" color="muted" numberOfLines={isLargeText ? 6 : 3}>
             {subtitle}
           </Text>
         ) : null}

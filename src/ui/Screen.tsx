@@ -5,6 +5,7 @@ import { type RefreshControlProps, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "./fontScale";
 import { layout } from "./layout";
 import { GAP, PAGE_MARGIN, useColors, usePaletteName } from "./theme";
 import { ToastOutlet } from "./Toast";
@@ -37,7 +38,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   return (
     <View style={[layout.fill, { backgroundColor, paddingTop: Math.max(insets.top, GAP) }]}>
       {isFocused && <StatusBar style={statusBarStyle} />}
-      {header}
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{header}</MaxFontScaleContext>
       <ContentInsetContext value={dockHeight}>{children}</ContentInsetContext>
       <KeyboardStickyView
         enabled={isFocused}
@@ -55,7 +56,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
             footer ? { backgroundColor } : styles.transparent,
           ]}
         >
-          {footer}
+          <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </View>
       </KeyboardStickyView>
     </View>
@@ -87,7 +88,7 @@ export function ScrollBody({ refreshControl, children }: ScrollBodyProps): React
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
-  toast: { paddingHorizontal: PAGE_MARGIN, pointerEvents: "box-none" },
+  toast: { zIndex: 1, paddingHorizontal: PAGE_MARGIN, pointerEvents: "box-none" },
   dock: { gap: 8, paddingHorizontal: PAGE_MARGIN, paddingTop: 8 },
   transparent: { pointerEvents: "box-none" },
   body: { flexGrow: 1, gap: GAP, paddingHorizontal: PAGE_MARGIN },

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FIELD_PADDING, useFieldBoxStyle } from "./Field";
+import { useIsLargeText } from "./fontScale";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { layout } from "./layout";
@@ -12,19 +13,21 @@ import { RADIUS } from "./theme";
 
 interface SearchFieldProps {
   label: string;
+  /** Replaced by `label` at text sizes that would clip it. */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({ label, placeholder, ...inputProps }: SearchFieldProps): ReactNode {
   return (
     <View style={[layout.row, useFieldBoxStyle(undefined), styles.box]}>
       <Icon icon={MagnifyingGlassIcon} color="muted" />
       <TextInput
         role="searchbox"
         accessibilityLabel={label}
+        placeholder={useIsLargeText() ? label : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

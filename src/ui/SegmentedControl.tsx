@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layout } from "./layout";
+import type { Option } from "./OptionMenu";
 import { ScalePressable } from "./ScalePressable";
-import type { Option } from "./SelectField";
 import { Text } from "./Text";
 import { MIN_TOUCH_SIZE, RADIUS, useColors } from "./theme";
 
@@ -41,7 +41,7 @@ export function SegmentedControl<TValue extends string>({
             <Text
               variant="strong"
               color={isSelected ? "background" : "muted"}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.4}
             >
               {option.label}
             </Text>

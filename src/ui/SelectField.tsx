@@ -1,17 +1,23 @@
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
-import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { Dropdown } from "react-native-element-dropdown";
+import { type ReactNode, useState } from "react";
+import {
+  AccessibilityInfo,
+  Keyboard,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { Field, FIELD_PADDING, type FieldProps, useFieldBoxStyle } from "./Field";
 import { Icon } from "./Icon";
-import { MAX_FONT_SCALE, Text } from "./Text";
-import { MIN_TOUCH_SIZE, RADIUS, TEXT_VARIANTS, useColors } from "./theme";
+import { layout } from "./layout";
+import { type Option, OptionDialog, OptionDropdown } from "./OptionMenu";
+import { ScalePressable } from "./ScalePressable";
+import { Text, type TextProps } from "./Text";
+import { MIN_TOUCH_SIZE } from "./theme";
 
-export interface Option<TValue extends string> {
-  label: string;
-  value: TValue;
-}
+export type { Option };
 
 interface SelectProps<TValue extends string> {
   label: string;
@@ -22,11 +28,9 @@ interface SelectProps<TValue extends string> {
 }
 
 interface SelectControlProps<TValue extends string> extends SelectProps<TValue> {
-  textVariant: keyof typeof TEXT_VARIANTS;
+  textVariant: TextProps["variant"];
   style: StyleProp<ViewStyle>;
 }
-
-const MAX_UNSEARCHED_OPTION_COUNT = 6;
 
 function SelectControl<TValue extends string>({
   label,
@@ -37,38 +41,45 @@ function SelectControl<TValue extends string>({
   textVariant,
   style,
 }: SelectControlProps<TValue>): ReactNode {
-  const colors = useColors();
-  const textStyle = TEXT_VARIANTS[textVariant];
-  const selectedLabel = options.find((option) => option.value === value)?.label ?? placeholder;
+  const [menuKind, setMenuKind] = useState<"dropdown" | "dialog" | null>(null);
+  const selectedOption = options.find((option) => option.value === value);
+  const text = selectedOption?.label ?? placeholder;
+  const closeMenu = (): void => setMenuKind(null);
+
+  async function openMenu(): Promise<void> {
+    Keyboard.dismiss();
+    setMenuKind((await AccessibilityInfo.isScreenReaderEnabled()) ? "dialog" : "dropdown");
+  }
+
+  function selectOption(option: Option<TValue>): void {
+    closeMenu();
+    onChange(option.value);
+  }
+
+  const menuProps = { label, options, value, onSelect: selectOption, onClose: closeMenu };
   return (
-    <Dropdown
-      accessibilityLabel={`${label}, ${selectedLabel}`}
-      data={options}
-      labelField="label"
-      valueField="value"
-      value={value}
-      onChange={(option: Option<TValue>) => onChange(option.value)}
-      placeholder={placeholder}
-      search={options.length > MAX_UNSEARCHED_OPTION_COUNT}
-      searchPlaceholder="Search"
-      searchPlaceholderTextColor={colors.muted}
-      autoScroll={false}
-      inverted={false}
-      fontFamily={textStyle.fontFamily}
-      activeColor={colors.raised}
-      iconColor={colors.muted}
-      style={style}
-      containerStyle={[
-        styles.menu,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-      ]}
-      inputSearchStyle={[styles.search, { color: colors.text, borderColor: colors.border }]}
-      placeholderStyle={[textStyle, { color: colors.muted }]}
-      selectedTextStyle={[textStyle, { color: colors.text }]}
-      selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
-      renderItem={(option: Option<TValue>) => <Text style={styles.option}>{option.label}</Text>}
-      renderRightIcon={() => <Icon icon={CaretDownIcon} color="muted" />}
-    />
+    <View>
+      <ScalePressable
+        role="combobox"
+        aria-expanded={menuKind !== null}
+        accessibilityLabel={`${label}, ${text}`}
+        accessibilityHint="Opens a list to choose from"
+        onPress={openMenu}
+        style={[layout.tightRow, style]}
+      >
+        <Text
+          variant={textVariant}
+          color={selectedOption ? "text" : "muted"}
+          numberOfLines={2}
+          style={layout.fill}
+        >
+          {text}
+        </Text>
+        <Icon icon={CaretDownIcon} color="muted" />
+      </ScalePressable>
+      {menuKind === "dropdown" && <OptionDropdown {...menuProps} />}
+      {menuKind === "dialog" && <OptionDialog {...menuProps} />}
+    </View>
   );
 }
 
@@ -91,9 +102,6 @@ export function TitleSelect<TValue extends string>(props: SelectProps<TValue>): 
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: FIELD_PADDING },
+  box: { paddingHorizontal: FIELD_PADDING, paddingVertical: 10 },
   title: { minHeight: MIN_TOUCH_SIZE },
-  menu: { marginVertical: 4, borderRadius: RADIUS.field, borderWidth: 1, overflow: "hidden" },
-  search: { borderRadius: 8, fontSize: TEXT_VARIANTS.body.fontSize },
-  option: { paddingHorizontal: FIELD_PADDING, paddingVertical: 12 },
 });

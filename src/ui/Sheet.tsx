@@ -1,10 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, BackHandler, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "./layout";
 import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts";
+import { useSheetRegistration } from "./SheetProvider";
 import { Text } from "./Text";
 import { InsideSheetContext } from "./TextInput";
 import { GAP, PAGE_MARGIN, PaletteContext, useColors, usePaletteName } from "./theme";
@@ -33,9 +34,11 @@ export function Sheet({
   const paletteName = usePaletteName();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const headingRef = useRef<View>(null);
   const isPresented = useRef(false);
   const paddingBottom = Math.max(insets.bottom, GAP);
 
+  useSheetRegistration(isOpen);
   useEffect(() => {
     const sheet = sheetRef.current;
     if (!isOpen) {
@@ -61,11 +64,20 @@ export function Sheet({
     onClose();
   }
 
+  function focusHeading(snapIndex: number): void {
+    if (snapIndex === 0 && headingRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(headingRef.current, "focus");
+    }
+  }
+
+  const dialogProps = {
+    role: "dialog",
+    "aria-label": title,
+    onAccessibilityEscape: onClose,
+  } as const;
   const heading = (
-    <View>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
+    <View ref={headingRef} accessible role="heading">
+      <Text variant="heading">{title}</Text>
       {subtitle ? (
         <Text variant="secondary" color="muted">
           {subtitle}
@@ -88,6 +100,7 @@ export function Sheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       backgroundStyle={{ backgroundColor: colors.background, borderColor: colors.border }}
+      onChange={focusHeading}
       onDismiss={handleDismiss}
     >
       {/* The sheet renders in a portal, outside this screen's providers. */}
@@ -95,19 +108,13 @@ export function Sheet({
         <InsideSheetContext value>
           {size === "fit" ? (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                onAccessibilityEscape={onClose}
-                style={[layout.column, styles.padded, { paddingBottom }]}
-              >
+              <View {...dialogProps} style={[layout.column, styles.padded, { paddingBottom }]}>
                 {heading}
                 {children}
               </View>
             </BottomSheetScrollView>
           ) : (
-            <View
-              onAccessibilityEscape={onClose}
-              style={[layout.fill, layout.column, { paddingBottom }]}
-            >
+            <View {...dialogProps} style={[layout.fill, layout.column, { paddingBottom }]}>
               <View style={styles.padded}>{heading}</View>
               {children}
             </View>

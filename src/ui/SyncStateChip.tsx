@@ -12,7 +12,7 @@ interface SyncStateProps {
 
 const STATUSES = {
   pending: { label: "Not sent yet", icon: CloudSlashIcon, tone: "neutral" },
-  rejected: { label: "Not accepted", icon: WarningIcon, tone: "danger" },
+  rejected: { label: "Not accepted", icon: WarningIcon, tone: "warning" },
 } as const;
 
 /** Shows nothing for a synced record. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
+import { useMaxFontScale } from "./fontScale";
 import { type ColorName, TEXT_VARIANTS, useColors } from "./theme";
 
 export interface TextProps extends NativeTextProps {
@@ -8,11 +9,6 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   isCentered?: boolean;
 }
-
-export const MAX_FONT_SCALE = 2;
-// Text that is already large grows less, as it does in the system's own apps.
-const MAX_LARGE_FONT_SCALE = 1.3;
-const LARGE_FONT_SIZE = 22;
 
 export function Text({
   variant = "body",
@@ -25,9 +21,7 @@ export function Text({
   const variantStyle = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        variantStyle.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={useMaxFontScale(variantStyle.fontSize)}
       style={[
         styles.text,
         variantStyle,

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { createContext, type ReactNode, useContext } from "react";
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from "react-native";
 
-import { MAX_FONT_SCALE } from "./Text";
+import { useMaxFontScale } from "./fontScale";
 import { FONTS, TEXT_VARIANTS, useColors, usePaletteName } from "./theme";
 
 /** True inside a `Sheet`, which moves for the keyboard only when its own input has focus. */
@@ -15,7 +15,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   return (
     <Input
       keyboardAppearance={usePaletteName() === "light" ? "light" : "dark"}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={useMaxFontScale(TEXT_VARIANTS.body.fontSize)}
       placeholderTextColor={colors.muted}
       cursorColor={colors.text}
       style={[

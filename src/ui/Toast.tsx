@@ -9,6 +9,7 @@ import { useServices } from "../device/ServicesContext";
 import type { LabelledAction } from "./Banner";
 import { Button } from "./Button";
 import { SummaryCard } from "./Card";
+import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "./fontScale";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";
@@ -70,21 +71,23 @@ export function ToastOutlet(): ReactNode {
   }
 
   return (
-    <Animated.View entering={FadeIn}>
-      <SummaryCard style={[layout.row, styles.toast]}>
-        <Icon
-          icon={isError ? WarningCircleIcon : CheckCircleIcon}
-          color={isError ? "danger" : "accentText"}
-          weight="fill"
-        />
-        <Text variant="label" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Button label={action.label} variant="secondary" size="compact" onPress={runAction} />
-        )}
-      </SummaryCard>
-    </Animated.View>
+    <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+      <Animated.View entering={FadeIn}>
+        <SummaryCard style={[layout.row, styles.toast]}>
+          <Icon
+            icon={isError ? WarningCircleIcon : CheckCircleIcon}
+            color={isError ? "danger" : "accentText"}
+            weight="fill"
+          />
+          <Text variant="label" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Button label={action.label} variant="secondary" size="compact" onPress={runAction} />
+          )}
+        </SummaryCard>
+      </Animated.View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -97,5 +100,5 @@ const styles = StyleSheet.create({
     borderColor: "rgba(255, 255, 255, 0.18)",
     boxShadow: "0 4px 20px rgba(0, 0, 0, 0.35)",
   },
-  message: { flex: 1, paddingVertical: 4 },
+  message: { flex: 1, paddingVertical: 4, paddingRight: 6 },
 });

@@ -9,9 +9,9 @@ import type { Vehicle } from "../entities/vehicles";
 import { useSession } from "../session/contexts";
 import { SummaryCard } from "../ui/Card";
 import { formatDateRange } from "../ui/dateFormats";
+import { LargeFigure } from "../ui/LargeFigure";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
-import { LargeFigure } from "./LargeFigure";
 import type { LogBookState } from "./useLogBook";
 
 interface BusinessUseCardProps extends Omit<LogBookState, "trips"> {

@@ -11,13 +11,13 @@ import { Button } from "../ui/Button";
 import { SummaryCard } from "../ui/Card";
 import { formatRecentInstant } from "../ui/dateFormats";
 import { Icon } from "../ui/Icon";
+import { LargeFigure } from "../ui/LargeFigure";
 import { layout } from "../ui/layout";
 import { ScalePressable } from "../ui/ScalePressable";
 import { type Option, TitleSelect } from "../ui/SelectField";
 import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import { MIN_TOUCH_SIZE } from "../ui/theme";
-import { LargeFigure } from "./LargeFigure";
 import { useReadings } from "./useVehicleRecords";
 
 interface VehicleCardProps {

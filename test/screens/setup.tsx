@@ -11,6 +11,9 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// Reanimated's own mock lacks this hook.
+require("react-native-reanimated").useReducedMotion = jest.fn(() => false);
+
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "../ui/Text";
+import { Text } from "./Text";
 
 /** A summary card's main number. Its unit wraps beneath it when the two do not fit on one line. */
 export function LargeFigure({ value, unit }: { value: string; unit: string }): ReactNode {

@@ -1,0 +1,69 @@
+import { type PairingCode, parsePairingCode } from "@utebook/domain/pairingCode";
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ScannedCode } from "../device/camera";
+import { useServices } from "../device/ServicesContext";
+import { Banner } from "../ui/Banner";
+import { layout } from "../ui/layout";
+import { ScanFrame } from "../ui/ScanFrame";
+import { ScrollBody } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { RADIUS, useColors } from "../ui/theme";
+import { useAnnouncement } from "../ui/useAnnouncement";
+import { CODE_ERROR_MESSAGES } from "./pairingFailures";
+
+interface PairingCodeScannerProps {
+  hasCamera: boolean;
+  onSubmit: (code: PairingCode) => void;
+}
+
+export function PairingCodeScanner({ hasCamera, onSubmit }: PairingCodeScannerProps): ReactNode {
+  const { camera } = useServices();
+  const [error, setError] = useState<string | null>(null);
+  useAnnouncement(error);
+
+  function handleScan({ text }: ScannedCode): void {
+    const result = parsePairingCode(text);
+    if ("code" in result) {
+      onSubmit(result.code);
+    } else {
+      setError(CODE_ERROR_MESSAGES[result.error]);
+    }
+  }
+
+  return (
+    <ScrollBody>
+      <View style={[layout.center, styles.viewfinder, { backgroundColor: useColors().surface }]}>
+        {hasCamera && <camera.View codeFormats={["qr"]} onCodeScanned={handleScan} />}
+        <ScanFrame aspectRatio={1} color={error ? "warning" : "accent"} />
+      </View>
+      <View style={styles.instructions}>
+        {error ? (
+          <Banner message={error} icon={WarningIcon} tone="warning" />
+        ) : (
+          <>
+            <Text role="heading" variant="heading" isCentered>
+              Point at the code
+            </Text>
+            <Text color="muted" isCentered>
+              On the office computer, open Phones in Utebook Office and choose your name.
+            </Text>
+          </>
+        )}
+      </View>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flexGrow: 1,
+    paddingVertical: 24,
+    borderRadius: RADIUS.sheet,
+    overflow: "hidden",
+  },
+  // The minimum height keeps the frame still when an error replaces the text.
+  instructions: { minHeight: 104, justifyContent: "center", gap: 6 },
+});
