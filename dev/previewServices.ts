@@ -1,8 +1,8 @@
 import { systemClock } from "../src/device/clock";
 import type { DeviceServices } from "../src/device/services";
 import { SAMPLE_IMAGES } from "../src/sample/sampleCaptures";
-import { DEFAULT_CAMERA_IMAGES } from "./defaultCameraImages";
 import { proxyTransport } from "./proxyClient";
+import { BarcodeLabel } from "./standIns/BarcodeLabel";
 import { browserDateTimePicker } from "./standIns/browserDateTimePicker";
 import { browserImageEditor } from "./standIns/browserImages";
 import { createBrowserStorage } from "./standIns/browserStorage";
@@ -11,6 +11,11 @@ import { createNotificationsStandIn } from "./standIns/notifications";
 import { createFileStoreStandIn, createSecureStoreStandIn } from "./standIns/persistence";
 import { createPickerStandIns } from "./standIns/pickers";
 import type { SimulatedDevice } from "./standIns/simulatedDevice";
+
+const DEFAULT_CAMERA_IMAGES = {
+  "/captures/docket": SAMPLE_IMAGES.docket,
+  "/captures/card": SAMPLE_IMAGES.card,
+};
 
 export function createPreviewServices(device: SimulatedDevice): DeviceServices {
   return {
@@ -37,7 +42,7 @@ export function createPreviewServices(device: SimulatedDevice): DeviceServices {
       openUrl: async (url) => void window.open(url),
       hideSplashScreen: () => {},
     },
-    camera: createCameraStandIn(device, DEFAULT_CAMERA_IMAGES),
+    camera: createCameraStandIn(device, DEFAULT_CAMERA_IMAGES, BarcodeLabel),
     ...createPickerStandIns(device, SAMPLE_IMAGES.docket.uri),
     imageEditor: browserImageEditor,
     notifications: createNotificationsStandIn(device),

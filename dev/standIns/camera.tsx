@@ -1,5 +1,11 @@
 import { usePathname } from "expo-router";
-import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle } from "react";
+import {
+  type ComponentType,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+} from "react";
 import { Image, StyleSheet, View } from "react-native";
 
 import type { Camera, CameraViewProps } from "../../src/device/camera";
@@ -11,6 +17,7 @@ import type { SimulatedDevice } from "./simulatedDevice";
 export function createCameraStandIn(
   device: SimulatedDevice,
   defaultImages: Record<string, ImageFile> = {},
+  Overlay?: ComponentType,
 ): Camera {
   function CameraView({
     ref,
@@ -43,6 +50,7 @@ export function createCameraStandIn(
         {photo && (
           <Image source={{ uri: photo.uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
         )}
+        {Overlay && <Overlay />}
       </View>
     );
   }
