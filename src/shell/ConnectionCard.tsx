@@ -16,15 +16,19 @@ import { formatRecentInstant } from "../ui/dateFormats";
 import { StatusCard, type StatusCardProps } from "./StatusCard";
 
 const SAVED_NOTE = "Your work is saved on this phone.";
+const SYNC_FAILURE_PROPS = {
+  title: "Sync didn’t finish",
+  icon: WarningIcon,
+  tone: "warning",
+} as const;
+const PAIRING_FAILURE_PROPS = { icon: ShieldWarningIcon, tone: "danger" } as const;
 
 function describeConnection({
   failure,
   isSyncing,
 }: SyncStatus): Omit<StatusCardProps, "subtitle" | "children"> {
-  const incomplete = { title: "Sync didn’t finish", icon: WarningIcon, tone: "warning" } as const;
-  const halted = { icon: ShieldWarningIcon, tone: "danger" } as const;
   if (!failure) {
-    const message = "Your work goes to the office by itself whenever you’re on its Wi-Fi.";
+    const message = "On the office Wi-Fi, your work is sent by itself.";
     return isSyncing
       ? { title: "Syncing…", message, icon: ArrowsClockwiseIcon, tone: "neutral" }
       : { title: "Connected", message, icon: CloudCheckIcon, tone: "success" };
@@ -39,28 +43,28 @@ function describeConnection({
       };
     case "identityChanged":
       return {
-        ...halted,
+        ...PAIRING_FAILURE_PROPS,
         title: "This computer's identity changed; pair again",
         message: `Sync has stopped, and nothing was sent to it. ${SAVED_NOTE}`,
       };
     case "revoked":
       return {
-        ...halted,
+        ...PAIRING_FAILURE_PROPS,
         title: "The office unpaired this phone",
         message: `${SAVED_NOTE} Pair again to send it.`,
       };
     case "incompatible":
       return {
-        ...incomplete,
+        ...SYNC_FAILURE_PROPS,
         message: `${SAVED_NOTE} Update Utebook and Utebook Office so that they match.`,
       };
     case "phoneError":
       return {
-        ...incomplete,
+        ...SYNC_FAILURE_PROPS,
         message: `${SAVED_NOTE} Check that the phone has free space, then retry.`,
       };
     case "officeError":
-      return { ...incomplete, message: `${SAVED_NOTE} ${failure.message}` };
+      return { ...SYNC_FAILURE_PROPS, message: `${SAVED_NOTE} ${failure.message}` };
   }
 }
 

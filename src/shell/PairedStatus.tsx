@@ -16,7 +16,8 @@ import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
 import { useAction } from "../ui/useAction";
 import { ConnectionCard } from "./ConnectionCard";
-import { UnsentItems } from "./UnsentItems";
+import { PendingItems } from "./PendingItems";
+import { RejectedItems } from "./RejectedItems";
 import { useUnpairPrompt } from "./useUnpairPrompt";
 
 export function PairedStatus(): ReactNode {
@@ -40,8 +41,9 @@ export function PairedStatus(): ReactNode {
   }
   return (
     <>
+      <RejectedItems />
       <ConnectionCard />
-      <UnsentItems />
+      <PendingItems />
       <SectionLabel title="Paired with" />
       <RowGroup>
         <Row

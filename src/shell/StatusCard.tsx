@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card } from "../ui/Card";
+import { useIsLargeText } from "../ui/fontScale";
 import type { IconComponent } from "../ui/Icon";
 import { IconCircle } from "../ui/IconTile";
 import { layout } from "../ui/layout";
@@ -26,11 +27,12 @@ export function StatusCard({
   message,
   children,
 }: StatusCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <View style={layout.row}>
+      <View style={isLargeText ? layout.column : layout.row}>
         <IconCircle icon={icon} size={56} tone={tone} />
-        <View style={layout.fill}>
+        <View style={layout.shrink}>
           <Text role="heading" variant="stackTitle">
             {title}
           </Text>

@@ -1,27 +1,38 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { Rejection } from "../api/types";
 import { useSession } from "../session/contexts";
 import type { OutboxItem } from "../sync/outbox";
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
-import { usePrompt } from "../ui/PromptProvider";
 import { Text } from "../ui/Text";
+import { GAP, RADIUS, useColors } from "../ui/theme";
 import { useAction } from "../ui/useAction";
+import { DiscardButton } from "./DiscardButton";
 import { summarizeItem } from "./recordPresenters";
 import { StatusCard } from "./StatusCard";
 
-export function RefusedItemCard({
-  item,
-  rejection,
-}: {
+interface RejectedItemCardProps {
   item: OutboxItem;
   rejection: Rejection;
-}): ReactNode {
+}
+
+function RecordVersion({ label, details }: { label: string; details: string }): ReactNode {
+  return (
+    <View accessible style={[styles.version, { backgroundColor: useColors().background }]}>
+      <Text variant="section" color="muted">
+        {label}
+      </Text>
+      <Text selectable>{details}</Text>
+    </View>
+  );
+}
+
+export function RejectedItemCard({ item, rejection }: RejectedItemCardProps): ReactNode {
   const { records } = useSession();
   const runAction = useAction();
-  const showPrompt = usePrompt();
   const { details, href, ...summary } = summarizeItem(item, records);
   const isConflict = rejection.reason === "conflict";
   const isCorrectable = !isConflict && rejection.reason !== "locked";
@@ -30,36 +41,11 @@ export function RefusedItemCard({
     officeRecord &&
     summarizeItem({ ...item, op: "upsert", payload: officeRecord }, records).details;
 
-  function confirmDiscard(): void {
-    showPrompt({
-      title: "Discard your change?",
-      message: officeRecord
-        ? "The office’s version stays."
-        : "The office has no copy, so this can’t be brought back.",
-      actions: [
-        { label: "Keep it for now" },
-        {
-          label: "Discard my change",
-          variant: "destructive",
-          onPress: () => runAction(() => records.discardItem(item)),
-        },
-      ],
-    });
-  }
-
   return (
     <StatusCard {...summary} tone="warning" message={rejection.message}>
-      {details ? (
-        <Text variant="secondary" selectable>
-          <Text variant="label">Yours:</Text> {details}
-        </Text>
-      ) : null}
-      {officeDetails ? (
-        <Text variant="secondary">
-          <Text variant="label">Office:</Text> {officeDetails}
-        </Text>
-      ) : null}
-      <Columns minWidth={110}>
+      {details ? <RecordVersion label="Yours" details={details} /> : null}
+      {officeDetails ? <RecordVersion label="Office" details={officeDetails} /> : null}
+      <Columns minWidth={140}>
         {href && isCorrectable && (
           <Button
             label="Fix it"
@@ -74,8 +60,16 @@ export function RefusedItemCard({
           size="compact"
           onPress={() => runAction(() => records.resendItem(item))}
         />
-        <Button label="Discard" variant="destructive" size="compact" onPress={confirmDiscard} />
+        <DiscardButton
+          noun="change"
+          hasOfficeVersion={Boolean(officeRecord)}
+          onDiscard={() => records.discardItem(item)}
+        />
       </Columns>
     </StatusCard>
   );
 }
+
+const styles = StyleSheet.create({
+  version: { gap: 2, padding: GAP, borderRadius: RADIUS.field },
+});
