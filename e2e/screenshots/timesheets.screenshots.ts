@@ -28,6 +28,17 @@ test("the clock", async ({ phonePage }) => {
   await capturePhone(phonePage, "shift-forgotten");
 });
 
+test("a forgotten break", async ({ phonePage }) => {
+  await pressButton(phonePage, "Clock on");
+  await phonePage.getByText("Start break").waitFor();
+  await setPhoneTime(phonePage, "12:00");
+  await pressButton(phonePage, "Start break");
+  await phonePage.getByText("Resume").waitFor();
+  await setPhoneTime(phonePage, "15:30");
+  await callPreviewControl(phonePage, "enterForeground");
+  await capturePhone(phonePage, "time-forgotten-break");
+});
+
 test("choosing a job", async ({ phonePage }) => {
   await phonePage.getByLabel("Change job").click();
   await capturePhone(phonePage, "job-picker");

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { Job } from "../entities/job";
+import { useIsLargeText } from "../ui/fontScale";
 import { InitialsTile } from "../ui/IconTile";
 import { Row, type RowProps } from "../ui/Row";
 import { formatJobSubtitle } from "./jobLabels";
@@ -13,7 +14,7 @@ export function JobRow({
     <Row
       title={job.customerName}
       subtitle={formatJobSubtitle(job)}
-      leading={<InitialsTile name={job.customerName} />}
+      leading={!useIsLargeText() && <InitialsTile name={job.customerName} />}
       {...rowProps}
     />
   );

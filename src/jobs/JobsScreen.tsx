@@ -3,17 +3,19 @@ import { formatHours } from "@utebook/domain/hours";
 import { getLocalDate, getWeekStartDate } from "@utebook/domain/localDate";
 import { sumShiftCentihours } from "@utebook/domain/shiftRules";
 import { router } from "expo-router";
+import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useCurrentTime } from "../device/useCurrentTime";
 import type { Job } from "../entities/job";
-import { shiftEntity } from "../entities/shift";
+import { type Shift, shiftEntity } from "../entities/shift";
 import { SyncRefreshControl } from "../session/SyncRefreshControl";
 import { TabScreen } from "../session/TabScreen";
 import { useRecords } from "../session/useRecords";
 import { useWorker } from "../session/useWorker";
 import { GroupedList } from "../ui/GroupedList";
+import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { JobNotListedButton } from "./JobNotListedButton";
@@ -21,6 +23,20 @@ import { JobRow } from "./JobRow";
 import { JobSearchField } from "./JobSearchField";
 import { NoJobsFound } from "./NoJobsFound";
 import { useJobLookup, useOpenJobs } from "./useJobs";
+
+function WeekHours({ shifts, now }: { shifts: readonly Shift[]; now: string }): ReactNode {
+  const isClockedOn = shifts.some((shift) => shift.endAt === null);
+  return (
+    <View style={layout.tightRow}>
+      {isClockedOn && (
+        <Icon icon={TimerIcon} label="Clocked on" size={16} color="accentText" weight="bold" />
+      )}
+      <Text variant="label" color={isClockedOn ? "accentText" : "text"}>
+        {formatHours(sumShiftCentihours(shifts, now))}
+      </Text>
+    </View>
+  );
+}
 
 export function JobsScreen(): ReactNode {
   const [query, setQuery] = useState("");
@@ -45,9 +61,7 @@ export function JobsScreen(): ReactNode {
     return (
       <JobRow
         job={job}
-        trailing={
-          shifts && <Text variant="label">{formatHours(sumShiftCentihours(shifts, now))}</Text>
-        }
+        trailing={shifts && <WeekHours shifts={shifts} now={now} />}
         onPress={() => router.navigate(`/job/${job.id}`)}
       />
     );

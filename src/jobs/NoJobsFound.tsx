@@ -4,13 +4,18 @@ import type { ReactNode } from "react";
 
 import { SyncNowButton } from "../session/SyncNowButton";
 import { EmptyState } from "../ui/EmptyState";
+import { useAnnouncement } from "../ui/useAnnouncement";
+
+const NO_MATCH_TITLE = "No matching jobs";
 
 export function NoJobsFound({ query }: { query: string }): ReactNode {
-  if (query.trim() !== "") {
+  const hasQuery = query.trim() !== "";
+  useAnnouncement(hasQuery ? NO_MATCH_TITLE : null);
+  if (hasQuery) {
     return (
       <EmptyState
         icon={MagnifyingGlassIcon}
-        title="No matching jobs"
+        title={NO_MATCH_TITLE}
         message={`No open job matches “${query.trim()}”. Try the number, customer or suburb.`}
       />
     );
@@ -21,7 +26,7 @@ export function NoJobsFound({ query }: { query: string }): ReactNode {
       title="No open jobs"
       message="Jobs the office opens show up here after your next sync."
     >
-      <SyncNowButton />
+      <SyncNowButton variant="primary" />
     </EmptyState>
   );
 }

@@ -10,6 +10,11 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
+/** Pads numbers, so that Unit 2 sorts before Unit 10. */
+function getSortKey(job: Job): string {
+  return job.customerName.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, "0"));
+}
+
 /** Returns the open jobs that match every word of `query`, by customer, with non-billable jobs last. */
 export function searchOpenJobs<TJob extends Job>(jobs: readonly TJob[], query: string): TJob[] {
   const words = normalizeText(query).split(/\s+/);
@@ -22,6 +27,6 @@ export function searchOpenJobs<TJob extends Job>(jobs: readonly TJob[], query: s
     .sort(
       (left, right) =>
         Number(right.isBillable) - Number(left.isBillable) ||
-        compareStrings(left.customerName.toLowerCase(), right.customerName.toLowerCase()),
+        compareStrings(getSortKey(left), getSortKey(right)),
     );
 }

@@ -3,7 +3,7 @@ import moment from "moment";
 import type { LocalNotification } from "../device/notifications";
 import type { Shift } from "../entities/shift";
 import type { ReminderKind } from "../session/reminderControls";
-import { findOpenShift } from "../timesheets/openShift";
+import { findOpenBreak, findOpenShift, listShiftsSinceClockOn } from "../timesheets/openShift";
 import { formatTime } from "../ui/dateFormats";
 
 export const LONG_SHIFT_HOURS = 10;
@@ -17,21 +17,15 @@ export interface WorkStatus {
   hasUnsentWork: boolean;
 }
 
-export type Reminder = Omit<LocalNotification, "id">;
-
-/** Switching job starts a new shift, so this follows adjoining shifts back to the first. */
-function getClockOnTime(shift: Shift, shifts: readonly Shift[]): string {
-  const previousShift = shifts.find(
-    ({ startAt, endAt }) => endAt === shift.startAt && startAt < shift.startAt,
-  );
-  return previousShift ? getClockOnTime(previousShift, shifts) : shift.startAt;
-}
+type Reminder = Omit<LocalNotification, "id">;
 
 export function getWorkStatus(shifts: readonly Shift[], hasUnsentWork: boolean): WorkStatus {
   const openShift = findOpenShift(shifts);
+  const firstShift = openShift && listShiftsSinceClockOn(openShift, shifts).at(-1);
+  const openBreak = openShift && findOpenBreak(openShift);
   return {
-    clockedOnAt: openShift ? getClockOnTime(openShift, shifts) : null,
-    breakStartAt: openShift?.breaks.find(({ endAt }) => endAt === null)?.startAt ?? null,
+    clockedOnAt: firstShift?.startAt ?? null,
+    breakStartAt: openBreak?.startAt ?? null,
     hasUnsentWork,
   };
 }

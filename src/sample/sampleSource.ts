@@ -11,7 +11,7 @@ export interface SamplePull {
   records: Pick<RecordStore, "findRecord" | "listRecords">;
 }
 
-/** Plays the office's part for one feature: returns the changes that a pull delivers. */
+/** Simulates the office for one feature: returns the changes that a pull delivers. */
 export type SampleSource = (pull: SamplePull) => RecordChange[];
 
 export function getSampleJobId(jobNumber: string): string {

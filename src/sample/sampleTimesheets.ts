@@ -9,6 +9,7 @@ import {
 } from "@utebook/domain/localDate";
 import { SAMPLE_JOBS, SAMPLE_WORKER } from "@utebook/domain/sampleBusiness";
 import { createSampleShifts } from "@utebook/domain/sampleShifts";
+import { areIntervalsOverlapping, isShiftOverdue } from "@utebook/domain/shiftRules";
 
 import type { RecordChange } from "../api/types";
 import { createJob, jobEntity } from "../entities/job";
@@ -45,10 +46,15 @@ export function pullSampleBusiness({ previousPullAt }: SamplePull): RecordChange
 }
 
 /** Adds shifts once for each week, so that the current week has some whenever the app is opened. */
-export function pullSampleShifts({ now, previousPullAt }: SamplePull): RecordChange[] {
+export function pullSampleShifts({ now, previousPullAt, records }: SamplePull): RecordChange[] {
   const firstNewDate = previousPullAt ? getMonday(previousPullAt, 1) : "";
+  // An overdue shift has no known end, so it would overlap every later one.
+  const storedShifts = records
+    .listRecords(shiftEntity)
+    .filter((shift) => !isShiftOverdue(shift, now.toISOString()));
   return createSampleShifts(now)
     .filter((shift) => shift.workDate >= firstNewDate)
+    .filter((shift) => !storedShifts.some((stored) => areIntervalsOverlapping(shift, stored)))
     .map(({ jobNumber, ...shift }) =>
       createSampleChange(shiftEntity, {
         ...shift,

@@ -6,18 +6,18 @@ import { StopIcon } from "phosphor-react-native/src/icons/Stop";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Shift } from "../entities/shift";
+import { type Shift, shiftEntity } from "../entities/shift";
+import { useRecords } from "../session/useRecords";
 import type { LabelledAction } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import type { IconComponent } from "../ui/Icon";
-import { layout } from "../ui/layout";
-import { isShiftForgotten } from "./openShift";
+import { isShiftForgotten, listShiftsSinceClockOn } from "./openShift";
 import type { ClockControls } from "./useClock";
 
 interface ClockButtonsProps {
   openShift: Shift | undefined;
   now: string;
-  clock: ClockControls;
+  controls: ClockControls;
   onClockOn: () => void;
 }
 
@@ -26,12 +26,15 @@ interface ButtonActions {
   secondary?: LabelledAction;
 }
 
-/** The big button cycles through a usual day: Clock on, Start break, Resume, Clock off. */
-function getButtonActions({ openShift, now, clock, onClockOn }: ClockButtonsProps): ButtonActions {
+/** The primary button cycles through a typical day: Clock on, Start break, Resume, Clock off. */
+function getButtonActions(
+  { openShift, now, controls, onClockOn }: ClockButtonsProps,
+  allShifts: readonly Shift[],
+): ButtonActions {
   if (!openShift) {
     return { primary: { label: "Clock on", icon: PlayIcon, onPress: onClockOn } };
   }
-  const clockOff = { label: "Clock off", onPress: () => clock.clockOff(openShift) };
+  const clockOff = { label: "Clock off", onPress: () => controls.clockOff(openShift) };
   if (isShiftForgotten(openShift, now)) {
     return {
       primary: {
@@ -43,35 +46,36 @@ function getButtonActions({ openShift, now, clock, onClockOn }: ClockButtonsProp
   }
   if (openShift.state === "onBreak") {
     return {
-      primary: { label: "Resume", icon: PlayIcon, onPress: clock.endBreak },
+      primary: { label: "Resume", icon: PlayIcon, onPress: controls.endBreak },
       secondary: clockOff,
     };
   }
-  if (openShift.breaks.length === 0) {
+  if (listShiftsSinceClockOn(openShift, allShifts).every((shift) => shift.breaks.length === 0)) {
     return {
-      primary: { label: "Start break", icon: PauseIcon, onPress: clock.startBreak },
+      primary: { label: "Start break", icon: PauseIcon, onPress: controls.startBreak },
       secondary: clockOff,
     };
   }
   return {
     primary: { ...clockOff, icon: StopIcon },
-    secondary: { label: "Break", onPress: clock.startBreak },
+    secondary: { label: "Break", onPress: controls.startBreak },
   };
 }
 
 export function ClockButtons(props: ClockButtonsProps): ReactNode {
-  const { primary, secondary } = getButtonActions(props);
+  const { primary, secondary } = getButtonActions(props, useRecords(shiftEntity));
   return (
     <View style={styles.buttons}>
       {secondary && (
         <Button {...secondary} variant="secondary" size="large" style={styles.secondary} />
       )}
-      <Button {...primary} size="large" iconWeight="fill" style={layout.fill} />
+      <Button {...primary} size="large" iconWeight="fill" style={styles.primary} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: 8 },
+  primary: { flex: 1, paddingHorizontal: 4 },
   secondary: { width: "37%", paddingHorizontal: 4 },
 });

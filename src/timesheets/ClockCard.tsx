@@ -1,5 +1,4 @@
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
-import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,15 +7,14 @@ import type { Job } from "../entities/job";
 import { formatJobSubtitle } from "../jobs/jobLabels";
 import { JobNotListedButton } from "../jobs/JobNotListedButton";
 import { JobPickerSheet } from "../jobs/JobPickerSheet";
-import { Banner } from "../ui/Banner";
 import { SummaryCard } from "../ui/Card";
-import { formatRecentInstant } from "../ui/dateFormats";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
 import { MIN_TOUCH_SIZE } from "../ui/theme";
 import { ClockButtons } from "./ClockButtons";
+import { ClockWarning } from "./ClockWarning";
 import { isShiftForgotten } from "./openShift";
 import { ShiftTimer } from "./ShiftTimer";
 import { useClock } from "./useClock";
@@ -34,14 +32,14 @@ function JobButton({ job, onPress }: { job: Job | undefined; onPress: () => void
         <Text
           variant="rowTitle"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+
           style={layout.shrink}
         >
           {job?.customerName ?? "Choose a job"}
         </Text>
         <Icon icon={CaretDownIcon} size={15} weight="bold" />
       </View>
-      <Text variant="secondary" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="secondary" color="muted" numberOfLines={1}>
         {job ? formatJobSubtitle(job) : "Your hours go on its invoice"}
       </Text>
     </ScalePressable>
@@ -50,18 +48,17 @@ function JobButton({ job, onPress }: { job: Job | undefined; onPress: () => void
 
 export function ClockCard(): ReactNode {
   const now = useCurrentTime();
-  const clock = useClock();
+  const controls = useClock();
   const openShift = useOpenShift();
   const recentJobIds = useRecentJobIds();
   const { job, chooseJob } = useClockJob(openShift, recentJobIds);
   const [pickerPurpose, setPickerPurpose] = useState<"choose" | "clockOn" | null>(null);
-  const isForgotten = openShift !== undefined && isShiftForgotten(openShift, now);
   const closePicker = (): void => setPickerPurpose(null);
 
   async function selectJob(selectedJob: Job): Promise<void> {
     closePicker();
     if (openShift || pickerPurpose === "clockOn") {
-      await clock.startWorkOn(selectedJob);
+      await controls.startWorkOn(selectedJob);
     } else {
       chooseJob(selectedJob.id);
     }
@@ -72,20 +69,14 @@ export function ClockCard(): ReactNode {
       <SummaryCard style={styles.card}>
         <View style={[layout.row, styles.status]}>
           <JobButton job={job} onPress={() => setPickerPurpose("choose")} />
-          {openShift && !isForgotten && <ShiftTimer shift={openShift} />}
+          {openShift && !isShiftForgotten(openShift, now) && <ShiftTimer shift={openShift} />}
         </View>
-        {isForgotten && (
-          <Banner
-            message={`Forgot to clock off? On since ${formatRecentInstant(openShift.startAt, now)}.`}
-            icon={WarningIcon}
-            tone="warning"
-          />
-        )}
+        {openShift && <ClockWarning openShift={openShift} now={now} controls={controls} />}
         <ClockButtons
           openShift={openShift}
           now={now}
-          clock={clock}
-          onClockOn={() => (job ? clock.clockOn(job) : setPickerPurpose("clockOn"))}
+          controls={controls}
+          onClockOn={() => (job ? controls.clockOn(job) : setPickerPurpose("clockOn"))}
         />
       </SummaryCard>
       <JobPickerSheet

@@ -1,6 +1,4 @@
-import { formatCentihours, formatMinutes } from "@utebook/domain/hours";
 import { getLocalDate } from "@utebook/domain/localDate";
-import { formatCents, getPayCents } from "@utebook/domain/money";
 import { router } from "expo-router";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
@@ -9,30 +7,22 @@ import type { ReactNode } from "react";
 import { useCurrentTime } from "../device/useCurrentTime";
 import { shiftEntity } from "../entities/shift";
 import { useRecords } from "../session/useRecords";
-import { useWorker } from "../session/useWorker";
 import { Button } from "../ui/Button";
-import { Columns } from "../ui/Columns";
 import { formatLongDate } from "../ui/dateFormats";
 import { EmptyState } from "../ui/EmptyState";
 import { StackHeader } from "../ui/Header";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
-import { StatTile } from "../ui/StatTile";
 import { type DaySummary, summarizeDay } from "./daySummary";
-import { DayTimeline, getShiftColor } from "./DayTimeline";
+import { DaySummaryCard } from "./DaySummaryCard";
+import { getShiftColor } from "./DayTimeline";
 import { ShiftCard } from "./ShiftCard";
 import { useDateParameter } from "./useDateParameter";
 
 function WorkedDay({ day, now }: { day: DaySummary; now: string }): ReactNode {
-  const { payRateCents } = useWorker();
   return (
     <>
-      <Columns minWidth={108}>
-        <StatTile label="Hours" value={formatCentihours(day.centihours)} />
-        <StatTile label="Break" value={formatMinutes(day.breakMinutes)} />
-        <StatTile label="Est. pay" value={formatCents(getPayCents(day.centihours, payRateCents))} />
-      </Columns>
-      {day.centihours > 0 && <DayTimeline shifts={day.shifts} now={now} />}
+      <DaySummaryCard day={day} now={now} />
       <SectionLabel title="Shifts" />
       {day.shifts.map((shift, shiftIndex) => (
         <ShiftCard key={shift.id} shift={shift} color={getShiftColor(shiftIndex)} now={now} />

@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { LocalShift } from "../entities/shift";
-import { Card } from "../ui/Card";
 import { formatTime } from "../ui/dateFormats";
 import { Text } from "../ui/Text";
 import { type ColorName, useColors } from "../ui/theme";
-import { formatShiftEnd } from "./daySummary";
+import { formatShiftEnd } from "./shiftLabels";
 import { listTimelineSegments, type TimelineSegment } from "./timelineSegments";
 
 /** Neighbouring shifts alternate colours, on the timeline and on their cards. */
@@ -17,13 +16,13 @@ export function getShiftColor(shiftIndex: number): ColorName {
 function getSegmentColor({ kind, shiftIndex }: TimelineSegment): ColorName {
   const colorsByKind = {
     work: getShiftColor(shiftIndex),
-    break: "border",
-    gap: "surface",
+    break: "muted",
+    gap: "raised",
   } as const;
   return colorsByKind[kind];
 }
 
-/** A picture of what the shift cards say in words, so screen readers skip it. */
+/** Hidden from screen readers, because the shift cards hold the same information as text. */
 export function DayTimeline({ shifts, now }: { shifts: LocalShift[]; now: string }): ReactNode {
   const colors = useColors();
   const [firstShift, lastShift] = [shifts.at(0), shifts.at(-1)];
@@ -31,7 +30,7 @@ export function DayTimeline({ shifts, now }: { shifts: LocalShift[]; now: string
     return null;
   }
   return (
-    <Card aria-hidden style={styles.card}>
+    <View aria-hidden style={styles.timeline}>
       <View style={styles.bar}>
         {listTimelineSegments(shifts, now).map((segment) => (
           <View
@@ -48,12 +47,12 @@ export function DayTimeline({ shifts, now }: { shifts: LocalShift[]; now: string
           {formatShiftEnd(lastShift, now)}
         </Text>
       </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingBottom: 12 },
-  bar: { flexDirection: "row", gap: 2, height: 22, borderRadius: 6, overflow: "hidden" },
+  timeline: { gap: 6 },
+  bar: { flexDirection: "row", gap: 2, height: 18, borderRadius: 6, overflow: "hidden" },
   times: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -16,7 +16,7 @@ import { NoteSection } from "../ui/NoteSection";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
 import { StatTile } from "../ui/StatTile";
-import { formatShiftEnd } from "./daySummary";
+import { formatShiftEnd } from "./shiftLabels";
 import { ShiftSummary } from "./ShiftSummary";
 
 export function LockedShiftScreen({ shift }: { shift: LocalShift }): ReactNode {

@@ -2,11 +2,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import { router, useLocalSearchParams } from "expo-router";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
-import { useServices } from "../device/ServicesContext";
+import { useNewRecordId } from "../device/useNewRecordId";
 import { createJob, jobEntity } from "../entities/job";
 import { useSession } from "../session/contexts";
 import { Button } from "../ui/Button";
@@ -14,15 +14,13 @@ import { FormTextField } from "../ui/FormTextField";
 import { StackHeader } from "../ui/Header";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { Text } from "../ui/Text";
+import { createTextSchema } from "../ui/textSchema";
 import { useAction } from "../ui/useAction";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import { useClock } from "./useClock";
 import { useOpenShift } from "./useShifts";
 
-const nameSchema = z
-  .string()
-  .trim()
-  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`);
+const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 const formSchema = z.object({
   customerName: nameSchema.min(1, "Enter the customer’s name."),
   siteSuburb: nameSchema,
@@ -30,12 +28,11 @@ const formSchema = z.object({
 
 export function ProvisionalJobScreen(): ReactNode {
   const { customerName = "" } = useLocalSearchParams<{ customerName?: string }>();
-  const { random } = useServices();
   const { records, workerId } = useSession();
-  const clock = useClock();
+  const { startWorkOn } = useClock();
   const openShift = useOpenShift();
   const runAction = useAction();
-  const [jobId] = useState(() => random.createUuid());
+  const jobId = useNewRecordId();
   const form = useForm({
     defaultValues: { customerName, siteSuburb: "" },
     resolver: zodResolver(formSchema),
@@ -51,7 +48,7 @@ export function ProvisionalJobScreen(): ReactNode {
       createdByWorkerId: workerId,
     });
     if (await runAction(() => records.saveRecord(jobEntity, job))) {
-      await clock.startWorkOn(job);
+      await startWorkOn(job);
       leaveForm(() => router.dismissTo("/"));
     }
   }

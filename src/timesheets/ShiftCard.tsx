@@ -3,6 +3,7 @@ import { sumShiftCentihours } from "@utebook/domain/shiftRules";
 import { router } from "expo-router";
 import { CoffeeIcon } from "phosphor-react-native/src/icons/Coffee";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { MoonIcon } from "phosphor-react-native/src/icons/Moon";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -11,13 +12,13 @@ import type { LocalShift } from "../entities/shift";
 import { formatJobTitle } from "../jobs/jobLabels";
 import { useJobLookup } from "../jobs/useJobs";
 import { Card } from "../ui/Card";
-import { Chip } from "../ui/Chip";
-import { formatTime } from "../ui/dateFormats";
+import { Chip, type ChipProps } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import { type ColorName, useColors } from "../ui/theme";
-import { formatShiftEnd } from "./daySummary";
+import { isShiftOvernight } from "./daySummary";
+import { formatShiftTimes } from "./shiftLabels";
 
 interface ShiftCardProps {
   shift: LocalShift;
@@ -26,22 +27,30 @@ interface ShiftCardProps {
   now: string;
 }
 
+function listChips(shift: LocalShift, now: string): ChipProps[] {
+  const breakMinutes = getBreakMinutes(shift, now);
+  const chips: (ChipProps | false)[] = [
+    shift.endAt === null && { label: "Still clocked on", icon: TimerIcon, tone: "success" },
+    shift.locked && { label: "Locked by office", icon: LockSimpleIcon },
+    isShiftOvernight(shift) && { label: "Finished next day", icon: MoonIcon },
+    breakMinutes > 0 && { label: `${formatMinutes(breakMinutes)} break`, icon: CoffeeIcon },
+  ];
+  return chips.filter((chip) => chip !== false);
+}
+
 export function ShiftCard({ shift, color, now }: ShiftCardProps): ReactNode {
   const colors = useColors();
   const job = useJobLookup()(shift.jobId);
-  const breakMinutes = getBreakMinutes(shift, now);
-  const hasChips =
-    shift.endAt === null || shift.locked || shift.syncState !== "synced" || breakMinutes > 0;
+  const chips = listChips(shift, now);
   return (
     <Pressable role="button" onPress={() => router.navigate(`/shift/${shift.id}`)}>
       {({ pressed }) => (
         <Card style={[styles.card, pressed && { backgroundColor: colors.raised }]}>
-          <View style={layout.tightRow}>
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-            <Text
-              variant="strong"
-              style={layout.fill}
-            >{`${formatTime(shift.startAt)} – ${formatShiftEnd(shift, now)}`}</Text>
+          <View style={[layout.wrappingRow, styles.heading]}>
+            <View style={layout.tightRow}>
+              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+              <Text variant="strong">{formatShiftTimes(shift, now)}</Text>
+            </View>
             <Text variant="strong">{formatHours(sumShiftCentihours([shift], now))}</Text>
           </View>
           <Text>{formatJobTitle(job)}</Text>
@@ -50,16 +59,12 @@ export function ShiftCard({ shift, color, now }: ShiftCardProps): ReactNode {
               {shift.note}
             </Text>
           )}
-          {hasChips && (
+          {(chips.length > 0 || shift.syncState !== "synced") && (
             <View style={layout.wrappingRow}>
-              {shift.endAt === null && (
-                <Chip label="Still clocked on" icon={TimerIcon} tone="success" />
-              )}
-              {shift.locked && <Chip label="Locked by office" icon={LockSimpleIcon} />}
               <SyncStateChip syncState={shift.syncState} />
-              {breakMinutes > 0 && (
-                <Chip label={`${formatMinutes(breakMinutes)} break`} icon={CoffeeIcon} />
-              )}
+              {chips.map((chip) => (
+                <Chip key={chip.label} {...chip} />
+              ))}
             </View>
           )}
           {shift.rejection && (
@@ -75,5 +80,6 @@ export function ShiftCard({ shift, color, now }: ShiftCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  heading: { justifyContent: "space-between", rowGap: 0 },
   swatch: { width: 10, height: 10, marginRight: 2, borderRadius: 3 },
 });

@@ -1,4 +1,4 @@
-import { getBreakMinutes } from "@utebook/domain/hours";
+import { getBreakMinutes, getIntervalMinutes } from "@utebook/domain/hours";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 
@@ -28,6 +28,11 @@ function useJobOptions(shiftJobId: string): Option<string>[] {
   return [...jobIds].map((jobId) => ({ label: formatJobTitle(getJob(jobId)), value: jobId }));
 }
 
+/** Only the office removes a synced shift, unless it is a mistaken clock-on with no time in it. */
+function canDeleteShift(shift: LocalShift, now: string): boolean {
+  return shift.syncState !== "synced" || getIntervalMinutes(shift, now) === 0;
+}
+
 /** Edits a stored shift, or adds one that has not been saved yet. */
 export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
   const now = useCurrentTime();
@@ -52,8 +57,7 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
             isBusy={form.formState.isSubmitting}
             onPress={saveShift}
           />
-          {/* Once a shift has synced, removing it is the office's decision. */}
-          {storedShift && storedShift.syncState !== "synced" && (
+          {storedShift && canDeleteShift(storedShift, now) && (
             <DeleteRecordButton
               entity={shiftEntity}
               recordId={shift.id}

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import type { Shift } from "../entities/shift";
 import { SummaryCard } from "../ui/Card";
 import { formatLongDate } from "../ui/dateFormats";
+import { LargeFigure } from "../ui/LargeFigure";
 import { Text } from "../ui/Text";
 import { isShiftForgotten } from "./openShift";
 
@@ -17,12 +18,7 @@ export function ShiftSummary({ shift, now }: { shift: Shift; now: string }): Rea
       {isShiftForgotten(shift, now) ? (
         <Text variant="tabTitle">When did you finish?</Text>
       ) : (
-        <Text variant="display">
-          {formatCentihours(sumShiftCentihours([shift], now))}{" "}
-          <Text variant="heading" color="muted">
-            h
-          </Text>
-        </Text>
+        <LargeFigure value={formatCentihours(sumShiftCentihours([shift], now))} unit="h" />
       )}
     </SummaryCard>
   );

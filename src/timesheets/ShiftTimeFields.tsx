@@ -1,5 +1,4 @@
 import type { Interval } from "@utebook/domain/hours";
-import { getLocalDate } from "@utebook/domain/localDate";
 import { setEndTime, setStartTime } from "@utebook/domain/pickedTimes";
 import moment from "moment";
 import type { ReactNode } from "react";
@@ -10,6 +9,7 @@ import { Columns } from "../ui/Columns";
 import { formatTime } from "../ui/dateFormats";
 import { DateTimeField } from "../ui/DateTimeField";
 import { FieldError } from "../ui/Field";
+import { isShiftOvernight } from "./daySummary";
 import { isShiftForgotten } from "./openShift";
 
 interface ShiftTimeFieldsProps {
@@ -19,14 +19,13 @@ interface ShiftTimeFieldsProps {
   onChange: (times: Interval) => void;
 }
 
-const USUAL_SHIFT_HOURS = 8.5;
+const DEFAULT_SHIFT_HOURS = 8.5;
 
 export function ShiftTimeFields({ shift, now, error, onChange }: ShiftTimeFieldsProps): ReactNode {
   const { workDate, startAt, endAt } = shift;
-  const isOvernight = endAt !== null && getLocalDate(new Date(endAt)) > workDate;
   const isForgotten = isShiftForgotten(shift, now);
   const proposedEndAt = isForgotten
-    ? moment(startAt).add(USUAL_SHIFT_HOURS, "hours").toISOString()
+    ? moment(startAt).add(DEFAULT_SHIFT_HOURS, "hours").toISOString()
     : now;
   const openPlaceholder = isForgotten ? "Choose" : "Still on";
   return (
@@ -41,7 +40,7 @@ export function ShiftTimeFields({ shift, now, error, onChange }: ShiftTimeFields
           }
         />
         <DateTimeField
-          label={isOvernight ? "Finish (next day)" : "Finish"}
+          label={isShiftOvernight(shift) ? "Finish (next day)" : "Finish"}
           mode="time"
           value={new Date(endAt ?? proposedEndAt)}
           placeholder={endAt === null ? openPlaceholder : undefined}

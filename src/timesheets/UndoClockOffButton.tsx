@@ -16,11 +16,11 @@ interface UndoClockOffButtonProps {
 
 /** For a mistaken clock-off that the worker notices after the Undo toast has gone. */
 export function UndoClockOffButton({ shift, onDone }: UndoClockOffButtonProps): ReactNode {
-  const clock = useClock();
+  const { restoreShift } = useClock();
   const canReopen = canReopenShift(shift, useRecords(shiftEntity), useCurrentTime());
 
   async function undoClockOff(): Promise<void> {
-    await clock.restoreShift(reopenShift(shift));
+    await restoreShift(reopenShift(shift));
     onDone();
   }
 

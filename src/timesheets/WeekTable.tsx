@@ -2,17 +2,20 @@ import { formatCentihours, formatMinutes } from "@utebook/domain/hours";
 import { router } from "expo-router";
 import moment from "moment";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
-import { Fragment, type ReactNode } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { formatTime } from "../ui/dateFormats";
 import { Divider } from "../ui/Divider";
+import { useScaledWidth } from "../ui/fontScale";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text, type TextProps } from "../ui/Text";
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, useColors } from "../ui/theme";
-import { type DaySummary, formatShiftEnd } from "./daySummary";
+import type { DaySummary } from "./daySummary";
+import { formatShiftEnd } from "./shiftLabels";
 
 const COLUMNS = [
   { name: "Start", flex: 6 },
@@ -47,11 +50,6 @@ function getCellTexts(
 interface TableLineProps {
   heading: ReactNode;
   getCellProps: (columnName: keyof CellTexts) => TextProps;
-}
-
-function useScaledWidth(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale;
 }
 
 function TableLine({ heading, getCellProps }: TableLineProps): ReactNode {
@@ -101,7 +99,7 @@ function DayRow({ day, now }: { day: DaySummary; now: string }): ReactNode {
               {dayName}
             </Text>
             <SyncStateIcon syncState={day.syncState} />
-            {day.isLocked && <Icon icon={LockSimpleIcon} size={14} color="muted" weight="fill" />}
+            {day.isLocked && <Icon icon={LockSimpleIcon} size={15} color="muted" weight="bold" />}
           </>
         }
         getCellProps={(name) => ({
@@ -132,10 +130,10 @@ export function WeekTable({ title, days, now }: WeekTableProps): ReactNode {
         getCellProps={(name) => ({ variant: "caption", color: "muted", children: name })}
       />
       {days.map((day) => (
-        <Fragment key={day.date}>
+        <Animated.View key={day.date} entering={FadeIn}>
           <Divider />
           <DayRow day={day} now={now} />
-        </Fragment>
+        </Animated.View>
       ))}
     </>
   );

@@ -1,11 +1,10 @@
 import { sumBy } from "@utebook/domain/arithmetic";
 import { getBreakMinutes } from "@utebook/domain/hours";
-import type { LocalDate } from "@utebook/domain/localDate";
-import { isShiftOverdue, sumShiftCentihours } from "@utebook/domain/shiftRules";
+import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
+import { sumShiftCentihours } from "@utebook/domain/shiftRules";
 
-import type { LocalShift } from "../entities/shift";
+import type { LocalShift, Shift } from "../entities/shift";
 import type { SyncState } from "../sync/entityDefinition";
-import { formatTime } from "../ui/dateFormats";
 import { sortShifts } from "./openShift";
 
 export interface DaySummary {
@@ -42,10 +41,6 @@ export function summarizeDay(
   };
 }
 
-/** `15:30`, `now` for a running shift, or `?` when only the worker knows when it ended. */
-export function formatShiftEnd(shift: LocalShift, now: string): string {
-  if (shift.endAt !== null) {
-    return formatTime(shift.endAt);
-  }
-  return isShiftOverdue(shift, now) ? "?" : "now";
+export function isShiftOvernight({ workDate, endAt }: Shift): boolean {
+  return endAt !== null && getLocalDate(new Date(endAt)) > workDate;
 }

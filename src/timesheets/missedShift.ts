@@ -6,10 +6,10 @@ import moment from "moment";
 import type { Shift } from "../entities/shift";
 import { sortShifts } from "./openShift";
 
-const USUAL_START_TIME = "07:00";
-const USUAL_END_TIME = "15:30";
+const DEFAULT_START_TIME = "07:00";
+const DEFAULT_END_TIME = "15:30";
 
-/** Proposes times for a missed shift: a usual day, or an hour next to the day's other shifts. */
+/** Proposes times for a missed shift: the default times, or an hour next to the day's other shifts. */
 export function proposeShiftTimes(allShifts: readonly Shift[], workDate: LocalDate): Interval {
   const dayShifts = sortShifts(allShifts.filter((shift) => shift.workDate === workDate));
   const firstStartAt = dayShifts.at(0)?.startAt;
@@ -22,7 +22,7 @@ export function proposeShiftTimes(allShifts: readonly Shift[], workDate: LocalDa
     return { startAt: startAt.toISOString(), endAt: firstStartAt };
   }
   return {
-    startAt: getInstant(workDate, USUAL_START_TIME),
-    endAt: getInstant(workDate, USUAL_END_TIME),
+    startAt: getInstant(workDate, DEFAULT_START_TIME),
+    endAt: getInstant(workDate, DEFAULT_END_TIME),
   };
 }

@@ -5,14 +5,33 @@ import { getIntervalMinutes, type Interval } from "@utebook/domain/hours";
 import type { Shift } from "../entities/shift";
 
 const FORGOTTEN_SHIFT_MINUTES = 14 * 60;
+const FORGOTTEN_BREAK_MINUTES = 90;
 
 export function sortShifts<TShift extends Shift>(shifts: readonly TShift[]): TShift[] {
   return [...shifts].sort((left, right) => compareStrings(left.startAt, right.startAt));
 }
 
-/** Returns the shift that the clock controls. With two phones there can be several: the latest wins. */
+/** Returns the shift that the clock controls. Two phones can each open one, so it is the latest. */
 export function findOpenShift<TShift extends Shift>(shifts: readonly TShift[]): TShift | undefined {
   return sortShifts(shifts.filter((shift) => shift.endAt === null)).at(-1);
+}
+
+/** Returns `shift` and the shifts that job switches join to it, back to the clock-on, latest first. */
+export function listShiftsSinceClockOn(shift: Shift, allShifts: readonly Shift[]): Shift[] {
+  const previousShift = allShifts.find(
+    ({ startAt, endAt }) => endAt === shift.startAt && startAt < shift.startAt,
+  );
+  return previousShift ? [shift, ...listShiftsSinceClockOn(previousShift, allShifts)] : [shift];
+}
+
+export function findOpenBreak(shift: Shift): Interval | undefined {
+  return shift.breaks.find((shiftBreak) => shiftBreak.endAt === null);
+}
+
+/** True when a break has run for so long that the worker probably forgot to resume. */
+export function isBreakForgotten(shift: Shift, now: string): boolean {
+  const openBreak = findOpenBreak(shift);
+  return openBreak !== undefined && getIntervalMinutes(openBreak, now) > FORGOTTEN_BREAK_MINUTES;
 }
 
 /** True when an open shift has run for so long that the worker probably forgot to clock off. */
@@ -24,7 +43,7 @@ export function isShiftForgotten(shift: Shift, now: string): boolean {
 export function getTimerSeconds(shift: Shift, now: string): number {
   const getDurationMs = ({ startAt, endAt }: Interval): number =>
     Date.parse(endAt ?? now) - Date.parse(startAt);
-  const openBreak = shift.breaks.find((shiftBreak) => shiftBreak.endAt === null);
+  const openBreak = findOpenBreak(shift);
   const timerMs = openBreak
     ? getDurationMs(openBreak)
     : getDurationMs(shift) - sumBy(shift.breaks, getDurationMs);

@@ -95,7 +95,7 @@ describe("findDraftErrors", () => {
 
   it("refuses an overlap and names the other shift", () => {
     expect(findAfternoonError("12:31")).toBe(
-      "This overlaps your Harbour View Cafe shift, Mon 11 Jan 08:00–12:32.",
+      "This overlaps your Harbour View Cafe shift, Mon 11 Jan 08:00 – 12:32.",
     );
   });
 

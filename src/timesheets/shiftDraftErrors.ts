@@ -8,10 +8,11 @@ import {
 } from "@utebook/domain/shiftRules";
 
 import type { Shift } from "../entities/shift";
-import { formatShortDate, formatTime } from "../ui/dateFormats";
+import { formatShortDate } from "../ui/dateFormats";
 import { applyDraft, parseBreakMinutes, type ShiftDraft } from "./shiftDraft";
+import { formatShiftTimes } from "./shiftLabels";
 
-export interface DraftContext {
+interface DraftContext {
   /** The shift as it was when the form opened. */
   shift: Shift;
   allShifts: readonly Shift[];
@@ -23,14 +24,14 @@ function findOverlapError(
   shift: Shift,
   { allShifts, getCustomerName }: DraftContext,
 ): string | undefined {
-  const other = allShifts.find(
+  const otherShift = allShifts.find(
     (candidate) => candidate.id !== shift.id && areIntervalsOverlapping(shift, candidate),
   );
-  if (!other) {
+  if (!otherShift) {
     return undefined;
   }
-  const times = `${formatTime(other.startAt)}–${other.endAt ? formatTime(other.endAt) : "now"}`;
-  return `This overlaps your ${getCustomerName(other.jobId)} shift, ${formatShortDate(other.workDate)} ${times}.`;
+  const dateAndTimes = `${formatShortDate(otherShift.workDate)} ${formatShiftTimes(otherShift)}`;
+  return `This overlaps your ${getCustomerName(otherShift.jobId)} shift, ${dateAndTimes}.`;
 }
 
 function findTimesError(shift: Shift, context: DraftContext): string | undefined {

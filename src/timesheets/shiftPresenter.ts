@@ -11,12 +11,13 @@ import { jobEntity } from "../entities/job";
 import { type Shift, shiftEntity } from "../entities/shift";
 import { formatJobTitle, resolveJob } from "../jobs/jobLabels";
 import type { RecordPresenter } from "../session/recordPresenter";
-import { formatShortDate, formatTime } from "../ui/dateFormats";
+import { formatShortDate } from "../ui/dateFormats";
+import { formatShiftTimes } from "./shiftLabels";
 
 export const shiftPresenter: RecordPresenter<Shift> = {
   entity: shiftEntity,
   summarizeRecord(shift, records) {
-    const { startAt, endAt } = shift;
+    const { endAt } = shift;
     const job = resolveJob(records.getView(jobEntity).getValue(), shift.jobId);
     return {
       icon: ClockIcon,
@@ -26,7 +27,7 @@ export const shiftPresenter: RecordPresenter<Shift> = {
         formatJobTitle(job),
       ),
       details: joinDetails(
-        `${formatTime(startAt)} – ${endAt ? formatTime(endAt) : "now"}`,
+        formatShiftTimes(shift),
         endAt && `${formatMinutes(getBreakMinutes(shift, endAt))} break`,
         shift.note,
       ),

@@ -1,9 +1,11 @@
-import { formatHours, getShiftCentihours } from "@utebook/domain/hours";
+import { formatHours } from "@utebook/domain/hours";
+import { sumShiftCentihours } from "@utebook/domain/shiftRules";
 import { router } from "expo-router";
+import { AccessibilityInfo } from "react-native";
 
 import { useServices } from "../device/ServicesContext";
 import type { Job } from "../entities/job";
-import type { Shift } from "../entities/shift";
+import { type Shift, shiftEntity } from "../entities/shift";
 import { useJobLookup } from "../jobs/useJobs";
 import { useSession } from "../session/contexts";
 import { formatRecentInstant, formatTime } from "../ui/dateFormats";
@@ -11,7 +13,7 @@ import { usePrompt } from "../ui/PromptProvider";
 import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useTapGuard } from "../ui/useTapGuard";
-import { isShiftForgotten } from "./openShift";
+import { isShiftForgotten, listShiftsSinceClockOn } from "./openShift";
 import { TimeClock } from "./timeClock";
 import { useOpenShift } from "./useShifts";
 
@@ -29,7 +31,8 @@ export interface ClockControls {
 
 export function useClock(): ClockControls {
   const services = useServices();
-  const timeClock = new TimeClock(useSession(), services);
+  const session = useSession();
+  const timeClock = new TimeClock(session, services);
   const openShift = useOpenShift();
   const getJob = useJobLookup();
   const guardTap = useTapGuard();
@@ -37,11 +40,15 @@ export function useClock(): ClockControls {
   const showPrompt = usePrompt();
   const showToast = useToast();
 
-  function runClockAction(action: () => Promise<void>): Promise<void> {
+  /** `announcement` is for an action that shows no toast, which would be announced. */
+  function runClockAction(action: () => Promise<void>, announcement?: string): Promise<void> {
     return guardTap(async () => {
       showToast(null);
       if (await runAction(action)) {
         services.system.playHaptic("success");
+        if (announcement) {
+          AccessibilityInfo.announceForAccessibility(announcement);
+        }
       }
     });
   }
@@ -60,7 +67,7 @@ export function useClock(): ClockControls {
 
   async function startWorkOn(job: Job): Promise<void> {
     if (!openShift) {
-      await runClockAction(() => timeClock.clockOn(job.id));
+      await runClockAction(() => timeClock.clockOn(job.id), `Clocked on to ${job.customerName}`);
     } else if (isShiftForgotten(openShift, services.clock.getCurrentTime())) {
       askForFinishTime(openShift);
     } else if (getJob(openShift.jobId).id !== job.id) {
@@ -98,8 +105,10 @@ export function useClock(): ClockControls {
   function clockOff(shift: Shift): Promise<void> {
     return runClockAction(async () => {
       await timeClock.clockOff();
+      const shifts = listShiftsSinceClockOn(shift, session.records.listRecords(shiftEntity));
+      const centihours = sumShiftCentihours(shifts, services.clock.getCurrentTime());
       showToast({
-        message: `Clocked off after ${formatHours(getShiftCentihours(shift, services.clock.getCurrentTime()))}`,
+        message: `Clocked off · ${formatHours(centihours)}`,
         action: { label: "Undo", onPress: () => restoreShift(shift) },
       });
     });
@@ -108,8 +117,8 @@ export function useClock(): ClockControls {
   return {
     clockOn,
     startWorkOn,
-    startBreak: () => runClockAction(() => timeClock.startBreak()),
-    endBreak: () => runClockAction(() => timeClock.endBreak()),
+    startBreak: () => runClockAction(() => timeClock.startBreak(), "Break started"),
+    endBreak: () => runClockAction(() => timeClock.endBreak(), "Break ended"),
     clockOff,
     restoreShift,
   };

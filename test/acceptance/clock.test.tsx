@@ -1,12 +1,21 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { shiftEntity } from "../../src/entities/shift";
-import { CAFE_JOB, createRunningShift, createShift, DENTAL_JOB, toInstant } from "../factories";
+import {
+  CAFE_JOB,
+  createInterval,
+  createRunningShift,
+  createShift,
+  DENTAL_JOB,
+  toInstant,
+} from "../factories";
 import {
   enterText,
   openTab,
   pickDateTime,
   pressButton,
+  pressRadio,
   pressText,
   setPhoneOffline,
   setPhoneTime,
@@ -23,6 +32,15 @@ const FRIDAY_SHIFT = createShift({
 const renderClockedOff = () => renderPairedApp({ records: { shift: [FRIDAY_SHIFT] } });
 const renderClockedOn = (now = toInstant("10:00")) =>
   renderPairedApp({ records: { shift: [createRunningShift()] }, now });
+
+/** Renders 16:30 on a day that had its break before a job switch at 14:00. */
+function renderAfterJobSwitch() {
+  const shifts = [
+    createShift({ endAt: toInstant("14:00") }),
+    createRunningShift({ jobId: DENTAL_JOB.id, startAt: toInstant("14:00") }),
+  ];
+  return renderPairedApp({ records: { shift: shifts }, now: toInstant("16:30") });
+}
 
 function listMondayShifts(phone) {
   return phone.session.records
@@ -79,6 +97,17 @@ describe("the clock", () => {
     ]);
   });
 
+  it("clocks on to the last job in one tap", async () => {
+    const { phone } = await renderClockedOff();
+
+    await pressButton("Clock on");
+
+    expect(listMondayShifts(phone)).toMatchObject([{ jobId: CAFE_JOB.id, state: "running" }]);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Clocked on to Harbour View Cafe",
+    );
+  });
+
   it("treats two taps within 200 ms as one", async () => {
     const { phone } = await renderClockedOff();
 
@@ -99,6 +128,42 @@ describe("the clock", () => {
       { jobId: CAFE_JOB.id, endAt: toInstant("10:00") },
       { jobId: DENTAL_JOB.id, startAt: toInstant("10:00"), endAt: null },
     ]);
+  });
+
+  it("hides the screen from screen readers while the job picker is open", async () => {
+    await renderClockedOff();
+
+    await pressButton("Change job, Harbour View Cafe");
+
+    expect(screen.queryByRole("button", { name: "Clock on" })).toBeNull();
+  });
+
+  it("does not make a second break the main action after a job switch", async () => {
+    await renderAfterJobSwitch();
+
+    expect(screen.queryByRole("button", { name: "Start break" })).toBeNull();
+    expect(screen.getByRole("button", { name: "Break" })).toBeVisible();
+  });
+
+  it("reports the hours of every job since the clock-on when clocking off", async () => {
+    await renderAfterJobSwitch();
+
+    await pressButton("Clock off");
+
+    expect(screen.getByText("Clocked off · 8.00 h")).toBeVisible();
+  });
+
+  it("resumes and shortens a break that was left running", async () => {
+    const shift = createRunningShift({ state: "onBreak", breaks: [createInterval("12:00", null)] });
+    await renderPairedApp({ records: { shift: [shift] }, now: toInstant("15:30") });
+
+    await pressButton("Fix break");
+    await pressRadio("30");
+    await pressButton("Save shift");
+
+    expect(
+      await screen.findByLabelText(/^Mon 11, .*finish now, break 0:30, hours 7.00/),
+    ).toBeVisible();
   });
 
   it("undoes a mistaken clock-off", async () => {

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { createShift, toInstant } from "../factories";
 import {
@@ -61,6 +62,24 @@ describe("editing shifts", () => {
     await renderShift();
 
     expect(screen.queryByRole("button", { name: "Delete shift" })).toBeNull();
+  });
+
+  it("offers delete for a synced shift with no time in it", async () => {
+    await renderMonday(createShift({ endAt: toInstant("08:00:05"), breaks: [] }));
+
+    await pressText("08:00 – 08:00");
+
+    expect(screen.getByRole("button", { name: "Delete shift" })).toBeVisible();
+  });
+
+  it("lists the jobs in a dialog for a screen reader", async () => {
+    await renderShift();
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+    await pressText("J-1042 · Harbour View Cafe");
+
+    expect(screen.getByRole("heading", { name: "Job" })).toBeVisible();
+    expect(screen.getByRole("radio", { name: "J-1042 · Harbour View Cafe" })).toBeChecked();
   });
 
   it("deletes an unsynced shift after confirmation", async () => {
