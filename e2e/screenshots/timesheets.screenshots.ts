@@ -65,6 +65,8 @@ test("a shift's pickers", async ({ phonePage }) => {
   await pressButton(phonePage, "Cancel");
   await phonePage.getByLabel(/^Job, /).click();
   await capturePhone(phonePage, "shift-job-dropdown");
+  await phonePage.getByRole("searchbox").fill("Geelong");
+  await capturePhone(phonePage, "shift-job-no-results");
 });
 
 test("days and shifts", async ({ phonePage }) => {

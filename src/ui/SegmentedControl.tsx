@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { layout } from "./layout";
-import type { Option } from "./OptionMenu";
+import type { Option } from "./OptionRow";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
 import { MIN_TOUCH_SIZE, RADIUS, useColors } from "./theme";

@@ -12,7 +12,9 @@ import {
 import { Field, FIELD_PADDING, type FieldProps, useFieldBoxStyle } from "./Field";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
-import { type Option, OptionDialog, OptionDropdown } from "./OptionMenu";
+import { OptionDialog } from "./OptionDialog";
+import { OptionDropdown } from "./OptionDropdown";
+import type { Option } from "./OptionRow";
 import { ScalePressable } from "./ScalePressable";
 import { Text, type TextProps } from "./Text";
 import { MIN_TOUCH_SIZE } from "./theme";
