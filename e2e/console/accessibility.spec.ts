@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, pressButton, test } from "../fixtures";
-import { openPage } from "./navigation";
+import { listPageNames, openPage } from "./navigation";
 import { pushProvisionalJob, pushShift, WORK_DATE } from "./phoneClient";
 import { uploadPriceFile } from "./priceFiles";
 
@@ -41,8 +41,7 @@ test("every sidebar page passes axe", async ({ consolePage: page, consoleClient 
   await pushProvisionalJob(consoleClient);
   await page.getByText("No finish yet").waitFor();
 
-  for (const linkText of await page.getByRole("navigation").getByRole("link").allInnerTexts()) {
-    const [pageName] = linkText.split("\n");
+  for (const pageName of await listPageNames(page)) {
     await openPage(page, pageName);
     await expectNoViolations(page, pageName);
   }
