@@ -65,7 +65,7 @@ test("every other page passes axe", async ({ consolePage: page }) => {
   await uploadPriceFile(page, "Altona Gas", "Part No,Description,Price\nGR20,Gas regulator,59");
   await expectNoViolations(page, "Price you pay");
 
-  await pressButton(page, "Sign out");
+  await Promise.all([page.waitForEvent("load"), pressButton(page, "Sign out")]);
   await expectNoViolations(page, "Password");
 });
 

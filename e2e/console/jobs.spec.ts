@@ -19,7 +19,7 @@ test("searches as the owner types", async ({ page }) => {
   await page.getByLabel("Search jobs").pressSequentially("williamstown cafe");
 
   await expect(page.getByLabel("Search jobs")).toHaveValue("williamstown cafe");
-  await expect(page.getByRole("rowheader")).toHaveText(["Harbour View Cafe"]);
+  await expect(page.getByRole("rowheader").getByRole("link")).toHaveText(["Harbour View Cafe"]);
 });
 
 test("shows the jobs after the first 25 on the next page", async ({ page, consoleClient }) => {

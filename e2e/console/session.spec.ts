@@ -1,5 +1,6 @@
 import { TEST_PASSWORD } from "../../dev/consoleClient";
 import { expect, pressButton, test } from "../fixtures";
+import { openPage } from "./navigation";
 
 async function submitSetup(page, passwordConfirmation) {
   await page.getByLabel("Business name").fill("Test Plumbing");
@@ -48,10 +49,15 @@ test("signs out", async ({ consolePage: page }) => {
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Sign in");
 });
 
-test("returns to sign-in when the session ends", async ({ consolePage: page, context }) => {
-  await page.getByRole("heading", { name: "Today" }).waitFor();
+test("keeps a form’s values when the session expires", async ({ consolePage: page, context }) => {
+  await openPage(page, "Workers");
+  await pressButton(page, "Add a worker");
+  await page.getByLabel("Name").fill("Ash Nguyen");
 
   await context.clearCookies();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.getByLabel("Password").fill(TEST_PASSWORD);
+  await pressButton(page, "Sign in");
 
-  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Sign in");
+  await expect(page.getByRole("textbox", { name: "Name" })).toHaveValue("Ash Nguyen");
 });

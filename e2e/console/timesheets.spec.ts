@@ -85,10 +85,10 @@ test("exports marked overtime in its own category", async ({ page, consoleClient
   expect(text).toContain("Overtime (1.5x)\t\t\t\tJ-1042 Harbour View Cafe\t04/03/2024\t1.05");
 });
 
-test("fits the week grid in a window 1100 px wide", async ({ page, consoleClient }) => {
+test("fits the week grid in a window 1024 px wide", async ({ page, consoleClient }) => {
   await pushShift(consoleClient, { endAt: "2024-03-04T11:30:00.000Z" });
 
-  await page.setViewportSize({ width: 1100, height: 1100 });
+  await page.setViewportSize({ width: 1024, height: 1100 });
 
   await expect(page.getByRole("table")).toBeInViewport({ ratio: 1 });
 });

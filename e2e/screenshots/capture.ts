@@ -47,10 +47,6 @@ export async function capturePhone(phonePage, name) {
   await setFontScale(phonePage, 1);
 }
 
-export function captureConsole(page, name) {
-  return captureColorSchemes(page, `console/${name}`, { fullPage: true });
-}
-
 export function capturePreview(page, name) {
   return captureColorSchemes(page, `preview/${name}`, {});
 }

@@ -8,6 +8,7 @@ test("sign-in", async ({ page, server }) => {
   await captureConsole(page, "sign-in");
   await pressButton(page, "Sign in");
   await page.locator("[aria-invalid=true], [data-invalid]").waitFor();
+  await pressButton(page, "Forgotten it?");
   await captureConsole(page, "sign-in-refused");
 });
 
@@ -41,6 +42,9 @@ test("an unreachable server", async ({ consolePage: page }) => {
 test("an unknown address and a crash", async ({ consolePage: page, server }) => {
   await page.goto(`${server.consoleUrl}/quotes`);
   await captureConsole(page, "not-found");
+  await page.setViewportSize({ width: 680, height: 450 });
+  await pressButton(page, "Menu");
+  await captureConsole(page, "menu");
   await page.route("**/api/contacts?*", (route) => route.fulfill({ json: {} }));
   await page.getByRole("link", { name: "Contacts" }).click();
   await captureConsole(page, "page-crash");

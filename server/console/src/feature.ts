@@ -1,14 +1,20 @@
 import type { Icon } from "@phosphor-icons/react";
 import type { RouteObject } from "react-router";
 
+/** Work that needs the owner's action. The sidebar and the Today page omit a count of zero. */
+export interface PendingTask {
+  count: number;
+  /** For example, "3 bills to check". */
+  title: string;
+  /** Defaults to the sidebar item's path. */
+  path?: string;
+}
+
 export interface SidebarItem {
   label: string;
   path: string;
   icon: Icon;
-  /** Returns the number of items that need the owner's action. Zero is not shown. */
-  useCount?: () => number;
-  /** Names that action on the Today page, for example "3 bills to check". */
-  describeCount?: (count: number) => string;
+  useTask?: () => PendingTask;
 }
 
 /** What a feature directory contributes to the console. */

@@ -2,7 +2,7 @@ import "@mantine/core/styles.layer.css";
 import "@mantine/notifications/styles.layer.css";
 import "./ui/global.css";
 
-import { MantineProvider } from "@mantine/core";
+import { getDefaultZIndex, MantineProvider } from "@mantine/core";
 import { Notifications } from "@mantine/notifications";
 import { IconContext } from "@phosphor-icons/react";
 import { QueryClientProvider } from "@tanstack/react-query";
@@ -13,7 +13,8 @@ import { RouterProvider } from "react-router/dom";
 
 import { createQueryClient } from "./api/queryClient";
 import { ROUTES } from "./shell/routes";
-import { ICON_DEFAULTS, PRINT_CSS, resolveCssVariables, THEME } from "./ui/theme";
+import { PRINT_CSS, resolveCssVariables } from "./ui/colors";
+import { ICON_DEFAULTS, THEME } from "./ui/theme";
 
 const rootElement = document.getElementById("root");
 if (!rootElement) {
@@ -32,7 +33,12 @@ createRoot(rootElement).render(
         <QueryClientProvider client={createQueryClient()}>
           <RouterProvider router={createBrowserRouter(ROUTES)} />
         </QueryClientProvider>
-        <Notifications limit={3} position="bottom-center" data-print="hidden" />
+        <Notifications
+          limit={3}
+          position="bottom-center"
+          zIndex={getDefaultZIndex("app")}
+          data-print="hidden"
+        />
       </IconContext>
     </MantineProvider>
   </StrictMode>,

@@ -1,31 +1,28 @@
-import { Button, Card } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { ArchiveIcon, HardDrivesIcon, PlugsIcon } from "@phosphor-icons/react";
 import { type ReactNode, useState } from "react";
 
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
+import { formatDateTime } from "../ui/formats";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { describeBackup, formatBackupTime } from "./describeBackup";
+import { describeBackup } from "./describeBackup";
 import { RestoreModal } from "./RestoreModal";
 
-function NoBackupsCard({ errorMessage }: { errorMessage: string | null }): ReactNode {
-  return (
-    <Card>
-      {errorMessage === null ? (
-        <EmptyState
-          icon={HardDrivesIcon}
-          title="No backups here yet"
-          message="The first daily backup starts in a minute. It holds your records, photos, dockets and phone pairings."
-        />
-      ) : (
-        <EmptyState
-          icon={PlugsIcon}
-          tone="warning"
-          title="Can’t read your backups"
-          message={errorMessage}
-        />
-      )}
-    </Card>
+function NoBackupsState({ errorMessage }: { errorMessage: string | null }): ReactNode {
+  return errorMessage === null ? (
+    <EmptyState
+      icon={HardDrivesIcon}
+      title="No backups here yet"
+      message="The first daily backup starts in a minute. It holds your records, photos, dockets and phone pairings."
+    />
+  ) : (
+    <EmptyState
+      icon={PlugsIcon}
+      tone="warning"
+      title="Can’t read your backups"
+      message={errorMessage}
+    />
   );
 }
 
@@ -34,19 +31,20 @@ export function BackupList({ list }: { list: Schemas["BackupList"] }): ReactNode
   return (
     <>
       {list.backups.length === 0 ? (
-        <NoBackupsCard errorMessage={list.errorMessage} />
+        <NoBackupsState errorMessage={list.errorMessage} />
       ) : (
         <RowGroup label="Backups">
           {list.backups.map((backup) => (
             <Row
               key={backup.directory}
               icon={ArchiveIcon}
-              title={formatBackupTime(backup.createdAt)}
+              title={formatDateTime(backup.createdAt)}
               subtitle={describeBackup(backup)}
             >
               <Button
                 variant="default"
-                aria-label={`Restore ${formatBackupTime(backup.createdAt)}`}
+                size="sm"
+                aria-label={`Restore ${formatDateTime(backup.createdAt)}`}
                 onClick={() => setSelectedBackup(backup)}
               >
                 Restore

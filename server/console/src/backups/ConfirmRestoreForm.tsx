@@ -7,10 +7,9 @@ import type { ReactNode } from "react";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { Form } from "../ui/Form";
-import { formatRelativeTime } from "../ui/formats";
+import { formatDateTime, formatRelativeTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { showSuccess } from "../ui/notifications";
-import { formatBackupTime } from "./describeBackup";
 
 interface ConfirmRestoreFormProps {
   restore: Schemas["UnconfirmedRestore"];
@@ -39,7 +38,7 @@ export function ConfirmRestoreForm({ restore, phones }: ConfirmRestoreFormProps)
       }
     >
       <Notice tone="warning" icon={WarningIcon}>
-        Invoices and payroll exports made after {formatBackupTime(restore.backupCreatedAt)} are
+        Invoices and payroll exports made after {formatDateTime(restore.backupCreatedAt)} are
         forgotten, so the same work could be billed or paid twice. Check your accounts and last pay
         run before you make more.
       </Notice>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import { SessionLayout } from "../session/SessionLayout";
+import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { ConfirmRestoreForm } from "./ConfirmRestoreForm";
 
@@ -15,11 +16,11 @@ export function ConfirmRestorePage({ businessName }: { businessName: string }): 
   );
   const phonesQuery = api.useQuery("get", "/api/phones");
   return (
-    <SessionLayout
-      title="Check the restore"
-      subtitle={`${businessName} is restored. Phones can’t sync until you confirm.`}
-      width="36rem"
-    >
+    <SessionLayout width="36rem">
+      <PageHeader
+        title="Check the restore"
+        subtitle={`${businessName} is restored. Phones can’t sync until you confirm.`}
+      />
       <QueryBoundary query={restoreQuery}>
         {(restore) => (
           <QueryBoundary query={phonesQuery}>

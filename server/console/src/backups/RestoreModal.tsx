@@ -6,9 +6,9 @@ import type { ReactNode } from "react";
 
 import { ApiError } from "../api/ApiError";
 import type { Schemas } from "../api/types";
+import { formatDateTime } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
-import { formatBackupTime } from "./describeBackup";
 import { DirectoryPicker } from "./DirectoryPicker";
 import { useDirectoryListing } from "./useDirectoryListing";
 import { useRestoreBackup } from "./useRestoreBackup";
@@ -43,7 +43,7 @@ export function RestoreModal({
 
   return (
     <FormModal
-      title={backup ? `Go back to ${formatBackupTime(backup.createdAt)}?` : "Restore a backup"}
+      title={backup ? `Go back to ${formatDateTime(backup.createdAt)}?` : "Restore a backup"}
       submitLabel="Restore"
       isDestructive={!isNewComputer}
       form={form}
@@ -69,7 +69,7 @@ export function RestoreModal({
           label="Backup"
           data={foundBackups.map(({ directory, createdAt, businessName }) => ({
             value: directory,
-            label: joinDetails(formatBackupTime(createdAt), businessName),
+            label: joinDetails(formatDateTime(createdAt), businessName),
           }))}
           {...form.getInputProps("backupDirectory")}
           value={selectedBackup.directory}

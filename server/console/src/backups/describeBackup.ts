@@ -1,18 +1,12 @@
 import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 
 import type { Schemas } from "../api/types";
-import { formatDate, formatTime } from "../ui/formats";
 
 const TRIGGER_LABELS = { daily: "Daily", manual: "Made by you", restore: "Before a restore" };
 
 function formatSize(byteCount: number): string {
   const megabytes = Math.ceil(byteCount / 1e6);
   return megabytes < 1_000 ? `${megabytes} MB` : `${(megabytes / 1_000).toFixed(1)} GB`;
-}
-
-/** Formats as `Mon 11 Jan, 17:05`. */
-export function formatBackupTime(instant: string): string {
-  return `${formatDate(instant)}, ${formatTime(instant)}`;
 }
 
 export function describeBackup({ trigger, fileCount, byteCount }: Schemas["Backup"]): string {

@@ -1,4 +1,5 @@
 .frame {
+  --mantine-primary-color-filled: var(--color-accent);
   display: flex;
   flex-direction: column;
   overflow: hidden;
@@ -11,7 +12,7 @@
   align-content: safe center;
   gap: 1rem;
   flex: 1;
-  padding: 1.5rem 1.5rem 0;
+  padding: 0 1rem 1rem;
   overflow: auto;
 }
 

@@ -13,11 +13,11 @@ import type { Schemas } from "../api/types";
 import { StatusChip } from "../ui/StatusChip";
 import classes from "./BillDocument.module.css";
 
-const TOOL_PROPS = { variant: "default", size: "sm" } as const;
+const TOOL_PROPS = { variant: "inverse", size: "sm" } as const;
 
 export function BillDocument({
   bill,
-  height = "calc(100vh - 7rem)",
+  height = "calc(100vh - 8.5rem)",
 }: {
   bill: Schemas["Bill"];
   height?: string;
@@ -26,24 +26,6 @@ export function BillDocument({
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
   return (
     <Box className={classes.frame} h={height} mih="22rem">
-      <div
-        role="group"
-        aria-label={`Docket from ${bill.workerName}`}
-        tabIndex={0}
-        className={classes.pages}
-      >
-        {bill.pageUrls.map((url, pageIndex) => (
-          <Box
-            key={url}
-            component="img"
-            src={url}
-            alt={`Page ${pageIndex + 1}`}
-            className={classes.page}
-            mod={{ zoomed: isZoomed, sideways: quarterTurnCount % 2 === 1 }}
-            style={{ rotate: `${quarterTurnCount * 90}deg` }}
-          />
-        ))}
-      </div>
       <Group p="sm" justify="center" gap={8}>
         {bill.pageUrls.length > 1 && (
           <StatusChip
@@ -78,6 +60,24 @@ export function BillDocument({
           </Button>
         )}
       </Group>
+      <div
+        role="group"
+        aria-label={`Docket from ${bill.workerName}`}
+        tabIndex={0}
+        className={classes.pages}
+      >
+        {bill.pageUrls.map((url, pageIndex) => (
+          <Box
+            key={url}
+            component="img"
+            src={url}
+            alt={`Page ${pageIndex + 1}`}
+            className={classes.page}
+            mod={{ zoomed: isZoomed, sideways: quarterTurnCount % 2 === 1 }}
+            style={{ rotate: `${quarterTurnCount * 90}deg` }}
+          />
+        ))}
+      </div>
     </Box>
   );
 }

@@ -1,8 +1,10 @@
-import { Group, Image, Table, Text } from "@mantine/core";
+import { Group, Image, Table } from "@mantine/core";
 import { CopyIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { formatDate } from "../ui/formats";
 import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { StatusChip } from "../ui/StatusChip";
@@ -31,21 +33,16 @@ function BillRow({ bill }: { bill: ListedBill }): ReactNode {
             <RowAnchor to={`/bills/${bill.id}`}>
               {bill.supplierName || "Supplier not read"}
             </RowAnchor>
-            <Text size="sm" c="dimmed">
-              {bill.invoiceNumber}
-            </Text>
+            <Caption>
+              {joinDetails(bill.invoiceNumber, bill.jobNumber && `Job ${bill.jobNumber}`)}
+            </Caption>
           </div>
         </Group>
       </Table.Th>
-      <Table.Td>{bill.invoiceDate && formatDate(bill.invoiceDate)}</Table.Td>
-      <Table.Td>{bill.jobNumber}</Table.Td>
+      <Table.Td data-wrap="never">{bill.invoiceDate && formatDate(bill.invoiceDate)}</Table.Td>
       <Table.Td>
         {bill.workerName}
-        {bill.isPaidByWorker && (
-          <Text size="sm" c="dimmed">
-            Paid with own money
-          </Text>
-        )}
+        {bill.isPaidByWorker && <Caption>Paid for it</Caption>}
       </Table.Td>
       <Table.Td>
         {bill.hasDuplicate ? (
@@ -63,12 +60,11 @@ function BillRow({ bill }: { bill: ListedBill }): ReactNode {
 
 export function BillTable({ bills }: { bills: ListedBill[] }): ReactNode {
   return (
-    <TableCard label="Bills" minWidth={860}>
+    <TableCard label="Bills">
       <Table.Thead>
         <Table.Tr>
-          <Table.Th w="34%">Supplier</Table.Th>
+          <Table.Th w="40%">Supplier</Table.Th>
           <Table.Th>Date</Table.Th>
-          <Table.Th>Job</Table.Th>
           <Table.Th>From</Table.Th>
           <Table.Th>Status</Table.Th>
           <Table.Th ta="right">Total</Table.Th>

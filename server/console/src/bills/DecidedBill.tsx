@@ -1,4 +1,4 @@
-import { Anchor, Button, SimpleGrid, Stack } from "@mantine/core";
+import { Anchor, Button, Stack } from "@mantine/core";
 import { ChecksIcon, WrenchIcon } from "@phosphor-icons/react";
 import { getDueDate } from "@utebook/domain/billRules";
 import type { ReactNode } from "react";
@@ -13,12 +13,10 @@ import { Notice } from "../ui/Notice";
 import { showError } from "../ui/notifications";
 import { PageHeader } from "../ui/PageHeader";
 import { BillDetails } from "./BillDetails";
-import { BillDocument } from "./BillDocument";
 import { formatBillSource, TERMS_LABELS } from "./billLabels";
+import { BillLayout } from "./BillLayout";
 import { BillStatusChip } from "./BillStatusChip";
 import { ReimbursementNotice } from "./ReimbursementNotice";
-
-const LINK_PROPS = { inherit: true, c: "inherit", underline: "always" } as const;
 
 /** An approved or discarded bill. */
 export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
@@ -43,6 +41,7 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
   return (
     <>
       <PageHeader
+        parentPath={`/bills?status=${bill.status}`}
         title={bill.supplierName || "Bill"}
         subtitle={formatBillSource(bill)}
         status={<BillStatusChip bill={bill} />}
@@ -51,8 +50,7 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
           Reopen
         </Button>
       </PageHeader>
-      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
-        <BillDocument bill={bill} />
+      <BillLayout bill={bill}>
         <Stack>
           <BillDetails bill={bill}>
             <Detail label="Terms" value={TERMS_LABELS[bill.terms]} />
@@ -67,7 +65,7 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
               {bill.isChargedToCustomer
                 ? "Charged to the customer on"
                 : "Its parts were already on"}{" "}
-              <Anchor {...LINK_PROPS} component={Link} to={`/jobs/${bill.jobId}`}>
+              <Anchor component={Link} to={`/jobs/${bill.jobId}`}>
                 job {bill.jobNumber}
               </Anchor>
               .
@@ -77,13 +75,13 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
           {bill.exportedAt !== null && (
             <Notice tone="success" icon={ChecksIcon}>
               Exported {formatRelativeTime(bill.exportedAt)}.{" "}
-              <Anchor {...LINK_PROPS} href={`/api/bill-exports/${bill.exportId}`} download>
+              <Anchor href={`/api/bill-exports/${bill.exportId}`} download>
                 Download that file again
               </Anchor>
             </Notice>
           )}
         </Stack>
-      </SimpleGrid>
+      </BillLayout>
     </>
   );
 }

@@ -56,16 +56,13 @@ export function DocketInputs({
           {...getFieldProps("abn")}
         />
         <TextInput label="Invoice number" {...getFieldProps("invoiceNumber")} />
-        <DateInput
-          label="Date"
-
-          {...getFieldProps("invoiceDate")}
-        />
+        <DateInput label="Date" {...getFieldProps("invoiceDate")} />
         <JobSelect
           label="Job"
           placeholder="Not for a job"
           clearable
-          clearButtonProps={{ "aria-label": "Remove the job" }}
+          onClear={() => form.getInputNode("jobId")?.focus()}
+          clearButtonProps={{ "aria-label": "Remove the job", "aria-hidden": false, tabIndex: 0 }}
           {...getFieldProps("jobId", "The worker chose another job")}
         />
       </SimpleGrid>

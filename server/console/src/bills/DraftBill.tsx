@@ -1,4 +1,4 @@
-import { Button, Group, SimpleGrid } from "@mantine/core";
+import { Button, Group } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { CopyIcon, PencilSimpleIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
@@ -12,14 +12,14 @@ import { PageHeader } from "../ui/PageHeader";
 import { StatusChip } from "../ui/StatusChip";
 import { UnsavedChangesGuard } from "../ui/UnsavedChangesGuard";
 import { AmountsNotice } from "./AmountsNotice";
-import { BillDocument } from "./BillDocument";
 import { formatBillSource } from "./billLabels";
+import { BillLayout } from "./BillLayout";
 import { BookkeepingInputs } from "./BookkeepingInputs";
 import { DocketInputs } from "./DocketInputs";
 import { DuplicateModal } from "./DuplicateModal";
-import { useDuplicateBill } from "./queries";
 import { ReimbursementNotice } from "./ReimbursementNotice";
 import { useDraftBill } from "./useDraftBill";
+import { useDuplicateBill } from "./useDuplicateBill";
 
 export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactNode {
   const { bill, draftIndex, draftCount, nextDraftId } = review;
@@ -52,6 +52,7 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
   return (
     <>
       <PageHeader
+        parentPath="/bills"
         title="Draft bill"
         subtitle={formatBillSource(bill)}
         status={
@@ -74,8 +75,7 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
         </Button>
         {duplicate && <Button onClick={comparison.open}>Compare duplicate</Button>}
       </PageHeader>
-      <SimpleGrid cols={{ base: 1, md: 2 }} spacing="lg">
-        <BillDocument bill={bill} />
+      <BillLayout bill={bill}>
         <Form form={form} onSubmit={saveDraft} footer={formFooter}>
           <DocketInputs form={form} doubtfulFields={bill.doubtfulFields} />
           <AmountsNotice values={form.values} />
@@ -87,13 +87,16 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
           <ReimbursementNotice bill={bill} />
           <BookkeepingInputs form={form} />
         </Form>
-      </SimpleGrid>
+      </BillLayout>
       <UnsavedChangesGuard hasChanges={() => form.isDirty()} />
       {isComparing && duplicate && (
         <DuplicateModal
           bill={bill}
           duplicate={duplicate}
-          onDiscard={() => void discardBill()}
+          onDiscard={() => {
+            comparison.close();
+            void discardBill();
+          }}
           onClose={comparison.close}
         />
       )}

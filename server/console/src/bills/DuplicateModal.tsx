@@ -1,8 +1,9 @@
-import { Button, Group, Modal, SimpleGrid, Stack, Text, Title } from "@mantine/core";
+import { Button, Group, Modal, SimpleGrid, Stack, Title } from "@mantine/core";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { useFocusRestore } from "../ui/useFocusRestore";
+import { Caption } from "../ui/Caption";
+import { DialogFooter } from "../ui/DialogFooter";
 import { BillDetails } from "./BillDetails";
 import { BillDocument } from "./BillDocument";
 import { formatBillSource } from "./billLabels";
@@ -21,11 +22,9 @@ function ComparedBill({ title, bill }: { title: string; bill: Schemas["Bill"] })
       <Group gap="sm">
         <Title order={3}>{title}</Title>
         <BillStatusChip bill={bill} />
-        <Text size="sm" c="dimmed">
-          {formatBillSource(bill)}
-        </Text>
+        <Caption>{formatBillSource(bill)}</Caption>
       </Group>
-      <BillDocument bill={bill} height="calc(90vh - 24rem)" />
+      <BillDocument bill={bill} height="calc(90vh - 23rem)" />
       <BillDetails bill={bill} />
     </Stack>
   );
@@ -37,19 +36,18 @@ export function DuplicateModal({
   onDiscard,
   onClose,
 }: DuplicateModalProps): ReactNode {
-  useFocusRestore();
   return (
     <Modal opened title="Is this the same purchase?" size="70rem" onClose={onClose}>
-      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg" mb="lg">
         <ComparedBill title="This draft" bill={bill} />
         <ComparedBill title="The other bill" bill={duplicate} />
       </SimpleGrid>
-      <Group justify="flex-end" gap="sm" mt="lg">
+      <DialogFooter>
         <Button variant="default" onClick={onClose}>
           Keep both
         </Button>
         <Button onClick={onDiscard}>Discard this draft</Button>
-      </Group>
+      </DialogFooter>
     </Modal>
   );
 }

@@ -1,21 +1,20 @@
 import { ReceiptIcon } from "@phosphor-icons/react";
 import { formatCount } from "@utebook/domain/textFormats";
 
-import type { ConsoleFeature } from "../feature";
+import { api } from "../api/client";
+import type { ConsoleFeature, PendingTask } from "../feature";
 import { BillPage } from "./BillPage";
 import { BillsPage } from "./BillsPage";
-import { useDraftBillCount } from "./queries";
+
+function useDraftBillsTask(): PendingTask {
+  const count = api.useQuery("get", "/api/bills/counts").data?.draftCount ?? 0;
+  return { count, title: `${formatCount(count, "bill")} to check` };
+}
 
 export const billsFeature: ConsoleFeature = {
   routes: [
     { path: "/bills", Component: BillsPage },
     { path: "/bills/:id", Component: BillPage },
   ],
-  sidebarItem: {
-    label: "Bills",
-    path: "/bills",
-    icon: ReceiptIcon,
-    useCount: useDraftBillCount,
-    describeCount: (count) => `${formatCount(count, "bill")} to check`,
-  },
+  sidebarItem: { label: "Bills", path: "/bills", icon: ReceiptIcon, useTask: useDraftBillsTask },
 };

@@ -1,6 +1,5 @@
-import { Button, Pagination, Stack, Text } from "@mantine/core";
+import { Button, Text } from "@mantine/core";
 import { BarcodeIcon } from "@phosphor-icons/react";
-import { formatCount } from "@utebook/domain/textFormats";
 import { formatUnitPrice } from "@utebook/domain/unitPrice";
 import type { ReactNode } from "react";
 
@@ -8,8 +7,9 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { confirmAction } from "../ui/confirmAction";
 import { showError } from "../ui/notifications";
+import { PageFooter } from "../ui/PageFooter";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { usePagedItems } from "./usePagedItems";
 
 const LABEL = "Priced by you on a job";
@@ -18,7 +18,7 @@ export function ManualItems({ items }: { items: Schemas["PriceListItem"][] }): R
   const removeItem = api.useMutation("delete", "/api/catalogue/manual-items", {
     onError: showError,
   });
-  const { pageItems, paginationProps } = usePagedItems(items);
+  const { pageItems, pageInfo, setPage } = usePagedItems(items);
 
   function confirmRemoval({ barcode, description }: Schemas["PriceListItem"]): void {
     confirmAction({
@@ -31,14 +31,14 @@ export function ManualItems({ items }: { items: Schemas["PriceListItem"][] }): R
   }
 
   return (
-    <Stack gap={8}>
-      <SectionLabel detail={formatCount(items.length, "item")}>{LABEL}</SectionLabel>
+    <Section title={LABEL}>
       <RowGroup label={LABEL}>
         {pageItems.map((item) => (
           <Row key={item.barcode} icon={BarcodeIcon} title={item.description} subtitle={item.sku}>
             <Text fw={600}>{formatUnitPrice(item)}</Text>
             <Button
               variant="subtle"
+              size="sm"
               aria-label={`Remove ${item.description}`}
               onClick={() => confirmRemoval(item)}
             >
@@ -47,7 +47,7 @@ export function ManualItems({ items }: { items: Schemas["PriceListItem"][] }): R
           </Row>
         ))}
       </RowGroup>
-      <Pagination {...paginationProps} />
-    </Stack>
+      <PageFooter pageInfo={pageInfo} noun="item" onPageChange={setPage} />
+    </Section>
   );
 }

@@ -1,8 +1,8 @@
-import { Card, NativeSelect, SimpleGrid, Stack } from "@mantine/core";
+import { Card, NativeSelect, SimpleGrid } from "@mantine/core";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 
 type FieldName = keyof Schemas["ColumnMapping"]["columns"];
 
@@ -41,8 +41,7 @@ export function MappingFields({ columnNames, mapping, onChange }: MappingFieldsP
   }
 
   return (
-    <Stack gap={8}>
-      <SectionLabel detail="Remembered for this supplier’s next file">Columns</SectionLabel>
+    <Section title="Columns" detail="Remembered for this supplier’s next file">
       <Card>
         <SimpleGrid cols={{ base: 1, xs: 2, lg: 4 }}>
           {FIELD_LABELS.map(([fieldName, label]) => (
@@ -76,6 +75,6 @@ export function MappingFields({ columnNames, mapping, onChange }: MappingFieldsP
           />
         </SimpleGrid>
       </Card>
-    </Stack>
+    </Section>
   );
 }

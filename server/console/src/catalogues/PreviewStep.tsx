@@ -49,6 +49,7 @@ export function PreviewStep({ priceFile }: { priceFile: Schemas["PriceFileImport
   return (
     <>
       <PageHeader
+        parentPath="/catalogues"
         title={priceFile.supplierName}
         subtitle={`Check ${priceFile.fileName} before importing it.`}
       >

@@ -1,4 +1,4 @@
-import { Stack, Table } from "@mantine/core";
+import { Table } from "@mantine/core";
 import { formatBarcode } from "@utebook/domain/barcodes";
 import { getItemIdentity } from "@utebook/domain/catalogueShards";
 import { formatCount } from "@utebook/domain/textFormats";
@@ -6,16 +6,13 @@ import { formatUnitPrice } from "@utebook/domain/unitPrice";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { TableCard } from "../ui/TableCard";
 
 export function PreviewTable({ preview }: { preview: Schemas["PriceFilePreview"] }): ReactNode {
   const { items, itemCount } = preview;
   return (
-    <Stack gap={8}>
-      <SectionLabel detail={`${items.length} of ${formatCount(itemCount, "item")}`}>
-        Preview
-      </SectionLabel>
+    <Section title="Preview" detail={`${items.length} of ${formatCount(itemCount, "item")}`}>
       <TableCard label="Preview">
         <Table.Thead>
           <Table.Tr>
@@ -38,6 +35,6 @@ export function PreviewTable({ preview }: { preview: Schemas["PriceFilePreview"]
           ))}
         </Table.Tbody>
       </TableCard>
-    </Stack>
+    </Section>
   );
 }

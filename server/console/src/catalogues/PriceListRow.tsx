@@ -37,7 +37,7 @@ export function PriceListRow({ priceList, onUpdate }: PriceListRowProps): ReactN
     return (
       <Row icon={FileCsvIcon} title={supplierName} subtitle={joinDetails(fileName, timeText)}>
         <ImportStatusChip status={status} />
-        <Button {...linkProps} variant="default" aria-label={`Open ${fileName}`}>
+        <Button {...linkProps} variant="default" size="sm" aria-label={`Open ${fileName}`}>
           Open
         </Button>
       </Row>
@@ -51,17 +51,24 @@ export function PriceListRow({ priceList, onUpdate }: PriceListRowProps): ReactN
     >
       <Button
         variant="subtle"
+        size="sm"
         aria-label={`Remove ${supplierName}`}
         loading={removeList.isPending}
         onClick={confirmRemoval}
       >
         Remove
       </Button>
-      <Button {...linkProps} variant="subtle" aria-label={`Last import of ${supplierName}`}>
+      <Button
+        {...linkProps}
+        variant="subtle"
+        size="sm"
+        aria-label={`Last import of ${supplierName}`}
+      >
         Last import
       </Button>
       <Button
         variant="default"
+        size="sm"
         aria-label={`Update prices of ${supplierName}`}
         onClick={() => onUpdate(supplierName)}
       >

@@ -56,7 +56,6 @@ export function UploadModal({ supplierName, knownNames, onClose }: UploadModalPr
       <Autocomplete
         label="Supplier"
         description="A new file for the same supplier replaces their list."
-        size="md"
         data={knownNames}
         openOnFocus={false}
         data-autofocus
@@ -66,9 +65,8 @@ export function UploadModal({ supplierName, knownNames, onClose }: UploadModalPr
         label="Price file"
         description={`CSV or XLSX, up to ${MAX_SIZE_TEXT}. Nothing changes until you’ve checked the preview.`}
         placeholder="Choose a file"
-        size="md"
         accept=".csv,.tsv,.txt,.xlsx"
-        leftSection={<FileCsvIcon size={20} />}
+        leftSection={<FileCsvIcon />}
         leftSectionPointerEvents="none"
         {...form.getInputProps("file")}
       />

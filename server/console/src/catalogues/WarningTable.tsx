@@ -1,9 +1,10 @@
-import { Pagination, Stack, Table } from "@mantine/core";
+import { Table } from "@mantine/core";
 import { formatInteger } from "@utebook/domain/money";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { SectionLabel } from "../ui/SectionLabel";
+import { PageFooter } from "../ui/PageFooter";
+import { Section } from "../ui/Section";
 import { TableCard } from "../ui/TableCard";
 import { usePagedItems } from "./usePagedItems";
 
@@ -12,16 +13,16 @@ type WarningTableProps = Pick<Schemas["ImportReport"], "warnings" | "warningCoun
 const LABEL = "Rows to check";
 
 export function WarningTable({ warnings, warningCount }: WarningTableProps): ReactNode {
-  const { pageItems, paginationProps } = usePagedItems(warnings);
+  const { pageItems, pageInfo, setPage } = usePagedItems(warnings);
   if (warningCount === 0) {
     return null;
   }
-  const prefix =
-    warnings.length < warningCount ? `First ${formatInteger(warnings.length)} of ` : "";
+  const truncationNote =
+    warnings.length < warningCount &&
+    `First ${formatInteger(warnings.length)} of ${formatInteger(warningCount)}`;
   return (
-    <Stack gap={8}>
-      <SectionLabel detail={prefix + formatInteger(warningCount)}>{LABEL}</SectionLabel>
-      <TableCard label={LABEL} minWidth={320}>
+    <Section title={LABEL} detail={truncationNote}>
+      <TableCard label={LABEL}>
         <Table.Tbody>
           {pageItems.map(({ rowNumber, message }) => (
             <Table.Tr key={`${rowNumber} ${message}`}>
@@ -33,7 +34,7 @@ export function WarningTable({ warnings, warningCount }: WarningTableProps): Rea
           ))}
         </Table.Tbody>
       </TableCard>
-      <Pagination {...paginationProps} />
-    </Stack>
+      <PageFooter pageInfo={pageInfo} noun="row" onPageChange={setPage} />
+    </Section>
   );
 }

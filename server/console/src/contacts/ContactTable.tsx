@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { confirmAction } from "../ui/confirmAction";
 import { formatDate } from "../ui/formats";
 import { showError, showSuccess } from "../ui/notifications";
@@ -42,25 +43,28 @@ function ContactRow({ contact, onEdit }: { contact: Contact; onEdit: EditHandler
             <StatusChip tone="warning" icon={CopyIcon} label="Possible duplicate" />
           )}
         </Group>
-        <Text size="sm" c="dimmed">
-          {joinDetails(contact.role, contact.name && contact.company)}
-        </Text>
+        <Caption>{joinDetails(contact.role, contact.name && contact.company)}</Caption>
       </Table.Th>
-      <Table.Td style={{ whiteSpace: "pre" }}>{contact.phones.join("\n")}</Table.Td>
-      <Table.Td style={{ overflowWrap: "anywhere" }}>
+      <Table.Td data-wrap="anywhere">
+        <Text inherit style={{ whiteSpace: "pre-line" }}>
+          {contact.phones.join("\n")}
+        </Text>
         {contact.email && (
-          <Anchor href={`mailto:${contact.email.split("@").map(encodeURIComponent).join("@")}`}>
+          <Anchor
+            size="sm"
+            c="dimmed"
+            underline="always"
+            href={`mailto:${contact.email.split("@").map(encodeURIComponent).join("@")}`}
+          >
             {contact.email}
           </Anchor>
         )}
       </Table.Td>
       <Table.Td>
         {contact.addedByName}
-        <Text size="sm" c="dimmed">
-          {formatDate(contact.addedAt)}
-        </Text>
+        <Caption>{formatDate(contact.addedAt)}</Caption>
       </Table.Td>
-      <Table.Td data-sticky data-print="hidden">
+      <Table.Td data-print="hidden">
         <Group gap={4} justify="flex-end" wrap="nowrap">
           <Button
             variant="default"
@@ -93,14 +97,13 @@ export function ContactTable({
   onEdit: EditHandler;
 }): ReactNode {
   return (
-    <TableCard label="Contacts" minWidth={860}>
+    <TableCard label="Contacts">
       <Table.Thead>
         <Table.Tr>
-          <Table.Th w="33%">Name</Table.Th>
-          <Table.Th>Phone</Table.Th>
-          <Table.Th>Email</Table.Th>
+          <Table.Th w="36%">Name</Table.Th>
+          <Table.Th w="34%">Phone and email</Table.Th>
           <Table.Th>Added by</Table.Th>
-          <Table.Th data-sticky data-print="hidden">
+          <Table.Th data-print="hidden">
             <VisuallyHidden>Actions</VisuallyHidden>
           </Table.Th>
         </Table.Tr>

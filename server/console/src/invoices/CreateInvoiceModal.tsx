@@ -71,14 +71,7 @@ export function CreateInvoiceModal({
       {isOutdated && (
         <Notice tone="warning" icon={WarningIcon} role="alert">
           This job has changed since you opened this.{" "}
-          <Anchor
-            component="button"
-            type="button"
-            inherit
-            c="inherit"
-            underline="always"
-            onClick={() => setReviewedLines(lines)}
-          >
+          <Anchor component="button" type="button" onClick={() => setReviewedLines(lines)}>
             Show the latest lines
           </Anchor>
         </Notice>
@@ -91,13 +84,7 @@ export function CreateInvoiceModal({
       {settings.accountNumber === "" && (
         <Notice tone="info" icon={InfoIcon}>
           It won’t show a bank account to pay into.{" "}
-          <Anchor
-            component={Link}
-            to={`/settings?jobId=${job.id}`}
-            inherit
-            c="inherit"
-            underline="always"
-          >
+          <Anchor component={Link} to={`/settings?jobId=${job.id}`}>
             Add one in Settings
           </Anchor>
         </Notice>

@@ -1,20 +1,3 @@
-@page invoice {
-  size: A4;
-  margin: 18mm 16mm;
-
-  @bottom-right {
-    content: "Page " counter(page) " of " counter(pages);
-    font:
-      8pt "Atkinson Hyperlegible Next",
-      sans-serif;
-  }
-}
-
-/* On the body, because a sibling with another page name would print a blank page. */
-body:has(.document) {
-  page: invoice;
-}
-
 .document {
   max-width: 56rem;
   padding: clamp(1rem, 4vw, 3rem);

@@ -6,6 +6,7 @@ import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { formatLongDate } from "../ui/formats";
 import classes from "./InvoiceDocument.module.css";
 import { InvoiceLineTable } from "./InvoiceLineTable";
@@ -28,7 +29,7 @@ function Field({ label, value }: { label: string; value: string }): ReactNode {
   );
 }
 
-function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+function InvoiceSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <section>
       <Title order={3} fz="xs" c="dimmed" tt="uppercase" lts="0.03em" mb={4}>
@@ -60,15 +61,15 @@ function InvoiceHeading({ invoice }: InvoiceProps): ReactNode {
         <Field label="Due" value={formatLongDate(invoice.dueDate)} />
         <Field label="Your reference" value={invoice.reference} />
       </div>
-      <Section title="Bill to">
+      <InvoiceSection title="Bill to">
         <Text fw={700}>{invoice.buyerName}</Text>
         <Text>{invoice.buyerAddress}</Text>
-      </Section>
-      <Section title="Job">
+      </InvoiceSection>
+      <InvoiceSection title="Job">
         <Text fw={700}>{invoice.jobNumber}</Text>
         <Text>{invoice.jobDescription}</Text>
         <Text c="dimmed">{invoice.siteAddress}</Text>
-      </Section>
+      </InvoiceSection>
     </div>
   );
 }
@@ -79,16 +80,14 @@ function InvoiceFooter({ invoice }: InvoiceProps): ReactNode {
     <div className={classes.columns}>
       <Stack maw="24rem">
         {seller.accountNumber !== "" && (
-          <Section title="Pay by bank transfer">
+          <InvoiceSection title="Pay by bank transfer">
             <Field label="Account name" value={seller.accountName} />
             <Field label="BSB" value={formatBsb(seller.bsb)} />
             <Field label="Account number" value={seller.accountNumber} />
             <Field label="Payment reference" value={String(invoice.number)} />
-          </Section>
+          </InvoiceSection>
         )}
-        <Text size="sm" c="dimmed">
-          {seller.invoiceFooter}
-        </Text>
+        <Caption>{seller.invoiceFooter}</Caption>
       </Stack>
       <div>
         <Field label="Subtotal ex GST" value={formatCents(invoice.subtotalCents)} />

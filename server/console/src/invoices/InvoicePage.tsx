@@ -31,6 +31,7 @@ function InvoiceContent({ invoice }: { invoice: Schemas["Invoice"] }): ReactNode
     <>
       <Box data-print="hidden" maw="56rem">
         <PageHeader
+          parentPath="/invoices"
           title={`Invoice ${invoice.number}`}
           subtitle={joinDetails(invoice.buyerName, invoice.jobNumber)}
           status={<InvoiceStatusChip invoice={invoice} />}

@@ -1,10 +1,11 @@
-import { Button, Table } from "@mantine/core";
+import { Button, Table, Text } from "@mantine/core";
 import { FileTextIcon, MagnifyingGlassIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { EmptyState } from "../ui/EmptyState";
 import { formatDate } from "../ui/formats";
 import { LinkRow, RowAnchor } from "../ui/LinkRow";
@@ -46,10 +47,14 @@ function InvoiceRow({ invoice }: { invoice: Schemas["InvoiceSummary"] }): ReactN
           {invoice.number}
         </RowAnchor>
       </Table.Th>
-      <Table.Td fw={600}>{invoice.buyerName}</Table.Td>
-      <Table.Td c="dimmed">{invoice.jobNumber}</Table.Td>
-      <Table.Td>{formatDate(invoice.issueDate)}</Table.Td>
-      <Table.Td>{formatDate(invoice.dueDate)}</Table.Td>
+      <Table.Td data-wrap="anywhere">
+        <Text fw={600}>{invoice.buyerName}</Text>
+        <Caption>{invoice.jobNumber}</Caption>
+      </Table.Td>
+      <Table.Td data-wrap="never">
+        {formatDate(invoice.issueDate)}
+        <Caption>Due {formatDate(invoice.dueDate)}</Caption>
+      </Table.Td>
       <Table.Td>
         <InvoiceStatusChip invoice={invoice} />
       </Table.Td>
@@ -75,14 +80,12 @@ export function IssuedInvoices(): ReactNode {
           <NoInvoicesState />
         ) : (
           <>
-            <TableCard label="Invoices" minWidth={880}>
+            <TableCard label="Invoices">
               <Table.Thead>
                 <Table.Tr>
                   <Table.Th>Number</Table.Th>
-                  <Table.Th w="28%">Customer</Table.Th>
-                  <Table.Th>Job</Table.Th>
+                  <Table.Th w="36%">Customer</Table.Th>
                   <Table.Th>Date</Table.Th>
-                  <Table.Th>Due</Table.Th>
                   <Table.Th>Status</Table.Th>
                   <Table.Th ta="right">Total inc GST</Table.Th>
                 </Table.Tr>

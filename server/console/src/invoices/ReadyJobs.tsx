@@ -10,6 +10,7 @@ import { Link } from "react-router";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { JobStatusChip } from "../jobs/JobStatusChip";
+import { Caption } from "../ui/Caption";
 import { EmptyState } from "../ui/EmptyState";
 import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { PageFooter } from "../ui/PageFooter";
@@ -24,14 +25,12 @@ function ReadyJobRow({ readyJob }: { readyJob: Schemas["ReadyJob"] }): ReactNode
     <LinkRow>
       <Table.Th scope="row">
         <RowAnchor to={`/jobs/${job.id}`}>{job.customerName}</RowAnchor>
-        <Text size="sm" c="dimmed">
-          {joinDetails(job.number, job.siteSuburb)}
-        </Text>
+        <Caption>{joinDetails(job.number, job.siteSuburb)}</Caption>
       </Table.Th>
       <Table.Td>
         <JobStatusChip job={job} />
       </Table.Td>
-      <Table.Td>{formatHours(centihours)}</Table.Td>
+      <Table.Td data-wrap="never">{formatHours(centihours)}</Table.Td>
       <Table.Td>
         <Group gap={8}>
           {formatCount(materialCount, "line")}
@@ -75,7 +74,7 @@ export function ReadyJobs(): ReactNode {
           </EmptyState>
         ) : (
           <>
-            <TableCard label="Ready to invoice" minWidth={720}>
+            <TableCard label="Ready to invoice">
               <Table.Thead>
                 <Table.Tr>
                   <Table.Th w="36%">Job</Table.Th>

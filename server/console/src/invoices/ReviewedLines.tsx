@@ -4,6 +4,8 @@ import { formatCents } from "@utebook/domain/money";
 import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
+import { Caption } from "../ui/Caption";
+
 export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
   return (
     <Card p={0}>
@@ -29,9 +31,7 @@ export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
             <Text size="sm" flex={1} miw={0}>
               {line.description}
             </Text>
-            <Text size="sm" c="dimmed">
-              {formatLineQuantity(line)}
-            </Text>
+            <Caption>{formatLineQuantity(line)}</Caption>
             <Text size="sm" miw={72} ta="right">
               {formatCents(line.amountCents)}
             </Text>

@@ -1,50 +1,88 @@
-import { Button, Group, Modal, SimpleGrid, Stack, Text } from "@mantine/core";
+import { Button, Modal, SimpleGrid, Stack, Text } from "@mantine/core";
 import { useInputState } from "@mantine/hooks";
-import { DownloadSimpleIcon } from "@phosphor-icons/react";
-import { getLocalDate } from "@utebook/domain/localDate";
+import { CheckCircleIcon, DownloadSimpleIcon, WarningIcon } from "@phosphor-icons/react";
+import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
 import { formatCount } from "@utebook/domain/textFormats";
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import { DateInput } from "../ui/DateInput";
-import { useFocusRestore } from "../ui/useFocusRestore";
+import { DialogFooter } from "../ui/DialogFooter";
+import { Notice } from "../ui/Notice";
+import { QueryBoundary } from "../ui/QueryBoundary";
+import { getDefaultPeriod, listPeriodWarnings } from "./exportPeriod";
+
+interface ExportFieldsProps {
+  unexportedDates: LocalDate[];
+  onDownload: () => void;
+}
+
+function ExportFields({ unexportedDates, onDownload }: ExportFieldsProps): ReactNode {
+  const defaultPeriod = getDefaultPeriod(unexportedDates, getLocalDate(new Date()));
+  const [fromDate, setFromDate] = useInputState(defaultPeriod.fromDate);
+  const [toDate, setToDate] = useInputState(defaultPeriod.toDate);
+  const period = { fromDate, toDate };
+  const { data, error } = api.useQuery("get", "/api/invoices/export/count", {
+    params: { query: period },
+  });
+  const warnings = data ? listPeriodWarnings(period, data.count, unexportedDates) : [];
+
+  function downloadFile(): void {
+    window.location.assign(`/api/invoices/export?${new URLSearchParams(period)}`);
+    onDownload();
+  }
+
+  return (
+    <Stack>
+      <Text c="dimmed">
+        Import the file into Xero as sales invoices, with prices set to tax exclusive. Void invoices
+        are left out.
+      </Text>
+      <SimpleGrid cols={2}>
+        <DateInput label="From" value={fromDate} onChange={setFromDate} />
+        <DateInput label="To" value={toDate} onChange={setToDate} />
+      </SimpleGrid>
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" icon={WarningIcon} role="alert">
+          {warning}
+        </Notice>
+      ))}
+      {data && data.count > 0 && warnings.length === 0 && (
+        <Notice tone="success" icon={CheckCircleIcon}>
+          These dates cover every invoice that you haven’t exported.
+        </Notice>
+      )}
+      <DialogFooter>
+        <Text role="status" size="sm" c="dimmed" flex={1}>
+          {error?.message ?? (data && `${formatCount(data.count, "invoice")} in these dates`)}
+        </Text>
+        <Button
+          autoFocus
+          data-autofocus
+          disabled={error !== null || data?.count === 0}
+          leftSection={<DownloadSimpleIcon weight="bold" />}
+          onClick={downloadFile}
+        >
+          Download CSV
+        </Button>
+      </DialogFooter>
+    </Stack>
+  );
+}
 
 export function XeroExportModal({ onClose }: { onClose: () => void }): ReactNode {
-  const [fromDate, setFromDate] = useInputState(getLocalDate(dayjs().startOf("month").toDate()));
-  const [toDate, setToDate] = useInputState(getLocalDate(new Date()));
-  const query = { fromDate, toDate };
-  const { data, error } = api.useQuery("get", "/api/invoices/export/count", { params: { query } });
-  const downloadUrl = data?.count
-    ? `/api/invoices/export?${new URLSearchParams(query)}`
-    : undefined;
-  useFocusRestore();
+  // A cached result would set the default dates from before the latest invoice or export.
+  const unexportedQuery = api.useQuery("get", "/api/invoices/unexported", {}, { gcTime: 0 });
   return (
     <Modal opened title="Export to Xero" onClose={onClose}>
-      <Stack>
-        <Text c="dimmed">
-          Import the file into Xero as sales invoices, with prices set to tax exclusive. Void
-          invoices are left out.
-        </Text>
-        <SimpleGrid cols={2}>
-          <DateInput label="From" data-autofocus value={fromDate} onChange={setFromDate} />
-          <DateInput label="To" value={toDate} onChange={setToDate} />
-        </SimpleGrid>
-        <Group justify="space-between" mt={8}>
-          <Text role="status" size="sm" c="dimmed" flex={1}>
-            {error?.message ?? (data && `${formatCount(data.count, "invoice")} in these dates`)}
-          </Text>
-          <Button
-            component="a"
-            href={downloadUrl}
-            download
-            disabled={!downloadUrl}
-            leftSection={<DownloadSimpleIcon weight="bold" />}
-          >
-            Download CSV
-          </Button>
-        </Group>
-      </Stack>
+      <QueryBoundary query={unexportedQuery}>
+        {(invoices) => (
+          <ExportFields
+            unexportedDates={invoices.map((invoice) => invoice.issueDate)}
+            onDownload={onClose}
+          />
+        )}
+      </QueryBoundary>
     </Modal>
   );
 }

@@ -2,12 +2,13 @@ import { FileTextIcon } from "@phosphor-icons/react";
 import { formatCount } from "@utebook/domain/textFormats";
 
 import { api } from "../api/client";
-import type { ConsoleFeature } from "../feature";
+import type { ConsoleFeature, PendingTask } from "../feature";
 import { InvoicePage } from "./InvoicePage";
 import { InvoicesPage } from "./InvoicesPage";
 
-function useClosedReadyJobCount(): number {
-  return api.useQuery("get", "/api/ready-jobs/closed-count").data?.count ?? 0;
+function useClosedJobsTask(): PendingTask {
+  const count = api.useQuery("get", "/api/ready-jobs/closed-count").data?.count ?? 0;
+  return { count, title: `${formatCount(count, "closed job")} to invoice` };
 }
 
 export const invoicesFeature: ConsoleFeature = {
@@ -19,7 +20,6 @@ export const invoicesFeature: ConsoleFeature = {
     label: "Invoices",
     path: "/invoices",
     icon: FileTextIcon,
-    useCount: useClosedReadyJobCount,
-    describeCount: (count) => `${formatCount(count, "closed job")} to invoice`,
+    useTask: useClosedJobsTask,
   },
 };

@@ -6,6 +6,7 @@ import { Link } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { showError } from "../ui/notifications";
 import rowClasses from "../ui/RowGroup.module.css";
 import { StatusChip } from "../ui/StatusChip";
@@ -37,7 +38,7 @@ function RowMenu({
   }
 
   return (
-    <Menu position="bottom-end" shadow="md">
+    <Menu>
       <Menu.Target>
         <ActionIcon
           variant="subtle"
@@ -48,7 +49,7 @@ function RowMenu({
           <DotsThreeIcon size={24} weight="bold" />
         </ActionIcon>
       </Menu.Target>
-      <Menu.Dropdown bg="var(--color-surface)">
+      <Menu.Dropdown>
         {menuItems}
         <Menu.Item onClick={toggleWaiver}>
           {isWaived ? "Charge for this" : "Don’t charge"}
@@ -85,9 +86,9 @@ export function BillingRow({
           onChange={(event) => selection.setSelected([item], event.currentTarget.checked)}
         />
       )}
-      <Box flex="1 1 8rem" miw={0}>
+      <Box flex="1 1 12rem" miw={0}>
         <Text fw={600}>{title}</Text>
-        <Text size="sm" c="dimmed">
+        <Caption>
           {invoice && (
             <>
               <Anchor component={Link} to={`/invoices/${invoice.id}`} inherit underline="always">
@@ -97,7 +98,7 @@ export function BillingRow({
             </>
           )}
           {subtitle}
-        </Text>
+        </Caption>
       </Box>
       <Group gap="sm" ml="auto">
         {children}
@@ -108,7 +109,7 @@ export function BillingRow({
           </Text>
         )}
         {selection.isEnabled && (
-          <Box w={MENU_BUTTON_SIZE} mx={-8} data-print="hidden">
+          <Box w={MENU_BUTTON_SIZE} ml={-4} mr={-8} data-print="hidden">
             {!invoice && status !== "running" && (
               <RowMenu item={item} title={title} menuItems={menuItems} />
             )}

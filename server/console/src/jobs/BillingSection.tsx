@@ -1,10 +1,11 @@
-import { Button, Card, Group, Stack, Text } from "@mantine/core";
+import { Anchor, Button, Card, Group, Text } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
+import { CaretDownIcon, CaretUpIcon } from "@phosphor-icons/react";
 import { Fragment, type ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import type { LineSelection } from "./useLineSelection";
 
 /** Above this count, a section's invoiced items start collapsed. */
@@ -36,9 +37,25 @@ export function BillingSection<TItem extends Schemas["BillingItem"]>({
     ...items.filter((item) => item.status !== "invoiced"),
     ...(isCollapsible && !isExpanded ? [] : invoicedItems),
   ];
+  const CaretIcon = isExpanded ? CaretUpIcon : CaretDownIcon;
+  const headerDetail = (
+    <Group>
+      {detail}
+      {selection.isEnabled && readyItems.length > 1 && (
+        <Anchor
+          component="button"
+          inherit
+          underline="always"
+          data-print="hidden"
+          onClick={() => selection.setSelected(readyItems, !isAllSelected)}
+        >
+          {isAllSelected ? "Untick all" : "Tick all"}
+        </Anchor>
+      )}
+    </Group>
+  );
   return (
-    <Stack component="section" aria-label={title} gap={8}>
-      <SectionLabel detail={detail}>{title}</SectionLabel>
+    <Section title={title} detail={headerDetail}>
       {visibleItems.length === 0 ? (
         <Card>
           <Text c="dimmed">{items.length === 0 ? emptyMessage : "All invoiced."}</Text>
@@ -50,28 +67,18 @@ export function BillingSection<TItem extends Schemas["BillingItem"]>({
           ))}
         </RowGroup>
       )}
-      <Group gap={4}>
-        {selection.isEnabled && readyItems.length > 1 && (
-          <Button
-            variant="subtle"
-            size="sm"
-            onClick={() => selection.setSelected(readyItems, !isAllSelected)}
-          >
-            {isAllSelected ? "Untick all" : "Tick all"}
-          </Button>
-        )}
-        {isCollapsible && (
-          <Button
-            variant="subtle"
-            size="sm"
-            ml="auto"
-            aria-expanded={isExpanded}
-            onClick={expansion.toggle}
-          >
-            {isExpanded ? "Hide" : "Show"} {invoicedItems.length} invoiced
-          </Button>
-        )}
-      </Group>
-    </Stack>
+      {isCollapsible && (
+        <Button
+          variant="subtle"
+          size="sm"
+          mr="auto"
+          aria-expanded={isExpanded}
+          rightSection={<CaretIcon size={14} weight="bold" />}
+          onClick={expansion.toggle}
+        >
+          {isExpanded ? "Hide" : "Show"} {invoicedItems.length} invoiced
+        </Button>
+      )}
+    </Section>
   );
 }

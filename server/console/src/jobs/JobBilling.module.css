@@ -1,34 +1,19 @@
 .layout {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 22.5rem;
+  grid-template-columns: minmax(0, 1fr);
   align-items: start;
-  gap: 1.5rem;
+  gap: 1rem 1.5rem;
 }
 
-.summary {
-  --mantine-color-dimmed: var(--color-on-inverse-muted);
-  --mantine-color-anchor: var(--color-on-inverse);
-  --mantine-primary-color-filled: var(--color-accent);
-  position: sticky;
-  top: 1.5rem;
-  margin-top: 1.75rem;
-  padding: 1.5rem;
-  border-radius: var(--mantine-radius-xl);
-  background: var(--color-inverse);
-  color: var(--color-on-inverse);
-
-  button:disabled {
-    background: var(--color-inverse-raised);
-    color: var(--color-on-inverse-muted);
-  }
-}
-
-@media (width < 70em) {
+@media (width >= 62em) {
   .layout {
-    grid-template-columns: minmax(0, 1fr);
+    grid-template: auto 1fr / minmax(0, 1fr) clamp(16rem, 34%, 22.5rem);
   }
 
   .summary {
-    margin-top: 0;
+    position: sticky;
+    top: 1.5rem;
+    grid-row: span 2;
+    margin-top: 2rem;
   }
 }

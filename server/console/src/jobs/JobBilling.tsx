@@ -6,6 +6,7 @@ import { formatHours } from "@utebook/domain/hours";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { SummaryCard } from "../ui/SummaryCard";
 import { BillingSection } from "./BillingSection";
 import { BillingSummary } from "./BillingSummary";
 import { ExtraLineModal } from "./ExtraLineModal";
@@ -67,17 +68,15 @@ export function JobBilling({ billing }: { billing: Schemas["JobBilling"] }): Rea
             </Button>
           </Group>
         )}
+      </Stack>
+      <div className={classes.summary}>
+        <SummaryCard label="Next invoice">
+          <BillingSummary billing={billing} selection={selection} />
+        </SummaryCard>
+      </div>
+      <Stack>
         {billing.invoices.length > 0 && <JobInvoices invoices={billing.invoices} />}
         <JobDetails job={job} />
-      </Stack>
-      <Stack
-        component="aside"
-        aria-label="Next invoice"
-        gap="sm"
-        className={classes.summary}
-        data-print="hidden"
-      >
-        <BillingSummary billing={billing} selection={selection} />
       </Stack>
       {isAddingLine && <ExtraLineModal jobId={job.id} onClose={addLineModal.close} />}
     </div>

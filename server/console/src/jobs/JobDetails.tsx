@@ -1,21 +1,20 @@
-import { Card, SimpleGrid, Stack } from "@mantine/core";
+import { Card, SimpleGrid } from "@mantine/core";
 import { formatKm } from "@utebook/domain/odometer";
 import { METRES_PER_KM } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { Detail } from "../ui/Detail";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { useWorkerName } from "../workers/useWorkerName";
 
 export function JobDetails({ job }: { job: Schemas["Job"] }): ReactNode {
   const workerName = useWorkerName(job.createdByWorkerId);
   const metres = job.distanceFromDepotMetres;
   return (
-    <Stack gap={8}>
-      <SectionLabel>Details</SectionLabel>
+    <Section title="Details">
       <Card p="lg">
-        <SimpleGrid component="dl" cols={{ base: 2, md: 3 }} m={0}>
+        <SimpleGrid component="dl" cols={{ base: 2, lg: 3 }} m={0}>
           <Detail label="Site address" value={job.siteAddress} />
           <Detail label="Suburb" value={job.siteSuburb} />
           <Detail
@@ -30,6 +29,6 @@ export function JobDetails({ job }: { job: Schemas["Job"] }): ReactNode {
           />
         </SimpleGrid>
       </Card>
-    </Stack>
+    </Section>
   );
 }

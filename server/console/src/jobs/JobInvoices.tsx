@@ -1,4 +1,4 @@
-import { Anchor, Stack } from "@mantine/core";
+import { Anchor } from "@mantine/core";
 import { FileTextIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
@@ -8,12 +8,11 @@ import { InvoiceAmount } from "../invoices/InvoiceAmount";
 import { InvoiceStatusChip } from "../invoices/InvoiceStatusChip";
 import { formatDate } from "../ui/formats";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 
 export function JobInvoices({ invoices }: { invoices: Schemas["InvoiceSummary"][] }): ReactNode {
   return (
-    <Stack gap={8} my={8}>
-      <SectionLabel>Invoices</SectionLabel>
+    <Section title="Invoices">
       <RowGroup label="Invoices">
         {invoices.map((invoice) => (
           <Row
@@ -31,6 +30,6 @@ export function JobInvoices({ invoices }: { invoices: Schemas["InvoiceSummary"][
           </Row>
         ))}
       </RowGroup>
-    </Stack>
+    </Section>
   );
 }

@@ -22,6 +22,7 @@ function JobContent({ billing }: { billing: Schemas["JobBilling"] }): ReactNode 
   return (
     <>
       <PageHeader
+        parentPath={`/jobs?status=${job.status}`}
         title={job.customerName}
         subtitle={joinDetails(job.number, job.siteSuburb, job.description)}
         status={<JobStatusChip job={job} />}

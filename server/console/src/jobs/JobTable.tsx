@@ -1,8 +1,9 @@
-import { Group, Table, Text } from "@mantine/core";
+import { Group, Table, VisuallyHidden } from "@mantine/core";
 import { ProhibitIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { LinkRow, RowAnchor } from "../ui/LinkRow";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";
@@ -16,13 +17,11 @@ function JobRow({ job }: { job: Schemas["Job"] }): ReactNode {
       <Table.Td c="dimmed">{job.isProvisional ? <JobStatusChip job={job} /> : job.number}</Table.Td>
       <Table.Th scope="row">
         <RowAnchor to={`/jobs/${job.id}`}>{job.customerName}</RowAnchor>
+        <Caption>{job.isProvisional ? <JobAuthor job={job} /> : job.description}</Caption>
       </Table.Th>
-      <Table.Td>{job.siteSuburb}</Table.Td>
+      <Table.Td data-wrap="anywhere">{job.siteSuburb}</Table.Td>
       <Table.Td>
-        <Group gap={8} wrap="nowrap">
-          <Text size="sm" c="dimmed" flex={1}>
-            {job.isProvisional ? <JobAuthor job={job} /> : job.description}
-          </Text>
+        <Group gap={8} justify="flex-end" wrap="nowrap">
           {job.isProvisional && <ProvisionalJobActions job={job} size="sm" />}
           {!job.isBillable && (
             <StatusChip tone="neutral" icon={ProhibitIcon} label="Not billable" />
@@ -35,13 +34,15 @@ function JobRow({ job }: { job: Schemas["Job"] }): ReactNode {
 
 export function JobTable({ jobs }: { jobs: Schemas["Job"][] }): ReactNode {
   return (
-    <TableCard label="Jobs" minWidth={720}>
+    <TableCard label="Jobs">
       <Table.Thead>
         <Table.Tr>
           <Table.Th w={130}>Number</Table.Th>
-          <Table.Th w="24%">Customer</Table.Th>
-          <Table.Th w="16%">Suburb</Table.Th>
-          <Table.Th>Description</Table.Th>
+          <Table.Th>Customer</Table.Th>
+          <Table.Th w="18%">Suburb</Table.Th>
+          <Table.Th w={0}>
+            <VisuallyHidden>Billing and actions</VisuallyHidden>
+          </Table.Th>
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>

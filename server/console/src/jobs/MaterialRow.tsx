@@ -6,9 +6,9 @@ import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { getToneProps } from "../ui/colors";
 import { formatDate } from "../ui/formats";
 import { PhotoThumbnail } from "../ui/PhotoThumbnail";
-import { getToneProps } from "../ui/theme";
 import { BillingRow } from "./BillingRow";
 import { MaterialPriceModal } from "./MaterialPriceModal";
 import type { LineSelection } from "./useLineSelection";
@@ -25,7 +25,7 @@ export function MaterialRow({ item, selection }: MaterialRowProps): ReactNode {
   const subtitle = joinDetails(
     hasSellingPrice ? formatLineCalculation(line) : formatLineQuantity(line),
     `${material.addedByName}, ${formatDate(material.addedAt)}`,
-    material.photoId !== null && photoUrl === null ? "Photo still on the phone" : "",
+    material.photoId !== null && photoUrl === null && "Photo still on the phone",
   );
   return (
     <BillingRow

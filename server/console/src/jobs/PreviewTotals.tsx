@@ -28,7 +28,7 @@ export function PreviewTotals({ lines }: { lines: InvoiceLine[] }): ReactNode {
         <TotalRow label="Other lines" cents={getSubtotalCents("extra")} />
       )}
       <TotalRow label="GST" cents={gstCents} />
-      <Text role="status" aria-label="Total" fz="2.5rem" fw={800} lh={1.1}>
+      <Text role="status" aria-label="Total" fz={{ base: "2rem", lg: "2.5rem" }} fw={800} lh={1.1}>
         {formatCents(totalCents)}
       </Text>
     </>

@@ -1,21 +1,20 @@
 import { WrenchIcon } from "@phosphor-icons/react";
 import { formatCount } from "@utebook/domain/textFormats";
 
-import type { ConsoleFeature } from "../feature";
+import type { ConsoleFeature, PendingTask } from "../feature";
 import { JobPage } from "./JobPage";
 import { JobsPage } from "./JobsPage";
-import { useProvisionalJobCount } from "./queries";
+import { useJobSearch } from "./queries";
+
+function useProvisionalJobsTask(): PendingTask {
+  const count = useJobSearch({ isProvisional: "true" }).data?.totalCount ?? 0;
+  return { count, title: `${formatCount(count, "new job")} to confirm` };
+}
 
 export const jobsFeature: ConsoleFeature = {
   routes: [
     { path: "/jobs", Component: JobsPage },
     { path: "/jobs/:id", Component: JobPage },
   ],
-  sidebarItem: {
-    label: "Jobs",
-    path: "/jobs",
-    icon: WrenchIcon,
-    useCount: useProvisionalJobCount,
-    describeCount: (count) => `${formatCount(count, "new job")} to confirm`,
-  },
+  sidebarItem: { label: "Jobs", path: "/jobs", icon: WrenchIcon, useTask: useProvisionalJobsTask },
 };

@@ -18,10 +18,6 @@ export function useJobSearch(
   );
 }
 
-export function useProvisionalJobCount(): number {
-  return useJobSearch({ isProvisional: "true" }).data?.totalCount ?? 0;
-}
-
 /** Returns true while the business has only the jobs that it started with. */
 export function useHasOnlyDefaultJobs(): boolean {
   return useJobSearch({}).data?.totalCount === DEFAULT_JOBS.length;

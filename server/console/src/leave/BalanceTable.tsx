@@ -1,12 +1,12 @@
-import { Stack, Table, Text } from "@mantine/core";
+import { Table, Text } from "@mantine/core";
 import { formatLeaveHours, LEAVE_TYPE_LABELS, LEAVE_TYPES } from "@utebook/domain/leave";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
 import { formatDate } from "../ui/formats";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { TableCard } from "../ui/TableCard";
-import { useBalanceLookup } from "./queries";
+import { useBalanceLookup } from "./useBalanceLookup";
 
 function BalanceCell({ balance }: { balance: Schemas["LeaveBalance"] | undefined }): ReactNode {
   if (!balance) {
@@ -31,8 +31,7 @@ function BalanceCell({ balance }: { balance: Schemas["LeaveBalance"] | undefined
 export function BalanceTable({ workers }: { workers: Schemas["Worker"][] }): ReactNode {
   const findBalance = useBalanceLookup();
   return (
-    <Stack gap={8}>
-      <SectionLabel>Balances</SectionLabel>
+    <Section title="Balances">
       <TableCard label="Leave balances">
         <Table.Thead>
           <Table.Tr>
@@ -55,6 +54,6 @@ export function BalanceTable({ workers }: { workers: Schemas["Worker"][] }): Rea
           ))}
         </Table.Tbody>
       </TableCard>
-    </Stack>
+    </Section>
   );
 }

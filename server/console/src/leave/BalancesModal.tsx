@@ -14,7 +14,7 @@ import {
   findCellError,
   listChangedBalances,
 } from "./balanceCells";
-import { useBalanceLookup } from "./queries";
+import { useBalanceLookup } from "./useBalanceLookup";
 
 interface BalancesFormValues {
   asOf: string;
@@ -67,7 +67,7 @@ export function BalancesModal({ workers, onClose }: BalancesModalProps): ReactNo
       onSubmit={saveBalances}
       onClose={onClose}
     >
-      <Text size="sm" c="dimmed">
+      <Text c="dimmed">
         Copy the hours from your payroll software, less any leave that you have approved and not yet
         paid. Utebook doesn’t accrue leave.
       </Text>
@@ -89,12 +89,15 @@ export function BalancesModal({ workers, onClose }: BalancesModalProps): ReactNo
         <Table.Tbody>
           {form.values.rows.map(({ worker, cells }, rowIndex) => (
             <Table.Tr key={worker.id}>
-              <Table.Th scope="row">{worker.displayName}</Table.Th>
+              <Table.Th scope="row" fz="md" pt={14} style={{ verticalAlign: "top" }}>
+                {worker.displayName}
+              </Table.Th>
               {cells.map(({ type }, cellIndex) => (
                 <Table.Td key={type} valign="top">
                   <TextInput
                     aria-label={`${worker.displayName}, ${LEAVE_TYPE_LABELS[type]}`}
                     inputMode="decimal"
+                    data-autofocus
                     rightSection="h"
                     {...form.getInputProps(getCellPath(rowIndex, cellIndex))}
                   />

@@ -1,4 +1,4 @@
-import { Button, Pagination, Stack } from "@mantine/core";
+import { Button } from "@mantine/core";
 import {
   ArrowUUpLeftIcon,
   CheckIcon,
@@ -13,9 +13,10 @@ import { type ComponentProps, type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { PageFooter } from "../ui/PageFooter";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { StatusChip } from "../ui/StatusChip";
 import { useWorkerName } from "../workers/useWorkerName";
 import { DecisionModal, type DraftDecision } from "./DecisionModal";
@@ -43,7 +44,7 @@ function ClosedRequestRow({ request, onCancel }: ClosedRequestRowProps): ReactNo
     request.reply && `You replied “${request.reply}”`,
   );
   return (
-    <Row title={workerName} subtitle={subtitle}>
+    <Row personName={workerName} title={workerName} subtitle={subtitle}>
       {request.status === "approved" && (
         <Button
           variant="subtle"
@@ -70,10 +71,9 @@ export function ClosedRequests(): ReactNode {
   );
   return (
     <QueryBoundary query={requestsQuery}>
-      {({ requests, pageCount }) =>
+      {({ requests, ...pageInfo }) =>
         requests.length > 0 && (
-          <Stack gap={8}>
-            <SectionLabel>Earlier requests</SectionLabel>
+          <Section title="Earlier requests">
             <RowGroup label="Earlier requests">
               {requests.map((request) => (
                 <ClosedRequestRow
@@ -83,9 +83,9 @@ export function ClosedRequests(): ReactNode {
                 />
               ))}
             </RowGroup>
-            <Pagination total={pageCount} value={page} onChange={setPage} />
+            <PageFooter pageInfo={pageInfo} noun="request" onPageChange={setPage} />
             {decision && <DecisionModal {...decision} onClose={() => setDecision(null)} />}
-          </Stack>
+          </Section>
         )
       }
     </QueryBoundary>

@@ -4,11 +4,12 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { FormModal } from "../ui/FormModal";
 import { showSuccess } from "../ui/notifications";
 import { useWorkerName } from "../workers/useWorkerName";
 import { describeRequest } from "./describeRequest";
-import { useBalanceLookup } from "./queries";
+import { useBalanceLookup } from "./useBalanceLookup";
 
 const DECISION_TEXTS = {
   approved: {
@@ -27,9 +28,8 @@ const DECISION_TEXTS = {
     title: "Cancel this leave?",
     submitLabel: "Cancel the leave",
     effect:
-      "The hours go back on the balance. If you have already exported them, correct your payroll software too.",
-    effectWithoutBalance:
-      "If you have already exported the hours, correct your payroll software too.",
+      "The hours go back on the balance. If the leave has gone to payroll, the next export takes it back.",
+    effectWithoutBalance: "If the leave has gone to payroll, the next export takes it back.",
   },
 };
 
@@ -68,9 +68,9 @@ export function DecisionModal({
       <div>
         <Text fw={700}>{workerName}</Text>
         <Text>{describeRequest(request)}</Text>
-        <Text size="sm" c="dimmed">
+        <Caption>
           {findBalance(request.workerId, request.type) ? effect : effectWithoutBalance}
-        </Text>
+        </Caption>
       </div>
       <Textarea
         label="Note to the worker (optional)"

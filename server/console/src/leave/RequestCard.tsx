@@ -6,12 +6,14 @@ import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { formatRelativeTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
+import { PersonAvatar } from "../ui/PersonAvatar";
 import { useWorkerName } from "../workers/useWorkerName";
 import type { DraftDecision } from "./DecisionModal";
 import { describeRequest } from "./describeRequest";
-import { useBalanceLookup } from "./queries";
+import { useBalanceLookup } from "./useBalanceLookup";
 
 interface RequestCardProps {
   request: Schemas["LeaveRequest"];
@@ -24,32 +26,40 @@ export function RequestCard({ request, onDecide }: RequestCardProps): ReactNode 
   const balance = findBalance(request.workerId, request.type);
   const remainingCentihours = (balance?.centihours ?? 0) - request.centihours;
   const advice = request.kind === "cashOut" && getCashOutAdvice(request.type, remainingCentihours);
+  const isOverBalance = balance !== undefined && remainingCentihours < 0;
+  const hasWarning = isOverBalance || (advice && advice.isWarning);
   const description = describeRequest(request);
   return (
     <Card component="section" aria-label={`${workerName}, ${description}`} p="lg">
       <Stack gap="sm">
-        <Group gap={8}>
-          <Box flex="1 1 18rem" miw={0}>
+        <Group gap="sm">
+          <PersonAvatar name={workerName} />
+          <Box flex="1 1 16rem" miw={0}>
             <Text fz="lg" fw={700}>
               {workerName}
             </Text>
             <Text fw={600}>{description}</Text>
-            <Text size="sm" c="dimmed">
+            <Caption>
               {joinDetails(
                 `Asked ${formatRelativeTime(request.requestedAt)}`,
                 balance
                   ? `would leave ${formatLeaveHours(remainingCentihours)} of ${formatLeaveHours(balance.centihours)}`
                   : "no balance is set",
               )}
-            </Text>
+            </Caption>
           </Box>
           <Button variant="default" onClick={() => onDecide({ request, status: "declined" })}>
             Decline
           </Button>
-          <Button onClick={() => onDecide({ request, status: "approved" })}>Approve</Button>
+          <Button
+            variant={hasWarning ? "default" : "filled"}
+            onClick={() => onDecide({ request, status: "approved" })}
+          >
+            Approve
+          </Button>
         </Group>
         {request.note && <Text>“{request.note}”</Text>}
-        {balance && remainingCentihours < 0 && (
+        {isOverBalance && (
           <Notice tone="warning" icon={WarningIcon}>
             This is {formatLeaveHours(-remainingCentihours)} more than the balance.
           </Notice>

@@ -1,11 +1,10 @@
-import { Stack } from "@mantine/core";
 import { CheckIcon } from "@phosphor-icons/react";
 import { type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { DecisionModal, type DraftDecision } from "./DecisionModal";
 import { RequestCard } from "./RequestCard";
 
@@ -14,8 +13,7 @@ export function UndecidedRequests(): ReactNode {
   // Held here, so that the modal stays open to report a withdrawal that removes the card.
   const [decision, setDecision] = useState<DraftDecision | null>(null);
   return (
-    <Stack gap={8}>
-      <SectionLabel>To decide</SectionLabel>
+    <Section title="To decide">
       <QueryBoundary query={requestsQuery}>
         {(requests) =>
           requests.length === 0 ? (
@@ -34,6 +32,6 @@ export function UndecidedRequests(): ReactNode {
         }
       </QueryBoundary>
       {decision && <DecisionModal {...decision} onClose={() => setDecision(null)} />}
-    </Stack>
+    </Section>
   );
 }

@@ -1,9 +1,14 @@
 import { CalendarCheckIcon } from "@phosphor-icons/react";
 import { formatCount } from "@utebook/domain/textFormats";
 
-import type { ConsoleFeature } from "../feature";
+import { api } from "../api/client";
+import type { ConsoleFeature, PendingTask } from "../feature";
 import { LeavePage } from "./LeavePage";
-import { useUndecidedRequestCount } from "./queries";
+
+function useUndecidedRequestsTask(): PendingTask {
+  const count = api.useQuery("get", "/api/leave/requests/undecided").data?.length ?? 0;
+  return { count, title: `${formatCount(count, "leave request")} to decide` };
+}
 
 export const leaveFeature: ConsoleFeature = {
   routes: [{ path: "/leave", Component: LeavePage }],
@@ -11,7 +16,6 @@ export const leaveFeature: ConsoleFeature = {
     label: "Leave",
     path: "/leave",
     icon: CalendarCheckIcon,
-    useCount: useUndecidedRequestCount,
-    describeCount: (count) => `${formatCount(count, "leave request")} to decide`,
+    useTask: useUndecidedRequestsTask,
   },
 };

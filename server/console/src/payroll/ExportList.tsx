@@ -1,4 +1,4 @@
-import { Button, Card, Pagination, Stack } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { DownloadSimpleIcon, FileTextIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import { formatHours } from "@utebook/domain/hours";
@@ -9,9 +9,10 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
 import { formatDate, formatRelativeTime } from "../ui/formats";
+import { PageFooter } from "../ui/PageFooter";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 
 interface ExportListProps {
   page: number;
@@ -39,6 +40,7 @@ function ExportRow({ payrollExport }: { payrollExport: Schemas["PayrollExport"] 
           href={`/api/payroll/exports/${number}/${format}`}
           download
           variant="default"
+          size="sm"
           aria-label={`Download export ${number} as ${label}`}
           leftSection={<DownloadSimpleIcon weight="bold" />}
         >
@@ -57,18 +59,15 @@ export function ExportList({ page, onPageChange }: ExportListProps): ReactNode {
     { placeholderData: keepPreviousData },
   );
   return (
-    <Stack component="section" gap={8}>
-      <SectionLabel>Exports</SectionLabel>
+    <Section title="Exports">
       <QueryBoundary query={query}>
-        {({ exports, pageCount }) =>
+        {({ exports, ...pageInfo }) =>
           exports.length === 0 ? (
-            <Card p={0}>
-              <EmptyState
-                icon={FileTextIcon}
-                title="No exports yet"
-                message="Each export stays here, to download as CSV or for MYOB. Check that the payroll names match yours first."
-              />
-            </Card>
+            <EmptyState
+              icon={FileTextIcon}
+              title="No exports yet"
+              message="Each export stays here, to download as CSV or for MYOB. Check that the payroll names match yours first."
+            />
           ) : (
             <>
               <RowGroup label="Exports">
@@ -76,11 +75,11 @@ export function ExportList({ page, onPageChange }: ExportListProps): ReactNode {
                   <ExportRow key={payrollExport.number} payrollExport={payrollExport} />
                 ))}
               </RowGroup>
-              <Pagination total={pageCount} value={page} onChange={onPageChange} />
+              <PageFooter pageInfo={pageInfo} noun="export" onPageChange={onPageChange} />
             </>
           )
         }
       </QueryBoundary>
-    </Stack>
+    </Section>
   );
 }

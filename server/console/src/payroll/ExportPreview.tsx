@@ -1,4 +1,4 @@
-import { Stack, Text } from "@mantine/core";
+import { Text } from "@mantine/core";
 import { CheckCircleIcon, InfoIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatHours } from "@utebook/domain/hours";
 import { formatCount, joinDetails } from "@utebook/domain/textFormats";
@@ -8,7 +8,7 @@ import type { Schemas } from "../api/types";
 import { formatDate } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { CATEGORY_LABELS } from "./categoryLabels";
 import { WorkerTotalsTable } from "./WorkerTotalsTable";
 
@@ -34,8 +34,7 @@ export function ExportPreview({
         </Notice>
       )}
       {corrections.length > 0 && (
-        <Stack gap={8} mt={8}>
-          <SectionLabel detail="Included above">Changes to earlier exports</SectionLabel>
+        <Section title="Changes to earlier exports" detail="Included above">
           <RowGroup label="Changes to earlier exports">
             {corrections.map(
               ({ sourceId, workerName, date, category, customerName, centihours }) => (
@@ -55,7 +54,7 @@ export function ExportPreview({
           <Notice tone="info" icon={InfoIcon}>
             These keep their original dates. After importing, check that your pay run includes them.
           </Notice>
-        </Stack>
+        </Section>
       )}
     </>
   );

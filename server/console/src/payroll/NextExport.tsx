@@ -1,4 +1,4 @@
-import { Button, Card, Group, Stack } from "@mantine/core";
+import { Button, Card, Group } from "@mantine/core";
 import { keepPreviousData } from "@tanstack/react-query";
 import type { LocalDate } from "@utebook/domain/localDate";
 import { type ReactNode, useState } from "react";
@@ -8,7 +8,7 @@ import { api } from "../api/client";
 import { DateInput } from "../ui/DateInput";
 import { showError, showSuccess } from "../ui/notifications";
 import { QueryBoundary } from "../ui/QueryBoundary";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { ExportPreview } from "./ExportPreview";
 
 interface NextExportProps {
@@ -35,14 +35,12 @@ export function NextExport({ initialToDate, onCreated }: NextExportProps): React
   const hasLines = (previewQuery.data?.workerTotals.length ?? 0) > 0;
 
   return (
-    <Stack component="section" gap={8}>
-      <SectionLabel>Next export</SectionLabel>
+    <Section title="Next export">
       <Card>
         <Group justify="space-between">
           <DateInput
             label="Pay period ends"
             w="13rem"
-
             value={toDate}
             error={isDateValid ? null : "Enter a date."}
             onChange={(event) => setToDate(event.currentTarget.value)}
@@ -61,6 +59,6 @@ export function NextExport({ initialToDate, onCreated }: NextExportProps): React
           {(preview) => <ExportPreview preview={preview} />}
         </QueryBoundary>
       )}
-    </Stack>
+    </Section>
   );
 }

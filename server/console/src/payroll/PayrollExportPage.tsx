@@ -1,8 +1,6 @@
 import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { CaretLeftIcon } from "@phosphor-icons/react";
 import { type ReactNode, useState } from "react";
-import { Link } from "react-router";
 
 import { api } from "../api/client";
 import { useSelectedDate } from "../timesheets/useSelectedDate";
@@ -19,17 +17,10 @@ export function PayrollExportPage(): ReactNode {
   return (
     <>
       <PageHeader
+        parentPath={`/timesheets?date=${date}`}
         title="Payroll export"
         subtitle="Approved hours and leave. Each hour goes into one export only."
       >
-        <Button
-          component={Link}
-          to={`/timesheets?date=${date}`}
-          variant="subtle"
-          leftSection={<CaretLeftIcon size={16} weight="bold" />}
-        >
-          Back to the week
-        </Button>
         <Button variant="default" disabled={!settings} onClick={namesModal.open}>
           Payroll names
         </Button>

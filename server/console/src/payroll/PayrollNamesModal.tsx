@@ -34,6 +34,7 @@ export function PayrollNamesModal({ settings, onClose }: PayrollNamesModalProps)
           <TextInput
             key={category}
             label={CATEGORY_LABELS[category]}
+            data-autofocus
             {...form.getInputProps(`categories.${index}.name`)}
           />
         ))}

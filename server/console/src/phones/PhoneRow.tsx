@@ -39,6 +39,7 @@ export function PhoneRow({ phone }: { phone: Schemas["Phone"] }): ReactNode {
     >
       <Button
         variant="default"
+        size="sm"
         aria-label={revokeLabel}
         loading={revokePhone.isPending}
         onClick={confirmRevoke}

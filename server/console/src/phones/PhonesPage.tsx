@@ -1,4 +1,4 @@
-import { Card, Grid, Stack } from "@mantine/core";
+import { Grid, Stack } from "@mantine/core";
 import { DeviceMobileIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
@@ -22,13 +22,11 @@ export function PhonesPage(): ReactNode {
             <Grid.Col span={{ base: 12, md: 6.5 }}>
               <Stack gap="lg">
                 {phones.length === 0 ? (
-                  <Card>
-                    <EmptyState
-                      icon={DeviceMobileIcon}
-                      title="No phones paired"
-                      message="Pair each worker’s phone once. After that it syncs whenever it’s on this computer’s Wi-Fi."
-                    />
-                  </Card>
+                  <EmptyState
+                    icon={DeviceMobileIcon}
+                    title="No phones paired"
+                    message="Pair each worker’s phone once. After that it syncs whenever it’s on this computer’s Wi-Fi."
+                  />
                 ) : (
                   <RowGroup label="Paired phones">
                     {phones.map((phone) => (

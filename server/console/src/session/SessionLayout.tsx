@@ -1,36 +1,52 @@
-import { Card, Center, Stack } from "@mantine/core";
+import { Card, Center, Group, Stack, Text, ThemeIcon } from "@mantine/core";
+import { BarcodeIcon, ClockIcon, HardDrivesIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import { Brand } from "../ui/Brand";
-import { PageHeader } from "../ui/PageHeader";
+import classes from "./SessionLayout.module.css";
+
+const PRODUCT_POINTS = [
+  { icon: ClockIcon, text: "Hours go from the job to payroll" },
+  { icon: BarcodeIcon, text: "Scanned parts go onto the invoice" },
+  { icon: HardDrivesIcon, text: "Your records stay on this computer" },
+];
 
 interface SessionLayoutProps {
-  title: string;
-  subtitle: string;
   /** A CSS length. */
   width?: string;
   children: ReactNode;
 }
 
-export function SessionLayout({
-  title,
-  subtitle,
-  width = "28rem",
-  children,
-}: SessionLayoutProps): ReactNode {
+/** The frame of every screen that has no sidebar. */
+export function SessionLayout({ width = "28rem", children }: SessionLayoutProps): ReactNode {
   return (
-    <Center component="main" mih="100dvh" p="md" bg="var(--color-inverse)">
-      <Stack w="100%" maw={width} gap="lg">
-        <Center c="var(--color-on-inverse)">
-          <Brand />
-        </Center>
-        <Card radius="xl" p="xl">
-          <Stack>
-            <PageHeader title={title} subtitle={subtitle} />
-            {children}
-          </Stack>
+    <div className={classes.layout}>
+      <header className={classes.banner}>
+        <Brand />
+        <Stack visibleFrom="md">
+          <Text fz={{ base: "2rem", lg: "2.5rem" }} fw={800} lh={1.1} mb="md">
+            Hours, parts, dockets and kilometres,
+            <Text span inherit display="block" c="var(--color-accent)">
+              sorted on site.
+            </Text>
+          </Text>
+          {PRODUCT_POINTS.map(({ icon: PointIcon, text }) => (
+            <Group key={text} gap="sm" wrap="nowrap">
+              <ThemeIcon variant="inverse" size={44}>
+                <PointIcon size={22} />
+              </ThemeIcon>
+              <Text size="lg" lh={1.3} c="var(--color-on-inverse-muted)">
+                {text}
+              </Text>
+            </Group>
+          ))}
+        </Stack>
+      </header>
+      <Center component="main" p="md">
+        <Card radius="xl" p="xl" w="100%" maw={width}>
+          <Stack>{children}</Stack>
         </Card>
-      </Stack>
-    </Center>
+      </Center>
+    </div>
   );
 }

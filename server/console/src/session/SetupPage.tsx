@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { api } from "../api/client";
 import { RestoreModal } from "../backups/RestoreModal";
 import { Form } from "../ui/Form";
+import { PageHeader } from "../ui/PageHeader";
 import { SessionLayout } from "./SessionLayout";
 
 export function SetupPage({ defaultComputerName }: { defaultComputerName: string }): ReactNode {
@@ -21,10 +22,11 @@ export function SetupPage({ defaultComputerName }: { defaultComputerName: string
   const [isRestoring, restoreModal] = useDisclosure();
   const setUpOffice = api.useMutation("post", "/api/setup");
   return (
-    <SessionLayout
-      title="Set up your office"
-      subtitle="Your records stay on this computer. Phones sync to it over your own Wi-Fi."
-    >
+    <SessionLayout>
+      <PageHeader
+        title="Set up your office"
+        subtitle="Phones sync to this computer over your own Wi-Fi."
+      />
       <Form
         form={form}
         onSubmit={({ passwordConfirmation, ...body }) => setUpOffice.mutateAsync({ body })}
@@ -47,6 +49,7 @@ export function SetupPage({ defaultComputerName }: { defaultComputerName: string
         />
         <PasswordInput
           label="Password"
+          description="10 characters or more. It also opens your backups."
           autoComplete="new-password"
           {...form.getInputProps("password")}
         />

@@ -1,7 +1,7 @@
-import { Card, SimpleGrid, Stack } from "@mantine/core";
+import { Card, SimpleGrid } from "@mantine/core";
 import type { ReactNode } from "react";
 
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 
 interface SettingsSectionProps {
   title: string;
@@ -17,11 +17,10 @@ export function SettingsSection({
   children,
 }: SettingsSectionProps): ReactNode {
   return (
-    <Stack component="section" gap={8}>
-      <SectionLabel detail={detail}>{title}</SectionLabel>
+    <Section title={title} detail={detail}>
       <Card p="lg">
         <SimpleGrid cols={{ base: 1, sm: columnCount }}>{children}</SimpleGrid>
       </Card>
-    </Stack>
+    </Section>
   );
 }

@@ -6,7 +6,8 @@
   flex: 1;
   min-width: 0;
   max-width: 90rem;
-  padding: 1.5rem 2rem 5rem;
+  padding: 1.5rem clamp(1rem, 2.35vw, 2rem) 5rem;
+  outline: none;
 }
 
 .skipLink {
@@ -23,10 +24,6 @@
 @media (width < 48em) {
   .layout {
     flex-direction: column;
-  }
-
-  .content {
-    padding-inline: 1rem;
   }
 }
 

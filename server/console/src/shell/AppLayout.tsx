@@ -1,22 +1,55 @@
 import { Button, Stack } from "@mantine/core";
 import { ModalsProvider } from "@mantine/modals";
-import type { ReactNode } from "react";
-import { Outlet, ScrollRestoration } from "react-router";
+import { type ReactNode, useEffect, useRef } from "react";
+import { Outlet, ScrollRestoration, useLocation } from "react-router";
 
 import classes from "./AppLayout.module.css";
+import { ConnectionNotice } from "./ConnectionNotice";
 import { Sidebar } from "./Sidebar";
 import { SIDEBAR_ITEMS } from "./sidebarItems";
 import { SidebarItemsContext } from "./sidebarItemsContext";
 
 export function AppLayout({ businessName }: { businessName: string }): ReactNode {
+  const contentRef = useRef<HTMLDivElement>(null);
+  const hasMountedRef = useRef(false);
+  const { pathname } = useLocation();
+
+  function focusContent(): void {
+    contentRef.current?.focus({ preventScroll: true });
+  }
+
+  // Unlike useDidUpdate, this also runs when a sign-in shows the hidden page again.
+  useEffect(() => {
+    if (hasMountedRef.current) {
+      focusContent();
+    }
+    hasMountedRef.current = true;
+  }, [pathname]);
+
   return (
     <ModalsProvider>
       <div className={classes.layout}>
-        <Button component="a" href="#content" className={classes.skipLink}>
+        <Button
+          component="a"
+          href="#content"
+          className={classes.skipLink}
+          onClick={(event) => {
+            // A fragment navigation would trigger the unsaved-changes prompt.
+            event.preventDefault();
+            focusContent();
+          }}
+        >
           Skip to content
         </Button>
         <Sidebar businessName={businessName} />
-        <Stack component="main" id="content" className={classes.content}>
+        <Stack
+          component="main"
+          id="content"
+          ref={contentRef}
+          tabIndex={-1}
+          className={classes.content}
+        >
+          <ConnectionNotice />
           <SidebarItemsContext value={SIDEBAR_ITEMS}>
             <Outlet />
           </SidebarItemsContext>

@@ -1,33 +1,68 @@
-import type { ReactNode } from "react";
+import { Activity, type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { ConfirmRestorePage } from "../backups/ConfirmRestorePage";
+import { SessionLayout } from "../session/SessionLayout";
 import { SetupPage } from "../session/SetupPage";
 import { SignInPage } from "../session/SignInPage";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { AppLayout } from "./AppLayout";
+import { useFocusRecovery } from "./useFocusRecovery";
+
+interface SignInGuardProps {
+  businessName: string;
+  isSignedIn: boolean;
+}
+
+/** An expired session hides the page without unmounting it, so its forms keep their values. */
+function SignInGuard({ businessName, isSignedIn }: SignInGuardProps): ReactNode {
+  const [hasSignedIn, setHasSignedIn] = useState(isSignedIn);
+  if (isSignedIn && !hasSignedIn) {
+    setHasSignedIn(true);
+  }
+  return (
+    <>
+      {!isSignedIn && (
+        <div data-portals="hidden">
+          <SignInPage businessName={businessName} isSessionExpired={hasSignedIn} />
+        </div>
+      )}
+      {hasSignedIn && (
+        <Activity mode={isSignedIn ? "visible" : "hidden"}>
+          <AppLayout businessName={businessName} />
+        </Activity>
+      )}
+    </>
+  );
+}
 
 function renderSession(session: Schemas["Session"]): ReactNode {
   switch (session.status) {
     case "setupRequired":
       return <SetupPage defaultComputerName={session.defaultComputerName} />;
-    case "signedOut":
-      return <SignInPage businessName={session.businessName} />;
     case "restoreUnconfirmed":
       return <ConfirmRestorePage businessName={session.businessName} />;
+    case "signedOut":
     case "signedIn":
-      return <AppLayout businessName={session.businessName} />;
+      return (
+        <SignInGuard
+          businessName={session.businessName}
+          isSignedIn={session.status === "signedIn"}
+        />
+      );
   }
 }
 
 /** Shows set-up or sign-in at the requested URL, so that signing in resumes on the same page. */
 export function SessionGuard(): ReactNode {
-  const query = api.useQuery("get", "/api/session");
-  // Once the session has loaded, each page reports a failed refetch itself.
-  return query.data ? (
-    renderSession(query.data)
+  const sessionQuery = api.useQuery("get", "/api/session");
+  useFocusRecovery();
+  return sessionQuery.data ? (
+    renderSession(sessionQuery.data)
   ) : (
-    <QueryBoundary query={query}>{renderSession}</QueryBoundary>
+    <SessionLayout>
+      <QueryBoundary query={sessionQuery}>{renderSession}</QueryBoundary>
+    </SessionLayout>
   );
 }

@@ -1,49 +1,68 @@
-import { Box, Text, UnstyledButton } from "@mantine/core";
+import { Box, Burger, Text, UnstyledButton } from "@mantine/core";
+import { useDisclosure } from "@mantine/hooks";
 import { SignOutIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 import { NavLink } from "react-router";
 
 import { api } from "../api/client";
+import type { PendingTask } from "../feature";
 import { Brand } from "../ui/Brand";
 import { showError } from "../ui/notifications";
 import classes from "./Sidebar.module.css";
 import { SIDEBAR_ITEMS } from "./sidebarItems";
 
-function ItemCount({ useCount }: { useCount: () => number }): ReactNode {
-  const count = useCount();
+function TaskCount({ useTask }: { useTask: () => PendingTask }): ReactNode {
+  const { count } = useTask();
   return count > 0 && <span className={classes.count}>{count}</span>;
 }
 
+/** In a narrow window it is a top bar, and a button expands its menu. */
 export function Sidebar({ businessName }: { businessName: string }): ReactNode {
-  const signOut = api.useMutation("delete", "/api/session", { onError: showError });
+  const [isExpanded, menu] = useDisclosure();
+  const signOut = api.useMutation("delete", "/api/session", {
+    // Reloading clears every cached record from the tab.
+    onSuccess: () => window.location.reload(),
+    onError: showError,
+  });
   return (
     <aside className={classes.sidebar} data-print="hidden">
-      <Box px={6} py="sm">
-        <Brand />
-      </Box>
-      <nav aria-label="Pages" className={classes.items}>
-        {SIDEBAR_ITEMS.map(({ label, path, icon: ItemIcon, useCount }) => (
-          <NavLink key={path} to={path} className={classes.item}>
-            <ItemIcon />
-            {label}
-            {useCount && <ItemCount useCount={useCount} />}
-          </NavLink>
-        ))}
-      </nav>
-      <Text
-        size="sm"
-        px="sm"
-        truncate
-        flex="none"
-        visibleFrom="sm"
-        c="var(--color-on-inverse-muted)"
-      >
-        {businessName}
-      </Text>
-      <UnstyledButton className={classes.item} onClick={() => signOut.mutate({})}>
-        <SignOutIcon />
-        Sign out
-      </UnstyledButton>
+      <div className={classes.panel}>
+        <div className={classes.header}>
+          <Brand />
+          <Burger
+            hiddenFrom="sm"
+            color="currentColor"
+            aria-label="Menu"
+            aria-expanded={isExpanded}
+            opened={isExpanded}
+            onClick={menu.toggle}
+          />
+        </div>
+        <Box className={classes.menu} mod={{ expanded: isExpanded }}>
+          <nav aria-label="Pages" className={classes.items}>
+            {SIDEBAR_ITEMS.map(({ label, path, icon: ItemIcon, useTask }) => (
+              <NavLink key={path} to={path} className={classes.item} onClick={menu.close}>
+                {({ isActive }) => (
+                  <>
+                    <ItemIcon weight={isActive ? "fill" : "regular"} />
+                    {label}
+                    {useTask && <TaskCount useTask={useTask} />}
+                  </>
+                )}
+              </NavLink>
+            ))}
+          </nav>
+          <div className={classes.account}>
+            <Text size="sm" px="sm" truncate>
+              {businessName}
+            </Text>
+            <UnstyledButton className={classes.item} onClick={() => signOut.mutate({})}>
+              <SignOutIcon />
+              Sign out
+            </UnstyledButton>
+          </div>
+        </Box>
+      </div>
     </aside>
   );
 }

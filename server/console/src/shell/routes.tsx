@@ -1,6 +1,7 @@
 import { Navigate, type RouteObject } from "react-router";
 
 import { FEATURES } from "../features";
+import { SessionLayout } from "../session/SessionLayout";
 import { NotFoundPage } from "../ui/NotFoundPage";
 import { CrashPage } from "./CrashPage";
 import { SessionGuard } from "./SessionGuard";
@@ -11,7 +12,11 @@ const [homeItem] = SIDEBAR_ITEMS;
 export const ROUTES: RouteObject[] = [
   {
     Component: SessionGuard,
-    ErrorBoundary: CrashPage,
+    errorElement: (
+      <SessionLayout>
+        <CrashPage />
+      </SessionLayout>
+    ),
     children: [
       { index: true, element: homeItem && <Navigate to={homeItem.path} replace /> },
       { ErrorBoundary: CrashPage, children: FEATURES.flatMap((feature) => feature.routes) },

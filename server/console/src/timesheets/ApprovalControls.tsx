@@ -86,6 +86,7 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
         <Button
           variant="default"
           size="sm"
+          px="sm"
           aria-label={`Approve ${workerName}`}
           loading={approveShifts.isPending}
           onClick={requestApproval}

@@ -1,4 +1,4 @@
-import { Button, Stack } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { CheckCircleIcon } from "@phosphor-icons/react";
 import { formatCount } from "@utebook/domain/textFormats";
@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
 import { formatDate } from "../ui/formats";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { ShiftCard } from "./ShiftCard";
 import { ShiftDrawer } from "./ShiftDrawer";
 import { isFlagged } from "./timesheetSummary";
@@ -30,10 +30,9 @@ export function FlaggedShiftReview({
         {(openDialog) => (
           <>
             {entries.map(({ workerName, shift }) => (
-              <Stack key={shift.id} gap={8}>
-                <SectionLabel detail={formatDate(shift.workDate)}>{workerName}</SectionLabel>
+              <Section title={workerName} detail={formatDate(shift.workDate)}>
                 <ShiftCard shift={shift} onOpenDialog={openDialog} />
-              </Stack>
+              </Section>
             ))}
             {entries.length === 0 && (
               <EmptyState

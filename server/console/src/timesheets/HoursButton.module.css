@@ -1,5 +1,5 @@
 .button {
-  min-width: 2.75rem;
+  min-width: 2rem;
   min-height: 2.75rem;
   border-radius: var(--mantine-radius-md);
   text-align: right;

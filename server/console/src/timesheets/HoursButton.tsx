@@ -2,7 +2,7 @@ import { Box, UnstyledButton } from "@mantine/core";
 import type { Icon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
-import { getToneProps, type Tone } from "../ui/theme";
+import { getToneProps, type Tone } from "../ui/colors";
 import classes from "./HoursButton.module.css";
 
 export interface HoursStatus {

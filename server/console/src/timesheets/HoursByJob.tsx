@@ -24,13 +24,7 @@ export function HoursByJob({ shifts }: { shifts: Schemas["TimesheetShift"][] }):
                 {jobNumber}
               </Text>
             </Anchor>
-            <Progress
-              aria-hidden
-              value={(centihours / maxCentihours) * 100}
-              size={10}
-              radius="xl"
-              bg="var(--color-raised)"
-            />
+            <Progress aria-hidden value={(centihours / maxCentihours) * 100} />
             <Text fw={700} ta="right">
               {formatHours(centihours)}
             </Text>

@@ -15,10 +15,9 @@ function describeOvertime(timesheet: Schemas["Timesheet"]): string {
   const markedCentihours = getMarkedCentihours(timesheet);
   const unmarkedCentihours = getUnmarkedCentihours(listOvertimeEntries(timesheet));
   return joinDetails(
-    markedCentihours > 0 ? `${formatHours(markedCentihours)} marked as overtime` : "",
-    unmarkedCentihours > 0
-      ? `${formatHours(unmarkedCentihours)} over ${ORDINARY_WEEK_HOURS} not marked as overtime`
-      : "",
+    markedCentihours > 0 && `${formatHours(markedCentihours)} marked as overtime`,
+    unmarkedCentihours > 0 &&
+      `${formatHours(unmarkedCentihours)} over ${ORDINARY_WEEK_HOURS} not marked as overtime`,
   );
 }
 

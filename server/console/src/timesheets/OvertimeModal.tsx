@@ -74,6 +74,7 @@ export function OvertimeModal({ timesheet, onClose }: OvertimeModalProps): React
               {RATE_COLUMNS.map(({ fieldName, label }) => (
                 <Table.Td key={fieldName} pl={8} valign="top">
                   <HoursInput
+                    data-autofocus
                     aria-label={`${label}, ${formatDate(workDate)} from ${formatTime(startAt)}`}
                     {...form.getInputProps(`shifts.${index}.${fieldName}`)}
                   />

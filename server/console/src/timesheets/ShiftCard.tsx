@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { Detail } from "../ui/Detail";
 import { formatTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
@@ -23,11 +24,7 @@ interface ShiftCardProps {
 
 function ShiftActions({ shift, onOpenDialog }: ShiftCardProps): ReactNode {
   if (shift.isInvoiced) {
-    return (
-      <Text size="sm" c="dimmed">
-        Invoiced. Void the invoice to change it.
-      </Text>
-    );
+    return <Caption>Invoiced. Void the invoice to change it.</Caption>;
   }
   return (
     <>

@@ -73,10 +73,11 @@ export function ShiftFormModal({
     >
       <SimpleGrid cols={2}>
         {shift ? (
-          <TextInput label="Worker" readOnly value={workerName ?? ""} />
+          <TextInput label="Worker" disabled value={workerName ?? ""} />
         ) : (
           <NativeSelect
             label="Worker"
+            data-autofocus
             data={[{ value: "", label: "Choose a worker" }, ...workerOptions]}
             {...form.getInputProps("workerId")}
           />
@@ -86,7 +87,7 @@ export function ShiftFormModal({
       <JobSelect label="Job" {...form.getInputProps("jobId")} />
       <SimpleGrid cols={3}>
         <TextInput label="Start" type="time" {...form.getInputProps("startTime")} />
-        <TextInput label="Finish" type="time" {...form.getInputProps("endTime")} />
+        <TextInput label="Finish" type="time" data-autofocus {...form.getInputProps("endTime")} />
         <NumberInput
           label="Break (minutes)"
           placeholder="0"

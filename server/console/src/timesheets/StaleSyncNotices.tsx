@@ -5,7 +5,7 @@ import type { Schemas } from "../api/types";
 import { formatRelativeTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { useCurrentTime } from "../ui/useCurrentTime";
-import { isSyncStale } from "./timesheetSummary";
+import { isSyncStale } from "./syncAge";
 
 export function StaleSyncNotices({
   timesheets,

@@ -20,7 +20,7 @@ export function SummaryTiles({ timesheets }: { timesheets: Schemas["Timesheet"][
   const overtimeCount = timesheets.filter(isOverOrdinaryHours).length;
   const flaggedCount = listShifts(timesheets).filter(isFlagged).length;
   return (
-    <SimpleGrid cols={{ base: 2, md: 4 }} spacing="sm">
+    <SimpleGrid cols={{ base: 2, xs: 4 }} spacing="sm">
       <StatTile label="Hours" value={formatCentihours(sumCentihours(timesheets))} />
       <StatTile label="Pay at base rates" value={formatCents(payCents)} />
       <StatTile

@@ -21,12 +21,7 @@ export function UnapprovedWeeksNotice({ date }: { date: LocalDate }): ReactNode 
     <div data-print="hidden">
       <Notice tone="info" icon={CalendarCheckIcon}>
         You have {formatCount(weeks.length, "other week")} to approve.{" "}
-        <Anchor
-          component={Link}
-          to={`/timesheets?date=${oldestWeek.weekStartDate}`}
-          inherit
-          underline="always"
-        >
+        <Anchor component={Link} to={`/timesheets?date=${oldestWeek.weekStartDate}`}>
           Go to {formatWeek(oldestWeek.weekStartDate)}
         </Anchor>
       </Notice>

@@ -3,12 +3,18 @@ import { sumBy } from "@utebook/domain/arithmetic";
 import { formatCount } from "@utebook/domain/textFormats";
 
 import { api } from "../api/client";
-import type { ConsoleFeature } from "../feature";
+import type { ConsoleFeature, PendingTask } from "../feature";
 import { TimesheetsPage } from "./TimesheetsPage";
 
-function useUnapprovedTimesheetCount(): number {
+function useUnapprovedTimesheetsTask(): PendingTask {
   const { data: weeks = [] } = api.useQuery("get", "/api/timesheets/unapproved-weeks");
-  return sumBy(weeks, (week) => week.workerCount);
+  const [oldestWeek] = weeks;
+  const count = sumBy(weeks, (week) => week.workerCount);
+  return {
+    count,
+    title: `${formatCount(count, "timesheet")} to approve`,
+    path: oldestWeek && `/timesheets?date=${oldestWeek.weekStartDate}`,
+  };
 }
 
 export const timesheetsFeature: ConsoleFeature = {
@@ -17,7 +23,6 @@ export const timesheetsFeature: ConsoleFeature = {
     label: "Timesheets",
     path: "/timesheets",
     icon: ClockIcon,
-    useCount: useUnapprovedTimesheetCount,
-    describeCount: (count) => `${formatCount(count, "timesheet")} to approve`,
+    useTask: useUnapprovedTimesheetsTask,
   },
 };

@@ -29,7 +29,7 @@ export function formatShiftSummary(shift: ShiftSummary): string {
   }
   return joinDetails(
     `${start}–${formatFinish(shift)}`,
-    shift.breakMinutes > 0 ? `${formatMinutes(shift.breakMinutes)} break` : "",
+    shift.breakMinutes > 0 && `${formatMinutes(shift.breakMinutes)} break`,
     formatHours(shift.centihours),
   );
 }

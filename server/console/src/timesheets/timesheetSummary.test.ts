@@ -1,19 +1,6 @@
-import { describe, expect, it } from "vitest";
+import { expect, it } from "vitest";
 
-import { isOverOrdinaryHours, isSyncStale, listJobTotals } from "./timesheetSummary";
-
-describe("isSyncStale", () => {
-  const now = new Date("2027-01-15T16:00:00+11:00");
-
-  it.each([
-    ["a sync two days ago in the current week", "2027-01-11", "2027-01-13T00:15:00.000Z", true],
-    ["a sync this morning", "2027-01-11", "2027-01-14T20:00:00.000Z", false],
-    ["a sync after the week ended", "2027-01-04", "2027-01-13T00:15:00.000Z", false],
-    ["a future week", "2027-01-18", "2027-01-13T00:15:00.000Z", false],
-  ])("classifies %s", (_description, weekStartDate, lastSyncAt, expected) => {
-    expect(isSyncStale({ weekStartDate, lastSyncAt }, now)).toBe(expected);
-  });
-});
+import { isOverOrdinaryHours, listDayTotals, listJobTotals } from "./timesheetSummary";
 
 it("does not count exactly 38 hours as over", () => {
   expect(isOverOrdinaryHours({ centihours: 3800 })).toBe(false);
@@ -30,4 +17,13 @@ it("orders jobs by their total hours", () => {
     { jobId: "b", centihours: 650 },
     { jobId: "a", centihours: 500 },
   ]);
+});
+
+it("sums each day across workers whose weeks start on different days", () => {
+  const totals = listDayTotals([
+    { weekStartDate: "2027-01-11", shifts: [{ workDate: "2027-01-11", centihours: 800 }] },
+    { weekStartDate: "2027-01-10", shifts: [{ workDate: "2027-01-11", centihours: 450 }] },
+  ]);
+
+  expect(totals.map((total) => total.centihours)).toEqual([0, 1250, 0, 0, 0, 0, 0, 0]);
 });

@@ -1,7 +1,6 @@
 import { sumBy } from "@utebook/domain/arithmetic";
 import { groupBy } from "@utebook/domain/collections";
-import { getLocalDate, getWeekEndDate, type LocalDate } from "@utebook/domain/localDate";
-import dayjs from "dayjs";
+import { listWeekDates, type LocalDate } from "@utebook/domain/localDate";
 
 import type { Schemas } from "../api/types";
 
@@ -16,7 +15,6 @@ export interface WeekGroup {
 type JobTotal = Pick<Shift, "jobId" | "jobNumber" | "customerName" | "centihours">;
 
 export const ORDINARY_WEEK_HOURS = 38;
-const STALE_SYNC_HOURS = 24;
 
 export function isFlagged(shift: Shift): boolean {
   return shift.flags.length > 0;
@@ -59,16 +57,11 @@ export function listJobTotals(shifts: Shift[]): JobTotal[] {
   return [...totals.values()].toSorted((left, right) => right.centihours - left.centihours);
 }
 
-export function isSyncRecent(lastSyncAt: string, now: Date): boolean {
-  return dayjs(now).diff(lastSyncAt, "hours") < STALE_SYNC_HOURS;
-}
-
-/** Returns true if the week has started and the last sync is a day old and precedes the week's end. */
-export function isSyncStale({ lastSyncAt, weekStartDate }: Timesheet, now: Date): boolean {
-  return (
-    lastSyncAt !== null &&
-    weekStartDate <= getLocalDate(now) &&
-    getLocalDate(new Date(lastSyncAt)) <= getWeekEndDate(weekStartDate) &&
-    !isSyncRecent(lastSyncAt, now)
-  );
+/** Returns the hours of every date in any worker's week, in date order. */
+export function listDayTotals(timesheets: Timesheet[]): { date: LocalDate; centihours: number }[] {
+  const shiftsByDate = groupBy(listShifts(timesheets), (shift) => shift.workDate);
+  const dates = new Set(timesheets.flatMap((timesheet) => listWeekDates(timesheet.weekStartDate)));
+  return [...dates]
+    .toSorted()
+    .map((date) => ({ date, centihours: sumCentihours(shiftsByDate.get(date) ?? []) }));
 }

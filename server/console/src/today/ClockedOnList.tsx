@@ -1,4 +1,4 @@
-import { Anchor, Stack } from "@mantine/core";
+import { Anchor } from "@mantine/core";
 import { CoffeeIcon, TimerIcon, WarningIcon } from "@phosphor-icons/react";
 import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
@@ -9,7 +9,7 @@ import type { Schemas } from "../api/types";
 import { formatRelativeTime } from "../ui/formats";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { StatusChip } from "../ui/StatusChip";
 
 function ShiftStatusChip({ shift }: { shift: Schemas["RunningShift"] }): ReactNode {
@@ -26,15 +26,14 @@ function ShiftStatusChip({ shift }: { shift: Schemas["RunningShift"] }): ReactNo
 export function ClockedOnList({ now }: { now: Date }): ReactNode {
   const query = api.useQuery("get", "/api/shifts/running");
   return (
-    <Stack component="section" gap={8}>
-      <SectionLabel detail="At each phone’s last sync">Clocked on</SectionLabel>
+    <Section title="Clocked on" detail="At each phone’s last sync">
       <QueryBoundary query={query}>
         {(shifts) => (
           <RowGroup label="Clocked on">
             {shifts.map((shift) => (
               <Row
                 key={shift.id}
-                icon={TimerIcon}
+                personName={shift.workerName}
                 title={
                   <Anchor component={Link} to={`/timesheets?date=${shift.workDate}`} inherit>
                     {shift.workerName}
@@ -61,6 +60,6 @@ export function ClockedOnList({ now }: { now: Date }): ReactNode {
           </RowGroup>
         )}
       </QueryBoundary>
-    </Stack>
+    </Section>
   );
 }

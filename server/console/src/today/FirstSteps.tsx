@@ -1,4 +1,4 @@
-import { Button, Stack } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { CheckIcon, DeviceMobileIcon, UsersIcon, WrenchIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
@@ -8,7 +8,7 @@ import { api } from "../api/client";
 import { JobFormModal } from "../jobs/JobFormModal";
 import { useHasOnlyDefaultJobs } from "../jobs/queries";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { StatusChip } from "../ui/StatusChip";
 import { WorkerFormModal } from "../workers/WorkerFormModal";
 
@@ -27,8 +27,7 @@ export function FirstSteps({ hasPhone }: { hasPhone: boolean }): ReactNode {
     return null;
   }
   return (
-    <Stack component="section" gap={8}>
-      <SectionLabel detail={`${doneCount} of ${stepStates.length} done`}>First steps</SectionLabel>
+    <Section title="First steps" detail={`${doneCount} of ${stepStates.length} done`}>
       <RowGroup label="First steps">
         <Row icon={UsersIcon} title="Your crew" subtitle="A name and an hourly rate">
           {hasWorker ? DONE_CHIP : <Button onClick={workerModal.open}>Add a worker</Button>}
@@ -58,6 +57,6 @@ export function FirstSteps({ hasPhone }: { hasPhone: boolean }): ReactNode {
       </RowGroup>
       {isAddingWorker && <WorkerFormModal onClose={workerModal.close} />}
       {isAddingJob && <JobFormModal onClose={jobModal.close} />}
-    </Stack>
+    </Section>
   );
 }

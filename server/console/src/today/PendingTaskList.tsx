@@ -1,16 +1,20 @@
-import { Button, Stack } from "@mantine/core";
-import { CheckCircleIcon, HardDrivesIcon, HourglassIcon, WarningIcon } from "@phosphor-icons/react";
+import {
+  CaretRightIcon,
+  CheckCircleIcon,
+  HardDrivesIcon,
+  HourglassIcon,
+  WarningIcon,
+} from "@phosphor-icons/react";
 import { useIsFetching } from "@tanstack/react-query";
 import { formatCount } from "@utebook/domain/textFormats";
 import { type ReactNode, useContext } from "react";
-import { Link } from "react-router";
 
-import { useBackupTask } from "../backups/useBackupTask";
-import type { SidebarItem } from "../feature";
+import { useBackupProblem } from "../backups/useBackupProblem";
+import type { PendingTask, SidebarItem } from "../feature";
 import { SidebarItemsContext } from "../shell/sidebarItemsContext";
+import { RowAnchor } from "../ui/LinkRow";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
-import classes from "./PendingTaskList.module.css";
+import { Section } from "../ui/Section";
 
 interface TaskRowProps extends Pick<SidebarItem, "icon" | "path"> {
   title: string;
@@ -18,33 +22,29 @@ interface TaskRowProps extends Pick<SidebarItem, "icon" | "path"> {
 
 function TaskRow({ icon, title, path }: TaskRowProps): ReactNode {
   return (
-    <Row icon={icon} title={title}>
-      <Button component={Link} to={path} variant="default" size="sm" aria-label={`Open ${title}`}>
-        Open
-      </Button>
+    <Row icon={icon} title={<RowAnchor to={path}>{title}</RowAnchor>}>
+      <CaretRightIcon size={16} weight="bold" color="var(--color-muted)" />
     </Row>
   );
 }
 
 function SidebarTaskRow({
   item,
-  useCount,
+  useTask,
 }: {
   item: SidebarItem;
-  useCount: () => number;
+  useTask: () => PendingTask;
 }): ReactNode {
-  const count = useCount();
-  const title = item.describeCount?.(count) ?? `${item.label}: ${count} to check`;
-  return count > 0 && <TaskRow icon={item.icon} title={title} path={item.path} />;
+  const { count, title, path = item.path } = useTask();
+  return count > 0 && <TaskRow icon={item.icon} title={title} path={path} />;
 }
 
 export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: number }): ReactNode {
   const items = useContext(SidebarItemsContext);
-  const backupTask = useBackupTask();
+  const backupProblem = useBackupProblem();
   const isLoading = useIsFetching({ predicate: (query) => query.state.data === undefined }) > 0;
   return (
-    <Stack component="section" gap={8} className={classes.section}>
-      <SectionLabel>Waiting for you</SectionLabel>
+    <Section title="Waiting for you">
       <RowGroup label="Waiting for you">
         {flaggedShiftCount > 0 && (
           <TaskRow
@@ -55,17 +55,15 @@ export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: numb
         )}
         {items.map(
           (item) =>
-            item.useCount && (
-              <SidebarTaskRow key={item.path} item={item} useCount={item.useCount} />
-            ),
+            item.useTask && <SidebarTaskRow key={item.path} item={item} useTask={item.useTask} />,
         )}
-        {backupTask && <TaskRow icon={HardDrivesIcon} title={backupTask} path="/backups" />}
+        {backupProblem && <TaskRow icon={HardDrivesIcon} title={backupProblem} path="/backups" />}
         <Row
           icon={isLoading ? HourglassIcon : CheckCircleIcon}
           title={isLoading ? "Checking…" : "Nothing is waiting"}
           subtitle="Timesheets, bills and leave requests show up here."
         />
       </RowGroup>
-    </Stack>
+    </Section>
   );
 }

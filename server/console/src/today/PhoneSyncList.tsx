@@ -1,21 +1,17 @@
-import { Stack } from "@mantine/core";
 import { CloudCheckIcon, CloudSlashIcon, DeviceMobileIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { isSyncRecent } from "../timesheets/timesheetSummary";
-import { formatRelativeTime } from "../ui/formats";
+import { isSyncRecent } from "../timesheets/syncAge";
+import { formatLastSync } from "../ui/formats";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { StatusChip } from "../ui/StatusChip";
 import { UnpairedWorkersNotice } from "../workers/UnpairedWorkersNotice";
 
 function SyncChip({ lastSyncAt, now }: { lastSyncAt: string | null; now: Date }): ReactNode {
-  if (lastSyncAt === null) {
-    return <StatusChip tone="neutral" icon={CloudSlashIcon} label="Not synced yet" />;
-  }
-  const label = `Synced ${formatRelativeTime(lastSyncAt, now)}`;
-  return isSyncRecent(lastSyncAt, now) ? (
+  const label = formatLastSync(lastSyncAt, now);
+  return lastSyncAt !== null && isSyncRecent(lastSyncAt, now) ? (
     <StatusChip tone="success" icon={CloudCheckIcon} label={label} />
   ) : (
     <StatusChip tone="neutral" icon={CloudSlashIcon} label={label} />
@@ -30,8 +26,7 @@ export function PhoneSyncList({
   now: Date;
 }): ReactNode {
   return (
-    <Stack component="section" gap={8}>
-      <SectionLabel>Phones</SectionLabel>
+    <Section title="Phones">
       <RowGroup label="Phones">
         {phones.map(({ id, workerName, deviceName, lastSyncAt }) => (
           <Row key={id} icon={DeviceMobileIcon} title={workerName} subtitle={deviceName}>
@@ -47,6 +42,6 @@ export function PhoneSyncList({
         )}
       </RowGroup>
       {phones.length > 0 && <UnpairedWorkersNotice />}
-    </Stack>
+    </Section>
   );
 }

@@ -5,22 +5,22 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import { HoursByJob } from "../timesheets/HoursByJob";
-import { SummaryTiles } from "../timesheets/SummaryTiles";
 import { isFlagged, listShifts } from "../timesheets/timesheetSummary";
 import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
-import { SectionLabel } from "../ui/SectionLabel";
 import { useCurrentTime } from "../ui/useCurrentTime";
 import { ClockedOnList } from "./ClockedOnList";
 import { FirstSteps } from "./FirstSteps";
 import { PendingTaskList } from "./PendingTaskList";
 import { PhoneSyncList } from "./PhoneSyncList";
+import { WeekSummary } from "./WeekSummary";
 
 export function TodayPage(): ReactNode {
   const now = useCurrentTime();
+  const today = getLocalDate(now);
   const phonesQuery = api.useQuery("get", "/api/phones");
   const { data: timesheets = [] } = api.useQuery("get", "/api/timesheets", {
-    params: { query: { date: getLocalDate(now) } },
+    params: { query: { date: today } },
   });
   const shifts = listShifts(timesheets);
   return (
@@ -29,6 +29,7 @@ export function TodayPage(): ReactNode {
       <QueryBoundary query={phonesQuery}>
         {(phones) => (
           <>
+            {shifts.length > 0 && <WeekSummary timesheets={timesheets} today={today} />}
             <SimpleGrid cols={{ base: 1, md: 2 }}>
               <Stack>
                 <FirstSteps hasPhone={phones.length > 0} />
@@ -39,13 +40,7 @@ export function TodayPage(): ReactNode {
                 <PhoneSyncList phones={phones} now={now} />
               </Stack>
             </SimpleGrid>
-            {shifts.length > 0 && (
-              <Stack component="section" gap="sm">
-                <SectionLabel>This week so far</SectionLabel>
-                <SummaryTiles timesheets={timesheets} />
-                <HoursByJob shifts={shifts} />
-              </Stack>
-            )}
+            {shifts.length > 0 && <HoursByJob shifts={shifts} />}
           </>
         )}
       </QueryBoundary>

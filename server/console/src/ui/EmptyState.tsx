@@ -1,8 +1,8 @@
-import { Center, Stack, Text, Title } from "@mantine/core";
+import { Card, Center, Stack, Text, Title } from "@mantine/core";
 import type { Icon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
-import { getToneProps, type Tone } from "./theme";
+import { getToneProps, type Tone } from "./colors";
 
 interface EmptyStateProps {
   icon: Icon;
@@ -21,17 +21,19 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <Stack align="center" gap={8} px="md" py={56} ta="center">
-      <Center w={72} h={72} mb={8} bdrs="lg" {...getToneProps(tone)}>
-        <StateIcon size={34} />
-      </Center>
-      <Title order={2} maw="100%">
-        {title}
-      </Title>
-      <Text c="dimmed" w="100%" maw="26rem" mb="sm">
-        {message}
-      </Text>
-      {children}
-    </Stack>
+    <Card py={56}>
+      <Stack align="center" gap={8} ta="center">
+        <Center w={72} h={72} mb={8} bdrs="lg" {...getToneProps(tone)}>
+          <StateIcon size={34} weight="duotone" />
+        </Center>
+        <Title order={2} maw="100%">
+          {title}
+        </Title>
+        <Text c="dimmed" w="100%" maw="26rem" mb="sm">
+          {message}
+        </Text>
+        {children}
+      </Stack>
+    </Card>
   );
 }

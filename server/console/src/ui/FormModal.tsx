@@ -1,8 +1,8 @@
-import { Button, Group, Modal, Text } from "@mantine/core";
+import { Button, Modal, Text } from "@mantine/core";
 import { type ReactNode, useState } from "react";
 
+import { DialogFooter } from "./DialogFooter";
 import { Form, type FormProps } from "./Form";
-import { useFocusRestore } from "./useFocusRestore";
 
 interface FormModalProps<TValues> extends Omit<FormProps<TValues>, "footer"> {
   title: string;
@@ -25,7 +25,6 @@ export function FormModal<TValues extends object>({
   children,
 }: FormModalProps<TValues>): ReactNode {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  useFocusRestore();
 
   function requestClose(): void {
     if (form.isDirty()) {
@@ -41,7 +40,7 @@ export function FormModal<TValues extends object>({
   }
 
   const discardFooter = (
-    <Group key="discard" gap="sm" mt={8}>
+    <DialogFooter key="discard">
       <Text role="alert" fw={600} flex={1}>
         Discard your changes?
       </Text>
@@ -51,17 +50,17 @@ export function FormModal<TValues extends object>({
       <Button autoFocus onClick={() => setIsConfirmingDiscard(false)}>
         Keep editing
       </Button>
-    </Group>
+    </DialogFooter>
   );
   const submitFooter = (
-    <Group key="submit" justify="flex-end" gap="sm" mt={8}>
+    <DialogFooter key="submit">
       <Button variant="default" onClick={requestClose}>
         Cancel
       </Button>
       <Button type="submit" variant={isDestructive ? "danger" : "filled"} loading={form.submitting}>
         {submitLabel}
       </Button>
-    </Group>
+    </DialogFooter>
   );
 
   return (

@@ -1,6 +1,5 @@
 .row {
   position: relative;
-  overflow-wrap: anywhere;
 
   &:hover {
     background: var(--color-background);

@@ -25,6 +25,7 @@ export function LinkRow({ isFlagged = false, children }: LinkRowProps): ReactNod
   );
 }
 
+/** A link whose hit area covers its `LinkRow` or `Row`. */
 export function RowAnchor(props: RowAnchorProps): ReactNode {
   return <Anchor component={Link} fw={700} className={classes.link} {...props} />;
 }

@@ -34,6 +34,7 @@ export function MoneyInput({
       {...inputProps}
       inputMode="decimal"
       leftSection="$"
+      leftSectionWidth={28}
       value={draftText ?? formattedText}
       onChange={(event) => handleTextChange(stripFormatting(event.currentTarget.value))}
       onBlur={(event) => {

@@ -16,7 +16,7 @@ export function NotFoundPage(): ReactNode {
         message="The link may be old or mistyped."
       >
         <Button component={Link} to="/">
-          Back to the start
+          Go to Today
         </Button>
       </EmptyState>
     </>

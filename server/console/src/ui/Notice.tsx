@@ -2,7 +2,8 @@ import { Group, Paper, Text } from "@mantine/core";
 import type { Icon } from "@phosphor-icons/react";
 import type { AriaRole, ReactNode } from "react";
 
-import { getToneProps, type Tone } from "./theme";
+import { getToneProps, type Tone } from "./colors";
+import classes from "./Notice.module.css";
 
 interface NoticeProps {
   tone: Tone;
@@ -16,7 +17,7 @@ export function Notice({ tone, icon: NoticeIcon, role, children }: NoticeProps):
     <Paper role={role} px="sm" py={9} {...getToneProps(tone)}>
       <Group gap={8} wrap="nowrap" align="flex-start">
         <NoticeIcon weight="bold" />
-        <Text size="sm" fw={600} miw={0}>
+        <Text size="sm" fw={600} miw={0} className={classes.text}>
           {children}
         </Text>
       </Group>

@@ -2,8 +2,14 @@ import { Group, Pagination, Text } from "@mantine/core";
 import { formatCount } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
+export interface PageInfo {
+  totalCount: number;
+  page: number;
+  pageCount: number;
+}
+
 interface PageFooterProps {
-  pageInfo: { totalCount: number; page: number; pageCount: number };
+  pageInfo: PageInfo;
   /** What the list holds, in the singular. */
   noun: string;
   onPageChange: (page: number) => void;
@@ -11,6 +17,9 @@ interface PageFooterProps {
 
 /** The row count and page controls beneath a paged list. */
 export function PageFooter({ pageInfo, noun, onPageChange }: PageFooterProps): ReactNode {
+  if (pageInfo.totalCount === 0) {
+    return null;
+  }
   return (
     <Group justify="space-between" px={4}>
       <Text role="status" size="sm" c="dimmed">

@@ -1,13 +1,17 @@
-import { Button, Center, Loader } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { WarningCircleIcon } from "@phosphor-icons/react";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { EmptyState } from "./EmptyState";
+import { LoadingState } from "./LoadingState";
 import { Notice } from "./Notice";
 
-interface QueryBoundaryProps<TData> {
-  query: UseQueryResult<TData, { message: string }>;
+/** The shell reports these once for the whole page. */
+const SHELL_ERROR_CODES = ["unreachable", "signedOut"];
+
+export interface QueryBoundaryProps<TData> {
+  query: UseQueryResult<TData, { code: string; message: string }>;
   children: (data: TData) => ReactNode;
 }
 
@@ -16,7 +20,7 @@ export function QueryBoundary<TData>({ query, children }: QueryBoundaryProps<TDa
   if (query.data !== undefined) {
     return (
       <>
-        {query.error && (
+        {query.error && !SHELL_ERROR_CODES.includes(query.error.code) && (
           <Notice tone="warning" icon={WarningCircleIcon} role="alert">
             This page may be out of date. {query.error.message}
           </Notice>
@@ -37,9 +41,5 @@ export function QueryBoundary<TData>({ query, children }: QueryBoundaryProps<TDa
       </EmptyState>
     );
   }
-  return (
-    <Center role="status" aria-label="Loading" py={96}>
-      <Loader />
-    </Center>
-  );
+  return <LoadingState />;
 }

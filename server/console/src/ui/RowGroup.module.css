@@ -1,4 +1,5 @@
 .row {
+  position: relative;
   display: flex;
   flex-wrap: wrap;
   align-items: center;

@@ -2,10 +2,14 @@ import { Box, Card, Center, Group, Text } from "@mantine/core";
 import type { Icon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
+import { Caption } from "./Caption";
+import { PersonAvatar } from "./PersonAvatar";
 import classes from "./RowGroup.module.css";
 
 interface RowProps {
   icon?: Icon;
+  /** Shows initials in place of an icon. */
+  personName?: string;
   title: ReactNode;
   subtitle?: ReactNode;
   /** Trailing values, chips and actions. */
@@ -21,7 +25,7 @@ export function RowGroup({ label, children }: { label: string; children: ReactNo
   );
 }
 
-export function Row({ icon: RowIcon, title, subtitle, children }: RowProps): ReactNode {
+export function Row({ icon: RowIcon, personName, title, subtitle, children }: RowProps): ReactNode {
   return (
     <li className={classes.row}>
       {RowIcon && (
@@ -29,15 +33,16 @@ export function Row({ icon: RowIcon, title, subtitle, children }: RowProps): Rea
           <RowIcon size={22} />
         </Center>
       )}
+      {personName && <PersonAvatar name={personName} />}
       <Box flex="1 1 8rem" miw={0}>
         <Text fw={600}>{title}</Text>
-        {subtitle && (
-          <Text size="sm" c="dimmed">
-            {subtitle}
-          </Text>
-        )}
+        {subtitle && <Caption>{subtitle}</Caption>}
       </Box>
-      <Group gap={8}>{children}</Group>
+      {children && (
+        <Group gap={8} ml="auto" justify="flex-end">
+          {children}
+        </Group>
+      )}
     </li>
   );
 }

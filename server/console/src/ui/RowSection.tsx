@@ -1,8 +1,7 @@
-import { Stack } from "@mantine/core";
 import type { ReactNode } from "react";
 
 import { RowGroup } from "./RowGroup";
-import { SectionLabel } from "./SectionLabel";
+import { Section } from "./Section";
 
 /** A `RowGroup` under a visible label. Renders nothing when it has no rows. */
 export function RowSection({
@@ -16,9 +15,8 @@ export function RowSection({
     return null;
   }
   return (
-    <Stack gap={8}>
-      <SectionLabel>{label}</SectionLabel>
+    <Section title={label}>
       <RowGroup label={label}>{children}</RowGroup>
-    </Stack>
+    </Section>
   );
 }

@@ -1,12 +1,12 @@
 import { Card, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { Caption } from "./Caption";
+
 export function StatTile({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <Card role="group" aria-label={label} py="sm">
-      <Text size="sm" c="dimmed">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Text fz="xl" fw={700}>
         {value}
       </Text>

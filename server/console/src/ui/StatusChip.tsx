@@ -2,7 +2,7 @@ import { Badge } from "@mantine/core";
 import type { Icon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
-import { getToneProps, type Tone } from "./theme";
+import { getToneProps, type Tone } from "./colors";
 
 interface StatusChipProps {
   tone: Tone;

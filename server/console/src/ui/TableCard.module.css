@@ -9,17 +9,16 @@
     color: var(--color-muted);
     font-size: var(--mantine-font-size-sm);
     font-weight: 600;
-    white-space: nowrap;
+    line-height: 1.3;
   }
 
-  tbody th {
+  tbody th,
+  [data-wrap="anywhere"] {
     overflow-wrap: anywhere;
   }
 
-  [data-sticky] {
-    position: sticky;
-    right: 0;
-    background: var(--color-surface) padding-box;
+  [data-wrap="never"] {
+    white-space: nowrap;
   }
 
   tr > :first-child {
@@ -28,6 +27,18 @@
 
   tr > :last-child {
     padding-right: 1rem;
+  }
+}
+
+@media screen and (width < 70em) {
+  .table {
+    font-size: 0.9375rem;
+  }
+}
+
+@media screen and (width < 48em) {
+  .table {
+    font-size: var(--mantine-font-size-sm);
   }
 }
 

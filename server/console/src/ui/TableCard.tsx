@@ -5,16 +5,14 @@ import classes from "./TableCard.module.css";
 
 interface TableCardProps {
   label: string;
-  /** The width in pixels below which the table scrolls horizontally. */
-  minWidth?: number;
-  /** Table sections. A last cell with `data-sticky` stays visible while the table scrolls. */
+  /** Table sections. A cell can set `data-wrap` to `never`, or to `anywhere` for typed text. */
   children: ReactNode;
 }
 
-export function TableCard({ label, minWidth = 640, children }: TableCardProps): ReactNode {
+export function TableCard({ label, children }: TableCardProps): ReactNode {
   return (
     <Card p={0}>
-      <Table.ScrollContainer type="native" minWidth={minWidth} className={classes.container}>
+      <Table.ScrollContainer type="native" minWidth="36rem" className={classes.container}>
         <Table
           aria-label={label}
           className={classes.table}

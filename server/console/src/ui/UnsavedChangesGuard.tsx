@@ -1,7 +1,9 @@
-import { Button, Group, Modal } from "@mantine/core";
+import { Button, Modal, Text } from "@mantine/core";
 import { useWindowEvent } from "@mantine/hooks";
 import type { ReactNode } from "react";
 import { useBlocker } from "react-router";
+
+import { DialogFooter } from "./DialogFooter";
 
 /** Asks before a navigation or a closed tab discards what was typed on the page. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: () => boolean }): ReactNode {
@@ -16,15 +18,15 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: () => boolean 
   }
   return (
     <Modal opened title="Discard your changes?" onClose={blocker.reset}>
-      They haven’t been saved.
-      <Group justify="flex-end" gap="sm" mt="lg">
+      <Text mb="lg">They haven’t been saved.</Text>
+      <DialogFooter>
         <Button variant="default" onClick={blocker.proceed}>
           Discard
         </Button>
         <Button data-autofocus onClick={blocker.reset}>
           Keep editing
         </Button>
-      </Group>
+      </DialogFooter>
     </Modal>
   );
 }

@@ -1,6 +1,8 @@
 import { modals } from "@mantine/modals";
 import type { ReactNode } from "react";
 
+import footerClasses from "./DialogFooter.module.css";
+
 const BUTTON_VARIANTS = {
   neutral: { confirm: "filled", cancel: "default" },
   warning: { confirm: "default", cancel: "filled" },
@@ -27,9 +29,12 @@ export function confirmAction({
     title,
     children: message,
     labels: { confirm: confirmLabel, cancel: "Cancel" },
-    confirmProps: { variant: BUTTON_VARIANTS[tone].confirm },
-    cancelProps: { variant: BUTTON_VARIANTS[tone].cancel },
-    groupProps: { mt: "lg", gap: "sm" },
+    confirmProps: {
+      variant: BUTTON_VARIANTS[tone].confirm,
+      mod: { autofocus: tone === "neutral" },
+    },
+    cancelProps: { variant: BUTTON_VARIANTS[tone].cancel, mod: { autofocus: tone !== "neutral" } },
+    groupProps: { mt: "lg", gap: "sm", className: footerClasses.footer },
     onConfirm,
   });
 }

@@ -22,3 +22,11 @@ it("reports an error for an absent field on the form", () => {
 it("reports an error without fields on the form", () => {
   expect(mapFormErrors(createError(), ["displayName"]).formError).toBe("Check the form.");
 });
+
+it("asks for another submission after the session expired", () => {
+  const error = new ApiError({ code: "signedOut", message: "Sign in to continue." }, 401);
+
+  expect(mapFormErrors(error, []).formError).toBe(
+    "You were signed out, so this wasn’t saved. Try again.",
+  );
+});

@@ -11,6 +11,11 @@ export function formatDate(date: string, now = new Date()): string {
   return dayjs(date).format(dayjs(date).isSame(now, "year") ? "ddd D MMM" : "ddd D MMM YYYY");
 }
 
+/** Formats as `Mon 11 Jan, 17:05`. */
+export function formatDateTime(instant: string): string {
+  return `${formatDate(instant)}, ${formatTime(instant)}`;
+}
+
 /** Formats as `Mon 11 Jan – Fri 15 Jan`, or as one date when both are equal. */
 export function formatDateRange(fromDate: LocalDate, toDate: LocalDate): string {
   return fromDate === toDate

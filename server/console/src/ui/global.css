@@ -32,6 +32,32 @@ svg {
   flex-shrink: 0;
 }
 
+/* Mantine draws the ring on its own controls. This covers scroll areas and recovered focus. */
+@layer mantine {
+  :where([tabindex]:not([role="dialog"], [data-autofocus]):focus-visible) {
+    border-radius: var(--mantine-radius-md);
+    outline: 2px solid var(--mantine-primary-color-filled);
+    outline-offset: -2px;
+  }
+}
+
+/* React's Activity does not hide the dialogs that a hidden page renders through a portal. */
+body:has([data-portals="hidden"]) > [data-portal] {
+  display: none;
+}
+
+@page {
+  size: A4;
+  margin: 18mm 16mm;
+
+  @bottom-right {
+    content: "Page " counter(page) " of " counter(pages);
+    font:
+      8pt "Atkinson Hyperlegible Next",
+      sans-serif;
+  }
+}
+
 @media print {
   body {
     background: none;

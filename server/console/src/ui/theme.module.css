@@ -11,6 +11,22 @@
 .card {
   border: 1px solid var(--color-border);
   background: var(--color-surface);
+
+  /* An empty or loading state inside a card has no frame of its own. */
+  & & {
+    padding-inline: 0;
+    border: 0;
+  }
+}
+
+.checkbox:not(:checked, :disabled) {
+  border-color: var(--color-muted);
+}
+
+.modal {
+  border: 1px solid var(--color-border);
+  /* Keeps a focused field clear of the sticky header and footer. */
+  scroll-padding-block: 6rem 7rem;
 }
 
 .drawer {
@@ -37,8 +53,16 @@
   }
 }
 
-.input:focus-within {
-  box-shadow: 0 0 0 1px var(--input-bd);
+.input {
+  text-overflow: ellipsis;
+
+  &:is(textarea) {
+    padding-block: 0.55rem;
+  }
+
+  &:focus-within {
+    box-shadow: 0 0 0 1px var(--input-bd);
+  }
 }
 
 .inputLabel {
@@ -50,6 +74,29 @@
 
 .inputDescription {
   margin-top: 0.25rem;
+}
+
+.inputError + .inputDescription {
+  display: none;
+}
+
+.menuItem {
+  min-height: 2.5rem;
+  font-size: var(--mantine-font-size-md);
+  font-weight: 600;
+}
+
+.progress {
+  background: var(--color-raised);
+  print-color-adjust: exact;
+}
+
+.progressBar {
+  border-radius: inherit;
+}
+
+.notificationIcon {
+  color: var(--color-surface);
 }
 
 .notificationText {
@@ -70,7 +117,8 @@
 }
 
 .segmentLabel {
-  padding-inline: 1.5rem;
+  padding: 0 1.125rem;
+  line-height: 2.25rem;
 }
 
 .pageControl {

@@ -1,136 +1,36 @@
 import {
+  Autocomplete,
   Button,
+  Card,
   Checkbox,
-  colorsTuple,
   createTheme,
-  type CSSVariablesResolver,
-  defaultVariantColorsResolver,
   Drawer,
+  FileInput,
   Input,
   InputWrapper,
+  Menu,
   Modal,
   NativeSelect,
   Notification,
   NumberInput,
   Pagination,
-  Card,
   PasswordInput,
+  Progress,
   SegmentedControl,
   Select,
   Textarea,
   TextInput,
-  type VariantColorsResolver,
-  virtualColor,
 } from "@mantine/core";
 import type { IconProps } from "@phosphor-icons/react";
 
+import { PALETTES, resolveVariantColors } from "./colors";
 import classes from "./theme.module.css";
-
-/** Each tone has the variables `--color-<tone>` and `--color-<tone>-surface`. */
-export type Tone = "neutral" | "success" | "warning" | "danger" | "info";
 
 export const ICON_DEFAULTS: IconProps = { size: 20, color: "currentColor", "aria-hidden": true };
 
-const FIXED_COLORS = {
-  "--color-accent": "#D9F43C",
-  "--color-accent-hover": "#CBE72B",
-  "--color-on-accent": "#14180A",
-  "--color-inverse-raised": "#2B313C",
-  "--color-on-inverse": "#EEF0F3",
-  "--color-on-inverse-muted": "#C3C9D3",
-};
-
-const LIGHT_COLORS = {
-  "--color-background": "#F2F3F6",
-  "--color-surface": "#FFFFFF",
-  "--color-raised": "#E4E7ED",
-  "--color-inverse": "#161A21",
-  "--color-border": "#DBDEE6",
-  "--color-text": "#14171C",
-  "--color-muted": "#555C69",
-  "--color-success": "#096B47",
-  "--color-success-surface": "#D8F5E6",
-  "--color-warning": "#855000",
-  "--color-warning-surface": "#FFEDC2",
-  "--color-danger": "#B3261E",
-  "--color-danger-surface": "#FDE3E0",
-  "--color-info": "#0B5CAD",
-  "--color-info-surface": "#DCECFE",
-};
-
-const DARK_COLORS: typeof LIGHT_COLORS = {
-  "--color-background": "#101318",
-  "--color-surface": "#1A1E25",
-  "--color-raised": "#252A33",
-  "--color-inverse": "#1F2530",
-  "--color-border": "#2D333E",
-  "--color-text": "#EEF0F3",
-  "--color-muted": "#A0A8B5",
-  "--color-success": "#5EE0A8",
-  "--color-success-surface": "#17332A",
-  "--color-warning": "#FFC14D",
-  "--color-warning-surface": "#382D14",
-  "--color-danger": "#FF8A80",
-  "--color-danger-surface": "#3B2020",
-  "--color-info": "#86C8FF",
-  "--color-info-surface": "#182C3F",
-};
-
-const COLOR_ALIASES = {
-  "--color-neutral": "var(--color-muted)",
-  "--color-neutral-surface": "var(--color-raised)",
-  "--mantine-color-body": "var(--color-surface)",
-  "--mantine-color-text": "var(--color-text)",
-  "--mantine-color-anchor": "var(--color-text)",
-  "--mantine-color-dimmed": "var(--color-muted)",
-  "--mantine-color-placeholder": "var(--color-muted)",
-  "--mantine-color-error": "var(--color-danger)",
-  "--mantine-color-default-border": "var(--color-border)",
-};
-
-const VARIANT_TOKENS: Record<string, { background: string; hover: string; color: string }> = {
-  filled: {
-    background: "var(--color-accent)",
-    hover: "var(--color-accent-hover)",
-    color: "var(--color-on-accent)",
-  },
-  default: {
-    background: "var(--color-raised)",
-    hover: "var(--color-border)",
-    color: "var(--color-text)",
-  },
-  subtle: { background: "transparent", hover: "var(--color-raised)", color: "var(--color-text)" },
-  danger: {
-    background: "var(--color-danger)",
-    hover: "var(--color-danger)",
-    color: "var(--color-surface)",
-  },
-};
-
-export const resolveCssVariables: CSSVariablesResolver = () => ({
-  variables: FIXED_COLORS,
-  light: { ...LIGHT_COLORS, ...COLOR_ALIASES },
-  dark: { ...DARK_COLORS, ...COLOR_ALIASES },
-});
-
-/** Restores the light colours, because printers omit the dark scheme's backgrounds. */
-export const PRINT_CSS = `:root { ${Object.entries(LIGHT_COLORS)
-  .map(([name, value]) => `${name}: ${value} !important;`)
-  .join(" ")} }`;
-
-const resolveVariantColors: VariantColorsResolver = (input) => {
-  const tokens = VARIANT_TOKENS[input.variant];
-  return tokens
-    ? { ...tokens, border: "1px solid transparent" }
-    : defaultVariantColorsResolver(input);
-};
-
-/** Returns the Mantine style props for the text and background of `tone`. */
-export function getToneProps(tone: Tone): { c: string; bg: string } {
-  return { c: `var(--color-${tone})`, bg: `var(--color-${tone}-surface)` };
-}
-
 const FIELD_DEFAULTS = { defaultProps: { size: "md" } } as const;
+const DROPDOWN_CLASS_NAMES = { dropdown: classes.card, option: classes.option };
+const OVERLAY_PROPS = { backgroundOpacity: 0.45 };
 const CLOSE_BUTTON_PROPS = { "aria-label": "Close", size: "xl", radius: "xl", iconSize: 22 };
 
 export const THEME = createTheme({
@@ -146,16 +46,13 @@ export const THEME = createTheme({
   },
   radius: { sm: "0.375rem", md: "0.75rem", lg: "1.25rem", xl: "1.75rem" },
   defaultRadius: "md",
-  colors: {
-    text: colorsTuple(LIGHT_COLORS["--color-text"]),
-    accent: colorsTuple(FIXED_COLORS["--color-accent"]),
-    primary: virtualColor({ name: "primary", light: "text", dark: "accent" }),
-  },
+  colors: PALETTES,
   primaryColor: "primary",
   variantColorResolver: resolveVariantColors,
   respectReducedMotion: true,
   cursorType: "pointer",
   components: {
+    Autocomplete: Autocomplete.extend({ ...FIELD_DEFAULTS, classNames: DROPDOWN_CLASS_NAMES }),
     Button: Button.extend({
       defaultProps: { variant: "filled", size: "md", radius: "xl" },
       classNames: { root: classes.button },
@@ -163,6 +60,7 @@ export const THEME = createTheme({
     Card: Card.extend({ defaultProps: { radius: "lg" }, classNames: { root: classes.card } }),
     Checkbox: Checkbox.extend({
       defaultProps: { size: "md", radius: "sm", iconColor: "var(--color-surface)" },
+      classNames: { input: classes.checkbox },
     }),
     Drawer: Drawer.extend({
       defaultProps: {
@@ -170,13 +68,30 @@ export const THEME = createTheme({
         size: "30rem",
         padding: "lg",
         closeButtonProps: CLOSE_BUTTON_PROPS,
+        overlayProps: OVERLAY_PROPS,
       },
       classNames: { content: classes.drawer, header: classes.drawer, title: classes.dialogTitle },
     }),
+    FileInput: FileInput.extend(FIELD_DEFAULTS),
     Input: Input.extend({ classNames: { wrapper: classes.inputWrapper, input: classes.input } }),
     InputWrapper: InputWrapper.extend({
       defaultProps: { inputWrapperOrder: ["label", "input", "error", "description"] },
-      classNames: { label: classes.inputLabel, description: classes.inputDescription },
+      classNames: {
+        label: classes.inputLabel,
+        error: classes.inputError,
+        description: classes.inputDescription,
+      },
+    }),
+    Menu: Menu.extend({
+      defaultProps: {
+        position: "bottom-end",
+        shadow: "md",
+        // Returning focus would take it from a dialog that an item opens.
+        returnFocus: false,
+        // The placeholder is not a valid child of an ARIA menu.
+        withInitialFocusPlaceholder: false,
+      },
+      classNames: { dropdown: classes.card, item: classes.menuItem },
     }),
     Modal: Modal.extend({
       defaultProps: {
@@ -185,13 +100,22 @@ export const THEME = createTheme({
         size: "32rem",
         padding: 24,
         closeButtonProps: CLOSE_BUTTON_PROPS,
+        overlayProps: OVERLAY_PROPS,
       },
-      classNames: { title: classes.dialogTitle, header: classes.modalHeader },
+      classNames: {
+        content: classes.modal,
+        title: classes.dialogTitle,
+        header: classes.modalHeader,
+      },
     }),
     NativeSelect: NativeSelect.extend(FIELD_DEFAULTS),
     Notification: Notification.extend({
-      defaultProps: { closeButtonProps: { "aria-label": "Dismiss" } },
-      classNames: { root: classes.card, description: classes.notificationText },
+      defaultProps: { radius: "lg", closeButtonProps: { "aria-label": "Dismiss" } },
+      classNames: {
+        root: classes.card,
+        icon: classes.notificationIcon,
+        description: classes.notificationText,
+      },
     }),
     NumberInput: NumberInput.extend({ defaultProps: { size: "md", hideControls: true } }),
     Pagination: Pagination.extend({
@@ -204,7 +128,16 @@ export const THEME = createTheme({
       },
       classNames: { control: classes.pageControl },
     }),
-    PasswordInput: PasswordInput.extend(FIELD_DEFAULTS),
+    PasswordInput: PasswordInput.extend({
+      defaultProps: {
+        size: "md",
+        visibilityToggleButtonProps: { "aria-label": "Show what you typed", tabIndex: 0 },
+      },
+    }),
+    Progress: Progress.extend({
+      defaultProps: { size: 10, radius: "xl" },
+      classNames: { root: classes.progress, section: classes.progressBar },
+    }),
     SegmentedControl: SegmentedControl.extend({
       defaultProps: { radius: "xl", size: "md", withItemsBorders: false },
       classNames: {
@@ -215,7 +148,7 @@ export const THEME = createTheme({
     }),
     Select: Select.extend({
       defaultProps: { size: "md", withScrollArea: false, limit: 8 },
-      classNames: { dropdown: classes.card, option: classes.option },
+      classNames: DROPDOWN_CLASS_NAMES,
     }),
     Textarea: Textarea.extend(FIELD_DEFAULTS),
     TextInput: TextInput.extend(FIELD_DEFAULTS),

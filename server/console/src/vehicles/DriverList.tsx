@@ -1,5 +1,4 @@
-import { NativeSelect, SegmentedControl, Stack } from "@mantine/core";
-import { UserIcon } from "@phosphor-icons/react";
+import { NativeSelect, SegmentedControl } from "@mantine/core";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
@@ -8,7 +7,7 @@ import { useLastSyncText } from "../phones/useLastSyncText";
 import { showError } from "../ui/notifications";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Row, RowGroup } from "../ui/RowGroup";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { NoWorkersState } from "../workers/NoWorkersState";
 import { useVehicleOptions } from "./useVehicleOptions";
 
@@ -19,6 +18,7 @@ const START_OPTIONS = [
 
 function DriverRow({ driver }: { driver: Schemas["Driver"] }): ReactNode {
   const vehicleOptions = useVehicleOptions((vehicle) => !vehicle.isArchived);
+  const lastSyncText = useLastSyncText(driver.id);
   const assignVehicle = api.useMutation("put", "/api/drivers/{id}", { onError: showError });
   const { vehicleId, startLocation } = assignVehicle.isPending
     ? assignVehicle.variables.body
@@ -30,7 +30,7 @@ function DriverRow({ driver }: { driver: Schemas["Driver"] }): ReactNode {
   }
 
   return (
-    <Row icon={UserIcon} title={driver.displayName} subtitle={useLastSyncText(driver.id)}>
+    <Row personName={driver.displayName} title={driver.displayName} subtitle={lastSyncText}>
       {vehicleId !== null && (
         <SegmentedControl
           aria-label={`${driver.displayName}’s start location`}
@@ -43,7 +43,7 @@ function DriverRow({ driver }: { driver: Schemas["Driver"] }): ReactNode {
       )}
       <NativeSelect
         aria-label={`${driver.displayName}’s usual vehicle`}
-        w={220}
+        w={200}
         data={[{ value: "", label: "No usual vehicle" }, ...vehicleOptions]}
         value={vehicleId ?? ""}
         onChange={(event) => saveAssignment({ vehicleId: event.currentTarget.value || null })}
@@ -55,10 +55,7 @@ function DriverRow({ driver }: { driver: Schemas["Driver"] }): ReactNode {
 export function DriverList(): ReactNode {
   const driversQuery = api.useQuery("get", "/api/drivers");
   return (
-    <Stack gap={8}>
-      <SectionLabel detail="Trips are suggested to workers who have a usual vehicle">
-        Drivers
-      </SectionLabel>
+    <Section title="Drivers" detail="Trips are suggested to workers who have a usual vehicle">
       <QueryBoundary query={driversQuery}>
         {(drivers) =>
           drivers.length === 0 ? (
@@ -72,6 +69,6 @@ export function DriverList(): ReactNode {
           )
         }
       </QueryBoundary>
-    </Stack>
+    </Section>
   );
 }

@@ -2,11 +2,3 @@
   break-inside: avoid;
   vertical-align: top;
 }
-
-.date {
-  white-space: nowrap;
-}
-
-.trips {
-  overflow-wrap: anywhere;
-}

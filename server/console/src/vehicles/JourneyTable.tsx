@@ -8,6 +8,7 @@ import { formatRoute } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { formatList, formatDateWithYear } from "../ui/formats";
 import { StatusChip } from "../ui/StatusChip";
 import { TableCard } from "../ui/TableCard";
@@ -30,12 +31,10 @@ function JourneyRow({ day }: { day: Schemas["LogBookDay"] }): ReactNode {
   return (
     <Table.Tr className={classes.row}>
       <Table.Th scope="row">
-        <span className={classes.date}>{formatDateWithYear(day.date)}</span>
-        <Text size="sm" c="dimmed">
-          {formatList([...new Set(trips.map((trip) => trip.workerName))])}
-        </Text>
+        <span data-wrap="never">{formatDateWithYear(day.date)}</span>
+        <Caption>{formatList([...new Set(trips.map((trip) => trip.workerName))])}</Caption>
       </Table.Th>
-      <Table.Td className={classes.trips}>
+      <Table.Td data-wrap="anywhere">
         {trips.map((trip) => (
           <Text key={trip.id} size="sm">
             <b>{formatRoute(trip)}</b>{" "}
@@ -65,7 +64,7 @@ function JourneyRow({ day }: { day: Schemas["LogBookDay"] }): ReactNode {
 export function JourneyTable({ days }: { days: Schemas["LogBookDay"][] }): ReactNode {
   return (
     <>
-      <TableCard label="Journeys" minWidth={860}>
+      <TableCard label="Journeys">
         <Table.Thead>
           <Table.Tr>
             <Table.Th w={0}>Start and end date</Table.Th>
@@ -83,11 +82,11 @@ export function JourneyTable({ days }: { days: Schemas["LogBookDay"][] }): React
           ))}
         </Table.Tbody>
       </TableCard>
-      <Text size="sm" c="dimmed">
+      <Caption>
         Each entry is one day’s journeys, with that day’s first and last odometer readings as they
         were recorded. Business use is business kilometres divided by the odometer’s total. The
         ATO’s logbook method is for vehicles that carry under one tonne.
-      </Text>
+      </Caption>
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { Caption } from "../ui/Caption";
 import { confirmAction } from "../ui/confirmAction";
 import { formatDate, formatTime } from "../ui/formats";
 import { showError } from "../ui/notifications";
@@ -20,13 +21,7 @@ interface ReadingProps {
 
 function ReadingPhoto({ reading: { km, photoId, photoUrl } }: ReadingProps): ReactNode {
   if (photoUrl === null) {
-    return (
-      photoId !== null && (
-        <Text size="sm" c="dimmed">
-          Still on the phone
-        </Text>
-      )
-    );
+    return photoId !== null && <Caption>Still on the phone</Caption>;
   }
   return <PhotoThumbnail url={photoUrl} description={`Odometer at ${formatKm(km)}`} />;
 }
@@ -51,21 +46,21 @@ export function ReadingRow({ reading }: ReadingProps): ReactNode {
 
   return (
     <Table.Tr>
+      <Table.Th scope="row" data-wrap="never">
+        {kmText}
+      </Table.Th>
       <Table.Td>
         {formatDate(reading.date)}, {formatTime(reading.at)}
+        <Caption>{reading.workerId === null ? "The office" : workerName}</Caption>
       </Table.Td>
-      <Table.Th scope="row">{kmText}</Table.Th>
-      <Table.Td>{reading.workerId === null ? "The office" : workerName}</Table.Td>
-      <Table.Td>
-        {reading.isLower && (
-          <StatusChip tone="warning" icon={WarningIcon} label="Odometer went down" />
-        )}
-        <Text size="sm" style={{ overflowWrap: "anywhere" }}>
-          {reading.note}
-        </Text>
-      </Table.Td>
-      <Table.Td>
-        <ReadingPhoto reading={reading} />
+      <Table.Td data-wrap="anywhere">
+        <Group gap={8}>
+          <ReadingPhoto reading={reading} />
+          {reading.isLower && (
+            <StatusChip tone="warning" icon={WarningIcon} label="Odometer went down" />
+          )}
+          <Text size="sm">{reading.note}</Text>
+        </Group>
       </Table.Td>
       <Table.Td>
         <Group gap={8} justify="flex-end" wrap="nowrap">

@@ -1,4 +1,4 @@
-import { Button, Pagination, Table, VisuallyHidden } from "@mantine/core";
+import { Button, Group, Table, Text, VisuallyHidden } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { GaugeIcon, PlusIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
@@ -7,6 +7,7 @@ import { type ReactNode, useState } from "react";
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { EmptyState } from "../ui/EmptyState";
+import { PageFooter } from "../ui/PageFooter";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { TableCard } from "../ui/TableCard";
 import { ReadingFormModal } from "./ReadingFormModal";
@@ -23,14 +24,12 @@ function ReadingTable({ readings }: { readings: Schemas["ListedOdometerReading"]
     );
   }
   return (
-    <TableCard label="Odometer readings" minWidth={820}>
+    <TableCard label="Odometer readings">
       <Table.Thead>
         <Table.Tr>
-          <Table.Th>When</Table.Th>
           <Table.Th>Odometer</Table.Th>
-          <Table.Th>Logged by</Table.Th>
-          <Table.Th w="24%">Note</Table.Th>
-          <Table.Th>Photo</Table.Th>
+          <Table.Th>Logged</Table.Th>
+          <Table.Th w="32%">Note and photo</Table.Th>
           <Table.Th>
             <VisuallyHidden>Actions</VisuallyHidden>
           </Table.Th>
@@ -56,14 +55,16 @@ export function ReadingsView({ vehicleId }: { vehicleId: string }): ReactNode {
   );
   return (
     <QueryBoundary query={readingsQuery}>
-      {({ readings, page, pageCount }) => (
+      {({ readings, ...pageInfo }) => (
         <>
-          <Button ml="auto" leftSection={<PlusIcon weight="bold" />} onClick={addModal.open}>
-            Add a reading
-          </Button>
-
+          <Group justify="space-between">
+            <Text c="dimmed">Every driver’s readings, newest first.</Text>
+            <Button leftSection={<PlusIcon weight="bold" />} onClick={addModal.open}>
+              Add a reading
+            </Button>
+          </Group>
           <ReadingTable readings={readings} />
-          <Pagination total={pageCount} value={page} onChange={setRequestedPage} />
+          <PageFooter pageInfo={pageInfo} noun="reading" onPageChange={setRequestedPage} />
           {isAdding && <ReadingFormModal vehicleId={vehicleId} onClose={addModal.close} />}
         </>
       )}

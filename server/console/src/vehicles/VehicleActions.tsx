@@ -10,7 +10,12 @@ import { showError } from "../ui/notifications";
 import { MergeVehicleModal } from "./MergeVehicleModal";
 import { VehicleFormModal } from "./VehicleFormModal";
 
-function ArchiveButton({ vehicle }: { vehicle: Schemas["Vehicle"] }): ReactNode {
+interface VehicleActionsProps {
+  vehicle: Schemas["Vehicle"];
+  size?: "sm" | "md";
+}
+
+function ArchiveButton({ vehicle, size }: VehicleActionsProps): ReactNode {
   const setArchived = api.useMutation("put", "/api/vehicles/{id}/archived", { onError: showError });
   const label = vehicle.isArchived ? "Restore" : "Archive";
   const fullLabel = `${label} ${formatVehicleName(vehicle)}`;
@@ -32,6 +37,7 @@ function ArchiveButton({ vehicle }: { vehicle: Schemas["Vehicle"] }): ReactNode 
 
   return (
     <Button
+      size={size}
       variant="subtle"
       aria-label={fullLabel}
       loading={setArchived.isPending}
@@ -42,22 +48,25 @@ function ArchiveButton({ vehicle }: { vehicle: Schemas["Vehicle"] }): ReactNode 
   );
 }
 
-export function VehicleActions({ vehicle }: { vehicle: Schemas["Vehicle"] }): ReactNode {
+export function VehicleActions({ vehicle, size }: VehicleActionsProps): ReactNode {
   const [isEditing, editModal] = useDisclosure();
   const [isMerging, mergeModal] = useDisclosure();
   return (
     <>
       {vehicle.isPlaceholder ? (
         <>
-          <Button variant="subtle" onClick={mergeModal.open}>
+          <Button size={size} variant="subtle" onClick={mergeModal.open}>
             Merge
           </Button>
-          <Button onClick={editModal.open}>Add details</Button>
+          <Button size={size} onClick={editModal.open}>
+            Add details
+          </Button>
         </>
       ) : (
         <>
-          <ArchiveButton vehicle={vehicle} />
+          <ArchiveButton size={size} vehicle={vehicle} />
           <Button
+            size={size}
             variant="default"
             aria-label={`Edit ${formatVehicleName(vehicle)}`}
             onClick={editModal.open}

@@ -27,6 +27,7 @@ function VehicleContent({ vehicle }: { vehicle: Schemas["Vehicle"] }): ReactNode
   return (
     <>
       <PageHeader
+        parentPath="/vehicles"
         title={formatVehicleName(vehicle)}
         subtitle={
           view === "logBook" ? joinDetails("Vehicle log book", businessName) : "Odometer readings"

@@ -22,11 +22,12 @@ export function VehicleRow({ vehicle }: { vehicle: Schemas["ListedVehicle"] }): 
   return (
     <Row icon={VanIcon} title={name} subtitle={subtitle}>
       <VehicleStatusChip vehicle={vehicle} />
-      <VehicleActions vehicle={vehicle} />
+      <VehicleActions vehicle={vehicle} size="sm" />
       <Button
         component={Link}
         to={`/vehicles/${vehicle.id}`}
         variant="default"
+        size="sm"
         aria-label={`Log book for ${name}`}
       >
         Log book

@@ -2,13 +2,14 @@ import { VanIcon } from "@phosphor-icons/react";
 import { formatCount } from "@utebook/domain/textFormats";
 
 import { api } from "../api/client";
-import type { ConsoleFeature } from "../feature";
+import type { ConsoleFeature, PendingTask } from "../feature";
 import { VehiclePage } from "./VehiclePage";
 import { VehiclesPage } from "./VehiclesPage";
 
-function usePlaceholderCount(): number {
+function useUnknownVehiclesTask(): PendingTask {
   const { data: vehicles = [] } = api.useQuery("get", "/api/vehicles");
-  return vehicles.filter((vehicle) => vehicle.isPlaceholder).length;
+  const count = vehicles.filter((vehicle) => vehicle.isPlaceholder).length;
+  return { count, title: `${formatCount(count, "unknown vehicle")} to identify` };
 }
 
 export const vehiclesFeature: ConsoleFeature = {
@@ -20,7 +21,6 @@ export const vehiclesFeature: ConsoleFeature = {
     label: "Vehicles",
     path: "/vehicles",
     icon: VanIcon,
-    useCount: usePlaceholderCount,
-    describeCount: (count) => `${formatCount(count, "unknown vehicle")} to identify`,
+    useTask: useUnknownVehiclesTask,
   },
 };

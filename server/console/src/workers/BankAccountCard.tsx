@@ -42,9 +42,7 @@ function BankAccountModal({ workerId, record, onClose }: DetailModalProps<BankAc
         <TextInput label="BSB" inputMode="numeric" {...form.getInputProps("bsb")} />
         <TextInput
           label="Account number"
-          description={
-            record && !form.errors.accountNumber && "Leave it empty to keep this number."
-          }
+          description={record && "Leave it empty to keep this number."}
           placeholder={record && formatMaskedNumber(record.lastDigits)}
           inputMode="numeric"
           autoComplete="off"

@@ -3,8 +3,8 @@ import { WarningIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
+import { getToneProps } from "../ui/colors";
 import { showError } from "../ui/notifications";
-import { getToneProps } from "../ui/theme";
 
 interface BankAccountChangeNoticeProps {
   workerName: string;

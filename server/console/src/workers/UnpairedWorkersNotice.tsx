@@ -21,11 +21,13 @@ export function UnpairedWorkersNotice(): ReactNode {
     return null;
   }
   return (
-    <Notice tone="neutral" icon={DeviceMobileIcon}>
-      No phone is paired for {formatList(names)}.{" "}
-      <Anchor component={Link} to="/phones" inherit underline="always">
-        Pair a phone
-      </Anchor>
-    </Notice>
+    <div data-print="hidden">
+      <Notice tone="neutral" icon={DeviceMobileIcon}>
+        No phone is paired for {formatList(names)}.{" "}
+        <Anchor component={Link} to="/phones">
+          Pair a phone
+        </Anchor>
+      </Notice>
+    </div>
   );
 }

@@ -1,12 +1,13 @@
-import { Card, Group, Pagination, SegmentedControl, Stack, Table, Text } from "@mantine/core";
+import { Card, SegmentedControl, Table, Text } from "@mantine/core";
 import { keepPreviousData } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { formatDate, formatTime } from "../ui/formats";
+import { formatDateTime } from "../ui/formats";
+import { PageFooter } from "../ui/PageFooter";
 import { QueryBoundary } from "../ui/QueryBoundary";
-import { SectionLabel } from "../ui/SectionLabel";
+import { Section } from "../ui/Section";
 import { TableCard } from "../ui/TableCard";
 
 interface HistoryFilter {
@@ -53,14 +54,12 @@ function HistoryTable({ entries, workerName }: HistoryTableProps): ReactNode {
       <Table.Tbody>
         {entries.map(({ id, recordedAt, label, action, actor, value }) => (
           <Table.Tr key={id}>
-            <Table.Td c="dimmed">
-              {formatDate(recordedAt)}, {formatTime(recordedAt)}
-            </Table.Td>
+            <Table.Td c="dimmed">{formatDateTime(recordedAt)}</Table.Td>
             <Table.Td fw={600}>{label}</Table.Td>
             <Table.Td>
               {ACTION_LABELS[action]} by {actor === "worker" ? workerName : "the office"}
             </Table.Td>
-            <Table.Td>{value || "Cleared"}</Table.Td>
+            <Table.Td data-wrap="anywhere">{value || "Cleared"}</Table.Td>
           </Table.Tr>
         ))}
       </Table.Tbody>
@@ -76,31 +75,30 @@ export function WorkerHistory({ worker }: { worker: Schemas["Worker"] }): ReactN
     { params: { path: { id: worker.id }, query: filter } },
     { placeholderData: keepPreviousData },
   );
+  const topicControl = (
+    <SegmentedControl
+      aria-label="History of"
+      data={TOPIC_OPTIONS}
+      value={filter.topic}
+      onChange={(value) =>
+        setFilter({ topic: value === "details" ? "details" : "leaveBalances", page: 1 })
+      }
+    />
+  );
   return (
-    <Stack gap={8}>
-      <Group justify="space-between" align="flex-end">
-        <SectionLabel>History</SectionLabel>
-        <SegmentedControl
-          aria-label="History of"
-          data={TOPIC_OPTIONS}
-          value={filter.topic}
-          onChange={(value) =>
-            setFilter({ topic: value === "details" ? "details" : "leaveBalances", page: 1 })
-          }
-        />
-      </Group>
+    <Section title="History" detail={topicControl}>
       <QueryBoundary query={historyQuery}>
-        {({ entries, pageCount }) => (
+        {({ entries, ...pageInfo }) => (
           <>
             <HistoryTable entries={entries} workerName={worker.displayName} />
-            <Pagination
-              total={pageCount}
-              value={filter.page}
-              onChange={(page) => setFilter({ ...filter, page })}
+            <PageFooter
+              pageInfo={pageInfo}
+              noun="event"
+              onPageChange={(page) => setFilter({ ...filter, page })}
             />
           </>
         )}
       </QueryBoundary>
-    </Stack>
+    </Section>
   );
 }

@@ -12,7 +12,7 @@ import { PageHeader } from "../ui/PageHeader";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { BankAccountCard } from "./BankAccountCard";
 import { BankAccountChangeNotice } from "./BankAccountChangeNotice";
-import { ContactCard } from "./ContactCard";
+import { ContactDetailsCard } from "./ContactDetailsCard";
 import { describeWorker } from "./describeWorker";
 import { SuperFundCard } from "./SuperFundCard";
 import { TaxCard } from "./TaxCard";
@@ -27,7 +27,7 @@ function WorkerContent({ worker }: { worker: Schemas["Worker"] }): ReactNode {
   });
   return (
     <>
-      <PageHeader title={worker.displayName} subtitle={subtitle}>
+      <PageHeader parentPath="/workers" title={worker.displayName} subtitle={subtitle}>
         <Button variant="default" onClick={editModal.open}>
           Edit name and rate
         </Button>
@@ -42,7 +42,7 @@ function WorkerContent({ worker }: { worker: Schemas["Worker"] }): ReactNode {
               />
             )}
             <SimpleGrid cols={{ base: 1, md: 2 }}>
-              <ContactCard workerId={worker.id} record={contactDetails} />
+              <ContactDetailsCard workerId={worker.id} record={contactDetails} />
               <BankAccountCard workerId={worker.id} record={bankAccount} />
               <TaxCard workerId={worker.id} record={taxDetails} />
               <SuperFundCard workerId={worker.id} record={superFund} />
@@ -58,8 +58,9 @@ function WorkerContent({ worker }: { worker: Schemas["Worker"] }): ReactNode {
 
 export function WorkerPage(): ReactNode {
   const { id } = useParams();
+  const workersQuery = api.useQuery("get", "/api/workers");
   return (
-    <QueryBoundary query={api.useQuery("get", "/api/workers")}>
+    <QueryBoundary query={workersQuery}>
       {(workers) => {
         const worker = workers.find((candidate) => candidate.id === id);
         return worker ? <WorkerContent key={worker.id} worker={worker} /> : <NotFoundPage />;

@@ -1,6 +1,6 @@
 import { Button } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { ArchiveIcon, UserIcon, WarningIcon } from "@phosphor-icons/react";
+import { ArchiveIcon, WarningIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
 
@@ -11,20 +11,23 @@ import { showError } from "../ui/notifications";
 import { Row } from "../ui/RowGroup";
 import { StatusChip } from "../ui/StatusChip";
 import { describeWorker } from "./describeWorker";
-import { useHasBankAccountChange } from "./useBankAccountChanges";
+import { useBankAccountChanges } from "./useBankAccountChanges";
 import { WorkerFormModal } from "./WorkerFormModal";
 
 export function WorkerRow({ worker }: { worker: Schemas["Worker"] }): ReactNode {
   const [isEditing, editModal] = useDisclosure();
   const updateWorker = api.useMutation("patch", "/api/workers/{id}", { onError: showError });
   const { displayName } = worker;
-  const hasBankAccountChange = useHasBankAccountChange(worker.id);
+  const hasBankAccountChange = useBankAccountChanges().some(
+    ({ workerId }) => workerId === worker.id,
+  );
   const subtitle = describeWorker(worker);
   const detailsButton = (
     <Button
       component={Link}
       to={`/workers/${worker.id}`}
       variant="default"
+      size="sm"
       aria-label={`Details of ${displayName}`}
     >
       Details
@@ -51,6 +54,7 @@ export function WorkerRow({ worker }: { worker: Schemas["Worker"] }): ReactNode 
       <Row icon={ArchiveIcon} title={displayName} subtitle={subtitle}>
         <Button
           variant="default"
+          size="sm"
           aria-label={`Restore ${displayName}`}
           loading={updateWorker.isPending}
           onClick={() => setArchived(false)}
@@ -62,19 +66,25 @@ export function WorkerRow({ worker }: { worker: Schemas["Worker"] }): ReactNode 
     );
   }
   return (
-    <Row icon={UserIcon} title={displayName} subtitle={subtitle}>
+    <Row personName={displayName} title={displayName} subtitle={subtitle}>
       {hasBankAccountChange && (
         <StatusChip tone="warning" icon={WarningIcon} label="Bank account changed" />
       )}
       <Button
         variant="subtle"
+        size="sm"
         aria-label={`Archive ${displayName}`}
         loading={updateWorker.isPending}
         onClick={confirmArchive}
       >
         Archive
       </Button>
-      <Button variant="default" aria-label={`Edit ${displayName}`} onClick={editModal.open}>
+      <Button
+        variant="default"
+        size="sm"
+        aria-label={`Edit ${displayName}`}
+        onClick={editModal.open}
+      >
         Edit
       </Button>
       {detailsButton}

@@ -1,10 +1,15 @@
 import { UsersIcon } from "@phosphor-icons/react";
 import { formatCount } from "@utebook/domain/textFormats";
 
-import type { ConsoleFeature } from "../feature";
-import { useBankAccountChangeCount } from "./useBankAccountChanges";
+import type { ConsoleFeature, PendingTask } from "../feature";
+import { useBankAccountChanges } from "./useBankAccountChanges";
 import { WorkerPage } from "./WorkerPage";
 import { WorkersPage } from "./WorkersPage";
+
+function useBankAccountChangesTask(): PendingTask {
+  const count = useBankAccountChanges().length;
+  return { count, title: `${formatCount(count, "changed bank account")} to check` };
+}
 
 export const workersFeature: ConsoleFeature = {
   routes: [
@@ -15,7 +20,6 @@ export const workersFeature: ConsoleFeature = {
     label: "Workers",
     path: "/workers",
     icon: UsersIcon,
-    useCount: useBankAccountChangeCount,
-    describeCount: (count) => `${formatCount(count, "changed bank account")} to check`,
+    useTask: useBankAccountChangesTask,
   },
 };

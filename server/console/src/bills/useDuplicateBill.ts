@@ -4,10 +4,6 @@ import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import type { BillFormValues } from "./billFormValues";
 
-export function useDraftBillCount(): number {
-  return api.useQuery("get", "/api/bills/counts").data?.draftCount ?? 0;
-}
-
 /** Returns another bill that matches the values as they are typed. */
 export function useDuplicateBill(
   billId: string,

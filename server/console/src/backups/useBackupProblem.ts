@@ -6,8 +6,8 @@ const PROBLEM_TITLES = {
   locationNotChosen: "Choose another drive for backups",
 };
 
-/** Returns what the owner must do about backups, or null when they are in order. */
-export function useBackupTask(): string | null {
+/** Returns the title of the current backup problem, or null when there is none. */
+export function useBackupProblem(): string | null {
   const problem = api.useQuery("get", "/api/backups/status").data?.problem;
   return problem ? PROBLEM_TITLES[problem] : null;
 }

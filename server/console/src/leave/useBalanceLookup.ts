@@ -5,10 +5,6 @@ import type { Schemas } from "../api/types";
 
 type BalanceLookup = (workerId: string, type: LeaveType) => Schemas["LeaveBalance"] | undefined;
 
-export function useUndecidedRequestCount(): number {
-  return api.useQuery("get", "/api/leave/requests/undecided").data?.length ?? 0;
-}
-
 /** Returns a function that finds a balance, or undefined for one that the owner has not set. */
 export function useBalanceLookup(): BalanceLookup {
   const { data: records } = api.useQuery("get", "/api/leave/balances");

@@ -18,7 +18,11 @@ import { type DetailGroupProps, type DetailModalProps, DetailsCard } from "./Det
 
 type ContactDetails = Schemas["ContactDetails"];
 
-function ContactModal({ workerId, record, onClose }: DetailModalProps<ContactDetails>): ReactNode {
+function ContactDetailsModal({
+  workerId,
+  record,
+  onClose,
+}: DetailModalProps<ContactDetails>): ReactNode {
   const saveContact = api.useMutation("put", "/api/workers/{id}/contact-details");
   const form = useForm({ initialValues: getContactFormValues(record) });
   return (
@@ -45,13 +49,16 @@ function ContactModal({ workerId, record, onClose }: DetailModalProps<ContactDet
   );
 }
 
-export function ContactCard({ workerId, record }: DetailGroupProps<ContactDetails>): ReactNode {
+export function ContactDetailsCard({
+  workerId,
+  record,
+}: DetailGroupProps<ContactDetails>): ReactNode {
   return (
     <DetailsCard
       icon={HouseIcon}
       title={DETAIL_GROUP_LABELS.contactDetails}
       renderModal={(onClose) => (
-        <ContactModal workerId={workerId} record={record} onClose={onClose} />
+        <ContactDetailsModal workerId={workerId} record={record} onClose={onClose} />
       )}
     >
       <Detail label="Phone" value={record && formatPhoneNumber(record.phone)} />

@@ -1,0 +1,5 @@
+.text :is(a, button) {
+  color: inherit;
+  font: inherit;
+  text-decoration: underline;
+}
