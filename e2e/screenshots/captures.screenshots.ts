@@ -1,6 +1,34 @@
+import { EMPTY_CONTACT } from "@utebook/domain/contactRules";
+import { SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
+
+import { createSamplePdf } from "../../dev/samplePdf";
+import { createCapture } from "../../src/entities/captures";
+import { toInstant } from "../../test/factories";
 import { dragCropHandle, scanSampleCard } from "../captureSteps";
-import { callPreviewControl, openTab, pairPhone, pressButton, test } from "../fixtures";
+import { callPreviewControl, openTab, pressButton, pressRow } from "../fixtures";
 import { capturePhone, setPhoneTime } from "./capture";
+import { failStorageWrites, pairWithRecords, test } from "./fakeOffice";
+
+const LONG_BILL = {
+  status: "draft",
+  supplierName: "Western Suburbs Plumbing, Drainage and Gas Supplies Co-operative Ltd",
+  invoiceNumber: "WSPDG-2027-000088213-REV-B",
+  invoiceDate: null,
+  gstCents: 1_171_750,
+  totalCents: 12_889_250,
+};
+
+function createProcessedCapture(id, values) {
+  const capturedAt = toInstant("09:00");
+  return createCapture({
+    id,
+    kind: "docket",
+    status: "processed",
+    capturedAt,
+    uploadedAt: capturedAt,
+    ...values,
+  });
+}
 
 test("captures in sample mode", async ({ phonePage }) => {
   await setPhoneTime(phonePage, "13:05");
@@ -39,8 +67,8 @@ test("captures in sample mode", async ({ phonePage }) => {
   await capturePhone(phonePage, "card-camera-denied");
 });
 
-test("captures with an office", async ({ phonePage, consoleClient }) => {
-  await pairPhone(phonePage, consoleClient);
+test("captures offline", async ({ phonePage, server }) => {
+  await pairWithRecords(phonePage, server);
   await openTab(phonePage, "Capture");
   await capturePhone(phonePage, "capture-empty");
   await callPreviewControl(phonePage, "setOffline", true);
@@ -59,4 +87,52 @@ test("captures with an office", async ({ phonePage, consoleClient }) => {
   await capturePhone(phonePage, "docket-queued");
   await pressButton(phonePage, "Back");
   await capturePhone(phonePage, "capture-offline");
+});
+
+test("a card that the office is reading", async ({ phonePage, server }) => {
+  server.routes["POST /captures"] = () => new Promise(() => {});
+  await pairWithRecords(phonePage, server);
+  await openTab(phonePage, "Capture");
+  await scanSampleCard(phonePage);
+  await capturePhone(phonePage, "card-loading");
+  await pressButton(phonePage, "Type it now");
+  await phonePage.getByLabel("Name").fill("Priya Raman");
+  await callPreviewControl(phonePage, "setContactsPermission", "blocked");
+  await pressButton(phonePage, "Save contact");
+  await capturePhone(phonePage, "card-contacts-denied");
+  await pressRow(phonePage, "Priya Raman");
+  await phonePage.getByText("Contacts are turned off").waitFor({ state: "hidden" });
+  await capturePhone(phonePage, "card-saved");
+});
+
+test("hundreds of captures, and what can go wrong with one", async ({ phonePage, server }) => {
+  const approvedDockets = Array.from({ length: 300 }, (_, index) =>
+    createProcessedCapture(`docket-${index}`, { bill: { ...SAMPLE_DOCKET, status: "approved" } }),
+  );
+  const capturedAt = toInstant("10:00");
+  await pairWithRecords(phonePage, server, {
+    capture: [
+      createProcessedCapture("long", { capturedAt, bill: LONG_BILL }),
+      createProcessedCapture("card", { capturedAt, kind: "card", card: EMPTY_CONTACT }),
+      ...approvedDockets,
+    ],
+  });
+  await openTab(phonePage, "Capture");
+  await capturePhone(phonePage, "capture-many");
+  await pressRow(phonePage, LONG_BILL.supplierName);
+  await capturePhone(phonePage, "docket-long");
+  await pressButton(phonePage, "Back");
+  await pressRow(phonePage, "Check details");
+  await capturePhone(phonePage, "card-unreadable");
+  await pressButton(phonePage, "Back");
+  await callPreviewControl(phonePage, "supplyDocument", createSamplePdf(25 * 1024 ** 2));
+  await pressButton(phonePage, "Pick PDF");
+  await capturePhone(phonePage, "pdf-too-large");
+  await pressButton(phonePage, "Cancel");
+  await pressButton(phonePage, "Scan docket");
+  await pressButton(phonePage, "Take photo");
+  await phonePage.getByText("Page 1 of 1").waitFor();
+  await failStorageWrites(phonePage);
+  await pressButton(phonePage, "Send to office");
+  await capturePhone(phonePage, "docket-save-failed");
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { SAMPLE_CATALOGUE_RECORD } from "../../src/sample/sampleMaterials";
-import { CAFE_JOB, toInstant, WORKER } from "../factories";
+import { CAFE_JOB } from "../factories";
 import {
   enterText,
   pressButton,
@@ -11,27 +11,11 @@ import {
   setPhoneTime,
 } from "../screens/interactions";
 import { renderPairedApp, renderSampleApp, runSync } from "../screens/renderApp";
+import { createMaterialLine } from "../materialFactories";
 
 const BALL_VALVE_BARCODE = "9312345000012";
 
-const TAPE_LINE = {
-  id: "0b0f6f0a-6a53-4f0e-9d6b-1c1f1f4a2001",
-  jobId: CAFE_JOB.id,
-  barcode: null,
-  photoId: null,
-  description: "Thread tape",
-  qty: 2,
-  unit: "each",
-  unitPriceCents: 120,
-  unitsPerPrice: 1,
-  supplierName: "Bayside Plumbing Supplies",
-  sku: "TT12",
-  addedAt: toInstant("07:30"),
-  isPricedByOffice: false,
-  addedByWorkerId: WORKER.id,
-  addedByName: WORKER.displayName,
-  status: "draft",
-};
+const TAPE_LINE = createMaterialLine();
 
 async function renderJob(records = {}) {
   const app = await renderPairedApp({
