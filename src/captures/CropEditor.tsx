@@ -5,10 +5,11 @@ import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanima
 import type { CropArea } from "../device/images";
 import { layout } from "../ui/layout";
 import { RADIUS, useColors } from "../ui/theme";
-import { type Corner, fitSize, rotateSize, type Size } from "./cropGeometry";
+import { type Corner, fitSize, moveNearestCorner, rotateSize, type Size } from "./cropGeometry";
 import { CropHandle, HANDLE_SIZE } from "./CropHandle";
 import { PageImage } from "./PageImage";
 import type { ScanPage } from "./scanStore";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 interface CropEditorProps {
   page: ScanPage;
@@ -22,6 +23,7 @@ const CORNERS: Corner[] = [
   { verticalEdge: "bottom", horizontalEdge: "right" },
 ];
 
+/** A page with a crop whose corners move by a drag, a tap or a screen reader's actions. */
 export function CropEditor({ page, onChange }: CropEditorProps): ReactNode {
   const colors = useColors();
   const [editorSize, setEditorSize] = useState<Size>({ width: 0, height: 0 });
@@ -39,6 +41,11 @@ export function CropEditor({ page, onChange }: CropEditorProps): ReactNode {
     borderRightWidth: (1 - liveCrop.get().right) * imageSize.width,
     borderBottomWidth: (1 - liveCrop.get().bottom) * imageSize.height,
   }));
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) =>
+      onChange(moveNearestCorner(page.crop, x / imageSize.width, y / imageSize.height)),
+    );
 
   return (
     <View
@@ -46,14 +53,16 @@ export function CropEditor({ page, onChange }: CropEditorProps): ReactNode {
       style={[layout.center, styles.editor, { backgroundColor: colors.surface }]}
     >
       <View style={styles.handleArea}>
-        <View>
-          <PageImage page={page} size={imageSize} />
-          <Animated.View
-            style={[StyleSheet.absoluteFill, { borderColor: colors.scrim }, maskStyle]}
-          >
-            <View style={[styles.outline, { borderColor: colors.accent }]} />
-          </Animated.View>
-        </View>
+        <GestureDetector gesture={tapGesture}>
+          <View collapsable={false}>
+            <PageImage page={page} size={imageSize} />
+            <Animated.View
+              style={[StyleSheet.absoluteFill, { borderColor: colors.scrim }, maskStyle]}
+            >
+              <View style={[styles.outline, { borderColor: colors.accent }]} />
+            </Animated.View>
+          </View>
+        </GestureDetector>
         {CORNERS.map((corner) => (
           <CropHandle
             key={corner.verticalEdge + corner.horizontalEdge}

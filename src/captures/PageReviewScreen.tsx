@@ -19,6 +19,8 @@ import { DocketOptionButtons } from "./DocketOptionButtons";
 import { PageStrip } from "./PageStrip";
 import type { Scan, ScanPage, ScanStore } from "./scanStore";
 import { useExclusiveAction } from "./useExclusiveAction";
+import { Text } from "../ui/Text";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface PageReviewScreenProps {
   scan: Scan;
@@ -41,6 +43,8 @@ export function PageReviewScreen({
   const showPrompt = usePrompt();
   const showToast = useToast();
   const pageIndex = scan.pages.indexOf(page);
+  const title = `Page ${pageIndex + 1} of ${scan.pages.length}`;
+  useAnnouncement(title);
 
   function confirmDelete(): void {
     showPrompt({
@@ -67,7 +71,7 @@ export function PageReviewScreen({
   }
 
   const header = (
-    <StackHeader title={`Page ${pageIndex + 1} of ${scan.pages.length}`} exit="close">
+    <StackHeader title={title} exit="close">
       <IconButton
         icon={ArrowClockwiseIcon}
         label="Rotate page"
@@ -89,6 +93,9 @@ export function PageReviewScreen({
             page={page}
             onChange={(crop) => void runAction(() => store.editPage(page.id, () => ({ crop })))}
           />
+          <Text variant="secondary" color="muted" isCentered>
+            Drag a corner, or tap where it goes.
+          </Text>
           <View style={layout.row}>
             <PageStrip
               pages={scan.pages}

@@ -35,6 +35,8 @@ export function PageStrip({ pages, selectedIndex, onSelect, onAdd }: PageStripPr
     <View style={[layout.tightRow, layout.fill]}>
       <ScrollView
         ref={scrollRef}
+        role="radiogroup"
+        aria-label="Pages"
         horizontal
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={revealLastPage}

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { fitSize, moveCorner, NO_EDITS, rotateClockwise } from "./cropGeometry";
+import { fitSize, moveCorner, moveNearestCorner, NO_EDITS, rotateClockwise } from "./cropGeometry";
 
 const TOP_LEFT = { horizontalEdge: "left", verticalEdge: "top" };
 
@@ -20,6 +20,15 @@ describe("moveCorner", () => {
 
   it("stops short of the opposite corner", () => {
     expect(moveCorner(NO_EDITS.crop, TOP_LEFT, 2, 2)).toMatchObject({ left: 0.85, top: 0.85 });
+  });
+});
+
+it("moveNearestCorner puts the top right corner on a point in that quadrant", () => {
+  expect(moveNearestCorner(NO_EDITS.crop, 0.75, 0.25)).toEqual({
+    left: 0,
+    top: 0.25,
+    right: 0.75,
+    bottom: 1,
   });
 });
 

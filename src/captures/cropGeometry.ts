@@ -38,6 +38,15 @@ export function moveCorner(
   };
 }
 
+/** Moves the corner that is nearest to the point (`x`, `y`), in fractions of the image, onto it. */
+export function moveNearestCorner(crop: CropArea, x: number, y: number): CropArea {
+  const corner: Corner = {
+    horizontalEdge: x < (crop.left + crop.right) / 2 ? "left" : "right",
+    verticalEdge: y < (crop.top + crop.bottom) / 2 ? "top" : "bottom",
+  };
+  return moveCorner(crop, corner, x - crop[corner.horizontalEdge], y - crop[corner.verticalEdge]);
+}
+
 /** Adds a quarter turn clockwise. The crop turns too, so it keeps the same content. */
 export function rotateClockwise({
   rotationDegrees,
