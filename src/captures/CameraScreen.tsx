@@ -19,6 +19,8 @@ import { RADIUS, useColors } from "../ui/theme";
 import { TorchButton } from "../ui/TorchButton";
 import { ShutterButton } from "./ShutterButton";
 import { useExclusiveAction } from "./useExclusiveAction";
+import { useToast } from "../ui/Toast";
+import { CAMERA_FAILURE_MESSAGE, PHOTO_FAILURE_MESSAGE } from "../photos/cameraMessages";
 
 interface CameraScreenProps {
   kind: Capture["kind"];
@@ -43,6 +45,7 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { isBusy, runAction } = useExclusiveAction();
+  const showToast = useToast();
   const { isDenied } = permission;
 
   function submitPhoto(getPhoto: () => Promise<ImageFile | undefined>): Promise<boolean> {
@@ -52,7 +55,7 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
         await onPhoto(photo);
         system.playHaptic("success");
       }
-    }, "The photo didn’t save. Try taking it again.");
+    }, PHOTO_FAILURE_MESSAGE);
   }
 
   const header = (
@@ -100,6 +103,9 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
                   ref={cameraRef}
                   isTorchOn={isTorchOn}
                   onReady={() => setIsReady(true)}
+                  onStartFailure={() =>
+                    showToast({ message: CAMERA_FAILURE_MESSAGE, isError: true })
+                  }
                 />
               )}
             </View>

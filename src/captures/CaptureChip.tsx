@@ -23,6 +23,10 @@ const CHIPS: Record<CaptureState, ChipProps> = {
   contactSaved: { label: "Contact saved", icon: CheckIcon, tone: "success" },
 };
 
+export function getCaptureStatusLabel(entry: CaptureEntry): string {
+  return CHIPS[getCaptureState(entry)].label;
+}
+
 export function CaptureChip({ entry }: { entry: CaptureEntry }): ReactNode {
   return <Chip {...CHIPS[getCaptureState(entry)]} />;
 }

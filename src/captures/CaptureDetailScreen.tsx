@@ -8,6 +8,8 @@ import { CardResultScreen } from "./CardResultScreen";
 import { DocketScreen } from "./DocketScreen";
 import { useCaptureEntries } from "./useCaptureEntries";
 import { useResultPolling } from "./useResultPolling";
+import { useAnnouncement } from "../ui/useAnnouncement";
+import { getCaptureStatusLabel } from "./CaptureChip";
 
 export function CaptureDetailScreen(): ReactNode {
   const { captureId } = useLocalSearchParams<{ captureId: string }>();
@@ -15,6 +17,7 @@ export function CaptureDetailScreen(): ReactNode {
     useCaptureEntries().find(({ capture }) => capture.id === captureId),
   );
   useResultPolling(entry !== undefined && isAwaitingOffice(entry));
+  useAnnouncement(entry && getCaptureStatusLabel(entry));
   if (!entry) {
     return <MissingRecordScreen noun="Capture" />;
   }

@@ -66,7 +66,7 @@ export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode
             tone="warning"
           />
         )}
-        <ContactInputs control={form.control} />
+        <ContactInputs form={form} />
       </ScrollBody>
     </Screen>
   );

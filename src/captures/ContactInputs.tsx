@@ -2,7 +2,7 @@ import { MAX_CONTACT_PHONE_COUNT } from "@utebook/domain/contactRules";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle";
 import type { ReactNode } from "react";
-import { type Control, useFieldArray } from "react-hook-form";
+import { useFieldArray, type UseFormReturn } from "react-hook-form";
 
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
@@ -10,16 +10,33 @@ import { FormTextField } from "../ui/FormTextField";
 import { IconButton } from "../ui/IconButton";
 import type { ContactFormValues } from "./contactForm";
 
-export function ContactInputs({ control }: { control: Control<ContactFormValues> }): ReactNode {
+export function ContactInputs({ form }: { form: UseFormReturn<ContactFormValues> }): ReactNode {
+  const { control, setFocus } = form;
   const phones = useFieldArray({ control, name: "phones" });
   // Autofill would offer the worker's own details, and these are someone else's.
   const inputProps = { control, autoComplete: "off", autoCorrect: false } as const;
+  const nameProps = { ...inputProps, autoCapitalize: "words" } as const;
+
+  function focusPhoneOrEmail(phoneIndex: number): void {
+    setFocus(phoneIndex < phones.fields.length ? `phones.${phoneIndex}.number` : "email");
+  }
+
   return (
     <>
-      <FormTextField {...inputProps} name="name" label="Name" autoCapitalize="words" />
+      <FormTextField {...nameProps} name="name" label="Name" onNext={() => setFocus("company")} />
       <Columns minWidth={160}>
-        <FormTextField {...inputProps} name="company" label="Company" autoCapitalize="words" />
-        <FormTextField {...inputProps} name="role" label="Role" autoCapitalize="words" />
+        <FormTextField
+          {...nameProps}
+          name="company"
+          label="Company"
+          onNext={() => setFocus("role")}
+        />
+        <FormTextField
+          {...nameProps}
+          name="role"
+          label="Role"
+          onNext={() => focusPhoneOrEmail(0)}
+        />
       </Columns>
       {phones.fields.map(({ id }, index) => (
         <FormTextField
@@ -28,6 +45,7 @@ export function ContactInputs({ control }: { control: Control<ContactFormValues>
           name={`phones.${index}.number`}
           label={index === 0 ? "Phone" : `Phone ${index + 1}`}
           inputMode="tel"
+          onNext={() => focusPhoneOrEmail(index + 1)}
           trailing={
             <IconButton
               icon={XCircleIcon}
@@ -47,7 +65,7 @@ export function ContactInputs({ control }: { control: Control<ContactFormValues>
       />
       {phones.fields.length < MAX_CONTACT_PHONE_COUNT && (
         <Button
-          label="Add a number"
+          label="Add a phone number"
           variant="plain"
           size="compact"
           icon={PlusIcon}

@@ -54,10 +54,19 @@ export function usePdfPicker(): () => void {
     showPrompt({
       title: "This file can’t be sent",
       message: `${error} Pick another, or scan the docket with the camera.`,
-      actions: [{ label: "OK" }],
+      actions: [
+        { label: "Pick another", onPress: openPicker },
+        { label: "Cancel", variant: "plain" },
+      ],
     });
   }
 
-  return () =>
-    runAction(pickPdf, "That file didn’t open or save. Download it to this phone and try again.");
+  function openPicker(): void {
+    void runAction(
+      pickPdf,
+      "That file didn’t open or save. Download it to this phone and try again.",
+    );
+  }
+
+  return openPicker;
 }

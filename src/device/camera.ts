@@ -21,6 +21,8 @@ export interface CameraViewProps {
   /** From 0 to 1, as a share of the camera's zoom range. */
   zoom?: number;
   onReady?: () => void;
+  /** Called when the camera cannot be opened, for example while another app holds it. */
+  onStartFailure?: () => void;
   codeFormats?: CodeFormat[];
   /** Repeats for as long as a code is in view. */
   onCodeScanned?: (code: ScannedCode) => void;

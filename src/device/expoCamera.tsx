@@ -14,6 +14,7 @@ function ExpoCameraView({
   zoom,
   onCodeScanned,
   onReady,
+  onStartFailure,
 }: CameraViewProps): ReactNode {
   const { logError } = useServices();
   const isFocused = useIsFocused();
@@ -44,7 +45,10 @@ function ExpoCameraView({
       enableTorch={isTorchOn}
       zoom={zoom}
       onCameraReady={onReady}
-      onMountError={logError}
+      onMountError={(error) => {
+        logError(error);
+        onStartFailure?.();
+      }}
       barcodeScannerSettings={{ barcodeTypes: codeFormats }}
       // Android restarts the camera when this prop comes or goes, so it ignores `onCodeScanned`.
       onBarcodeScanned={codeFormats.length > 0 ? reportCode : undefined}

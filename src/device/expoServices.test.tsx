@@ -157,6 +157,15 @@ describe("the camera", () => {
     expect(onCodeScanned).toHaveBeenCalledWith({ text: "utebook://pair", format: "qr" });
   });
 
+  it("reports that it could not start", () => {
+    const onStartFailure = jest.fn();
+    renderWithServices(<camera.View onStartFailure={onStartFailure} />);
+
+    screen.UNSAFE_getByType(CameraView).props.onMountError({ message: "Camera is in use" });
+
+    expect(onStartFailure).toHaveBeenCalledTimes(1);
+  });
+
   it("is released while another screen covers it", () => {
     useIsFocused.mockReturnValueOnce(false);
 

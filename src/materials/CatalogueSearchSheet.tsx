@@ -18,10 +18,12 @@ import { CatalogueNotice } from "./CatalogueNotice";
 import { ItemPrice } from "./ItemPrice";
 import { type CatalogueItem, getProductKey } from "./products";
 import { type SearchStatus, useCatalogueSearch } from "./useCatalogue";
+import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 
 interface SearchProps {
   onSelect: (item: CatalogueItem) => void;
-  onTakePhoto: () => void;
+  /** `description` is the text that was searched for. */
+  onTakePhoto: (description: string) => void;
 }
 
 interface NoItemsProps extends Pick<SearchProps, "onTakePhoto"> {
@@ -41,13 +43,23 @@ function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
       />
     );
   }
+  const photoButton = (
+    <Button
+      label="Take a photo"
+      variant="secondary"
+      icon={CameraIcon}
+      onPress={() => onTakePhoto(query.trim())}
+    />
+  );
   if (query.trim() === "") {
     return (
       <EmptyState
         icon={MagnifyingGlassIcon}
         title="Find a part"
         message="Type a few words, like “copper 15”, or a product code. It works without signal."
-      />
+      >
+        {photoButton}
+      </EmptyState>
     );
   }
   if (status === "loading") {
@@ -59,7 +71,7 @@ function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
       title="Nothing matches"
       message="Try fewer words, or take a photo and the office will price it."
     >
-      <Button label="Take a photo" variant="secondary" onPress={onTakePhoto} />
+      {photoButton}
     </EmptyState>
   );
 }

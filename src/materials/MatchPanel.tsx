@@ -20,8 +20,9 @@ import { useLineActions } from "./useLineActions";
 
 interface MatchPanelProps {
   line: MaterialLine;
+  isIncrement: boolean;
   offerCount: number;
-  /** The number of lines added or raised since the scanner opened. */
+  /** The number of lines added or incremented since the scanner opened. */
   addedCount: number;
   onChangeSupplier: () => void;
 }
@@ -29,6 +30,7 @@ interface MatchPanelProps {
 /** The line that the last scan saved. Each valid quantity is saved at once. */
 export function MatchPanel({
   line,
+  isIncrement,
   offerCount,
   addedCount,
   onChangeSupplier,
@@ -49,7 +51,11 @@ export function MatchPanel({
   return (
     <>
       <View style={[layout.wrappingRow, styles.status]}>
-        <Chip label={offerCount > 0 ? "In catalogue" : "Added"} icon={CheckIcon} tone="success" />
+        <Chip
+          label={isIncrement ? "Added 1 more" : "In catalogue"}
+          icon={CheckIcon}
+          tone="success"
+        />
         {offerCount > 1 && !line.isPricedByOffice && (
           <Button
             label={`${offerCount} suppliers`}

@@ -28,7 +28,7 @@ const UNPRICED_PRODUCT = {
   unitsPerPrice: 1,
 };
 
-/** Adds a product that no catalogue has. Its route has form values only when it is being reopened. */
+/** Adds a product that no catalogue has. Its route has a `qty` only when it is being reopened. */
 export function PhotoLineScreen(): ReactNode {
   const parameters = useLocalSearchParams<Partial<LineFormValues> & { barcode?: string }>();
   const { barcode = "", description = "", qty } = parameters;

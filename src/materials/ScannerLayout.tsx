@@ -15,9 +15,10 @@ import { StackHeader } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { type ColorName, GAP, PAGE_MARGIN, RADIUS, useColors } from "../ui/theme";
-import { ToastOutlet } from "../ui/Toast";
+import { ToastOutlet, useToast } from "../ui/Toast";
 import { TorchButton } from "../ui/TorchButton";
 import { Viewfinder } from "./Viewfinder";
+import { CAMERA_FAILURE_MESSAGE } from "../photos/cameraMessages";
 
 interface ScannerLayoutProps {
   title: string;
@@ -49,6 +50,7 @@ export function ScannerLayout({
   const { background: backgroundColor, border: borderColor, scrim } = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const showToast = useToast();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isZoomedIn, setIsZoomedIn] = useState(false);
   const hasCamera = permission.state === "granted";
@@ -64,6 +66,7 @@ export function ScannerLayout({
           isTorchOn={isTorchOn}
           zoom={isZoomedIn ? CLOSE_UP_ZOOM : 0}
           onCodeScanned={onCodeScanned}
+          onStartFailure={() => showToast({ message: CAMERA_FAILURE_MESSAGE, isError: true })}
         />
       )}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>

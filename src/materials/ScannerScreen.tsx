@@ -27,8 +27,9 @@ export function ScannerScreen(): ReactNode {
   const scannedLines = useJobLines(job.id).filter(
     ({ id, status }) => status === "draft" && addedLines.some(({ lineId }) => lineId === id),
   );
-  const line = scannedLines.find(({ id }) => id === addedLines.at(-1)?.lineId);
-  const offers = addedLines.at(-1)?.offers ?? [];
+  const lastAddedLine = addedLines.at(-1);
+  const line = scannedLines.find(({ id }) => id === lastAddedLine?.lineId);
+  const offers = lastAddedLine?.offers ?? [];
   const openSearch = (): void => setOpenSheet("search");
 
   function closeSheet(): void {
@@ -44,10 +45,10 @@ export function ScannerScreen(): ReactNode {
     }
   }
 
-  function openPhotoForm(): void {
+  function openPhotoForm(description = ""): void {
     closeSheet();
     scanner.clearUnknownBarcode();
-    const params = { jobId: job.id, barcode: unknownBarcode ?? "" };
+    const params = { jobId: job.id, barcode: unknownBarcode ?? "", description };
     router.navigate({ pathname: "/material/photo", params });
   }
 
@@ -55,6 +56,7 @@ export function ScannerScreen(): ReactNode {
     if (unknownBarcode !== null) {
       return (
         <NoMatchPanel
+          key={unknownBarcode}
           barcode={unknownBarcode}
           onTakePhoto={openPhotoForm}
           onSearch={openSearch}
@@ -66,6 +68,7 @@ export function ScannerScreen(): ReactNode {
       <MatchPanel
         key={addedLines.length}
         line={line}
+        isIncrement={lastAddedLine?.isIncrement ?? false}
         offerCount={offers.length}
         addedCount={scannedLines.length}
         onChangeSupplier={() => setOpenSheet("supplier")}

@@ -18,6 +18,8 @@ import {
 
 export interface AddedLine {
   lineId: string;
+  /** True when the job already had the line. */
+  isIncrement: boolean;
   /** Every supplier's item with the line's barcode, cheapest first. */
   offers: CatalogueItem[];
 }
@@ -43,9 +45,11 @@ export class JobMaterials {
         (line) => line.barcode?.toLowerCase() === barcode.toLowerCase(),
       );
       if (draftLine) {
-        return { lineId: await this.incrementQuantity(draftLine), offers };
+        return { lineId: await this.incrementQuantity(draftLine), isIncrement: true, offers };
       }
-      return cheapestOffer ? { lineId: await this.createLine(cheapestOffer), offers } : null;
+      return cheapestOffer
+        ? { lineId: await this.createLine(cheapestOffer), isIncrement: false, offers }
+        : null;
     });
   }
 
@@ -56,7 +60,7 @@ export class JobMaterials {
         (line) => getProductKey(line) === getProductKey(item),
       );
       const lineId = await (draftLine ? this.incrementQuantity(draftLine) : this.createLine(item));
-      return { lineId, offers };
+      return { lineId, isIncrement: draftLine !== undefined, offers };
     });
   }
 

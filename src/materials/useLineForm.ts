@@ -2,9 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { parseQuantity } from "@utebook/domain/quantity";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
+import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
+import { createTextSchema } from "../ui/textSchema";
 
 const lineFormSchema = z.object({
-  description: z.string().trim().min(1, "Say what it is, so that the office can price it."),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(
+    1,
+    "Say what it is, so that the office can price it.",
+  ),
   qty: z.string().transform(parseQuantity).pipe(z.number()),
 });
 

@@ -25,7 +25,7 @@ export function AttachmentThumbnail({
   return uri ? (
     <Image
       source={{ uri }}
-      accessibilityLabel="Photo"
+      accessibilityLabel=""
       recyclingKey={fileName}
       style={styles.thumbnail}
     />

@@ -6,17 +6,17 @@ import { useSession } from "../session/contexts";
 import { usePrompt } from "../ui/PromptProvider";
 import { useAction } from "../ui/useAction";
 import { useOpenSettings } from "../ui/useOpenSettings";
+import { PHOTO_FAILURE_MESSAGE } from "./cameraMessages";
 
 export interface PhotoDraft {
   /** A temporary JPEG. `savePhoto` keeps it. */
   uri: string | null;
-  /** `formHref` reopens the form with its values, should Android kill the app meanwhile. */
+  /** `formHref` reopens the form with its values, if Android kills the app meanwhile. */
   takePhoto: (formHref: string) => Promise<void>;
   removePhoto: () => void;
 }
 
 const FORM_HREF_PATH = "interrupted-photo-form";
-const FAILURE_MESSAGE = "The photo didn’t save. Try taking it again.";
 
 /** Holds a form's photo, taken with the system's camera. */
 export function usePhotoDraft(): PhotoDraft {
@@ -55,12 +55,12 @@ export function usePhotoDraft(): PhotoDraft {
       if ((await files.readText(FORM_HREF_PATH)) !== null) {
         await receivePhoto(photoPicker.getPendingPhoto());
       }
-    }, FAILURE_MESSAGE),
+    }, PHOTO_FAILURE_MESSAGE),
   );
   useEffect(() => void recoverPhoto(), []);
 
   async function takePhoto(formHref: string): Promise<void> {
-    await runAction(() => openCamera(formHref), FAILURE_MESSAGE);
+    await runAction(() => openCamera(formHref), PHOTO_FAILURE_MESSAGE);
   }
 
   return { uri, takePhoto, removePhoto: () => setUri(null) };

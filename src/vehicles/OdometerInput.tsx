@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
 
@@ -9,7 +9,6 @@ import { TEXT_VARIANTS, useColors } from "../ui/theme";
 import type { ReadingDraft } from "./readingDraft";
 
 interface OdometerInputProps {
-  ref: Ref<TextInput>;
   control: Control<ReadingDraft>;
   autoFocus: boolean;
   onChange: () => void;
@@ -18,7 +17,6 @@ interface OdometerInputProps {
 
 /** The large number field on the form's summary card. */
 export function OdometerInput({
-  ref,
   control,
   autoFocus,
   onChange,
@@ -32,7 +30,7 @@ export function OdometerInput({
     <>
       <View style={[layout.row, styles.box, { borderColor }]}>
         <TextInput
-          ref={ref}
+          ref={field.ref}
           accessibilityLabel="Odometer (km)"
           value={field.value}
           onChangeText={(text) => {

@@ -2,8 +2,8 @@ import { formatKm } from "@utebook/domain/odometer";
 import { joinDetails } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
-import { type ReactNode, useRef, useState } from "react";
-import { Keyboard, StyleSheet, type TextInput } from "react-native";
+import { type ReactNode, useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { useCurrentTime } from "../device/useCurrentTime";
 import { type LocalReading, readingEntity } from "../entities/vehicles";
@@ -38,7 +38,6 @@ export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): 
   const { workerId } = useSession();
   const now = useCurrentTime();
   const vehicle = useVehicle(reading.vehicleId);
-  const inputRef = useRef<TextInput>(null);
   const { form, photo, previousReading, getFormHref, submitForm, closeScreen } =
     useReadingForm(reading);
   const storedReading = "syncState" in reading ? reading : null;
@@ -54,7 +53,7 @@ export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): 
 
   function editNumber(): void {
     startTyping();
-    inputRef.current?.focus();
+    form.setFocus("km");
   }
 
   async function saveReading(): Promise<void> {
@@ -93,7 +92,6 @@ export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): 
             {joinDetails(vehicle?.model, formatRecentInstant(reading.at, now))}
           </Text>
           <OdometerInput
-            ref={inputRef}
             control={form.control}
             autoFocus={!storedReading}
             onChange={startTyping}

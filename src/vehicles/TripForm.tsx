@@ -3,7 +3,7 @@ import { getLocalDate } from "@utebook/domain/localDate";
 import { formatRoute, isTripSuggested } from "@utebook/domain/trips";
 import moment from "moment";
 import type { ReactNode } from "react";
-import { type Control, useController, useForm } from "react-hook-form";
+import { useController, useForm, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 
 import { useServices } from "../device/ServicesContext";
@@ -39,7 +39,8 @@ function SuggestedRoute({ trip }: { trip: Trip }): ReactNode {
   );
 }
 
-function RouteFields({ control }: { control: Control<TripDraft> }): ReactNode {
+function RouteFields({ form }: { form: UseFormReturn<TripDraft> }): ReactNode {
+  const { control, setFocus } = form;
   const { field, fieldState } = useController({ control, name: "date" });
   const inputProps = { control, autoCapitalize: "words", autoComplete: "off" } as const;
   return (
@@ -52,8 +53,18 @@ function RouteFields({ control }: { control: Control<TripDraft> }): ReactNode {
         onChange={(date) => field.onChange(getLocalDate(date))}
       />
       <Columns>
-        <FormTextField name="fromLabel" label="From" {...inputProps} />
-        <FormTextField name="toLabel" label="To" {...inputProps} />
+        <FormTextField
+          name="fromLabel"
+          label="From"
+          onNext={() => setFocus("toLabel")}
+          {...inputProps}
+        />
+        <FormTextField
+          name="toLabel"
+          label="To"
+          onNext={() => setFocus("purpose")}
+          {...inputProps}
+        />
       </Columns>
     </>
   );
@@ -114,7 +125,7 @@ export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
     <Screen header={header} footer={footer}>
       <ScrollBody>
         {storedTrip && <RejectionBanner rejection={storedTrip.rejection} />}
-        {isSuggested ? <SuggestedRoute trip={trip} /> : <RouteFields control={form.control} />}
+        {isSuggested ? <SuggestedRoute trip={trip} /> : <RouteFields form={form} />}
         <TripFields trip={trip} control={form.control} />
       </ScrollBody>
     </Screen>

@@ -76,7 +76,7 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
       title: `Is ${formatKm(editedReading.km)} right?`,
       message: `That’s ${formatKm(editedReading.km - previous.km)} more than the reading before it, ${formatKm(previous.km)}. Check for an extra digit.`,
       actions: [
-        { label: "Fix the number" },
+        { label: "Fix the number", onPress: () => form.setFocus("km") },
         { label: "Save anyway", variant: "secondary", onPress: () => saveReading(editedReading) },
       ],
     });
