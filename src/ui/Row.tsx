@@ -15,7 +15,9 @@ export interface RowProps {
   subtitle?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row has `onPress`. Pass null for nothing. */
+  /** An amount or status after the text. With large text it moves beneath it. */
+  value?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress` and no `value`. Pass null for nothing. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
@@ -26,6 +28,7 @@ export function Row({
   subtitle,
   titleColor,
   leading,
+  value,
   trailing,
   onPress,
 }: RowProps): ReactNode {
@@ -43,8 +46,10 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && value ? <View style={styles.stackedValue}>{value}</View> : null}
       </View>
-      {trailing === undefined && onPress ? (
+      {!isLargeText && value}
+      {trailing === undefined && !value && onPress ? (
         <Icon icon={CaretRightIcon} size={16} color="muted" weight="bold" />
       ) : (
         trailing
@@ -85,4 +90,5 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: CONTROL_HEIGHT, paddingHorizontal: PAGE_MARGIN, paddingVertical: 10 },
+  stackedValue: { alignItems: "flex-start", marginTop: 4 },
 });
