@@ -7,6 +7,7 @@ import type { ImageFile } from "../device/images";
 import { useServices } from "../device/ServicesContext";
 import { useCameraPermission } from "../device/useCameraPermission";
 import type { Capture } from "../entities/captures";
+import { CAMERA_FAILURE_MESSAGE, PHOTO_FAILURE_MESSAGE } from "../photos/cameraMessages";
 import { SAMPLE_IMAGES } from "../sample/sampleCaptures";
 import { useSession } from "../session/contexts";
 import { Button } from "../ui/Button";
@@ -16,11 +17,10 @@ import { StackHeader } from "../ui/Header";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { RADIUS, useColors } from "../ui/theme";
+import { useToast } from "../ui/Toast";
 import { TorchButton } from "../ui/TorchButton";
 import { ShutterButton } from "./ShutterButton";
 import { useExclusiveAction } from "./useExclusiveAction";
-import { useToast } from "../ui/Toast";
-import { CAMERA_FAILURE_MESSAGE, PHOTO_FAILURE_MESSAGE } from "../photos/cameraMessages";
 
 interface CameraScreenProps {
   kind: Capture["kind"];
@@ -32,7 +32,7 @@ interface CameraScreenProps {
 
 const HINTS = {
   docket: "Lay it flat and fit the whole page in.",
-  card: "Get close, so the card fills the picture.",
+  card: "Get as close as you can while it stays sharp.",
 };
 
 export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenProps): ReactNode {
@@ -91,10 +91,12 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
     <Screen header={header} footer={footer}>
       <ScrollBody>
         {isDenied ? (
-          <CameraDenied
-            permission={permission}
-            message={`Utebook needs it to photograph the ${kind}.`}
-          />
+          <View style={styles.denied}>
+            <CameraDenied
+              permission={permission}
+              message={`Utebook needs it to photograph the ${kind}.`}
+            />
+          </View>
         ) : (
           <>
             <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
@@ -120,5 +122,6 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
 }
 
 const styles = StyleSheet.create({
+  denied: { flexGrow: 1, justifyContent: "center" },
   viewfinder: { flex: 1, minHeight: 200, borderRadius: RADIUS.card, overflow: "hidden" },
 });

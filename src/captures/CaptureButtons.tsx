@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   scanCard: { padding: 20 },
   scanIcon: { width: 64, height: 64, borderRadius: RADIUS.full },
   tile: { flexGrow: 1 },
-  tileCard: { flexGrow: 1, paddingRight: 4 },
+  tileCard: { flexGrow: 1, paddingLeft: 14, paddingRight: 6 },
 });

@@ -2,14 +2,14 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { useRetainedValue } from "../ui/useRetainedValue";
+import { getCaptureStatusLabel } from "./CaptureChip";
 import { isAwaitingOffice } from "./captureState";
 import { CardResultScreen } from "./CardResultScreen";
 import { DocketScreen } from "./DocketScreen";
 import { useCaptureEntries } from "./useCaptureEntries";
 import { useResultPolling } from "./useResultPolling";
-import { useAnnouncement } from "../ui/useAnnouncement";
-import { getCaptureStatusLabel } from "./CaptureChip";
 
 export function CaptureDetailScreen(): ReactNode {
   const { captureId } = useLocalSearchParams<{ captureId: string }>();

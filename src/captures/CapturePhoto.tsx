@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import { ImageIcon } from "phosphor-react-native/src/icons/Image";
-import { type ReactNode, useState } from "react";
+import { type ReactNode } from "react";
 
 import { type Capture, getCaptureFileName } from "../entities/captures";
+import { FullWidthImage, type FullWidthImageProps } from "../photos/FullWidthImage";
 import { findSampleImageUri } from "../sample/sampleCaptures";
 import { useSession } from "../session/contexts";
 import { useAttachmentUri } from "../session/useAttachmentUri";
@@ -10,34 +10,24 @@ import { Card } from "../ui/Card";
 import { IconTile } from "../ui/IconTile";
 import { Row } from "../ui/Row";
 
-interface CapturePhotoProps {
+interface CapturePhotoProps extends Omit<FullWidthImageProps, "uri"> {
   capture: Capture;
   fileIndex: number;
-  label: string;
-  /** Shows only the middle of a photo that is taller than this width-to-height ratio. */
-  minAspectRatio?: number;
 }
 
 export function CapturePhoto({
   capture,
   fileIndex,
   label,
-  minAspectRatio = 0,
+  minAspectRatio,
 }: CapturePhotoProps): ReactNode {
   const { attachments } = useSession();
   const fileName = getCaptureFileName(capture, fileIndex);
   const uri = useAttachmentUri(fileName) ?? findSampleImageUri(capture);
-  const [aspectRatio, setAspectRatio] = useState(3 / 4);
   return (
     <Card isFlush>
       {uri !== null || attachments.hasFile(fileName) ? (
-        <Image
-          source={uri}
-          accessible
-          accessibilityLabel={label}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          style={{ aspectRatio: Math.max(aspectRatio, minAspectRatio) }}
-        />
+        <FullWidthImage uri={uri} label={label} minAspectRatio={minAspectRatio} />
       ) : (
         <Row
           title={label}

@@ -8,6 +8,7 @@ import { getCaptureFileName } from "../entities/captures";
 import { AttachmentThumbnail } from "../photos/AttachmentThumbnail";
 import { findSampleImageUri } from "../sample/sampleCaptures";
 import { formatShortDate, formatTime } from "../ui/dateFormats";
+import { useIsLargeText } from "../ui/fontScale";
 import { IconTile } from "../ui/IconTile";
 import { layout } from "../ui/layout";
 import { SyncStateIcon } from "../ui/SyncStateChip";
@@ -20,6 +21,7 @@ import { UploadProgress } from "./UploadProgress";
 
 export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string }): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { capture, contact, upload } = entry;
   const { capturedAt } = capture;
   const totalCents = capture.bill?.totalCents ?? null;
@@ -44,15 +46,17 @@ export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string })
         />
       )}
       <View style={styles.content}>
-        <View style={layout.tightRow}>
-          <Text variant="rowTitle" numberOfLines={1} style={layout.fill}>
+        <View style={!isLargeText && styles.titleLine}>
+          <Text variant="rowTitle" numberOfLines={2} style={layout.shrink}>
             {getCaptureTitle(capture, contact)}
           </Text>
           {totalCents !== null && <Text variant="strong">{formatCents(totalCents)}</Text>}
-          {contact && <SyncStateIcon syncState={contact.syncState} />}
         </View>
         <View style={[layout.wrappingRow, styles.status]}>
-          <CaptureChip entry={entry} />
+          <View style={layout.tightRow}>
+            <CaptureChip entry={entry} />
+            {contact && <SyncStateIcon syncState={contact.syncState} />}
+          </View>
           <Text variant="secondary" color="muted">
             {moment(capturedAt).isSame(now, "day")
               ? `Today ${formatTime(capturedAt)}`
@@ -73,5 +77,6 @@ export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string })
 const styles = StyleSheet.create({
   row: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 10 },
   content: { flex: 1, gap: 4 },
+  titleLine: { flexDirection: "row", justifyContent: "space-between", gap: 8 },
   status: { alignItems: "center", justifyContent: "space-between", rowGap: 2 },
 });

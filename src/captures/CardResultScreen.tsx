@@ -6,6 +6,7 @@ import { ActivityIndicator } from "react-native";
 
 import { useSyncStatus } from "../session/useSyncStatus";
 import { Button } from "../ui/Button";
+import { Columns } from "../ui/Columns";
 import { EmptyState } from "../ui/EmptyState";
 import { StackHeader } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
@@ -33,15 +34,14 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
     </StackHeader>
   );
   const footer = (
-    <>
+    <Columns minWidth={80}>
+      <Button label="Later" variant="secondary" onPress={navigateBack} />
       <Button
         label="Type it now"
-        size="large"
         variant={isOffline ? "primary" : "secondary"}
         onPress={() => setIsTyping(true)}
       />
-      <Button label="Check it later" variant="plain" onPress={navigateBack} />
-    </>
+    </Columns>
   );
   return (
     <Screen header={header} footer={footer}>

@@ -47,12 +47,14 @@ export function ContactInputs({ form }: { form: UseFormReturn<ContactFormValues>
           inputMode="tel"
           onNext={() => focusPhoneOrEmail(index + 1)}
           trailing={
-            <IconButton
-              icon={XCircleIcon}
-              label={`Remove number ${index + 1}`}
-              variant="plain"
-              onPress={() => phones.remove(index)}
-            />
+            phones.fields.length > 1 && (
+              <IconButton
+                icon={XCircleIcon}
+                label={`Remove number ${index + 1}`}
+                variant="plain"
+                onPress={() => phones.remove(index)}
+              />
+            )
           }
         />
       ))}

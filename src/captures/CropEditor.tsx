@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import type { CropArea } from "../device/images";
@@ -9,7 +10,6 @@ import { type Corner, fitSize, moveNearestCorner, rotateSize, type Size } from "
 import { CropHandle, HANDLE_SIZE } from "./CropHandle";
 import { PageImage } from "./PageImage";
 import type { ScanPage } from "./scanStore";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 interface CropEditorProps {
   page: ScanPage;

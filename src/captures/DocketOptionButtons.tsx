@@ -85,5 +85,5 @@ export function DocketOptionButtons({
 
 const styles = StyleSheet.create({
   option: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: 8 },
-  checkbox: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.full },
+  checkbox: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 7, borderRadius: RADIUS.full },
 });

@@ -44,13 +44,17 @@ export function DocketSummary({ entry }: { entry: CaptureEntry }): ReactNode {
       : "Saved on this phone. It goes to the office when the computer is in reach.";
   return (
     <SummaryCard style={styles.card}>
-      <View style={[layout.wrappingRow, styles.line]}>
+      <View style={layout.row}>
         <CaptureChip entry={entry} />
+      </View>
+      <View>
+        <Text role="heading" variant="heading">
+          {getCaptureTitle(capture)}
+        </Text>
         <Text variant="secondary" color="muted">
-          {formatRecentInstant(capture.capturedAt, now)}
+          Captured {formatRecentInstant(capture.capturedAt, now)}
         </Text>
       </View>
-      <Text variant="heading">{getCaptureTitle(capture)}</Text>
       <UploadProgress upload={upload} />
       {bill ? (
         <>

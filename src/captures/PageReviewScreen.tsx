@@ -11,16 +11,16 @@ import { layout } from "../ui/layout";
 import { navigateBack } from "../ui/navigation";
 import { usePrompt } from "../ui/PromptProvider";
 import { Screen, ScrollBody } from "../ui/Screen";
+import { Text } from "../ui/Text";
 import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { CropEditor } from "./CropEditor";
 import { rotateClockwise } from "./cropGeometry";
 import { DocketOptionButtons } from "./DocketOptionButtons";
 import { PageStrip } from "./PageStrip";
 import type { Scan, ScanPage, ScanStore } from "./scanStore";
 import { useExclusiveAction } from "./useExclusiveAction";
-import { Text } from "../ui/Text";
-import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface PageReviewScreenProps {
   scan: Scan;

@@ -3,6 +3,7 @@ import { type ContactFields, EMPTY_CONTACT } from "@utebook/domain/contactRules"
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useServices } from "../device/ServicesContext";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { cardContactEntity } from "../entities/captures";
 import { useSession } from "../session/contexts";
 import { useFormSaver } from "../session/useFormSaver";
@@ -29,10 +30,11 @@ interface ContactFormState {
 
 /** The form keeps the values that it opened with, so a late result never replaces typed text. */
 export function useContactForm({ capture, contact }: CaptureEntry): ContactFormState {
-  const { contacts, system } = useServices();
+  const { contacts } = useServices();
   const { mode } = useSession();
   const saveRecord = useFormSaver(cardContactEntity, capture.id);
   const openSettings = useOpenSettings();
+  const playErrorHaptic = useErrorHaptic();
   const runAction = useAction();
   const saving = useExclusiveAction();
   const showToast = useToast();
@@ -51,7 +53,7 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
       showToast({ message: "Saved to your contacts and the office books." });
     } else {
       showToast({
-        message: "Saved to the office books only. Contacts are turned off for Utebook.",
+        message: "Saved to the office books only. Contacts are turned off.",
         action: { label: "Settings", onPress: openSettings },
       });
     }
@@ -65,7 +67,7 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
     }
     return form.handleSubmit(
       (values) => saving.runAction(() => saveContact(toContactFields(values))),
-      () => system.playHaptic("error"),
+      playErrorHaptic,
     );
   }
 

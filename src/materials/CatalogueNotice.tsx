@@ -22,7 +22,7 @@ export function CatalogueNotice(): ReactNode {
   const percent = Math.floor((100 * shardIndex) / SHARD_COUNT);
   return (
     <Banner
-      message={`The latest prices are ${percent}% downloaded. They need the office Wi-Fi and free space.`}
+      message={`New prices are ${percent}% downloaded. They need the office Wi-Fi and free space.`}
       icon={DownloadSimpleIcon}
       actions={[{ label: "Retry", onPress: () => sync.retrySync() }]}
     />

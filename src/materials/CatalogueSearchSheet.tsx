@@ -1,5 +1,6 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { joinDetails } from "@utebook/domain/textFormats";
+import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactNode, useState } from "react";
@@ -18,7 +19,6 @@ import { CatalogueNotice } from "./CatalogueNotice";
 import { ItemPrice } from "./ItemPrice";
 import { type CatalogueItem, getProductKey } from "./products";
 import { type SearchStatus, useCatalogueSearch } from "./useCatalogue";
-import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 
 interface SearchProps {
   onSelect: (item: CatalogueItem) => void;
@@ -86,7 +86,7 @@ function CatalogueSearch({ onSelect, onTakePhoto }: SearchProps): ReactNode {
       <View style={[layout.column, styles.field]}>
         <SearchField
           label="Search catalogues"
-          placeholder="Words or product code"
+          placeholder="Name or code"
           value={query}
           onChangeText={setQuery}
           autoFocus
@@ -100,7 +100,7 @@ function CatalogueSearch({ onSelect, onTakePhoto }: SearchProps): ReactNode {
           <Row
             title={item.description}
             subtitle={joinDetails(item.supplierName, item.sku)}
-            trailing={<ItemPrice item={item} />}
+            value={<ItemPrice item={item} />}
             onPress={() => onSelect(item)}
           />
         )}

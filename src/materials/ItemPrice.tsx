@@ -3,16 +3,15 @@ import { formatPriceBasis } from "@utebook/domain/unitPrice";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "../ui/fontScale";
 import { Text } from "../ui/Text";
 import type { CatalogueItem } from "./products";
 
-/** A catalogue price at the end of a row. */
+/** A catalogue price, as the value of a row. */
 export function ItemPrice({ item }: { item: CatalogueItem }): ReactNode {
   return (
-    <View style={styles.price}>
-      <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit>
-        {formatCents(item.unitPriceCents)}
-      </Text>
+    <View style={useIsLargeText() ? styles.inline : styles.stacked}>
+      <Text variant="strong">{formatCents(item.unitPriceCents)}</Text>
       <Text variant="secondary" color="muted">
         {formatPriceBasis(item)}
       </Text>
@@ -21,5 +20,6 @@ export function ItemPrice({ item }: { item: CatalogueItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  price: { alignItems: "flex-end", maxWidth: "40%" },
+  stacked: { alignItems: "flex-end" },
+  inline: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
 });

@@ -3,7 +3,7 @@ import { formatHours } from "@utebook/domain/hours";
 import { getLineTotalCents } from "@utebook/domain/lineTotal";
 import { formatCents } from "@utebook/domain/money";
 import { sumShiftCentihours } from "@utebook/domain/shiftRules";
-import { formatCount, joinDetails } from "@utebook/domain/textFormats";
+import { formatCount } from "@utebook/domain/textFormats";
 import { ArchiveIcon } from "phosphor-react-native/src/icons/Archive";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { PhoneIcon } from "phosphor-react-native/src/icons/Phone";
@@ -76,12 +76,12 @@ export function JobSummary({ job, shifts, lines, now }: JobSummaryProps): ReactN
         <StatTile
           label="Your hours"
           value={formatHours(sumShiftCentihours(shifts, now))}
-          detail={formatCount(shifts.length, "shift")}
+          detail={shifts.length > 0 ? formatCount(shifts.length, "shift") : "No shifts yet"}
         />
         <StatTile
           label="Materials"
           value={formatCents(sumBy(lines, getLineTotalCents))}
-          detail={joinDetails("ex GST", unpricedCount > 0 && `${unpricedCount}\u00a0unpriced`)}
+          detail={unpricedCount > 0 ? `ex GST, ${unpricedCount}\u00a0unpriced` : "ex GST"}
         />
       </Columns>
       <RejectionBanner rejection={lines.find((line) => line.rejection)?.rejection ?? null} />

@@ -23,7 +23,7 @@ export function LineFields({ control, product }: LineFieldsProps): ReactNode {
           control={control}
           name="description"
           label="Description"
-          placeholder="Brass elbow 20 mm"
+          placeholder="What is it, and what size?"
           maxLength={MAX_DESCRIPTION_LENGTH}
         />
       )}

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import type { ReactNode } from "react";
 
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { type LocalMaterialLine, materialLineEntity } from "../entities/materials";
 import { useSession } from "../session/contexts";
 import { RejectionBanner } from "../session/RejectionBanner";
@@ -10,6 +11,7 @@ import { useRecordMap } from "../session/useRecords";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { SummaryCard } from "../ui/Card";
+import { Field } from "../ui/Field";
 import { StackHeader } from "../ui/Header";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { Screen, ScrollBody } from "../ui/Screen";
@@ -23,7 +25,7 @@ import { LineSummary } from "./LineSummary";
 import { canEditLine } from "./materialLines";
 import { QuantityStepper } from "./QuantityStepper";
 import { useLineActions } from "./useLineActions";
-import { useLineForm } from "./useLineForm";
+import { type LineFormOutput, useLineForm } from "./useLineForm";
 
 function getReadOnlyMessage(line: LocalMaterialLine): string {
   return line.status === "invoiced"
@@ -34,6 +36,7 @@ function getReadOnlyMessage(line: LocalMaterialLine): string {
 function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
   const isEditable = canEditLine(line, useSession().workerId);
   const { updateLine, removeLine } = useLineActions();
+  const playErrorHaptic = useErrorHaptic();
   const guardTap = useTapGuard();
   const form = useLineForm({ description: line.description, qty: formatQuantity(line.qty) });
   const closeScreen = useUnsavedChangesGuard(form.formState.isDirty && isEditable);
@@ -42,6 +45,16 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
     if (await write) {
       closeScreen();
     }
+  }
+
+  async function saveValues(values: LineFormOutput): Promise<void> {
+    if (!form.formState.isDirty) {
+      closeScreen();
+      return;
+    }
+    // Only an unpriced line has a description field.
+    const changes = line.unitPriceCents === null ? values : { qty: values.qty };
+    await closeAfterWrite(updateLine(line.id, changes));
   }
 
   const header = (
@@ -56,7 +69,7 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
         size="large"
         isDisabled={!isEditable}
         isBusy={form.formState.isSubmitting}
-        onPress={form.handleSubmit((values) => closeAfterWrite(updateLine(line.id, values)))}
+        onPress={form.handleSubmit(saveValues, playErrorHaptic)}
       />
       <Button
         label="Remove from job"
@@ -79,7 +92,9 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
         ) : (
           <>
             <Banner message={getReadOnlyMessage(line)} icon={LockKeyIcon} />
-            <QuantityStepper text={formatQuantity(line.qty)} product={line} />
+            <Field label="Quantity">
+              <QuantityStepper text={formatQuantity(line.qty)} product={line} />
+            </Field>
           </>
         )}
         <LineDetails line={line} />

@@ -38,6 +38,7 @@ export function MatchPanel({
   const { updateLine, removeLine } = useLineActions();
   const [enteredText, setEnteredText] = useState<string | null>(null);
   const quantityText = enteredText ?? formatQuantity(line.qty);
+  const newLineLabel = line.unitPriceCents === null ? "Added" : "In catalogue";
   useAnnouncement(`${line.description}, ${formatLineQuantity(line)}`);
 
   async function changeQuantity(text: string): Promise<void> {
@@ -51,11 +52,7 @@ export function MatchPanel({
   return (
     <>
       <View style={[layout.wrappingRow, styles.status]}>
-        <Chip
-          label={isIncrement ? "Added 1 more" : "In catalogue"}
-          icon={CheckIcon}
-          tone="success"
-        />
+        <Chip label={isIncrement ? "Added 1 more" : newLineLabel} icon={CheckIcon} tone="success" />
         {offerCount > 1 && !line.isPricedByOffice && (
           <Button
             label={`${offerCount} suppliers`}
@@ -69,7 +66,7 @@ export function MatchPanel({
       </View>
       <LineSummary line={line} />
       <QuantityStepper text={quantityText} onChangeText={changeQuantity} product={line} />
-      <Columns minWidth={110}>
+      <Columns minWidth={68}>
         <Button label="Remove" variant="secondary" onPress={() => removeLine(line)} />
         <Button
           label="Done"

@@ -47,22 +47,15 @@ function LineTile({ line }: LineProps): ReactNode {
 
 function LineAmount({ line }: LineProps): ReactNode {
   return (
-    <View style={[layout.tightRow, styles.amount]}>
+    <View style={layout.tightRow}>
       <SyncStateIcon syncState={line.rejection ? "rejected" : line.syncState} />
-      <View style={layout.shrink}>
-        {line.unitPriceCents === null ? (
-          <UnpricedChip />
-        ) : (
-          <Text
-            variant="strong"
-            color={line.status === "invoiced" ? "muted" : "text"}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {formatCents(getLineTotalCents(line))}
-          </Text>
-        )}
-      </View>
+      {line.unitPriceCents === null ? (
+        <UnpricedChip />
+      ) : (
+        <Text variant="strong" color={line.status === "invoiced" ? "muted" : "text"}>
+          {formatCents(getLineTotalCents(line))}
+        </Text>
+      )}
     </View>
   );
 }
@@ -104,7 +97,7 @@ export function MaterialRow({ line }: LineProps): ReactNode {
         line.addedByWorkerId !== workerId && `Added by ${formatLineAuthor(line)}`,
       )}
       leading={<LineTile line={line} />}
-      trailing={<LineAmount line={line} />}
+      value={<LineAmount line={line} />}
       onPress={openLine}
     />
   );
@@ -134,6 +127,5 @@ export function MaterialRow({ line }: LineProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  amount: { maxWidth: "45%" },
   action: { width: ACTION_WIDTH, gap: 2 },
 });

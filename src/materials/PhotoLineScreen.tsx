@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { useServices } from "../device/ServicesContext";
-import { useNewRecordId } from "../device/useNewRecordId";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { formatJobNumber } from "../jobs/jobLabels";
 import { PhotoField } from "../photos/PhotoField";
 import { savePhoto } from "../photos/savePhoto";
@@ -30,8 +30,10 @@ const UNPRICED_PRODUCT = {
 
 /** Adds a product that no catalogue has. Its route has a `qty` only when it is being reopened. */
 export function PhotoLineScreen(): ReactNode {
-  const parameters = useLocalSearchParams<Partial<LineFormValues> & { barcode?: string }>();
-  const { barcode = "", description = "", qty } = parameters;
+  const parameters = useLocalSearchParams<
+    Partial<LineFormValues> & { lineId: string; barcode?: string }
+  >();
+  const { lineId, barcode = "", description = "", qty } = parameters;
   const services = useServices();
   const session = useSession();
   const job = useRouteJob();
@@ -39,28 +41,28 @@ export function PhotoLineScreen(): ReactNode {
   const photo = usePhotoDraft();
   const form = useLineForm({ description, qty: qty ?? "1" });
   const closeScreen = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
+  const playErrorHaptic = useErrorHaptic();
   const runAction = useAction();
   const showToast = useToast();
-  const id = useNewRecordId();
 
   function getFormHref(): string {
-    const query = new URLSearchParams({ jobId: job.id, barcode, ...form.getValues() });
+    const query = new URLSearchParams({ jobId: job.id, lineId, barcode, ...form.getValues() });
     return `/material/photo?${query.toString()}`;
   }
 
-  const openCameraOnEntry = useEffectEvent(() => {
-    if (qty === undefined) {
-      void photo.takePhoto(getFormHref());
+  const openCameraOnEntry = useEffectEvent(async () => {
+    if (qty === undefined && (await services.camera.getPermission()) === "granted") {
+      await photo.takePhoto(getFormHref());
     }
   });
-  useEffect(() => openCameraOnEntry(), []);
+  useEffect(() => void openCameraOnEntry().catch(services.logError), [services]);
 
   async function saveLine(values: LineFormOutput): Promise<void> {
     const photoId = photo.uri === null ? null : await savePhoto(session, services, photo.uri);
     await jobMaterials.saveNewLine({
       ...UNPRICED_PRODUCT,
       ...values,
-      id,
+      id: lineId,
       photoId,
       barcode: barcode || null,
     });
@@ -73,14 +75,11 @@ export function PhotoLineScreen(): ReactNode {
       label="Add to job"
       size="large"
       isBusy={form.formState.isSubmitting}
-      onPress={form.handleSubmit((values) => runAction(() => saveLine(values)))}
+      onPress={form.handleSubmit((values) => runAction(() => saveLine(values)), playErrorHaptic)}
     />
   );
   return (
-    <Screen
-      header={<StackHeader title={`Photo for ${formatJobNumber(job)}`} />}
-      footer={saveButton}
-    >
+    <Screen header={<StackHeader title={`Add to ${formatJobNumber(job)}`} />} footer={saveButton}>
       <ScrollBody>
         <PhotoField draft={photo} hint="Show the label if it has one" getFormHref={getFormHref} />
         <LineFields control={form.control} product={UNPRICED_PRODUCT} />

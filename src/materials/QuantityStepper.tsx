@@ -19,7 +19,7 @@ import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { TextInput } from "../ui/TextInput";
-import { FONTS, GAP, MIN_TOUCH_SIZE, TEXT_VARIANTS } from "../ui/theme";
+import { FONTS, GAP, MIN_TOUCH_SIZE, TEXT_VARIANTS, useColors } from "../ui/theme";
 import type { Product } from "./products";
 import { UnpricedChip } from "./UnpricedChip";
 
@@ -37,6 +37,7 @@ const DIGIT_WIDTH = 14;
 
 /** A quantity that can be stepped or typed, beside the total that it comes to. */
 export function QuantityStepper({ text, onChangeText, product }: QuantityStepperProps): ReactNode {
+  const colors = useColors();
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const isDisabled = onChangeText === undefined;
   const quantity = parseQuantity(text);
@@ -57,7 +58,7 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
 
   return (
     <>
-      <Card isFlush style={styles.card}>
+      <Card isFlush style={[styles.card, quantity === null && { borderColor: colors.danger }]}>
         <View style={[styles.stepper, layout.shrink]}>
           {renderStepButton("Decrease quantity", MinusIcon, -1)}
           <View style={[layout.shrink, { width: inputWidth }]}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useSession } from "../session/contexts";
 import { Button } from "../ui/Button";
-import { layout } from "../ui/layout";
+import { Columns } from "../ui/Columns";
 import { Text } from "../ui/Text";
 import { CatalogueNotice } from "./CatalogueNotice";
 
@@ -19,28 +19,28 @@ export function ReadyPanel({ isCameraDenied, onTakePhoto, onSearch }: ReadyPanel
     <>
       <View>
         <Text role="heading" variant="heading">
-          {isCameraDenied ? "Find the part by name" : "Point at a barcode"}
+          {isCameraDenied ? "Add a part by name" : "Point at a barcode"}
         </Text>
         <Text variant="secondary" color="muted">
           {mode === "sample"
-            ? "No part handy? Tap a sample at the top."
+            ? "Or tap a sample barcode at the top."
             : "Each part goes straight on the job, even with no signal."}
         </Text>
       </View>
       <CatalogueNotice />
-      <View style={layout.wrappingRow}>
-        <Button label="Search" variant="secondary" style={styles.button} onPress={onSearch} />
+      <Columns>
+        <Button label="Search" variant="secondary" onPress={onSearch} />
         <Button
-          label="Photo instead"
+          label={isCameraDenied ? "Type it in" : "Photo instead"}
           variant="secondary"
-          style={styles.button}
+          style={styles.photoButton}
           onPress={onTakePhoto}
         />
-      </View>
+      </Columns>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  photoButton: { paddingHorizontal: 4 },
 });

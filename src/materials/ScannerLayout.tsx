@@ -9,16 +9,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { CodeFormat, ScannedCode } from "../device/camera";
 import { useServices } from "../device/ServicesContext";
 import type { CameraPermission } from "../device/useCameraPermission";
+import { CAMERA_FAILURE_MESSAGE } from "../photos/cameraMessages";
 import { Button } from "../ui/Button";
 import { CameraDenied } from "../ui/CameraDenied";
 import { StackHeader } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
-import { type ColorName, GAP, PAGE_MARGIN, RADIUS, useColors } from "../ui/theme";
+import { type ColorName, GAP, MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS, useColors } from "../ui/theme";
 import { ToastOutlet, useToast } from "../ui/Toast";
 import { TorchButton } from "../ui/TorchButton";
 import { Viewfinder } from "./Viewfinder";
-import { CAMERA_FAILURE_MESSAGE } from "../photos/cameraMessages";
 
 interface ScannerLayoutProps {
   title: string;
@@ -114,7 +114,13 @@ export function ScannerLayout({
 
 const styles = StyleSheet.create({
   denied: { paddingHorizontal: PAGE_MARGIN, paddingBottom: GAP },
-  zoom: { position: "absolute", right: PAGE_MARGIN, bottom: GAP },
+  zoom: {
+    position: "absolute",
+    right: PAGE_MARGIN,
+    bottom: GAP,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+  },
   toast: { position: "absolute", left: PAGE_MARGIN, right: PAGE_MARGIN, bottom: 8 },
   panel: {
     flexGrow: 0,

@@ -5,6 +5,7 @@ import { Keyboard } from "react-native";
 import { useCameraPermission } from "../device/useCameraPermission";
 import { formatJobNumber } from "../jobs/jobLabels";
 import { useSession } from "../session/contexts";
+import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "../ui/fontScale";
 import { PaletteContext } from "../ui/theme";
 import { CatalogueSearchSheet } from "./CatalogueSearchSheet";
 import { MatchPanel } from "./MatchPanel";
@@ -47,8 +48,8 @@ export function ScannerScreen(): ReactNode {
 
   function openPhotoForm(description = ""): void {
     closeSheet();
-    scanner.clearUnknownBarcode();
-    const params = { jobId: job.id, barcode: unknownBarcode ?? "", description };
+    const lineId = scanner.startPhotoLine();
+    const params = { jobId: job.id, lineId, barcode: unknownBarcode ?? "", description };
     router.navigate({ pathname: "/material/photo", params });
   }
 
@@ -84,18 +85,20 @@ export function ScannerScreen(): ReactNode {
 
   return (
     <PaletteContext value="dark">
-      <ScannerLayout
-        title={`Add to ${formatJobNumber(job)}`}
-        permission={permission}
-        toolbar={mode === "sample" && <SampleBarcodes onScan={scanner.addBarcode} />}
-        frameColor={unknownBarcode === null ? "accent" : "warning"}
-        onCodeScanned={(code) =>
-          scanner.handleCode(code, openSheet !== null || Keyboard.isVisible())
-        }
-        onSearch={openSearch}
-      >
-        {renderPanel()}
-      </ScannerLayout>
+      <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+        <ScannerLayout
+          title={`Add to ${formatJobNumber(job)}`}
+          permission={permission}
+          toolbar={mode === "sample" && <SampleBarcodes onScan={scanner.addBarcode} />}
+          frameColor={unknownBarcode === null ? "accent" : "warning"}
+          onCodeScanned={(code) =>
+            scanner.handleCode(code, openSheet !== null || Keyboard.isVisible())
+          }
+          onSearch={openSearch}
+        >
+          {renderPanel()}
+        </ScannerLayout>
+      </MaxFontScaleContext>
       <CatalogueSearchSheet
         isOpen={openSheet === "search"}
         onClose={closeSheet}

@@ -41,7 +41,7 @@ export function SupplierSheet({ line, offers, isOpen, onClose }: SupplierSheetPr
                 <Icon icon={CircleIcon} size={24} color="muted" />
               )
             }
-            trailing={<ItemPrice item={offer} />}
+            value={<ItemPrice item={offer} />}
             onPress={() => updateLine(line.id, offer).then(onClose)}
           />
         ))}

@@ -6,10 +6,10 @@ import { ScanFrame } from "../ui/ScanFrame";
 import type { ColorName } from "../ui/theme";
 
 const ASPECT_RATIO = 1.8;
-// The height above the tallest panel on a typical phone, so the frame stays put between scans.
+// The height above the tallest panel on a typical phone, so the frame keeps its position between scans.
 const MAX_HEIGHT = 320;
 
-/** The aiming frame. It flattens when the panel below leaves it little room. */
+/** The aiming frame. It shrinks when the panel below leaves it little room. */
 export function Viewfinder({ color }: { color: ColorName }): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(ASPECT_RATIO);
 
@@ -19,7 +19,15 @@ export function Viewfinder({ color }: { color: ColorName }): ReactNode {
   }
 
   return (
-    <View onLayout={fitFrame} style={[layout.fill, layout.center, styles.area]}>
+    <View
+      onLayout={fitFrame}
+      style={[
+        layout.fill,
+        layout.center,
+        styles.area,
+        aspectRatio > ASPECT_RATIO && styles.narrowArea,
+      ]}
+    >
       <ScanFrame aspectRatio={aspectRatio} color={color} />
     </View>
   );
@@ -27,4 +35,6 @@ export function Viewfinder({ color }: { color: ColorName }): ReactNode {
 
 const styles = StyleSheet.create({
   area: { maxHeight: MAX_HEIGHT, overflow: "hidden" },
+  // Keeps the frame clear of the zoom button.
+  narrowArea: { paddingHorizontal: 32 },
 });

@@ -20,9 +20,11 @@ export function formatLineQuantity(line: MaterialLine): string {
 
 export function formatPriceNote(line: MaterialLine): string {
   const { unitPriceCents } = line;
-  return unitPriceCents === null
-    ? "The office will price it."
-    : `${formatUnitPrice({ ...line, unitPriceCents })} ex GST, as of last sync`;
+  if (unitPriceCents === null) {
+    return "The office will price it.";
+  }
+  const price = `${formatUnitPrice({ ...line, unitPriceCents })} ex GST`;
+  return line.status === "invoiced" ? price : `${price}, as of last sync`;
 }
 
 export function formatLineAuthor(line: MaterialLine): string {

@@ -3,8 +3,8 @@ import { describe, expect, it } from "vitest";
 import { createScanFilter } from "./scanFilter";
 
 function countScans(...reports) {
-  const isNewInView = createScanFilter();
-  return reports.filter(([barcode, nowMs]) => isNewInView(barcode, nowMs)).length;
+  const recordDetection = createScanFilter();
+  return reports.filter(([barcode, nowMs]) => recordDetection(barcode, nowMs)).length;
 }
 
 describe("createScanFilter", () => {

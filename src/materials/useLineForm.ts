@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
 import { parseQuantity } from "@utebook/domain/quantity";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
+
 import { createTextSchema } from "../ui/textSchema";
 
 const lineFormSchema = z.object({

@@ -1,5 +1,6 @@
 import { normalizeBarcode } from "@utebook/domain/barcodes";
-import { useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
 
 import type { ScannedCode } from "../device/camera";
 import { getEpochMs } from "../device/clock";
@@ -12,7 +13,7 @@ import { createScanFilter } from "./scanFilter";
 import { useJobMaterials } from "./useMaterials";
 
 interface Scanner {
-  /** One entry for each successful scan or pick since the scanner opened, latest last. */
+  /** One entry for each scan, search result or photo since the scanner opened, latest last. */
   addedLines: AddedLine[];
   /** The last barcode scanned, when no catalogue has it. */
   unknownBarcode: string | null;
@@ -20,23 +21,46 @@ interface Scanner {
   handleCode(code: ScannedCode, isPaused: boolean): void;
   addBarcode(barcode: string): void;
   addItem(item: CatalogueItem): void;
+  /** Returns the id for a photographed line, which the scanner shows once it is saved. */
+  startPhotoLine(): string;
   clearUnknownBarcode(): void;
 }
 
 export function useScanner(jobId: string): Scanner {
-  const { clock, system } = useServices();
+  const { clock, random, system } = useServices();
   const jobMaterials = useJobMaterials(jobId);
   const runAction = useAction();
   const showToast = useToast();
-  const [isNewInView] = useState(createScanFilter);
+  const [recordDetection] = useState(createScanFilter);
   const [addedLines, setAddedLines] = useState<AddedLine[]>([]);
   const [unknownBarcode, setUnknownBarcode] = useState<string | null>(null);
+  const photographedBarcode = useRef<string | null>(null);
+
+  // The photographed product is often still in view on return, which must not count as a scan.
+  useFocusEffect(
+    useCallback(() => {
+      if (photographedBarcode.current !== null) {
+        recordDetection(photographedBarcode.current, getEpochMs(clock));
+      }
+    }, [clock, recordDetection]),
+  );
+
+  function appendLine(addedLine: AddedLine): void {
+    setUnknownBarcode(null);
+    setAddedLines((earlierLines) => [...earlierLines, addedLine]);
+  }
 
   function showAddedLine(addedLine: AddedLine): void {
     system.playHaptic("success");
     showToast(null);
-    setUnknownBarcode(null);
-    setAddedLines((earlierLines) => [...earlierLines, addedLine]);
+    appendLine(addedLine);
+  }
+
+  function startPhotoLine(): string {
+    const lineId = random.createUuid();
+    photographedBarcode.current = unknownBarcode;
+    appendLine({ lineId, isIncrement: false, offers: [] });
+    return lineId;
   }
 
   function addBarcode(barcode: string): void {
@@ -53,7 +77,8 @@ export function useScanner(jobId: string): Scanner {
 
   function handleCode({ text, format }: ScannedCode, isPaused: boolean): void {
     const barcode = normalizeBarcode(text, format);
-    if (barcode !== null && isNewInView(barcode, getEpochMs(clock)) && !isPaused) {
+    const isNewInView = barcode !== null && recordDetection(barcode, getEpochMs(clock));
+    if (isNewInView && !isPaused) {
       addBarcode(barcode);
     }
   }
@@ -64,6 +89,7 @@ export function useScanner(jobId: string): Scanner {
     handleCode,
     addBarcode,
     addItem: (item) => void runAction(() => jobMaterials.addItem(item).then(showAddedLine)),
+    startPhotoLine,
     clearUnknownBarcode: () => setUnknownBarcode(null),
   };
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "../ui/fontScale";
 import { IconButton } from "../ui/IconButton";
 import { IconTile } from "../ui/IconTile";
 import { layout } from "../ui/layout";
@@ -16,7 +17,7 @@ import type { PhotoDraft } from "./usePhotoDraft";
 interface PhotoFieldProps {
   draft: PhotoDraft;
   hint: string;
-  /** Returns the address of the form with its current values. */
+  /** Returns the route of the form with its current values. */
   getFormHref: () => string;
 }
 
@@ -40,13 +41,15 @@ export function PhotoField({ draft, hint, getFormHref }: PhotoFieldProps): React
             style={styles.photo}
           />
           <View style={[layout.tightRow, styles.actions]}>
-            <Button
-              label="Retake"
-              variant="secondary"
-              size="compact"
-              icon={CameraIcon}
-              onPress={takePhoto}
-            />
+            <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
+              <Button
+                label="Retake"
+                variant="secondary"
+                size="compact"
+                icon={CameraIcon}
+                onPress={takePhoto}
+              />
+            </MaxFontScaleContext>
             <IconButton icon={TrashIcon} label="Remove photo" onPress={draft.removePhoto} />
           </View>
         </>
