@@ -4,6 +4,7 @@ import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { type ReactNode, useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { FormTextField } from "../ui/FormTextField";
@@ -17,6 +18,7 @@ import { useLeaveBalances } from "./useLeave";
 import { useNewLeaveRequest } from "./useNewLeaveRequest";
 
 export function CashOutScreen(): ReactNode {
+  const playErrorHaptic = useErrorHaptic();
   const balances = useLeaveBalances();
   const { control, formState, getFieldState, handleSubmit, setValue, trigger } =
     useForm<CashOutValues>({
@@ -45,8 +47,17 @@ export function CashOutScreen(): ReactNode {
       size="large"
       isDisabled={centihours > balanceCentihours}
       isBusy={formState.isSubmitting}
-      onPress={handleSubmit(() =>
-        sendRequest({ kind: "cashOut", type, fromDate: null, toDate: null, centihours, note: "" }),
+      onPress={handleSubmit(
+        () =>
+          sendRequest({
+            kind: "cashOut",
+            type,
+            fromDate: null,
+            toDate: null,
+            centihours,
+            note: "",
+          }),
+        playErrorHaptic,
       )}
     />
   );

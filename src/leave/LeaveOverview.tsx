@@ -1,58 +1,17 @@
-import { formatLeaveHours, LEAVE_TYPE_SHORT_LABELS, LEAVE_TYPES } from "@utebook/domain/leave";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { useCurrentTime } from "../device/useCurrentTime";
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
 import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
-import { StatTile } from "../ui/StatTile";
-import { formatLeaveDate } from "./leaveLabels";
+import { LeaveBalances } from "./LeaveBalances";
 import { LeaveRequestRow } from "./LeaveRequestRow";
 import { useLeaveBalances, useLeaveRequests } from "./useLeave";
 
 const MAX_RECENT_REQUEST_COUNT = 3;
-
-function Balances({ now }: { now: string }): ReactNode {
-  const balances = useLeaveBalances();
-  const [firstDate, ...otherDates] = new Set([...balances.values()].map(({ asOf }) => asOf));
-  if (!firstDate) {
-    return (
-      <>
-        <SectionLabel title="Leave" />
-        <RowGroup>
-          <Row
-            title="No balances yet"
-            subtitle="They show here once the office sets them. You can still ask for time off."
-          />
-        </RowGroup>
-      </>
-    );
-  }
-  const hasCommonDate = otherDates.length === 0;
-  return (
-    <>
-      <SectionLabel
-        title="Leave"
-        detail={`As of ${hasCommonDate ? formatLeaveDate(firstDate, now) : "the dates shown"}`}
-      />
-      <Columns minWidth={100}>
-        {LEAVE_TYPES.map((type) => {
-          const balance = balances.get(type);
-          return (
-            <StatTile
-              key={type}
-              label={LEAVE_TYPE_SHORT_LABELS[type]}
-              value={balance ? formatLeaveHours(balance.centihours) : "Not set"}
-              detail={balance && !hasCommonDate ? formatLeaveDate(balance.asOf, now) : undefined}
-            />
-          );
-        })}
-      </Columns>
-    </>
-  );
-}
 
 /** The Me tab's balances, leave actions and most recent requests. */
 export function LeaveOverview(): ReactNode {
@@ -61,9 +20,13 @@ export function LeaveOverview(): ReactNode {
   const requests = useLeaveRequests();
   return (
     <>
-      <Balances now={now} />
-      <Columns minWidth={150}>
-        <Button label="Request leave" onPress={() => router.navigate("/leave/new")} />
+      <LeaveBalances now={now} />
+      <Columns>
+        <Button
+          label="Request leave"
+          style={styles.requestButton}
+          onPress={() => router.navigate("/leave/new")}
+        />
         {hasBalances && (
           <Button
             label="Cash out"
@@ -91,3 +54,7 @@ export function LeaveOverview(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  requestButton: { paddingHorizontal: 4 },
+});

@@ -16,6 +16,7 @@ import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { NoteSection } from "../ui/NoteSection";
 import { RowGroup } from "../ui/Row";
 import { Screen, ScrollBody } from "../ui/Screen";
+import { SectionLabel } from "../ui/SectionLabel";
 import { Text } from "../ui/Text";
 import { describePeriod, formatLeaveDate } from "./leaveLabels";
 import { LeaveStatusChip } from "./LeaveStatusChip";
@@ -46,6 +47,8 @@ export function LeaveRequestScreen(): ReactNode {
           </View>
           <Text variant="display">{formatLeaveHours(request.centihours)}</Text>
         </SummaryCard>
+        <NoteSection title="Office’s reply" text={request.reply} />
+        <SectionLabel title="Dates" />
         <RowGroup>
           {fromDate !== null && <ValueRow label="First day" value={formatShortDate(fromDate)} />}
           {toDate !== null && <ValueRow label="Last day" value={formatShortDate(toDate)} />}
@@ -55,7 +58,6 @@ export function LeaveRequestScreen(): ReactNode {
           )}
         </RowGroup>
         <NoteSection title="Your note" text={request.note} />
-        <NoteSection title="Office’s reply" text={request.reply} />
       </ScrollBody>
     </Screen>
   );

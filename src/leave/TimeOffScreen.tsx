@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { useCurrentTime } from "../device/useCurrentTime";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
@@ -41,6 +42,7 @@ function getHoursHint({ fromDate, toDate }: LeavePeriod, now: string): string | 
 
 export function TimeOffScreen(): ReactNode {
   const now = useCurrentTime();
+  const playErrorHaptic = useErrorHaptic();
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
     defaultValues: createTimeOffValues(getLocalDate(new Date(now))),
     resolver: zodResolver(timeOffSchema),
@@ -69,8 +71,9 @@ export function TimeOffScreen(): ReactNode {
       label="Send request"
       size="large"
       isBusy={formState.isSubmitting}
-      onPress={handleSubmit(({ note }) =>
-        sendRequest({ kind: "timeOff", type, ...period, centihours, note }),
+      onPress={handleSubmit(
+        ({ note }) => sendRequest({ kind: "timeOff", type, ...period, centihours, note }),
+        playErrorHaptic,
       )}
     />
   );

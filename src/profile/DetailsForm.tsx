@@ -4,6 +4,7 @@ import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-f
 import { View } from "react-native";
 
 import { useServices } from "../device/ServicesContext";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { useSession } from "../session/contexts";
 import { RejectionBanner } from "../session/RejectionBanner";
 import { useFormSaver } from "../session/useFormSaver";
@@ -45,6 +46,7 @@ export function DetailsForm<TValues extends FieldValues, TRecord extends Details
   const { workerId } = useSession();
   const saveRecord = useFormSaver(entity, workerId);
   const pairing = usePairing();
+  const playErrorHaptic = useErrorHaptic();
   const runAction = useAction();
   const showToast = useToast();
   const rejection = useDetails(entity)?.rejection ?? null;
@@ -68,7 +70,7 @@ export function DetailsForm<TValues extends FieldValues, TRecord extends Details
     <>
       <View style={[layout.tightRow, layout.center]}>
         <Icon icon={LockSimpleIcon} size={16} color="muted" />
-        <Text variant="secondary" color="muted" numberOfLines={1} style={layout.shrink}>
+        <Text variant="secondary" color="muted" numberOfLines={2} style={layout.shrink}>
           {pairing ? `Goes only to ${pairing.computerName}` : "Sample only. It stays on this phone"}
         </Text>
       </View>
@@ -76,7 +78,7 @@ export function DetailsForm<TValues extends FieldValues, TRecord extends Details
         label="Save details"
         size="large"
         isBusy={isSubmitting}
-        onPress={form.handleSubmit(saveValues)}
+        onPress={form.handleSubmit(saveValues, playErrorHaptic)}
       />
     </>
   );

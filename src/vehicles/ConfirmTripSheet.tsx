@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
 
-import { useServices } from "../device/ServicesContext";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import type { Trip } from "../entities/vehicles";
 import { Button } from "../ui/Button";
 import { formatLongDate } from "../ui/dateFormats";
@@ -23,7 +23,7 @@ interface ConfirmTripSheetProps {
 }
 
 export function ConfirmTripSheet({ trip, isOpen, onClose }: ConfirmTripSheetProps): ReactNode {
-  const { system } = useServices();
+  const playErrorHaptic = useErrorHaptic();
   const { saveTrip } = useTripActions();
   const form = useForm({
     values: createTripDraft(trip),
@@ -55,7 +55,7 @@ export function ConfirmTripSheet({ trip, isOpen, onClose }: ConfirmTripSheetProp
         label="Confirm trip"
         size="large"
         isBusy={form.formState.isSubmitting}
-        onPress={form.handleSubmit(confirmTrip, () => system.playHaptic("error"))}
+        onPress={form.handleSubmit(confirmTrip, playErrorHaptic)}
       />
     </Sheet>
   );

@@ -54,7 +54,7 @@ function TripRow({ trip }: { trip: LocalTrip }): ReactNode {
       titleColor={km === null ? "muted" : "text"}
       subtitle={joinDetails(label, isBusiness && trip.purpose)}
       leading={<IconTile icon={icon} color={isBusiness ? "accentText" : "muted"} />}
-      trailing={
+      value={
         <View style={layout.tightRow}>
           <SyncStateIcon syncState={trip.syncState} />
           {km !== null && <Text variant="label">{formatKm(km)}</Text>}

@@ -26,7 +26,7 @@ interface PendingTripCardProps {
 
 function LocationLabel({ label }: { label: string }): ReactNode {
   return (
-    <Text variant="rowTitle" numberOfLines={2} style={layout.shrink}>
+    <Text variant="rowTitle" numberOfLines={3} style={layout.shrink}>
       {label}
     </Text>
   );
@@ -45,7 +45,7 @@ export function PendingTripCard({
     <Animated.View entering={FadeIn}>
       <Card>
         <View>
-          <View style={[layout.row, styles.heading]}>
+          <View style={styles.heading}>
             <View accessible aria-label={formatRoute(trip)} style={styles.route}>
               <LocationLabel label={trip.fromLabel} />
               <Icon icon={ArrowRightIcon} size={16} color="muted" weight="bold" />
@@ -86,6 +86,18 @@ export function PendingTripCard({
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: "flex-start" },
-  route: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 4,
+  },
+  route: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+  },
 });

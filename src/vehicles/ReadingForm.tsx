@@ -1,6 +1,7 @@
 import { formatKm } from "@utebook/domain/odometer";
 import { joinDetails } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
@@ -23,7 +24,7 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import { OdometerInput } from "./OdometerInput";
-import { isLowerDraft, type NewReading } from "./readingDraft";
+import { describePreviousReading, isLowerDraft, type NewReading } from "./readingDraft";
 import { useReadingForm } from "./useReadingForm";
 import { useVehicle } from "./useVehicleRecords";
 
@@ -43,7 +44,8 @@ export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): 
   const storedReading = "syncState" in reading ? reading : null;
   // Every number is lower until it is fully typed, so the warning waits for the worker to move on.
   const [isTyping, setIsTyping] = useState(false);
-  const isLower = isLowerDraft(form.watch("km"), previousReading);
+  const kmText = form.watch("km");
+  const isLower = isLowerDraft(kmText, previousReading);
   const hasWarning = isLower && !isTyping;
 
   function startTyping(): void {
@@ -64,7 +66,7 @@ export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): 
   }
 
   const header = (
-    <StackHeader title={storedReading ? "Correct reading" : "Log odometer"}>
+    <StackHeader title={storedReading ? "Edit reading" : "Log odometer"}>
       {storedReading && <SyncStateChip syncState={storedReading.syncState} />}
       {isPrompted && (
         <Button label="Not now" variant="plain" size="compact" onPress={navigateBack} />
@@ -98,9 +100,7 @@ export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): 
             onBlur={() => setIsTyping(false)}
           />
           <Text variant="secondary" color="muted">
-            {previousReading
-              ? `Previous reading ${formatKm(previousReading.km)}`
-              : "First reading for this vehicle"}
+            {describePreviousReading(kmText, previousReading)}
           </Text>
         </SummaryCard>
         {hasWarning && (
@@ -121,8 +121,9 @@ export function ReadingForm({ reading, isPrompted = false }: ReadingFormProps): 
         )}
         {hasWarning && previousReading?.workerId === workerId && (
           <Button
-            label="Correct the previous reading"
+            label="Edit the previous reading"
             variant="plain"
+            icon={PencilSimpleIcon}
             size="compact"
             onPress={() => router.push(`/odometer/${previousReading.id}`)}
           />

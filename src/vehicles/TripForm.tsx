@@ -6,8 +6,8 @@ import type { ReactNode } from "react";
 import { useController, useForm, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 
-import { useServices } from "../device/ServicesContext";
 import { useCurrentTime } from "../device/useCurrentTime";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import type { LocalTrip, Trip } from "../entities/vehicles";
 import { RejectionBanner } from "../session/RejectionBanner";
 import { Button } from "../ui/Button";
@@ -30,7 +30,9 @@ function SuggestedRoute({ trip }: { trip: Trip }): ReactNode {
   return (
     <SummaryCard>
       <View>
-        <Text variant="heading">{formatRoute(trip)}</Text>
+        <Text role="heading" variant="heading">
+          {formatRoute(trip)}
+        </Text>
         <Text variant="secondary" color="muted">
           Suggested from your shifts on {formatShortDate(trip.date)}
         </Text>
@@ -72,7 +74,7 @@ function RouteFields({ form }: { form: UseFormReturn<TripDraft> }): ReactNode {
 
 /** Edits a stored trip, or adds one that has not been saved yet. */
 export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
-  const { system } = useServices();
+  const playErrorHaptic = useErrorHaptic();
   const { saveTrip, removeTrip } = useTripActions();
   const guardTap = useTapGuard();
   const today = getLocalDate(new Date(useCurrentTime()));
@@ -103,7 +105,7 @@ export function TripForm({ trip }: { trip: Trip | LocalTrip }): ReactNode {
         isBusy={form.formState.isSubmitting}
         onPress={form.handleSubmit(
           (draft) => closeAfterWrite(saveTrip(applyTripDraft(trip, draft), "Trip saved")),
-          () => system.playHaptic("error"),
+          playErrorHaptic,
         )}
       />
       {storedTrip && trip.decision !== "rejected" && (

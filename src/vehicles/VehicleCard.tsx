@@ -22,7 +22,7 @@ import { useReadings } from "./useVehicleRecords";
 
 interface VehicleCardProps {
   options: Option<string>[];
-  vehicleId: string | null;
+  vehicleId: string;
   onChange: (vehicleId: string) => void;
 }
 
@@ -38,7 +38,7 @@ function LastReading({ vehicleId }: { vehicleId: string }): ReactNode {
       <LargeFigure value={formatInteger(reading.km)} unit="km" />
       <View style={[layout.tightRow, styles.caption]}>
         <SyncStateIcon syncState={reading.syncState} />
-        <Text variant="secondary" color="muted" style={layout.fill}>
+        <Text variant="secondary" color="muted" style={styles.captionText}>
           Last reading {formatRecentInstant(reading.at, now)}
         </Text>
         {reading.workerId === workerId && (
@@ -62,24 +62,13 @@ export function VehicleCard({ options, vehicleId, onChange }: VehicleCardProps):
   return (
     <SummaryCard style={styles.card}>
       <View>
-        <TitleSelect
-          label="Vehicle"
-          placeholder="Choose a vehicle"
-          options={options}
-          value={vehicleId}
-          onChange={onChange}
-        />
-        {vehicleId === null ? (
-          <Text color="muted">Which one are you driving? Utebook remembers your choice.</Text>
-        ) : (
-          <LastReading vehicleId={vehicleId} />
-        )}
+        <TitleSelect label="Vehicle" options={options} value={vehicleId} onChange={onChange} />
+        <LastReading vehicleId={vehicleId} />
       </View>
       <Button
         label="Log odometer"
         icon={GaugeIcon}
         iconWeight="fill"
-        isDisabled={vehicleId === null}
         onPress={() => router.navigate(`/odometer/new?vehicleId=${vehicleId}`)}
       />
     </SummaryCard>
@@ -88,6 +77,8 @@ export function VehicleCard({ options, vehicleId, onChange }: VehicleCardProps):
 
 const styles = StyleSheet.create({
   card: { paddingTop: 8 },
-  caption: { minHeight: MIN_TOUCH_SIZE, marginVertical: -10 },
+  // The negative margin offsets the height of the edit button's touch target.
+  caption: { marginVertical: -10 },
+  captionText: { flex: 1, paddingVertical: 12 },
   editButton: { minHeight: MIN_TOUCH_SIZE },
 });

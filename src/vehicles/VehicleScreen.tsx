@@ -17,6 +17,7 @@ import { NoVehicles } from "./NoVehicles";
 import { PendingTrips } from "./PendingTrips";
 import { useVehiclePreferences } from "./useVehiclePreferences";
 import { VehicleCard } from "./VehicleCard";
+import { VehicleList } from "./VehicleList";
 import { findSelectedVehicle, listVehicleOptions } from "./vehicleSelection";
 
 function VehicleContent(): ReactNode {
@@ -40,11 +41,9 @@ function VehicleContent(): ReactNode {
 
   return (
     <>
-      {options.length === 0 ? (
-        <NoVehicles />
-      ) : (
-        <VehicleCard options={options} vehicleId={vehicle?.id ?? null} onChange={chooseVehicle} />
-      )}
+      {options.length === 0 && <NoVehicles />}
+      {options.length > 0 && !vehicle && <VehicleList options={options} onSelect={chooseVehicle} />}
+      {vehicle && <VehicleCard options={options} vehicleId={vehicle.id} onChange={chooseVehicle} />}
       <PendingTrips selectedVehicleId={vehicle?.id} hasUsualVehicle={Boolean(usualVehicleId)} />
       {vehicle && (
         <RowGroup>

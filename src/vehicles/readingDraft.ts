@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH } from "@utebook/domain/limits";
 import {
+  formatKm,
   isLowerReading,
   MAX_ODOMETER_KM,
   ODOMETER_MESSAGE,
@@ -35,6 +36,20 @@ export function findPreviousReading<TReading extends OdometerReading>(
 export function isLowerDraft(kmText: string, previous: ReadingValue | undefined): boolean {
   const km = parseOdometer(kmText);
   return km !== null && isLowerReading({ km }, previous);
+}
+
+/** `Previous reading 84,229 km`, or once `kmText` is higher, `171 km since 84,229 km` */
+export function describePreviousReading(
+  kmText: string,
+  previous: ReadingValue | undefined,
+): string {
+  if (!previous) {
+    return "First reading for this vehicle";
+  }
+  const distanceKm = (parseOdometer(kmText) ?? 0) - previous.km;
+  return distanceKm > 0
+    ? `${formatKm(distanceKm)} since ${formatKm(previous.km)}`
+    : `Previous reading ${formatKm(previous.km)}`;
 }
 
 export function createReadingSchema(

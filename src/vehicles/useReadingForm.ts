@@ -4,6 +4,7 @@ import { useLocalSearchParams, usePathname } from "expo-router";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useServices } from "../device/ServicesContext";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { type LocalReading, type OdometerReading, readingEntity } from "../entities/vehicles";
 import { savePhoto } from "../photos/savePhoto";
 import { type PhotoDraft, usePhotoDraft } from "../photos/usePhotoDraft";
@@ -35,6 +36,7 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
   const services = useServices();
   const session = useSession();
   const saveRecord = useFormSaver(readingEntity, reading.id);
+  const playErrorHaptic = useErrorHaptic();
   const runAction = useAction();
   const showPrompt = usePrompt();
   const showToast = useToast();
@@ -91,6 +93,6 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     }
   }
 
-  const submitForm = form.handleSubmit(submitDraft, () => services.system.playHaptic("error"));
+  const submitForm = form.handleSubmit(submitDraft, playErrorHaptic);
   return { form, photo, previousReading, getFormHref, submitForm, closeScreen };
 }
