@@ -62,8 +62,9 @@ test("captures in sample mode", async ({ phonePage }) => {
     await pressButton(phonePage, "Back");
   }
 
-  await callPreviewControl(phonePage, "setCameraPermission", "blocked");
   await pressButton(phonePage, "Scan business card");
+  await capturePhone(phonePage, "card-camera");
+  await callPreviewControl(phonePage, "setCameraPermission", "blocked");
   await capturePhone(phonePage, "card-camera-denied");
 });
 
@@ -105,7 +106,7 @@ test("a card that the office is reading", async ({ phonePage, server }) => {
   await capturePhone(phonePage, "card-saved");
 });
 
-test("hundreds of captures, and what can go wrong with one", async ({ phonePage, server }) => {
+test("hundreds of captures, and each failure", async ({ phonePage, server }) => {
   const approvedDockets = Array.from({ length: 300 }, (_, index) =>
     createProcessedCapture(`docket-${index}`, { bill: { ...SAMPLE_DOCKET, status: "approved" } }),
   );
@@ -113,7 +114,7 @@ test("hundreds of captures, and what can go wrong with one", async ({ phonePage,
   await pairWithRecords(phonePage, server, {
     capture: [
       createProcessedCapture("long", { capturedAt, bill: LONG_BILL }),
-      createProcessedCapture("card", { capturedAt, kind: "card", card: EMPTY_CONTACT }),
+      createProcessedCapture("unreadable", { capturedAt, kind: "card", card: EMPTY_CONTACT }),
       ...approvedDockets,
     ],
   });

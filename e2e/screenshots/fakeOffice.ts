@@ -4,6 +4,9 @@ import { startFakeServer } from "../../test/fakeServer";
 import { test as baseTest, scanPairingCode } from "../fixtures";
 import { setPhoneTime } from "./capture";
 
+// The factories build instants in this process's time zone, which must be the browser's.
+process.env.TZ = "Australia/Sydney";
+
 export const CONFLICT = { reason: "conflict", message: "This was also changed at the office." };
 
 /** Its `server` is the fake server, which serves any record and refuses a change on demand. */

@@ -5,6 +5,7 @@ import { createMaterialLine } from "../../test/materialFactories";
 import { callPreviewControl, openTab, pressButton, pressRow } from "../fixtures";
 import { capturePhone, setPhoneTime } from "./capture";
 import { CONFLICT, failStorageWrites, pairWithRecords, test } from "./fakeOffice";
+import { COVER_PLATE_SHAPES, supplyDrawnPhoto } from "./photos";
 
 const LONG_JOB = {
   ...CAFE_JOB,
@@ -37,14 +38,15 @@ test("scanning", async ({ phonePage }) => {
   await pressButton(phonePage, "Choose from 2 suppliers");
   await capturePhone(phonePage, "scanner-suppliers");
   await phonePage.getByRole("button", { name: /Westgate/ }).click();
-  await pressButton(phonePage, "Remove");
   await pressButton(phonePage, "Unknown part");
   await capturePhone(phonePage, "scanner-no-match");
+  await supplyDrawnPhoto(phonePage, COVER_PLATE_SHAPES);
   await pressButton(phonePage, "Photo instead");
   await phonePage.getByLabel("Description").fill("Chrome cover plate");
   await capturePhone(phonePage, "material-photo");
   await pressButton(phonePage, "Add to job");
   await pressButton(phonePage, "Close");
+  await phonePage.getByText("Added Chrome cover plate").waitFor({ state: "hidden" });
   await capturePhone(phonePage, "job-detail");
   await phonePage.getByRole("button", { name: /Copper tube/ }).click();
   await capturePhone(phonePage, "material-edit");
@@ -124,6 +126,7 @@ test("a catalogue that is still loading, on a full phone", async ({ phonePage, s
   await pressRow(phonePage, "Harbour View Cafe");
   await pressButton(phonePage, "Add material");
   await capturePhone(phonePage, "scanner-catalogue-loading");
+  await supplyDrawnPhoto(phonePage, COVER_PLATE_SHAPES);
   await pressButton(phonePage, "Photo instead");
   await phonePage.getByText("Retake").waitFor();
   await phonePage.getByLabel("Description").fill("Chrome cover plate");

@@ -18,10 +18,15 @@ import { renderPairedApp, renderSampleApp, restartApp, runSync } from "../screen
 const PHOTO = { uri: "data:image/jpeg;base64,AAAA", width: 3000, height: 4000 };
 const MEGABYTE = 1024 ** 2;
 
-async function renderCaptureTab(records = {}) {
+async function renderTimeTab(records = {}) {
   const app = await renderPairedApp({ records, now: toInstant("10:00") });
   app.server.routes["POST /captures"] = () => ({ body: {} });
   app.phone.device.supplyPhoto(PHOTO);
+  return app;
+}
+
+async function renderCaptureTab(records = {}) {
+  const app = await renderTimeTab(records);
   await openTab("Capture");
   return app;
 }
@@ -114,8 +119,9 @@ describe("a PDF", () => {
 
 describe("a scanned docket", () => {
   it("is sent in four taps, on the job that is clocked on", async () => {
-    const app = await renderCaptureTab({ shift: [createRunningShift()] });
+    const app = await renderTimeTab({ shift: [createRunningShift()] });
 
+    await openTab("Capture");
     await pressButton("Scan docket");
     await pressButton("Take photo");
     await pressButton("Send to office");

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
+import { materialLineEntity } from "../../src/entities/materials";
 import { SAMPLE_CATALOGUE_RECORD } from "../../src/sample/sampleMaterials";
-import { CAFE_JOB } from "../factories";
+import { CAFE_JOB, createRunningShift } from "../factories";
+import { createMaterialLine } from "../materialFactories";
 import {
   enterText,
   pressButton,
@@ -11,9 +14,10 @@ import {
   setPhoneTime,
 } from "../screens/interactions";
 import { renderPairedApp, renderSampleApp, runSync } from "../screens/renderApp";
-import { createMaterialLine } from "../materialFactories";
 
 const BALL_VALVE_BARCODE = "9312345000012";
+const TEMPERING_VALVE_BARCODE = "9312345000043";
+const UNKNOWN_BARCODE = "9312345678907";
 
 const TAPE_LINE = createMaterialLine();
 
@@ -50,7 +54,7 @@ describe("the scanner", () => {
     server.routes["PUT /photos/:id"] = () => ({ status: 204 });
     phone.device.supplyPhoto({ uri: "data:image/jpeg;base64,AAAA", width: 4, height: 3 });
 
-    await scanCode(phone, "9312345678907", "ean13");
+    await scanCode(phone, UNKNOWN_BARCODE, "ean13");
     expect(await screen.findByText("Not in catalogues, take a photo?")).toBeVisible();
     await pressButton("Photo instead");
     await screen.findByRole("button", { name: "Retake" });
@@ -65,7 +69,7 @@ describe("the scanner", () => {
     expect(server.requestLog).toContain(`PUT /photos/${payload.photoId}`);
   });
 
-  it("counts a held code once, and raises the same line when it is scanned later", async () => {
+  it("counts a held code once, and increments the same line when it is scanned later", async () => {
     const { phone } = await renderScanner();
 
     await scanCode(phone, BALL_VALVE_BARCODE);
@@ -80,7 +84,7 @@ describe("the scanner", () => {
   it("lets the worker choose between suppliers", async () => {
     const { phone } = await renderScanner();
 
-    await scanCode(phone, "9312345000043");
+    await scanCode(phone, TEMPERING_VALVE_BARCODE);
     await pressButton("Choose from 2 suppliers");
     await pressText("Westgate Trade Centre");
 
@@ -101,7 +105,63 @@ describe("the scanner", () => {
     expect(screen.getByText("$34.88")).toBeVisible();
   });
 
-  it("opens from Time while clocked on, with sample barcodes in sample mode", async () => {
+  it("opens in one tap while clocked on, and adds each product with none", async () => {
+    const { phone } = await renderPairedApp({
+      records: { catalogue: [SAMPLE_CATALOGUE_RECORD], shift: [createRunningShift()] },
+    });
+    await runSync(phone);
+
+    await pressButton("Scan part");
+    await scanCode(phone, BALL_VALVE_BARCODE);
+    await scanCode(phone, TEMPERING_VALVE_BARCODE);
+
+    await screen.findByText(/^2 items added/);
+    expect(phone.session.records.listRecords(materialLineEntity)).toMatchObject([
+      { jobId: CAFE_JOB.id, sku: "BV15-L" },
+      { jobId: CAFE_JOB.id, sku: "TV20" },
+    ]);
+  });
+
+  it("announces each scan", async () => {
+    const { phone } = await renderScanner();
+    const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+
+    for (const barcode of [BALL_VALVE_BARCODE, UNKNOWN_BARCODE, "036000291452"]) {
+      await scanCode(phone, barcode);
+    }
+
+    expect(announce.mock.calls).toEqual([
+      ["Ball valve 15 mm, lever handle, 1 × $14.50"],
+      ["Not in catalogues, take a photo?"],
+      ["Not in catalogues, take a photo?"],
+    ]);
+  });
+
+  it("does not count a photographed product again when it is still in view", async () => {
+    const { phone } = await renderScanner();
+    await scanCode(phone, UNKNOWN_BARCODE);
+    await pressButton("Photo instead");
+    await enterText("Description", "Brass elbow");
+    await setPhoneTime(phone, "08:01");
+    await pressButton("Add to job");
+
+    await scanCode(phone, UNKNOWN_BARCODE);
+
+    expect(await screen.findByLabelText("Quantity")).toHaveDisplayValue("1");
+  });
+
+  it("describes a photo with the words of a search that found nothing", async () => {
+    await renderScanner();
+    await pressButton("Search");
+    await enterText("Search catalogues", "Gutter guard");
+    await screen.findByText("Nothing matches");
+
+    await pressButton("Take a photo");
+
+    expect(await screen.findByLabelText("Description")).toHaveDisplayValue("Gutter guard");
+  });
+
+  it("prices 8 of a sample barcode at $12.50 per 100 as $1.00", async () => {
     await renderSampleApp();
 
     await pressButton("Clock on");
@@ -173,6 +233,19 @@ describe("a job's materials", () => {
 
     expect(screen.getByText(/^Enter a quantity above zero/)).toBeVisible();
     expect(server.receivedItems).toEqual([]);
+  });
+
+  it("keeps a description that the office changes while the quantity is being edited", async () => {
+    const { phone, server } = await renderJob({ materialLine: [TAPE_LINE] });
+    await pressText("Thread tape");
+    await enterText("Quantity", "5");
+    server.publishRecord("materialLine", { ...TAPE_LINE, description: "Gas tape" });
+    await runSync(phone);
+
+    await pressButton("Save");
+    await runSync(phone);
+
+    expect(server.receivedItems).toMatchObject([{ payload: { description: "Gas tape", qty: 5 } }]);
   });
 
   it("calls the customer", async () => {

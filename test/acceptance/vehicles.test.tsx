@@ -70,6 +70,14 @@ describe("the odometer", () => {
     expect(listReadings(phone).map((reading) => reading.km)).toEqual([198900, 199105]);
   });
 
+  it("lists the vehicles for a worker who has no usual one", async () => {
+    await renderVehicleTab({ vehicleAssignment: [] });
+
+    await pressText("Hilux · 1QZ 4KD");
+
+    expect(await screen.findByLabelText("198,900 km")).toBeVisible();
+  });
+
   it("remembers the chosen vehicle after a restart", async () => {
     const { phone } = await renderVehicleTab();
     await selectOption("Vehicle", "Transit · 2BN 7RW");
@@ -81,6 +89,19 @@ describe("the odometer", () => {
 });
 
 describe("trips", () => {
+  it("confirms a suggested trip in three taps", async () => {
+    const { phone } = await renderPairedApp({
+      records: { vehicle: [HILUX], trip: [createTrip()] },
+    });
+
+    await openTab("Vehicle");
+    await pressButton(/^Confirm Depot to Williamstown/);
+    await pressButton("Confirm trip");
+
+    await screen.findByText("Trip confirmed");
+    expect(listTrips(phone)).toMatchObject([{ decision: "business", km: 11.4 }]);
+  });
+
   it("counts a confirmed trip towards business use", async () => {
     const closingReading = createReading({ km: 198919, at: toInstant("16:00", "2027-01-08") });
     await renderVehicleTab({
