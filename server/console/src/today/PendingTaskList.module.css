@@ -1,4 +1,4 @@
 /* The last row is the empty state. Only each task row knows whether it has anything to show. */
-.section li:last-child:not(:only-child) {
+.list > li:last-child:not(:only-child) {
   display: none;
 }

@@ -15,6 +15,7 @@ import { SidebarItemsContext } from "../shell/sidebarItemsContext";
 import { RowAnchor } from "../ui/LinkRow";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { Section } from "../ui/Section";
+import classes from "./PendingTaskList.module.css";
 
 interface TaskRowProps extends Pick<SidebarItem, "icon" | "path"> {
   title: string;
@@ -45,7 +46,7 @@ export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: numb
   const isLoading = useIsFetching({ predicate: (query) => query.state.data === undefined }) > 0;
   return (
     <Section title="Waiting for you">
-      <RowGroup label="Waiting for you">
+      <RowGroup label="Waiting for you" className={classes.list}>
         {flaggedShiftCount > 0 && (
           <TaskRow
             icon={WarningIcon}

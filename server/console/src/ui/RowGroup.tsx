@@ -6,6 +6,13 @@ import { Caption } from "./Caption";
 import { PersonAvatar } from "./PersonAvatar";
 import classes from "./RowGroup.module.css";
 
+interface RowGroupProps {
+  /** The list's accessible name. */
+  label: string;
+  className?: string;
+  children: ReactNode;
+}
+
 interface RowProps {
   icon?: Icon;
   /** Shows initials in place of an icon. */
@@ -16,10 +23,10 @@ interface RowProps {
   children?: ReactNode;
 }
 
-/** A card of `Row` elements. `label` is the list's accessible name. */
-export function RowGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
+/** A card of `Row` elements. */
+export function RowGroup({ label, className, children }: RowGroupProps): ReactNode {
   return (
-    <Card component="ul" aria-label={label} p={0} m={0}>
+    <Card component="ul" aria-label={label} p={0} m={0} className={className}>
       {children}
     </Card>
   );
