@@ -1,27 +1,26 @@
-import { and, eq, isNull, notInArray } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+
+import { and, isNull, notInArray, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
-import { type Database, runInTransaction } from "../database/database";
+import type { Database } from "../database/database";
 import { appendHistoryEntry, OFFICE_SOURCE } from "../history/service";
 import { historyEntries } from "../history/tables";
 import { type InvoiceRow, invoices } from "./tables";
 
 const EXPORT_ACTION = "invoiceExported";
 
+/** Appends one history entry, which lists every invoice in the file. */
 export function recordInvoiceExport(
   context: OfficeContext,
-  exportedInvoices: Pick<InvoiceRow, "id" | "number">[],
+  exportedInvoices: Pick<InvoiceRow, "number">[],
 ): void {
-  runInTransaction(context.database, () => {
-    for (const { id, number } of exportedInvoices) {
-      appendHistoryEntry(context, {
-        ...OFFICE_SOURCE,
-        entity: "invoice",
-        entityId: id,
-        action: EXPORT_ACTION,
-        snapshot: { number },
-      });
-    }
+  appendHistoryEntry(context, {
+    ...OFFICE_SOURCE,
+    entity: "invoiceExport",
+    entityId: randomUUID(),
+    action: EXPORT_ACTION,
+    snapshot: { numbers: exportedInvoices.map(({ number }) => number) },
   });
 }
 
@@ -29,14 +28,13 @@ export function recordInvoiceExport(
 export function listUnexportedInvoices(
   database: Database,
 ): Pick<InvoiceRow, "number" | "issueDate">[] {
-  const exportedIds = database
-    .select({ id: historyEntries.entityId })
-    .from(historyEntries)
-    .where(eq(historyEntries.action, EXPORT_ACTION));
+  const exportedNumbers = sql`(
+    select value from ${historyEntries}, json_each(${historyEntries.snapshot}, '$.numbers')
+    where ${historyEntries.action} = ${EXPORT_ACTION})`;
   return database
     .select({ number: invoices.number, issueDate: invoices.issueDate })
     .from(invoices)
-    .where(and(isNull(invoices.voidedAt), notInArray(invoices.id, exportedIds)))
+    .where(and(isNull(invoices.voidedAt), notInArray(invoices.number, exportedNumbers)))
     .orderBy(invoices.issueDate, invoices.number)
     .all();
 }
