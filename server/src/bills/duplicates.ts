@@ -1,10 +1,27 @@
-import { and, eq, or } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
+import { defineStatement } from "../database/statements";
 import { type BillRow, bills } from "./tables";
 
 type BillIdentity = Pick<BillRow, "id" | "supplierName" | "abn" | "invoiceNumber"> &
   Partial<Pick<BillRow, "invoiceDate" | "totalCents">>;
+
+const getCandidatesStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(bills)
+    .where(
+      or(
+        eq(bills.invoiceKey, sql.placeholder("invoiceKey")),
+        and(
+          eq(bills.invoiceDate, sql.placeholder("invoiceDate")),
+          eq(bills.totalCents, sql.placeholder("totalCents")),
+        ),
+      ),
+    )
+    .prepare(),
+);
 
 /** Drops case, spaces and punctuation, which vary between OCR output and typed text. */
 export function toMatchKey(text: string): string {
@@ -22,15 +39,12 @@ function isSameSupplier(bill: BillIdentity, other: BillRow): boolean {
 
 /** Finds another bill, not discarded, with the same supplier and either its number or its date and total. */
 export function findDuplicateBill(database: Database, bill: BillIdentity): BillRow | undefined {
-  const { invoiceDate, totalCents } = bill;
-  const invoiceKey = toMatchKey(bill.invoiceNumber);
-  const condition = or(
-    invoiceKey ? eq(bills.invoiceKey, invoiceKey) : undefined,
-    invoiceDate && totalCents
-      ? and(eq(bills.invoiceDate, invoiceDate), eq(bills.totalCents, totalCents))
-      : undefined,
-  );
-  const candidates = condition ? database.select().from(bills).where(condition).all() : [];
+  // A null parameter matches no row, so an empty value never makes a duplicate.
+  const candidates = getCandidatesStatement(database).all({
+    invoiceKey: toMatchKey(bill.invoiceNumber) || null,
+    invoiceDate: bill.invoiceDate || null,
+    totalCents: bill.totalCents || null,
+  });
   return candidates.find(
     (other) => other.id !== bill.id && other.status !== "discarded" && isSameSupplier(bill, other),
   );

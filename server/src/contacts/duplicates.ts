@@ -1,9 +1,28 @@
 import type { ContactFields } from "@utebook/domain/contactRules";
-import { and, eq, inArray, ne } from "drizzle-orm";
+import { and, eq, getTableColumns, ne, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/sqlite-core";
 import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 
 import type { Database } from "../database/database";
+import { defineStatement } from "../database/statements";
 import { contactMatchKeys, type ContactRow, contacts } from "./tables";
+
+const otherKeys = alias(contactMatchKeys, "other_keys");
+
+const getDuplicateStatement = defineStatement((database) =>
+  database
+    .select(getTableColumns(contacts))
+    .from(contactMatchKeys)
+    .innerJoin(otherKeys, eq(otherKeys.matchKey, contactMatchKeys.matchKey))
+    .innerJoin(contacts, eq(contacts.id, otherKeys.contactId))
+    .where(
+      and(
+        eq(contactMatchKeys.contactId, sql.placeholder("contactId")),
+        ne(otherKeys.contactId, contactMatchKeys.contactId),
+      ),
+    )
+    .prepare(),
+);
 
 /** Colleagues share a landline, so only mobile numbers identify a person. */
 function listMatchKeys({ name, company, phones, email }: ContactFields): string[] {
@@ -25,14 +44,7 @@ export function saveMatchKeys(database: Database, contact: ContactRow): void {
 
 export function findDuplicateContact(
   database: Database,
-  contact: ContactRow,
+  contactId: string,
 ): ContactRow | undefined {
-  return database
-    .select()
-    .from(contactMatchKeys)
-    .innerJoin(contacts, eq(contacts.id, contactMatchKeys.contactId))
-    .where(
-      and(inArray(contactMatchKeys.matchKey, listMatchKeys(contact)), ne(contacts.id, contact.id)),
-    )
-    .get()?.contacts;
+  return getDuplicateStatement(database).get({ contactId });
 }

@@ -24,7 +24,7 @@ function toContact(database: Database, row: ContactRow): Contact {
     ...row,
     addedByName: getWorker(database, row.addedByWorkerId).displayName,
     photoUrl: (card && listPageUrls(card)[0]) ?? null,
-    duplicate: findDuplicateContact(database, row) ?? null,
+    duplicate: findDuplicateContact(database, row.id) ?? null,
   };
 }
 

@@ -5,7 +5,7 @@ import { eq, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
-import { defineFind } from "../database/statements";
+import { defineFind, defineStatement } from "../database/statements";
 import { requireRow } from "../http/errors";
 import { getInvoiceableJob } from "../jobs/service";
 import { requireUninvoiced } from "../materials/service";
@@ -13,6 +13,15 @@ import type { ExtraLineFields } from "./billingSchemas";
 import { type ExtraLineRow, extraLines } from "./tables";
 
 const findExtraLine = defineFind(extraLines, [extraLines.id]);
+
+const getJobLinesStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(extraLines)
+    .where(eq(extraLines.jobId, sql.placeholder("jobId")))
+    .orderBy(extraLines.addedAt, sql`rowid`)
+    .prepare(),
+);
 
 function toColumns(
   fields: ExtraLineFields,
@@ -29,12 +38,7 @@ function getExtraLine(database: Database, lineId: string): ExtraLineRow {
 }
 
 export function listExtraLines(database: Database, jobId: string): ExtraLineRow[] {
-  return database
-    .select()
-    .from(extraLines)
-    .where(eq(extraLines.jobId, jobId))
-    .orderBy(extraLines.addedAt, sql`rowid`)
-    .all();
+  return getJobLinesStatement(database).all({ jobId });
 }
 
 export function addExtraLine(

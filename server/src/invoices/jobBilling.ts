@@ -22,6 +22,8 @@ import { listJobInvoices } from "./store";
 import type { InvoiceRow } from "./tables";
 import { isWaived } from "./waivers";
 
+type PricedJob = Omit<JobBilling, "job" | "settings" | "workerSyncs">;
+
 interface BillingScope {
   database: Database;
   job: JobRow;
@@ -102,39 +104,39 @@ function listWorkerSyncs(
 }
 
 /** Prices all of a job's work. The job page previews these lines, and an invoice copies them. */
-export function getJobBilling(
+export function priceJob(
   { database, getCurrentTime }: OfficeContext,
-  jobId: string,
-): JobBilling {
-  const job = getJob(database, jobId);
-  const settings = getSettings(database);
-  const invoices = listJobInvoices(database, jobId);
-  const invoicedItems = indexInvoicedItems(invoices);
-  const scope = { database, job, settings, invoicedItems };
+  job: JobRow,
+  settings: Settings,
+): PricedJob {
+  const invoices = listJobInvoices(database, job.id);
+  const scope = { database, job, settings, invoicedItems: indexInvoicedItems(invoices) };
   const { rows: shifts, earlierShiftCount } = listDisplayedShifts(database, job);
-  const labour = listLabourItems(scope, shifts, getCurrentTime());
-  const materials = listMaterialItems(scope);
-  const extras = listExtraLines(database, jobId).map((row) =>
-    createItem(scope, createExtraLine(row), "ready"),
-  );
-  const workerSyncs = listWorkerSyncs(database, [
-    ...labour.map((item) => item.workerId),
-    ...materials.map((item) => item.material.addedByWorkerId),
-  ]);
   return {
-    job: toJob(job),
-    settings,
-    labour,
+    labour: listLabourItems(scope, shifts, getCurrentTime()),
     earlierShiftCount,
-    materials,
-    extras,
+    materials: listMaterialItems(scope),
+    extras: listExtraLines(database, job.id).map((row) =>
+      createItem(scope, createExtraLine(row), "ready"),
+    ),
     invoices,
-    workerSyncs,
   };
 }
 
+export function getJobBilling(context: OfficeContext, jobId: string): JobBilling {
+  const { database } = context;
+  const job = getJob(database, jobId);
+  const settings = getSettings(database);
+  const pricedJob = priceJob(context, job, settings);
+  const workerSyncs = listWorkerSyncs(database, [
+    ...pricedJob.labour.map((item) => item.workerId),
+    ...pricedJob.materials.map((item) => item.material.addedByWorkerId),
+  ]);
+  return { job: toJob(job), settings, workerSyncs, ...pricedJob };
+}
+
 /** Returns the lines that can be invoiced now, in printed order. */
-export function listReadyLines({ labour, materials, extras }: JobBilling): InvoiceLine[] {
+export function listReadyLines({ labour, materials, extras }: PricedJob): InvoiceLine[] {
   return [...labour, ...materials, ...extras]
     .filter((item) => item.status === "ready")
     .map((item) => item.line);

@@ -6,11 +6,14 @@ import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
 import { countRows } from "../database/search";
+import { toJob } from "../jobs/store";
 import { type JobRow, jobs } from "../jobs/tables";
 import { materialLines } from "../materials/tables";
+import type { Settings } from "../settings/schemas";
+import { getSettings } from "../settings/service";
 import { shifts } from "../timesheets/tables";
 import type { ReadyJob, ReadyJobPage } from "./billingSchemas";
-import { getJobBilling, listReadyLines } from "./jobBilling";
+import { listReadyLines, priceJob } from "./jobBilling";
 import { extraLines, waivers } from "./tables";
 
 const PAGE_SIZE = 10;
@@ -39,15 +42,15 @@ const IS_READY = and(
     or exists (${selectChargeableRows(extraLines)}))`,
 );
 
-function toReadyJob(context: OfficeContext, job: JobRow): ReadyJob {
-  const billing = getJobBilling(context, job.id);
-  const { totalCents } = getInvoiceTotals(listReadyLines(billing));
+function toReadyJob(context: OfficeContext, job: JobRow, settings: Settings): ReadyJob {
+  const pricedJob = priceJob(context, job, settings);
+  const { totalCents } = getInvoiceTotals(listReadyLines(pricedJob));
   return {
-    job: billing.job,
-    centihours: sumBy(billing.labour, (item) => (item.status === "ready" ? item.centihours : 0)),
-    materialCount: billing.materials.filter((item) => item.status === "ready").length,
-    unpricedCount: billing.materials.filter((item) => item.status === "unpriced").length,
-    totalCents: billing.settings.chargeOutRateCents === null ? null : totalCents,
+    job: toJob(job),
+    centihours: sumBy(pricedJob.labour, (item) => (item.status === "ready" ? item.centihours : 0)),
+    materialCount: pricedJob.materials.filter((item) => item.status === "ready").length,
+    unpricedCount: pricedJob.materials.filter((item) => item.status === "unpriced").length,
+    totalCents: settings.chargeOutRateCents === null ? null : totalCents,
   };
 }
 
@@ -67,7 +70,8 @@ export function listReadyJobs(context: OfficeContext, requestedPage: number): Re
     .limit(PAGE_SIZE)
     .offset(offset)
     .all();
-  return { ...pageInfo, jobs: rows.map((job) => toReadyJob(context, job)) };
+  const settings = getSettings(database);
+  return { ...pageInfo, jobs: rows.map((job) => toReadyJob(context, job, settings)) };
 }
 
 export function countClosedReadyJobs(database: Database): number {

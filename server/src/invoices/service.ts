@@ -14,7 +14,7 @@ import type { Settings } from "../settings/schemas";
 import { getSettings, updateSettings } from "../settings/service";
 import { findShift, saveShiftState } from "../timesheets/shiftStore";
 import { setExtraLineInvoice } from "./extraLines";
-import { getJobBilling, listReadyLines } from "./jobBilling";
+import { listReadyLines, priceJob } from "./jobBilling";
 import { type NewInvoice, sellerSchema } from "./schemas";
 import { getInvoice } from "./store";
 import { type InvoiceRow, invoices } from "./tables";
@@ -68,7 +68,7 @@ export function createInvoice(context: OfficeContext, input: NewInvoice): Invoic
   const job = getInvoiceableJob(database, input.jobId);
   const settings = getSettings(database);
   requireInvoiceSettings(settings);
-  const lines = selectReviewedLines(listReadyLines(getJobBilling(context, job.id)), input.lines);
+  const lines = selectReviewedLines(listReadyLines(priceJob(context, job, settings)), input.lines);
   const totals = getInvoiceTotals(lines);
   if (totals.totalCents < 0) {
     const message = "The total is below zero. Make the discount smaller, or choose more lines.";

@@ -1,9 +1,9 @@
-import { and, between, desc, eq, inArray, isNull, type SQL } from "drizzle-orm";
+import { and, between, desc, eq, inArray, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { getPageInfo } from "../database/pagination";
 import { countRows, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
-import { defineFind } from "../database/statements";
+import { defineFind, defineStatement } from "../database/statements";
 import { requireRow } from "../http/errors";
 import type { InvoicePeriod, InvoiceSearchResult } from "./schemas";
 import { type InvoiceRow, invoices } from "./tables";
@@ -17,6 +17,15 @@ const SEARCHABLE_COLUMNS = [
 
 const findInvoice = defineFind(invoices, [invoices.id]);
 
+const getJobInvoicesStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(invoices)
+    .where(eq(invoices.jobId, sql.placeholder("jobId")))
+    .orderBy(desc(invoices.number))
+    .prepare(),
+);
+
 function matchExportableInvoices({ fromDate, toDate }: InvoicePeriod): SQL | undefined {
   return and(isNull(invoices.voidedAt), between(invoices.issueDate, fromDate, toDate));
 }
@@ -27,12 +36,7 @@ export function getInvoice(database: Database, invoiceId: string): InvoiceRow {
 
 /** Returns a job's invoices, void ones included, newest first. */
 export function listJobInvoices(database: Database, jobId: string): InvoiceRow[] {
-  return database
-    .select()
-    .from(invoices)
-    .where(eq(invoices.jobId, jobId))
-    .orderBy(desc(invoices.number))
-    .all();
+  return getJobInvoicesStatement(database).all({ jobId });
 }
 
 /** Returns one page of the matching invoices, newest first. */

@@ -1,8 +1,8 @@
 import { fromThousandths } from "@utebook/domain/quantity";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineFind, defineUpsert } from "../database/statements";
+import { defineFind, defineStatement, defineUpsert } from "../database/statements";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState, type RecordReference } from "../sync/recordVersions";
 import { getWorker } from "../workers/service";
@@ -15,6 +15,15 @@ export const MATERIAL_LINE_ENTITY_KEY: EntityKey = { name: "materialLine", isSha
 export const upsertMaterialLine = defineUpsert(materialLines, [materialLines.id]);
 
 export const findMaterialLine = defineFind(materialLines, [materialLines.id]);
+
+const getJobLinesStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(materialLines)
+    .where(eq(materialLines.jobId, sql.placeholder("jobId")))
+    .orderBy(materialLines.addedAt, materialLines.id)
+    .prepare(),
+);
 
 export function toMaterialLine(database: Database, row: MaterialLineRow): MaterialLine {
   return {
@@ -38,12 +47,7 @@ export function getMaterialLineReference(line: MaterialLineRow): RecordReference
 
 /** Returns a job's lines in the order in which they were added. */
 export function listJobMaterialLines(database: Database, jobId: string): MaterialLineRow[] {
-  return database
-    .select()
-    .from(materialLines)
-    .where(eq(materialLines.jobId, jobId))
-    .orderBy(materialLines.addedAt, materialLines.id)
-    .all();
+  return getJobLinesStatement(database).all({ jobId });
 }
 
 /** Deletes a line. The caller publishes the change. */

@@ -1,7 +1,7 @@
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineFind, defineUpsert } from "../database/statements";
+import { defineFind, defineStatement, defineUpsert } from "../database/statements";
 import type { EntityKey } from "../sync/entityDefinition";
 import { publishState, type RecordReference } from "../sync/recordVersions";
 import { odometerReadings, type ReadingRow } from "./tables";
@@ -13,6 +13,17 @@ export const upsertReading = defineUpsert(odometerReadings, [odometerReadings.id
 
 export const findReading = defineFind(odometerReadings, [odometerReadings.id]);
 
+const getLatestReadingsStatement = defineStatement((database) =>
+  database
+    .select()
+    .from(odometerReadings)
+    .where(eq(odometerReadings.vehicleId, sql.placeholder("vehicleId")))
+    .orderBy(desc(odometerReadings.at), desc(odometerReadings.km))
+    .limit(sql.placeholder("limit"))
+    .offset(sql.placeholder("offset"))
+    .prepare(),
+);
+
 export function getReadingReference(reading: ReadingRow): RecordReference {
   return { entity: READING_ENTITY_KEY, entityId: reading.id, ownerWorkerId: reading.workerId };
 }
@@ -23,14 +34,7 @@ export function listLatestReadings(
   vehicleId: string,
   { limit, offset = 0 }: { limit: number; offset?: number },
 ): ReadingRow[] {
-  return database
-    .select()
-    .from(odometerReadings)
-    .where(eq(odometerReadings.vehicleId, vehicleId))
-    .orderBy(desc(odometerReadings.at), desc(odometerReadings.km))
-    .limit(limit)
-    .offset(offset)
-    .all();
+  return getLatestReadingsStatement(database).all({ vehicleId, limit, offset });
 }
 
 /** The caller publishes the change. */

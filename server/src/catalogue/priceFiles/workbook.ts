@@ -9,11 +9,11 @@ export interface Sheet {
   rows: string[][];
 }
 
-const MEGABYTE = 1024 ** 2;
-const MAX_EXPANDED_BYTES = 400 * MEGABYTE;
+const BYTES_PER_MEGABYTE = 1024 ** 2;
+const MAX_EXPANDED_BYTES = 400 * BYTES_PER_MEGABYTE;
 // A real workbook expands about tenfold, except a tiny one that is mostly formatting.
 const MAX_EXPANSION_RATIO = 50;
-const EXPANSION_ALLOWANCE_BYTES = 10 * MEGABYTE;
+const EXPANSION_ALLOWANCE_BYTES = 10 * BYTES_PER_MEGABYTE;
 const MAX_CELL_COUNT = 30_000_000;
 const MAX_ROW_COUNT = 1_048_576;
 const CHUNK_BYTES = 16_384;
@@ -21,10 +21,15 @@ const CHUNK_BYTES = 16_384;
 const CHUNK_OVERLAP_LENGTH = 512;
 const FILLED_CELL_PATTERN = /[<:]c(?:\s[^<>]{0,200}?)??\sr=["']([A-Z]+)(\d+)["'][^<>/]{0,200}>/g;
 const ROW_PATTERN = /[<:]row(?:\s[^<>]{0,200}?)??\sr=["']([^"'<>]+)/g;
+const COLUMN_LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 const CSV_ADVICE = "Save its price list as CSV UTF-8 and import that.";
 
 function getColumnNumber(letters: string): number {
-  return [...letters].reduce((total, letter) => total * 26 + parseInt(letter, 36) - 9, 0);
+  let columnNumber = 0;
+  for (const letter of letters) {
+    columnNumber = columnNumber * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1;
+  }
+  return columnNumber;
 }
 
 /** The workbook reader allocates every row that precedes a numbered one, even an empty one. */
@@ -62,7 +67,7 @@ function requireBoundedExpansion(bytes: Buffer): void {
       byteCount += chunk.length;
       if (byteCount > maxByteCount || columnCount * rowCount > MAX_CELL_COUNT) {
         throw new PriceFileError(
-          `That workbook expands past the limit of ${Math.round(maxByteCount / MEGABYTE)} MB or ${MAX_CELL_COUNT / 1e6} million cells. ${CSV_ADVICE}`,
+          `That workbook expands past the limit of ${Math.round(maxByteCount / BYTES_PER_MEGABYTE)} MB or ${MAX_CELL_COUNT / 1e6} million cells. ${CSV_ADVICE}`,
         );
       }
     };
