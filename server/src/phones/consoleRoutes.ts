@@ -27,6 +27,11 @@ const pairingCodeSchema = z
   })
   .meta({ id: "PairingCode" });
 
+async function createQrImageUrl(text: string): Promise<string> {
+  const svg = await QRCode.toString(text, { type: "svg", errorCorrectionLevel: "L" });
+  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
+
 export function registerPhoneManagementRoutes(app: OfficeApp, context: OfficeContext): void {
   app.get("/phones", { schema: { response: { 200: z.array(phoneSchema) } } }, () =>
     listActivePhones(context.database),
@@ -51,11 +56,7 @@ export function registerPhoneManagementRoutes(app: OfficeApp, context: OfficeCon
     },
     async (request, reply) => {
       const code = issuePairingCode(context, request.body.workerId);
-      const qrImageUrl = await QRCode.toDataURL(code.text, {
-        errorCorrectionLevel: "L",
-        scale: 10,
-      });
-      return reply.code(201).send({ ...code, qrImageUrl });
+      return reply.code(201).send({ ...code, qrImageUrl: await createQrImageUrl(code.text) });
     },
   );
 }
