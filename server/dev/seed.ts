@@ -9,6 +9,7 @@ import { seedCaptures } from "./seedCaptures";
 import { seedCatalogue } from "./seedCatalogue";
 import { seedMaterials } from "./seedMaterials";
 import { seedProfiles } from "./seedProfiles";
+import { seedSettings } from "./seedSettings";
 import { seedShifts } from "./seedShifts";
 import { seedVehicles } from "./seedVehicles";
 import testLogin from "./testLogin.json";
@@ -16,6 +17,7 @@ import testLogin from "./testLogin.json";
 const FEATURE_SEEDS: ((context: OfficeContext) => Promise<void> | void)[] = [
   seedShifts,
   seedCatalogue,
+  seedSettings,
   seedMaterials,
   seedCaptures,
   seedVehicles,

@@ -18,8 +18,7 @@ import { captures } from "../src/captures/tables";
 import { saveContact } from "../src/contacts/service";
 import type { OfficeContext } from "../src/context";
 import { getStoredFilePath } from "../src/files/storedFiles";
-import { requireRow } from "../src/http/errors";
-import { listWorkers } from "../src/workers/service";
+import { getWorkerId } from "./seededIds";
 
 interface DocketSeed {
   docket: SampleDocket;
@@ -55,13 +54,6 @@ const CONTACTS: ContactFields[] = [
     email: "",
   },
 ];
-
-function getWorkerId({ database }: OfficeContext, workerName: string): string {
-  return requireRow(
-    listWorkers(database).find((worker) => worker.displayName === workerName),
-    "worker",
-  ).id;
-}
 
 /** Adds a draft bill with the fields that extraction would read, and returns its id. */
 async function seedDocket(context: OfficeContext, seed: DocketSeed): Promise<string> {

@@ -1,9 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { mkdir } from "node:fs/promises";
 
-import { addDays, getLocalDate } from "@utebook/domain/localDate";
 import { toThousandths } from "@utebook/domain/quantity";
-import { SAMPLE_BUSINESS_NAME } from "@utebook/domain/sampleBusiness";
 import { SAMPLE_SUPPLIERS } from "@utebook/domain/sampleCatalogue";
 import sharp from "sharp";
 
@@ -11,17 +9,15 @@ import type { OfficeContext } from "../src/context";
 import { runInTransaction } from "../src/database/database";
 import { getFilesDirectory, getStoredFilePath } from "../src/files/storedFiles";
 import { requireRow } from "../src/http/errors";
-import { getJobBilling } from "../src/invoices/jobBilling";
-import { createInvoice } from "../src/invoices/service";
-import { listJobs } from "../src/jobs/store";
 import { getMaterialLineReference, upsertMaterialLine } from "../src/materials/store";
 import type { MaterialLineRow } from "../src/materials/tables";
 import { getPhotoFileName } from "../src/photos/store";
 import { photos } from "../src/photos/tables";
-import { updateSettings } from "../src/settings/service";
 import { publishEdit } from "../src/sync/recordVersions";
 import { listJobShifts } from "../src/timesheets/shiftStore";
 import type { ShiftRow } from "../src/timesheets/tables";
+import { getJobId } from "./seededIds";
+import { seedInvoice } from "./seedInvoice";
 
 type Product = Pick<
   MaterialLineRow,
@@ -35,20 +31,6 @@ type Product = Pick<
   | "sku"
 >;
 
-const SETTINGS = {
-  abn: "11223491505",
-  address: "4 Maddox Road\nWilliamstown North VIC 3016",
-  phone: "(03) 5550 0100",
-  email: "accounts@hobsonsbay.example",
-  accountName: SAMPLE_BUSINESS_NAME,
-  bsb: "063000",
-  accountNumber: "00774120",
-  invoiceFooter: "Thanks for your business. All work complies with AS/NZS 3500.",
-  nextInvoiceNumber: 2038,
-  chargeOutRateCents: 11_000,
-  markupBasisPoints: 2_000,
-};
-
 /** Quantities by SKU, used on each job's first and last shift. */
 const JOB_MATERIALS: Record<string, Record<"first" | "last", Record<string, number>>> = {
   "J-1036": { first: { BM35: 2, FH450: 4 }, last: { TR40: 2, SIL300: 1 } },
@@ -57,7 +39,6 @@ const JOB_MATERIALS: Record<string, Record<"first" | "last", Record<string, numb
 };
 
 const UNPRICED_JOB_NUMBER = "J-1042";
-const INVOICE_AGE_DAYS = 10;
 
 const ELBOW_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600" fill="none">
   <rect width="800" height="600" fill="#6f7680"/>
@@ -124,30 +105,11 @@ async function seedUnpricedLine(context: OfficeContext, shift: ShiftRow): Promis
   seedLine(context, shift, product, 2);
 }
 
-function seedInvoice(context: OfficeContext, jobId: string): void {
-  const issueDate = addDays(getLocalDate(new Date(context.getCurrentTime())), -INVOICE_AGE_DAYS);
-  const { job, labour, materials } = getJobBilling(context, jobId);
-  const items = [
-    ...labour.filter((item) => item.workDate < issueDate),
-    ...materials.filter((item) => item.material.addedAt < issueDate),
-  ];
-  createInvoice(context, {
-    jobId,
-    buyerName: job.customerName,
-    buyerAddress: `${job.siteAddress}\n${job.siteSuburb}`,
-    reference: "",
-    issueDate,
-    lines: items.map((item) => item.line),
-  });
-}
-
-/** Adds the settings and, for a few jobs, materials and a progress invoice. */
+/** Adds materials and a progress invoice to each job in `JOB_MATERIALS`. */
 export async function seedMaterials(context: OfficeContext): Promise<void> {
   const { database } = context;
-  updateSettings(database, SETTINGS);
   for (const [jobNumber, { first, last }] of Object.entries(JOB_MATERIALS)) {
-    const job = listJobs(database).find(({ number }) => number === jobNumber);
-    const shifts = listJobShifts(database, requireRow(job, "job").id);
+    const shifts = listJobShifts(database, getJobId(context, jobNumber));
     const lastShift = requireRow(shifts.at(-1), "shift");
     runInTransaction(database, () => {
       seedLines(context, requireRow(shifts[0], "shift"), first);

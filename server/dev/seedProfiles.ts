@@ -16,7 +16,6 @@ import {
 import type { OfficeContext } from "../src/context";
 import { runInTransaction } from "../src/database/database";
 import { WORKER_SOURCE } from "../src/history/service";
-import { requireRow } from "../src/http/errors";
 import { setBalances } from "../src/leave/balances";
 import { decideLeaveRequest } from "../src/leave/decideRequest";
 import { receiveLeaveRequest } from "../src/leave/receiveRequest";
@@ -28,11 +27,7 @@ import { superFundGroup } from "../src/profile/superFund";
 import { taxDetailsGroup } from "../src/profile/taxDetails";
 import { publishEdit } from "../src/sync/recordVersions";
 import { listWorkers } from "../src/workers/service";
-
-function getWorkerId({ database }: OfficeContext, displayName: string): string {
-  const worker = listWorkers(database).find((candidate) => candidate.displayName === displayName);
-  return requireRow(worker, "worker").id;
-}
+import { getWorkerId } from "./seededIds";
 
 function seedDetails(context: OfficeContext, workerId: string): void {
   saveDetails(context, contactDetailsGroup, { workerId, payload: SAMPLE_CONTACT });

@@ -14,8 +14,6 @@ import { createSampleShifts, type SampleShift } from "@utebook/domain/sampleShif
 import type { OfficeContext } from "../src/context";
 import { runInTransaction } from "../src/database/database";
 import { WORKER_SOURCE } from "../src/history/service";
-import { requireRow } from "../src/http/errors";
-import { listJobs } from "../src/jobs/store";
 import { createExport } from "../src/payroll/service";
 import { publishEdit } from "../src/sync/recordVersions";
 import { approveShifts } from "../src/timesheets/approval";
@@ -24,6 +22,7 @@ import { isLongShift } from "../src/timesheets/shiftFlags";
 import { getShiftReference, saveShift } from "../src/timesheets/shiftStore";
 import type { ShiftRow } from "../src/timesheets/tables";
 import { listWorkers } from "../src/workers/service";
+import { getJobId } from "./seededIds";
 
 function seedShift(
   context: OfficeContext,
@@ -59,7 +58,6 @@ function seedOvertime(context: OfficeContext, shifts: ShiftRow[]): void {
 export function seedShifts(context: OfficeContext): void {
   const now = new Date(context.getCurrentTime());
   const previousMonday = addDays(getWeekStartDate(getLocalDate(now), MONDAY), -DAYS_PER_WEEK);
-  const jobIds = new Map(listJobs(context.database).map((job) => [job.number, job.id]));
   runInTransaction(context.database, () => {
     const shifts = listWorkers(context.database).flatMap(({ id, displayName }) => {
       const workerIndex = SAMPLE_WORKERS.findIndex((worker) => worker.displayName === displayName);
@@ -67,7 +65,7 @@ export function seedShifts(context: OfficeContext): void {
         seedShift(context, {
           ...times,
           workerId: id,
-          jobId: requireRow(jobIds.get(jobNumber), "job"),
+          jobId: getJobId(context, jobNumber),
         }),
       );
     });

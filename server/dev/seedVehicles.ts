@@ -9,13 +9,13 @@ import {
 
 import type { OfficeContext } from "../src/context";
 import { type Database, runInTransaction } from "../src/database/database";
-import { requireRow } from "../src/http/errors";
 import { listJobs, saveJob } from "../src/jobs/store";
 import { assignVehicle } from "../src/vehicles/assignments";
 import { saveReadingEdit } from "../src/vehicles/readingService";
 import { saveTripState } from "../src/vehicles/tripStore";
 import { createVehicle } from "../src/vehicles/vehicleService";
 import { listWorkers } from "../src/workers/service";
+import { getJobId } from "./seededIds";
 
 function seedJobDistances(database: Database): void {
   for (const job of listJobs(database)) {
@@ -26,16 +26,17 @@ function seedJobDistances(database: Database): void {
 function seedLogBooks(context: OfficeContext): void {
   const { database } = context;
   const now = new Date(context.getCurrentTime());
-  const jobIds = new Map(listJobs(database).map((job) => [job.number, job.id]));
-  const getJobId = (jobNumber: string): string => requireRow(jobIds.get(jobNumber), "job");
-
   for (const { id: workerId, displayName } of listWorkers(database)) {
     const workerIndex = SAMPLE_WORKERS.findIndex((worker) => worker.displayName === displayName);
     const fields = SAMPLE_VEHICLES[workerIndex];
     if (!fields) {
       continue;
     }
-    const logBook = createSampleLogBook(now, { workerId, workerIndex, getJobId });
+    const logBook = createSampleLogBook(now, {
+      workerId,
+      workerIndex,
+      getJobId: (jobNumber) => getJobId(context, jobNumber),
+    });
     const vehicle = createVehicle(database, { ...fields, logBookStartDate: logBook.startDate });
     const owner = { workerId, vehicleId: vehicle.id };
     assignVehicle(context, { ...owner, startLocation: "depot" });

@@ -1,5 +1,7 @@
 // The child process of the app's `e2e/officeProcess.ts`. It serves one office at a time: one IPC
 // message starts an office, and the next stops it.
+import "zod/compile";
+
 import { once } from "node:events";
 
 import { seedEmptyDatabase } from "../dev/seed";
