@@ -6,6 +6,9 @@ import { View } from "react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 // The sync loops update screens whenever a real response arrives, which no `act` call can wrap.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
