@@ -1,10 +1,11 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { requestPairingCode, signInToConsole, TEST_PASSWORD } from "../dev/consoleClient";
+import { signInToConsole, TEST_PASSWORD } from "../dev/consoleClient";
 import { startOfficeProcess } from "./officeProcess";
 import { startPreviewServer } from "./previewServer";
 
 export { expect };
+export * from "./steps";
 
 export const test = baseTest.extend({
   /** Set to false with `test.use` for an office that has not been set up. */
@@ -66,36 +67,3 @@ export const test = baseTest.extend({
     expect(pageErrors).toEqual([]);
   },
 });
-
-/** Calls one of the preview's controls, as its side panel does. */
-export function callPreviewControl(phonePage, name, argument?) {
-  return phonePage.evaluate(
-    ([name, argument]) => window.previewControls[name](argument),
-    [name, argument],
-  );
-}
-
-export function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
-/** Presses the first row whose text contains `text`. */
-export function pressRow(phonePage, text) {
-  return phonePage.getByRole("button", { name: text }).first().click();
-}
-
-export function openTab(phonePage, name) {
-  return phonePage.getByRole("tab", { name, exact: true }).click();
-}
-
-export async function scanPairingCode(phonePage, codeText) {
-  await pressButton(phonePage, "Pair with computer");
-  await phonePage.getByLabel("Camera view").waitFor();
-  await callPreviewControl(phonePage, "scanCode", codeText);
-}
-
-/** Pairs the phone as the seeded worker Sam Carter and waits for the Time tab. */
-export async function pairPhone(phonePage, consoleClient) {
-  await scanPairingCode(phonePage, await requestPairingCode(consoleClient, "Sam Carter"));
-  await phonePage.getByRole("heading", { name: "Time" }).waitFor();
-}

@@ -1,8 +1,8 @@
-import { parsePairingCode } from "@utebook/domain/pairingCode";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 
-import { requestPairingCode, signInToConsole } from "../dev/consoleClient";
+import { signInToConsole } from "../dev/consoleClient";
 import { createPriceList, importPriceFile, toPriceFile } from "./priceLists";
+import { issuePairingCode } from "./seededOffice";
 import { startTestPhone } from "./testPhone";
 import { startTestServer } from "./testServer";
 
@@ -29,9 +29,7 @@ describe("a catalogue of 100,000 items from the real server", () => {
   async function startSyncedPhone() {
     const phone = await startTestPhone();
     onTestFinished(phone.stopApp);
-    await phone.pairWithComputer(
-      parsePairingCode(await requestPairingCode(consoleClient, "Sam Carter")).code,
-    );
+    await phone.pairWithComputer(await issuePairingCode(consoleClient));
     await syncCatalogue(phone);
     return phone;
   }

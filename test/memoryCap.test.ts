@@ -1,39 +1,24 @@
-import { randomBytes, randomUUID } from "node:crypto";
-import { createRequire } from "node:module";
-import path from "node:path";
+import { randomUUID } from "node:crypto";
 
-import { parsePairingCode } from "@utebook/domain/pairingCode";
+import sharp from "sharp";
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 
-import { requestPairingCode, signInToConsole } from "../dev/consoleClient";
-import { nodeTransport } from "../dev/nodeTransport";
+import { signInToConsole } from "../dev/consoleClient";
+import { createItem } from "../server/test/syncItems";
 import { createShift } from "./factories";
+import { pairApiClient } from "./phoneApiClient";
+import { issuePairingCode } from "./seededOffice";
+import { requireServerPackage } from "./serverPackages";
 import { startTestServer } from "./testServer";
 
-const requireServerPackage = createRequire(path.resolve("server/package.json"));
 const { zipSync } = requireServerPackage("fflate");
-const sharp = requireServerPackage("sharp");
 
 const MEGABYTE = 1024 ** 2;
 const HEAP_CAP_MEGABYTES = 160;
 
 let server;
 let consoleClient;
-let phoneTarget;
-
-function postJson(url, body, headers = phoneTarget.headers) {
-  return nodeTransport.sendRequest({
-    ...phoneTarget,
-    method: "POST",
-    url: phoneTarget.url + url,
-    headers: { ...headers, "content-type": "application/json" },
-    body: JSON.stringify(body),
-  });
-}
-
-function createItem(entity, payload) {
-  return { entity, entityId: randomUUID(), op: "upsert", changeIds: [randomUUID()], payload };
-}
+let phoneClient;
 
 async function uploadDocket(mime, fileContents, fields = {}) {
   const item = createItem("capture", {
@@ -47,20 +32,14 @@ async function uploadDocket(mime, fileContents, fields = {}) {
     jobChangeCount: 0,
     retryCount: 0,
   });
-  await postJson("/sync", { items: [item] });
-  const upload = {
-    ...phoneTarget,
-    method: "POST",
-    url: `${phoneTarget.url}/captures`,
-    fields: { ...fields, id: item.entityId },
-    files: fileContents.map((content) => ({
-      fieldName: "file",
-      fileName: "docket",
-      mimeType: mime,
-      uri: `data:${mime};base64,${content.toString("base64")}`,
-    })),
-  };
-  return (await nodeTransport.uploadFiles(upload, () => {})).body;
+  await phoneClient.pushItems([item]);
+  const files = fileContents.map((content) => ({
+    fieldName: "file",
+    fileName: "docket",
+    mimeType: mime,
+    uri: `data:${mime};base64,${content.toString("base64")}`,
+  }));
+  return (await phoneClient.uploadCapture({ ...fields, id: item.entityId }, files)).body;
 }
 
 /** Returns a tiny JPEG whose frame header declares 65,000 × 65,000 pixels: 12 GB decoded. */
@@ -92,16 +71,7 @@ beforeAll(async () => {
   server = await startTestServer({ isSeeded: true });
   vi.unstubAllEnvs();
   consoleClient = await signInToConsole(server.consoleUrl);
-  const { code } = parsePairingCode(await requestPairingCode(consoleClient, "Sam Carter"));
-  const secret = randomBytes(32).toString("hex");
-  phoneTarget = {
-    url: `https://127.0.0.1:${code.port}`,
-    headers: { authorization: `Bearer ${secret}` },
-    certFingerprint: code.certFingerprint,
-    timeoutMs: 60_000,
-  };
-  const codeHeaders = { authorization: `Bearer ${code.pairingSecret}` };
-  await postJson("/pairing", { secret, deviceName: "iPhone" }, codeHeaders);
+  phoneClient = await pairApiClient(await issuePairingCode(consoleClient));
 });
 
 afterAll(() => server.stop());
@@ -169,7 +139,7 @@ describe(`a server with a ${HEAP_CAP_MEGABYTES} MB heap names the limit for`, ()
       "at most 100 breaks",
     ],
   ])("%s", async (_name, createItems, expectedText) => {
-    const response = await postJson("/sync", { items: createItems() });
+    const response = await phoneClient.pushItems(createItems());
 
     expect(response.body).toContain(expectedText);
   });

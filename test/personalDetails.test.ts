@@ -1,12 +1,12 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 
-import { parsePairingCode } from "@utebook/domain/pairingCode";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
-import { requestPairingCode, requireData, signInToConsole } from "../dev/consoleClient";
+import { requireData, signInToConsole } from "../dev/consoleClient";
 import { bankAccountEntity, taxDetailsEntity } from "../src/entities/profile";
 import { ACCOUNT_NUMBER, createBankAccount, createTaxDetails, TFN } from "./profileFactories";
+import { issuePairingCode } from "./seededOffice";
 import { recordStorage } from "./storageRecorder";
 import { startTestPhone } from "./testPhone";
 import { startTestServer } from "./testServer";
@@ -35,9 +35,7 @@ describe("personal details saved on a phone that is paired with the real server"
     consoleClient = await signInToConsole(server.consoleUrl);
     phone = await startTestPhone();
     recorder = recordStorage(phone.services);
-    await phone.pairWithComputer(
-      parsePairingCode(await requestPairingCode(consoleClient, "Sam Carter")).code,
-    );
+    await phone.pairWithComputer(await issuePairingCode(consoleClient));
     await phone.runSync();
     await server.saveSnapshot();
 

@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 
 import { requireData, signInToConsole, TEST_PASSWORD } from "../dev/consoleClient";
@@ -9,6 +5,7 @@ import { bankAccountEntity, taxDetailsEntity } from "../src/entities/profile";
 import { savePhoto } from "../src/photos/savePhoto";
 import { createBankAccount, createTaxDetails, TFN } from "./profileFactories";
 import { DOCKET_JPEG, downloadPhoto, pairSeededPhone, saveShift, toJpegUri } from "./seededOffice";
+import { createTemporaryDirectory, deleteDirectory } from "./temporaryDirectory";
 import { startTestServer } from "./testServer";
 
 const MONDAY = "2024-03-04";
@@ -56,7 +53,7 @@ describe("restored backup: a new computer restores Monday's data on Wednesday", 
   }
 
   beforeAll(async () => {
-    driveDirectory = await mkdtemp(path.join(tmpdir(), "utebook-test-"));
+    driveDirectory = await createTemporaryDirectory();
     server = await startTestServer({ isSeeded: true });
     consoleClient = await signInToConsole(server.consoleUrl);
     phone = await pairSeededPhone(consoleClient);
@@ -72,7 +69,7 @@ describe("restored backup: a new computer restores Monday's data on Wednesday", 
   afterAll(async () => {
     phone.stopApp();
     await server.stop();
-    await rm(driveDirectory, { recursive: true });
+    await deleteDirectory(driveDirectory);
   });
 
   it("tells the phone to wait until the owner confirms", async () => {

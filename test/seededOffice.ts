@@ -1,5 +1,4 @@
 import { readFileSync } from "node:fs";
-import { createRequire } from "node:module";
 import path from "node:path";
 
 import { parsePairingCode } from "@utebook/domain/pairingCode";
@@ -8,9 +7,10 @@ import { requestPairingCode, requireData } from "../dev/consoleClient";
 import { jobEntity } from "../src/entities/job";
 import { shiftEntity } from "../src/entities/shift";
 import { createShift } from "./factories";
+import { requireServerPackage } from "./serverPackages";
 import { startTestPhone } from "./testPhone";
 
-const Sqlite = createRequire(path.resolve("server/package.json"))("better-sqlite3");
+const Sqlite = requireServerPackage("better-sqlite3");
 
 export const DOCKET_JPEG = readFileSync("server/test/fixtures/docket.jpg");
 
@@ -18,11 +18,15 @@ export function toJpegUri(bytes) {
   return `data:image/jpeg;base64,${bytes.toString("base64")}`;
 }
 
+/** Returns a new, parsed pairing code for the seeded worker Sam Carter. */
+export async function issuePairingCode(consoleClient) {
+  return parsePairingCode(await requestPairingCode(consoleClient, "Sam Carter")).code;
+}
+
 /** Returns a phone that has synced once as the seeded worker Sam Carter. */
 export async function pairSeededPhone(consoleClient) {
   const phone = await startTestPhone();
-  const codeText = await requestPairingCode(consoleClient, "Sam Carter");
-  await phone.pairWithComputer(parsePairingCode(codeText).code);
+  await phone.pairWithComputer(await issuePairingCode(consoleClient));
   await phone.runSync();
   return phone;
 }

@@ -1,9 +1,8 @@
-import { randomBytes, randomUUID } from "node:crypto";
-
 import { parsePairingCode } from "@utebook/domain/pairingCode";
 
 import { requestPairingCode, requireData } from "../../dev/consoleClient";
-import { nodeTransport } from "../../dev/nodeTransport";
+import { createItem } from "../../server/test/syncItems";
+import { pairApiClient } from "../../test/phoneApiClient";
 import { expect } from "../fixtures";
 
 /** A Monday that precedes every seeded shift. */
@@ -11,36 +10,17 @@ export const WORK_DATE = "2024-03-04";
 
 /** Redeems `codeText` over the phone API and returns a client that sends records as that phone. */
 export async function redeemPairingCode(codeText) {
-  const { code } = parsePairingCode(codeText);
-  const secret = randomBytes(32).toString("hex");
-
-  function sendRequest(method, path, token, body?) {
-    return nodeTransport.sendRequest({
-      url: `https://127.0.0.1:${code.port}${path}`,
-      method,
-      headers: { authorization: `Bearer ${token}`, "content-type": "application/json" },
-      certFingerprint: code.certFingerprint,
-      timeoutMs: 10_000,
-      body: body ? JSON.stringify(body) : null,
-    });
-  }
+  const apiClient = await pairApiClient(parsePairingCode(codeText).code);
 
   async function pushRecord(entity, payload) {
-    const item = {
-      entity,
-      entityId: randomUUID(),
-      op: "upsert",
-      changeIds: [randomUUID()],
-      payload,
-    };
-    const response = await sendRequest("POST", "/sync", secret, { items: [item] });
+    const item = createItem(entity, payload);
+    const response = await apiClient.pushItems([item]);
     expect(JSON.parse(response.body).results).toMatchObject([{ status: "accepted" }]);
     // The office records a sync when the phone pulls.
-    await sendRequest("GET", "/sync/pull?cursor=0", secret);
+    await apiClient.pullChanges();
     return item.entityId;
   }
 
-  await sendRequest("POST", "/pairing", code.pairingSecret, { secret, deviceName: "iPhone" });
   return { pushRecord };
 }
 
