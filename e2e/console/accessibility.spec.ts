@@ -1,5 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
+import { expectNoSeriousViolations } from "../axe";
 import { expect, pressButton, test } from "../fixtures";
 import { listPageNames, openPage } from "./navigation";
 import { pushProvisionalJob, pushShift, WORK_DATE } from "./phoneClient";
@@ -14,23 +13,12 @@ const LINKED_PAGES = [
   ["Workers", "Details of Jo Tran", "Super fund"],
 ];
 
-async function listViolations(page, colorScheme, axeBuilder) {
-  await page.emulateMedia({ colorScheme });
-  await expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme);
-  const { violations } = await axeBuilder.analyze();
-  return violations
-    .filter(({ impact }) => ["serious", "critical"].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} (${colorScheme}): ${html}`));
-}
-
 async function expectNoViolations(page, readyText) {
   await page.getByText(readyText).first().waitFor();
   await expect(page.getByRole("status", { name: "Loading" })).toHaveCount(0);
-  const violations = [
-    ...(await listViolations(page, "light", new AxeBuilder({ page }))),
-    ...(await listViolations(page, "dark", new AxeBuilder({ page }).withRules("color-contrast"))),
-  ];
-  expect.soft(violations, readyText).toEqual([]);
+  await expectNoSeriousViolations(page, readyText, (colorScheme) =>
+    expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme),
+  );
 }
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
