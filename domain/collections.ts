@@ -13,12 +13,6 @@ export function groupBy<TItem, TKey>(
   return groups;
 }
 
-export function indexById<TItem extends { id: string }>(
-  items: readonly TItem[],
-): Map<string, TItem> {
-  return new Map(items.map((item) => [item.id, item]));
-}
-
 /** Orders by code unit, which sorts ISO dates chronologically and is faster than `localeCompare`. */
 export function compareStrings(left: string, right: string): number {
   return Number(left > right) - Number(left < right);

@@ -37,7 +37,7 @@ export const shifts = sqliteTable(
 
 export type ShiftRow = typeof shifts.$inferSelect;
 
-/** Office-only, so it is kept apart from the row that a phone replaces. */
+/** Office-only, so it is stored separately from the row that a phone replaces. */
 export const shiftOvertime = sqliteTable("shift_overtime", {
   shiftId: text()
     .primaryKey()

@@ -26,7 +26,7 @@ export const readingEntity: EntityDefinition<ReadingRow, z.infer<typeof readingP
   writer: {
     payloadSchema: readingPayloadSchema,
     getLockMessage: () => null,
-    // A lower reading is kept and flagged, because an offline phone cannot know another's readings.
+    // A lower reading is stored and flagged, because an offline phone lacks other phones' readings.
     saveRecord({ database }, { entityId, workerId }, payload) {
       const vehicleId = resolveVehicleId(database, payload.vehicleId);
       upsertReading(database, { ...payload, id: entityId, workerId, vehicleId });

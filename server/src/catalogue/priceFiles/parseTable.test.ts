@@ -45,7 +45,7 @@ describe("variants of a valid price file", () => {
     ["binary noise", CLEAN_FILE.replace("1234.50", "1234.4999999999998")],
     ["full-width digits", CLEAN_FILE.replace("1234.50", "１２３４.５０")],
     ["a lost leading zero", CLEAN_FILE.replace("012345000058", "12345000058")],
-    ["a barcode kept as text", CLEAN_FILE.replace("012345000058", "'012345000058")],
+    ["a barcode marked as text", CLEAN_FILE.replace("012345000058", "'012345000058")],
     ["an exponent with every digit", CLEAN_FILE.replace("012345000058", "1.2345000058E+10")],
     [
       "prices with GST",

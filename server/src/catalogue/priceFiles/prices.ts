@@ -56,7 +56,7 @@ export function parseUnitsPerPrice(text: string): number | null {
   return quantity >= 1 && quantity <= MAX_UNITS_PER_PRICE ? quantity : null;
 }
 
-/** Converts to whole cents ex GST. A finer price is kept by pricing ten times as many units. */
+/** Converts to whole cents ex GST. A fraction of a cent is preserved by scaling `unitsPerPrice`. */
 export function toPrice(micros: number, unitsPerPrice: number, isGstIncluded: boolean): Price {
   const canScale = unitsPerPrice * 10 <= MAX_UNITS_PER_PRICE && micros * 10 <= MAX_PRICE_MICROS;
   if (micros % MICROS_PER_CENT !== 0 && canScale) {
