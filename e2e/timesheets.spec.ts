@@ -2,7 +2,7 @@ import { TEST_PASSWORD } from "../dev/consoleClient";
 import { callPreviewControl, expect, pressButton, scanPairingCode, test } from "./fixtures";
 
 // A Monday that is always earlier than the seeded shifts, so its week starts empty.
-const WORK_DATE = "2026-06-01";
+const WORK_DATE = "2024-07-01";
 
 function setPhoneTime(phonePage, time) {
   return phonePage.clock.setSystemTime(`${WORK_DATE}T${time}:00+10:00`);
