@@ -1,6 +1,6 @@
 import axe from "axe-core";
 
-import { expect } from "./fixtures";
+import { expect, waitForPaint } from "./fixtures";
 
 const AXE_OPTIONS_BY_COLOR_SCHEME = {
   // The two schemes differ only in colour.
@@ -10,9 +10,7 @@ const AXE_OPTIONS_BY_COLOR_SCHEME = {
 
 /** Text that is still fading in has too little contrast. */
 async function waitForAnimations(page) {
-  await page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
+  await waitForPaint(page);
   await page.waitForFunction(() =>
     document
       .getAnimations()

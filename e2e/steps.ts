@@ -8,6 +8,12 @@ export function callPreviewControl(phonePage, name, argument?) {
   );
 }
 
+export function waitForPaint(page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 export function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
 }

@@ -1,19 +1,13 @@
-import { callPreviewControl } from "../fixtures";
+import { callPreviewControl, waitForPaint } from "../fixtures";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
-export const ANIMATION_DURATION_MS = 450;
+const ANIMATION_DURATION_MS = 450;
 const PHONE_HEIGHTS = { 320: 640, 390: 844, 430: 932 };
 const HIGH_RESOLUTION_WIDTH = 390;
 const LARGE_FONT_SCALE = 2;
 
 // SCREENSHOT_WIDTHS=390 makes a run about twice as fast.
 const phoneWidths = (process.env.SCREENSHOT_WIDTHS ?? "320,430,390").split(",").map(Number);
-
-function waitForPaint(page) {
-  return page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
-}
 
 function saveScreenshot(page, fileStem, options) {
   return page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileStem}.png`, ...options });
