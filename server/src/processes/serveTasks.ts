@@ -22,5 +22,7 @@ export function serveTasks<TInput, TOutput>(
       sendMessage({ type: "error", description: String(error) });
     }
   });
+  // Ctrl+C signals the whole process group. The server must stop first, or the task counts as failed.
+  process.on("SIGINT", () => undefined);
   process.on("disconnect", () => process.exit());
 }

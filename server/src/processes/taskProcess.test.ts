@@ -23,3 +23,7 @@ it("gives each of two concurrent tasks its own output", async () => {
 it("kills a task that exceeds its timeout", async () => {
   await expect(createEchoProcess(200).runTask("hang")).rejects.toThrow("exited with");
 });
+
+it("finishes a task whose process receives SIGINT", async () => {
+  expect(await createEchoProcess(50_000).runTask("SIGINT")).toBe("SIGINT");
+});

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { eq, isNull, sql } from "drizzle-orm";
+import { isNull } from "drizzle-orm";
 import { z } from "zod";
 
 import { type Database, runInTransaction } from "../database/database";
-import { defineStatement } from "../database/statements";
+import { defineFind, defineStatement } from "../database/statements";
 import { RequestError } from "../http/errors";
 import { getLastSequence } from "./recordVersions";
 import { epochs } from "./tables";
@@ -18,13 +18,7 @@ const getOpenEpochStatement = defineStatement((database) =>
   database.select().from(epochs).where(isNull(epochs.lastSequence)).prepare(),
 );
 
-const getEpochStatement = defineStatement((database) =>
-  database
-    .select()
-    .from(epochs)
-    .where(eq(epochs.id, sql.placeholder("epochId")))
-    .prepare(),
-);
+const findEpoch = defineFind(epochs, [epochs.id]);
 
 /** Closes the current epoch and opens another. It runs at every start and after a restore. */
 export function openEpoch(database: Database): void {
@@ -49,7 +43,7 @@ export function requireKnownPosition(database: Database, position: string | unde
     return;
   }
   const [epochId = "", sequence] = position.split(":");
-  const epoch = getEpochStatement(database).get({ epochId });
+  const epoch = findEpoch(database, epochId);
   if (!epoch || Number(sequence) > (epoch.lastSequence ?? getLastSequence(database))) {
     throw new RequestError(409, { code: "restored", message: "The office restored a backup." });
   }
