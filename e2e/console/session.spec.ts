@@ -55,7 +55,7 @@ test("keeps a form’s values when the session expires", async ({ consolePage: p
   await page.getByLabel("Name").fill("Ash Nguyen");
 
   await context.clearCookies();
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("dialog", { name: "Add a worker" })).toBeHidden();
   await page.getByLabel("Password").fill(TEST_PASSWORD);
   await pressButton(page, "Sign in");
 

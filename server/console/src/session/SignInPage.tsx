@@ -13,10 +13,10 @@ import { SessionLayout } from "./SessionLayout";
 
 interface SignInPageProps {
   businessName: string;
-  isSessionExpired: boolean;
+  isSessionExpired?: boolean;
 }
 
-export function SignInPage({ businessName, isSessionExpired }: SignInPageProps): ReactNode {
+export function SignInPage({ businessName, isSessionExpired = false }: SignInPageProps): ReactNode {
   const form = useForm({ initialValues: { password: "" } });
   const [isHelpOpen, help] = useDisclosure();
   const signIn = api.useMutation("post", "/api/session");

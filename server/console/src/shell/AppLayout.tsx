@@ -1,6 +1,7 @@
 import { Button, Stack } from "@mantine/core";
+import { useDidUpdate } from "@mantine/hooks";
 import { ModalsProvider } from "@mantine/modals";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type MouseEvent, type ReactNode, useRef } from "react";
 import { Outlet, ScrollRestoration, useLocation } from "react-router";
 
 import classes from "./AppLayout.module.css";
@@ -11,34 +12,23 @@ import { SidebarItemsContext } from "./sidebarItemsContext";
 
 export function AppLayout({ businessName }: { businessName: string }): ReactNode {
   const contentRef = useRef<HTMLDivElement>(null);
-  const hasMountedRef = useRef(false);
   const { pathname } = useLocation();
 
   function focusContent(): void {
     contentRef.current?.focus({ preventScroll: true });
   }
 
-  // Unlike useDidUpdate, this also runs when a sign-in shows the hidden page again.
-  useEffect(() => {
-    if (hasMountedRef.current) {
-      focusContent();
-    }
-    hasMountedRef.current = true;
-  }, [pathname]);
+  function skipToContent(event: MouseEvent): void {
+    // A fragment navigation would trigger the unsaved-changes prompt.
+    event.preventDefault();
+    focusContent();
+  }
 
+  useDidUpdate(focusContent, [pathname]);
   return (
     <ModalsProvider>
       <div className={classes.layout}>
-        <Button
-          component="a"
-          href="#content"
-          className={classes.skipLink}
-          onClick={(event) => {
-            // A fragment navigation would trigger the unsaved-changes prompt.
-            event.preventDefault();
-            focusContent();
-          }}
-        >
+        <Button component="a" href="#content" className={classes.skipLink} onClick={skipToContent}>
           Skip to content
         </Button>
         <Sidebar businessName={businessName} />

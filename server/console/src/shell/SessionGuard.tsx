@@ -1,13 +1,15 @@
-import { Activity, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { ConfirmRestorePage } from "../backups/ConfirmRestorePage";
+import { ExpiredSessionModal } from "../session/ExpiredSessionModal";
 import { SessionLayout } from "../session/SessionLayout";
 import { SetupPage } from "../session/SetupPage";
 import { SignInPage } from "../session/SignInPage";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { AppLayout } from "./AppLayout";
+import { LoadingPage } from "./LoadingPage";
 import { useFocusRecovery } from "./useFocusRecovery";
 
 interface SignInGuardProps {
@@ -15,24 +17,19 @@ interface SignInGuardProps {
   isSignedIn: boolean;
 }
 
-/** An expired session hides the page without unmounting it, so its forms keep their values. */
+/** An expired session covers the page without unmounting it, so its forms keep their values. */
 function SignInGuard({ businessName, isSignedIn }: SignInGuardProps): ReactNode {
   const [hasSignedIn, setHasSignedIn] = useState(isSignedIn);
   if (isSignedIn && !hasSignedIn) {
     setHasSignedIn(true);
   }
+  if (!hasSignedIn) {
+    return <SignInPage businessName={businessName} />;
+  }
   return (
     <>
-      {!isSignedIn && (
-        <div data-portals="hidden">
-          <SignInPage businessName={businessName} isSessionExpired={hasSignedIn} />
-        </div>
-      )}
-      {hasSignedIn && (
-        <Activity mode={isSignedIn ? "visible" : "hidden"}>
-          <AppLayout businessName={businessName} />
-        </Activity>
-      )}
+      <AppLayout businessName={businessName} />
+      {!isSignedIn && <ExpiredSessionModal businessName={businessName} />}
     </>
   );
 }
@@ -58,6 +55,9 @@ function renderSession(session: Schemas["Session"]): ReactNode {
 export function SessionGuard(): ReactNode {
   const sessionQuery = api.useQuery("get", "/api/session");
   useFocusRecovery();
+  if (!sessionQuery.isFetched) {
+    return <LoadingPage />;
+  }
   return sessionQuery.data ? (
     renderSession(sessionQuery.data)
   ) : (

@@ -41,11 +41,6 @@ svg {
   }
 }
 
-/* React's Activity does not hide the dialogs that a hidden page renders through a portal. */
-body:has([data-portals="hidden"]) > [data-portal] {
-  display: none;
-}
-
 @page {
   size: A4;
   margin: 18mm 16mm;

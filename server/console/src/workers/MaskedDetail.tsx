@@ -1,6 +1,6 @@
 import { Anchor, Group, Text } from "@mantine/core";
 import { useTimeout } from "@mantine/hooks";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import { showError } from "../ui/notifications";
@@ -27,23 +27,16 @@ export function MaskedDetail({
     gcTime: 0,
     onError: showError,
   });
-  const { start: startTimeout, clear: cancelTimeout } = useTimeout(
-    revealNumber.reset,
-    REVEAL_TIMEOUT_MS,
-  );
+  const maskTimeout = useTimeout(revealNumber.reset, REVEAL_TIMEOUT_MS);
   const actionLabel = revealNumber.data ? "Hide" : "Reveal";
-  useEffect(() => {
-    if (revealNumber.data) {
-      startTimeout();
-    }
-    return cancelTimeout;
-  }, [revealNumber.data, startTimeout, cancelTimeout]);
 
   function toggleMask(): void {
+    maskTimeout.clear();
     if (revealNumber.data) {
       revealNumber.reset();
     } else {
       revealNumber.mutate({ params: { path: { id: workerId } }, body: { field } });
+      maskTimeout.start();
     }
   }
 
