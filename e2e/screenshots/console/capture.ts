@@ -13,6 +13,8 @@ const VARIANTS = [
 
 /** Saves each variant of the whole page, or of the window while a dialog is open. */
 export async function captureVariants(page, name) {
+  await page.mouse.move(0, 0);
+  await page.evaluate(() => window.scrollTo(0, 0));
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   const fullPage = (await page.getByRole("dialog").count()) === 0;
   for (const { suffix, colorScheme, ...viewport } of VARIANTS) {

@@ -49,6 +49,7 @@ export function ConfirmRestoreForm({ restore, phones }: ConfirmRestoreFormProps)
         </Notice>
       )}
       <Checkbox.Group
+        size="md"
         label="Phones that stay paired"
         description="Untick any that was lost or revoked since the backup. Pair newer phones again."
         {...form.getInputProps("phoneIds")}

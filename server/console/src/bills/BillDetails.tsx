@@ -17,7 +17,11 @@ export function BillDetails({
 }): ReactNode {
   return (
     <Card p="lg">
-      <SimpleGrid component="dl" cols={3} m={0}>
+      <SimpleGrid
+        component="dl"
+        m={0}
+        style={{ gridTemplateColumns: "repeat(3, auto)", overflowWrap: "anywhere" }}
+      >
         <Detail label="Invoice number" value={bill.invoiceNumber} />
         <Detail label="Date" value={bill.invoiceDate ? formatDate(bill.invoiceDate) : ""} />
         <Detail label="ABN" value={formatAbn(bill.abn)} />

@@ -63,7 +63,7 @@ export function BillTable({ bills }: { bills: ListedBill[] }): ReactNode {
     <TableCard label="Bills">
       <Table.Thead>
         <Table.Tr>
-          <Table.Th w="40%">Supplier</Table.Th>
+          <Table.Th w="36%">Supplier</Table.Th>
           <Table.Th>Date</Table.Th>
           <Table.Th>From</Table.Th>
           <Table.Th>Status</Table.Th>

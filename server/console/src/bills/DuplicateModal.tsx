@@ -19,13 +19,15 @@ interface DuplicateModalProps {
 function ComparedBill({ title, bill }: { title: string; bill: Schemas["Bill"] }): ReactNode {
   return (
     <Stack component="section" aria-label={title} gap="sm">
-      <Group gap="sm">
-        <Title order={3}>{title}</Title>
-        <BillStatusChip bill={bill} />
+      <div>
+        <Group gap="sm">
+          <Title order={3}>{title}</Title>
+          <BillStatusChip bill={bill} />
+        </Group>
         <Caption>{formatBillSource(bill)}</Caption>
-      </Group>
-      <BillDocument bill={bill} height="calc(90vh - 23rem)" />
+      </div>
       <BillDetails bill={bill} />
+      <BillDocument bill={bill} height="calc(90vh - 24.5rem)" />
     </Stack>
   );
 }

@@ -37,13 +37,15 @@ function ContactRow({ contact, onEdit }: { contact: Contact; onEdit: EditHandler
   return (
     <Table.Tr>
       <Table.Th scope="row">
-        <Group gap={8}>
-          <Text fw={700}>{title}</Text>
+        <Group gap="0.25rem 0.75rem">
+          <div>
+            <Text fw={700}>{title}</Text>
+            <Caption>{joinDetails(contact.role, contact.name && contact.company)}</Caption>
+          </div>
           {contact.duplicate && (
             <StatusChip tone="warning" icon={CopyIcon} label="Possible duplicate" />
           )}
         </Group>
-        <Caption>{joinDetails(contact.role, contact.name && contact.company)}</Caption>
       </Table.Th>
       <Table.Td data-wrap="anywhere">
         <Text inherit style={{ whiteSpace: "pre-line" }}>
@@ -100,8 +102,8 @@ export function ContactTable({
     <TableCard label="Contacts">
       <Table.Thead>
         <Table.Tr>
-          <Table.Th w="36%">Name</Table.Th>
-          <Table.Th w="34%">Phone and email</Table.Th>
+          <Table.Th w="34%">Name</Table.Th>
+          <Table.Th w="32%">Phone and email</Table.Th>
           <Table.Th>Added by</Table.Th>
           <Table.Th data-print="hidden">
             <VisuallyHidden>Actions</VisuallyHidden>

@@ -61,6 +61,19 @@ export function CreateInvoiceModal({
       onSubmit={issueInvoice}
       onClose={onClose}
     >
+      {unpricedCount > 0 && (
+        <Notice tone="warning" icon={WarningIcon}>
+          This leaves off {formatCount(unpricedCount, "material")} with no price yet.
+        </Notice>
+      )}
+      {settings.accountNumber === "" && (
+        <Notice tone="info" icon={InfoIcon}>
+          It won’t show a bank account to pay into.{" "}
+          <Anchor component={Link} to={`/settings?jobId=${job.id}`}>
+            Add one in Settings
+          </Anchor>
+        </Notice>
+      )}
       <TextInput label="Bill to" data-autofocus {...form.getInputProps("buyerName")} />
       <Textarea label="Billing address" rows={2} {...form.getInputProps("buyerAddress")} />
       <SimpleGrid cols={2}>
@@ -73,19 +86,6 @@ export function CreateInvoiceModal({
           This job has changed since you opened this.{" "}
           <Anchor component="button" type="button" onClick={() => setReviewedLines(lines)}>
             Show the latest lines
-          </Anchor>
-        </Notice>
-      )}
-      {unpricedCount > 0 && (
-        <Notice tone="warning" icon={WarningIcon}>
-          This leaves off {formatCount(unpricedCount, "material")} with no price yet.
-        </Notice>
-      )}
-      {settings.accountNumber === "" && (
-        <Notice tone="info" icon={InfoIcon}>
-          It won’t show a bank account to pay into.{" "}
-          <Anchor component={Link} to={`/settings?jobId=${job.id}`}>
-            Add one in Settings
           </Anchor>
         </Notice>
       )}

@@ -95,7 +95,7 @@ function InvoiceFooter({ invoice }: InvoiceProps): ReactNode {
         <Divider my={8} size="sm" color="var(--color-text)" />
         <Group justify="space-between" align="baseline" gap={8}>
           <Text fw={700}>Total inc GST</Text>
-          <Text fz="xl" fw={800}>
+          <Text fz="xl" fw={800} ml="auto">
             {formatCents(invoice.totalCents)}
           </Text>
         </Group>

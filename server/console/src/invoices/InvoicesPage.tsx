@@ -30,7 +30,7 @@ export function InvoicesPage(): ReactNode {
           Export to Xero
         </Button>
       </PageHeader>
-      <Group gap="sm" mih={44} data-print="hidden">
+      <Group gap="sm" data-print="hidden">
         <SegmentedControl
           aria-label="Invoice status"
           data={STATUS_OPTIONS}

@@ -33,7 +33,7 @@ function ReadyJobRow({ readyJob }: { readyJob: Schemas["ReadyJob"] }): ReactNode
       <Table.Td data-wrap="never">{formatHours(centihours)}</Table.Td>
       <Table.Td>
         <Group gap={8}>
-          {formatCount(materialCount, "line")}
+          {materialCount > 0 ? formatCount(materialCount, "line") : "–"}
           {unpricedCount > 0 && (
             <StatusChip tone="warning" icon={TagIcon} label={`${unpricedCount} to price`} />
           )}

@@ -45,7 +45,7 @@ function WaiveLinesButton({ lines }: { lines: InvoiceLine[] }): ReactNode {
 
   return (
     <Anchor component="button" size="sm" fw={600} py={4} underline="always" onClick={confirmWaive}>
-      Don’t charge for the ticked lines
+      Don’t charge for ticked lines
     </Anchor>
   );
 }

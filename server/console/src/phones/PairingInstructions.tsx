@@ -47,7 +47,7 @@ export function PairingInstructions({
         error={clipboard.error && "Couldn’t copy it. Select the code and copy it yourself."}
         onFocus={(event) => event.currentTarget.select()}
       />
-      <Group grow gap="sm">
+      <Group grow preventGrowOverflow={false} gap="sm">
         <Button variant="default" px="sm" onClick={() => clipboard.copy(code.text)}>
           {clipboard.copied ? "Copied" : "Copy code"}
         </Button>

@@ -2,6 +2,7 @@
   min-width: 2rem;
   min-height: 2.75rem;
   border-radius: var(--mantine-radius-md);
+  font-size: inherit;
   text-align: right;
 
   &:hover {

@@ -25,7 +25,7 @@ export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] })
         <DayCell key={date} timesheet={timesheet} date={date} />
       ))}
       <TotalCell timesheet={timesheet} />
-      <Table.Td px={8} ta="right">
+      <Table.Td px={8} ta="right" data-optional>
         {formatCents(timesheet.payCents)}
       </Table.Td>
       <Table.Td py={8} pl={0}>

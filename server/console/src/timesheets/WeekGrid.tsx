@@ -33,7 +33,7 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
           <Table.Th px={8} ta="right">
             Total
           </Table.Th>
-          <Table.Th px={8} ta="right">
+          <Table.Th px={8} ta="right" data-optional>
             Base pay
           </Table.Th>
           <Table.Th>

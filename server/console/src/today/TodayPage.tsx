@@ -30,11 +30,9 @@ export function TodayPage(): ReactNode {
         {(phones) => (
           <>
             {shifts.length > 0 && <WeekSummary timesheets={timesheets} today={today} />}
+            <FirstSteps hasPhone={phones.length > 0} />
             <SimpleGrid cols={{ base: 1, md: 2 }}>
-              <Stack>
-                <FirstSteps hasPhone={phones.length > 0} />
-                <PendingTaskList flaggedShiftCount={shifts.filter(isFlagged).length} />
-              </Stack>
+              <PendingTaskList flaggedShiftCount={shifts.filter(isFlagged).length} />
               <Stack>
                 <ClockedOnList now={now} />
                 <PhoneSyncList phones={phones} now={now} />

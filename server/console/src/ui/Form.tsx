@@ -1,7 +1,7 @@
 import { Stack } from "@mantine/core";
 import type { FormErrors, UseFormReturnType } from "@mantine/form";
 import { WarningCircleIcon } from "@phosphor-icons/react";
-import { type ReactNode, useState } from "react";
+import { type FocusEvent, type ReactNode, useState } from "react";
 
 import { mapFormErrors } from "./formErrors";
 import { Notice } from "./Notice";
@@ -12,6 +12,15 @@ export interface FormProps<TValues> {
   onSubmit: (values: TValues) => Promise<unknown>;
   footer: ReactNode;
   children: ReactNode;
+}
+
+function scrollIntoView(element: Element | null): void {
+  element?.scrollIntoView({ block: "nearest" });
+}
+
+/** A modal focuses its initial field without scrolling, and a short window can hide that field. */
+function revealInitialField({ target }: FocusEvent): void {
+  scrollIntoView(target.closest("[data-autofocus]"));
 }
 
 export function Form<TValues extends object>({
@@ -42,13 +51,19 @@ export function Form<TValues extends object>({
   }
 
   return (
-    <form noValidate onSubmit={form.onSubmit(submitValues, focusFirstInvalidField)}>
+    <form
+      noValidate
+      onFocus={revealInitialField}
+      onSubmit={form.onSubmit(submitValues, focusFirstInvalidField)}
+    >
       <Stack>
         {children}
         {formError && (
-          <Notice tone="danger" icon={WarningCircleIcon} role="alert">
-            {formError}
-          </Notice>
+          <div ref={scrollIntoView}>
+            <Notice tone="danger" icon={WarningCircleIcon} role="alert">
+              {formError}
+            </Notice>
+          </div>
         )}
         {footer}
       </Stack>

@@ -40,8 +40,8 @@ export function PageHeader({
           <CaretLeftIcon weight="bold" />
         </ActionIcon>
       )}
-      <Box flex={subtitle ? "1 1 15rem" : "auto"} miw={0}>
-        <Group gap="0 0.75rem" mih={44}>
+      <Box flex={subtitle ? "1 1 19rem" : "auto"} miw={0}>
+        <Group gap="0.25rem 0.75rem" mih={44}>
           <Title miw={0} py={2} fz={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? "xl" : undefined}>
             {title}
           </Title>

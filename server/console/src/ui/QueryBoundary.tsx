@@ -29,13 +29,14 @@ export function QueryBoundary<TData>({ query, children }: QueryBoundaryProps<TDa
       </>
     );
   }
-  if (query.error) {
+  // Each poll clears `error` while it is in flight, so `error` alone would flash the loading state.
+  if (query.errorUpdateCount > 0) {
     return (
       <EmptyState
         icon={WarningCircleIcon}
         tone="danger"
         title="This didn’t load"
-        message={query.error.message}
+        message={query.error?.message ?? "Trying again…"}
       >
         <Button onClick={() => void query.refetch()}>Try again</Button>
       </EmptyState>

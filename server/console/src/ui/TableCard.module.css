@@ -39,10 +39,18 @@
 @media screen and (width < 48em) {
   .table {
     font-size: var(--mantine-font-size-sm);
+
+    [data-optional] {
+      display: none;
+    }
   }
 }
 
 @media print {
+  div.card {
+    border: 0;
+  }
+
   .container > * {
     min-width: 0;
   }

@@ -5,13 +5,16 @@ import classes from "./TableCard.module.css";
 
 interface TableCardProps {
   label: string;
-  /** Table sections. A cell can set `data-wrap` to `never`, or to `anywhere` for typed text. */
+  /**
+   * Table sections. A cell can set `data-wrap` to `never`, or to `anywhere` for typed text. A narrow
+   * window hides the cells that set `data-optional`.
+   */
   children: ReactNode;
 }
 
 export function TableCard({ label, children }: TableCardProps): ReactNode {
   return (
-    <Card p={0}>
+    <Card p={0} className={classes.card}>
       <Table.ScrollContainer type="native" minWidth="36rem" className={classes.container}>
         <Table
           aria-label={label}

@@ -26,6 +26,7 @@ body {
   background: var(--color-background);
   font-variant-numeric: tabular-nums;
   overflow-wrap: break-word;
+  text-wrap: pretty;
 }
 
 svg {
@@ -63,6 +64,8 @@ svg {
   }
 
   :root {
+    --mantine-primary-color-filled: var(--color-text) !important;
+    --mantine-color-primary-filled: var(--color-text) !important;
     color-scheme: light;
     font-size: 75%;
   }

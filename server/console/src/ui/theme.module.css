@@ -56,6 +56,11 @@
 .input {
   text-overflow: ellipsis;
 
+  &:disabled {
+    color: var(--color-muted);
+    opacity: 1;
+  }
+
   &:is(textarea) {
     padding-block: 0.55rem;
   }
