@@ -60,6 +60,7 @@ export function DocketInputs({
         <JobSelect
           label="Job"
           placeholder="Not for a job"
+          styles={{ input: { paddingRight: "3.75rem" } }}
           clearable
           onClear={() => form.getInputNode("jobId")?.focus()}
           clearButtonProps={{ "aria-label": "Remove the job", "aria-hidden": false, tabIndex: 0 }}

@@ -2,6 +2,7 @@
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
   min-height: 100dvh;
+  background: var(--color-background);
 }
 
 .banner {

@@ -24,7 +24,7 @@ export function WeekSummary({ timesheets, today }: WeekSummaryProps): ReactNode 
   const payCents = sumBy(timesheets, (timesheet) => timesheet.payCents);
   return (
     <SummaryCard label={TITLE}>
-      <Group justify="space-between" gap="lg">
+      <Group justify="space-between" gap="1rem 2.5rem">
         <Stack gap={4}>
           <Title order={2} fz="md" fw={600} c="dimmed">
             {TITLE}
