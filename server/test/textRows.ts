@@ -1,7 +1,7 @@
-/** Converts monospaced text to rows. Two or more spaces separate cells, and "# " marks a heading. */
-export function createTextRows(text) {
-  return text
-    .split("\n")
+/** Converts monospaced `lines` to rows. Two or more spaces separate cells, and "# " marks a heading. */
+export function createTextRows(...lines) {
+  return lines
+    .flatMap((line) => line.split("\n"))
     .filter((line) => line.trim() !== "")
     .map((line) =>
       [...line.matchAll(/\S+(?: \S+)*/g)].map(({ 0: cellText, index }) => ({

@@ -4,49 +4,18 @@ export const LEGAL_FORM_PATTERN =
 export const BUSINESS_WORD_PATTERN =
   /\b(?:co|company|group|holdings|enterprises?|trading|industries|services|solutions|systems|suppl(?:y|ies)|wholesalers?|distributors|warehouse|stores?|shop|centre|(?:super)?market|mart|hardware|timber|steel|tools|hire|plumbing|electrical|electrics|roofing|painting|carpentry|joinery|concret(?:e|ing)|landscap(?:es|ing)|builders|building|constructions?|homes|engineering|consulting|fencing|tiling|architects|studio|realty|real estate|properties|partners|associates|sons|bros|motors|auto|cafe|restaurant|bakery)\b/i;
 
+export const ABN_LABEL_PATTERN = /\bA\.?B\.?N/i;
+
 const ADDRESS_PATTERNS = [
   /\d.*\b(?:st|street|rd|road|ave?|avenue|dr|drive|hwy|highway|pde|parade|ct|court|cres|crescent|pl|place|lane|way|blvd|boulevard|tce|terrace|cct|circuit|close)\b/i,
   /\b(?:NSW|VIC|QLD|SA|WA|TAS|NT|ACT|victoria|queensland)[., ]*\d{4}\b/i,
   /^(?:g?p\.? ?o\.? ?box|locked bag|unit|shop|suite|level|lot|no)[.: ]*\d|^cnr\b/i,
 ];
 
-export function isAddress(text: string): boolean {
+export function isPostalAddress(text: string): boolean {
   return ADDRESS_PATTERNS.some((pattern) => pattern.test(text));
 }
 
 export function isInternetAddress(text: string): boolean {
   return /@.*\.|www\.|https?:|\.(?:com|net|org|au)\b/i.test(text);
-}
-
-/** Reduces `text` to lowercase letters and digits, since OCR is unreliable on everything else. */
-export function toComparisonKey(text: string): string {
-  return text
-    .normalize("NFD")
-    .toLowerCase()
-    .replace(/[^a-z\d]/g, "");
-}
-
-/** Returns the first label of each email and web domain in `text`, except for mail providers. */
-export function listDomainNames(text: string): string[] {
-  return [
-    ...text.matchAll(
-      /(?:@ ?|www\. ?)([a-z][a-z\d-]{2,})\.|\b([a-z][a-z\d-]{2,})\.(?:com|net|org)\b/gi,
-    ),
-  ]
-    .map(([, prefixedName, bareName]) => toComparisonKey(prefixedName ?? bareName ?? ""))
-    .filter(
-      (name) =>
-        !/^(?:gmail|hotmail|outlook|live|yahoo|icloud|bigpond|optusnet|iinet|tpg|facebook|instagram)$/.test(
-          name,
-        ),
-    );
-}
-
-export function matchesDomainName(name: string, domainNames: readonly string[]): boolean {
-  const key = toComparisonKey(name.replace(LEGAL_FORM_PATTERN, "").replace(/^the /i, ""));
-  const prefix = key.slice(0, 7);
-  return (
-    key.length >= 4 &&
-    domainNames.some((domainName) => domainName.startsWith(prefix) || key.startsWith(domainName))
-  );
 }

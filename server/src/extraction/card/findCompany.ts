@@ -1,9 +1,6 @@
-import {
-  BUSINESS_WORD_PATTERN,
-  LEGAL_FORM_PATTERN,
-  matchesDomainName,
-  toComparisonKey,
-} from "../businessText";
+import { BUSINESS_WORD_PATTERN, LEGAL_FORM_PATTERN } from "../businessText";
+import { toComparisonKey } from "../comparisonKey";
+import { matchesDomainName } from "../domainNames";
 import type { LocatedCell } from "../locateCells";
 import { rankByScore, sumWeights } from "../scoring";
 
@@ -11,7 +8,7 @@ const SLOGAN_PATTERN = /\b(?:your|you|we|our|for|in|since|quotes?)\b|[,|!].*[,|]
 const MIN_SCORE = 1.5;
 
 /** Appends the next line of a logo that wraps, such as "IRONBARK" above "PLANT HIRE". */
-function getUnwrappedText(
+function joinWrappedLogo(
   cell: LocatedCell,
   cells: readonly LocatedCell[],
   domainNames: readonly string[],
@@ -45,7 +42,7 @@ export function findCompany(
 ): string | null {
   const maxHeight = Math.max(...cells.map(({ height }) => height));
   const candidates = cells.map((cell) => {
-    const text = getUnwrappedText(cell, cells, domainNames);
+    const text = joinWrappedLogo(cell, cells, domainNames);
     const score = sumWeights([
       [matchesDomainName(text, domainNames), 4],
       [LEGAL_FORM_PATTERN.test(text), 3],

@@ -4,7 +4,7 @@ import { createTextRows } from "../../../test/textRows";
 import { parseCard } from "./parseCard";
 
 function parseLines(...lines) {
-  return parseCard(createTextRows(lines.join("\n")));
+  return parseCard(createTextRows(...lines));
 }
 
 describe("name", () => {

@@ -1,10 +1,12 @@
 import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
 
-import { isAddress, isInternetAddress, LEGAL_FORM_PATTERN, listDomainNames } from "../businessText";
+import { isInternetAddress, isPostalAddress, LEGAL_FORM_PATTERN } from "../businessText";
+import { listDomainNames } from "../domainNames";
 import { type LocatedCell, locateCells } from "../locateCells";
 import { getRowText, type TextRow } from "../textRows";
-import { findEmail, listPhones } from "./contactDetails";
 import { findCompany } from "./findCompany";
+import { findEmail } from "./findEmail";
+import { listPhones } from "./listPhones";
 import { findNameCell, formatPersonName } from "./personName";
 
 const ROLE_PATTERN =
@@ -49,12 +51,13 @@ function removeTrailingPhone(cell: LocatedCell): LocatedCell {
   };
 }
 
-function isWording({ text }: LocatedCell): boolean {
+/** Whether the cell may be a name, a company or a role, rather than a contact detail. */
+function isNameCandidate({ text }: LocatedCell): boolean {
   return (
     /\p{L}{2}/u.test(text) &&
     !/\d{3}/.test(text) &&
     text.length <= MAX_NAME_LENGTH &&
-    !isAddress(text) &&
+    !isPostalAddress(text) &&
     !isInternetAddress(text)
   );
 }
@@ -66,7 +69,7 @@ export function parseCard(rows: readonly TextRow[]): CardFields {
   const cells = locateCells(rows)
     .map(removeTrailingPhone)
     .flatMap(splitNameFromRole)
-    .filter(isWording);
+    .filter(isNameCandidate);
   const roleCells = cells.filter(({ text }) => isRole(text));
   const nameCell = findNameCell(cells, { email, domainNames, roleCells });
 

@@ -1,9 +1,6 @@
-import {
-  BUSINESS_WORD_PATTERN,
-  LEGAL_FORM_PATTERN,
-  matchesDomainName,
-  toComparisonKey,
-} from "../businessText";
+import { BUSINESS_WORD_PATTERN, LEGAL_FORM_PATTERN } from "../businessText";
+import { toComparisonKey } from "../comparisonKey";
+import { matchesDomainName } from "../domainNames";
 import { getOverlapWidth, type LocatedCell } from "../locateCells";
 import { rankByScore, sumWeights } from "../scoring";
 

@@ -4,7 +4,7 @@ import { createTextRows } from "../../../test/textRows";
 import { parseDocket } from "./parseDocket";
 
 function parseLines(...lines) {
-  return parseDocket(createTextRows(lines.join("\n")));
+  return parseDocket(createTextRows(...lines));
 }
 
 describe("total", () => {

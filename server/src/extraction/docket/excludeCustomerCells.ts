@@ -1,4 +1,5 @@
-import { LEGAL_FORM_PATTERN, toComparisonKey } from "../businessText";
+import { ABN_LABEL_PATTERN, LEGAL_FORM_PATTERN } from "../businessText";
+import { toComparisonKey } from "../comparisonKey";
 import { getOverlapWidth, type LocatedCell } from "../locateCells";
 
 const ADDRESSEE_PATTERN =
@@ -6,7 +7,8 @@ const ADDRESSEE_PATTERN =
 const SUPPLIER_HEADING_PATTERN = /^(?:from|supplier|seller|remit to|sold by)\b/i;
 const ADDRESS_ROW_COUNT = 4;
 const ADDRESS_WITH_ABN_ROW_COUNT = 6;
-const ABN_LABEL_PATTERN = /\bA\.?B\.?N/i;
+// A multiple of the text height.
+const MAX_VALUE_GAP = 6;
 
 function toNameKey(name: string): string {
   return toComparisonKey(name.replace(LEGAL_FORM_PATTERN, "").replace(/\band\b/gi, ""));
@@ -16,7 +18,9 @@ function toNameKey(name: string): string {
 function listAddressBlock(heading: LocatedCell, cells: readonly LocatedCell[]): LocatedCell[] {
   const { next } = heading;
   const hasAdjacentValue =
-    next && /(?::|\bto)$/i.test(heading.text) && next.left - heading.right < 6 * heading.height;
+    next &&
+    /(?::|\bto)$/i.test(heading.text) &&
+    next.left - heading.right < MAX_VALUE_GAP * heading.height;
   const extent = { ...heading, right: hasAdjacentValue ? next.right : heading.right };
   const block: LocatedCell[] = [];
   for (const cell of cells) {

@@ -2,7 +2,8 @@ import { formatAbn, isValidAbn } from "@utebook/domain/abn";
 
 import type { LocatedCell } from "../locateCells";
 import { rankByScore } from "../scoring";
-import { type Reading, repairDigits } from "./reading";
+import type { Reading } from "./reading";
+import { repairDigits } from "./repairDigits";
 
 // The lookahead finds overlapping runs, since an ABN may follow a postcode or a phone number.
 const ELEVEN_DIGITS_PATTERN = /(?<!\d)(?=((?:\d[ .-]?){10}\d)(?!\d))/g;

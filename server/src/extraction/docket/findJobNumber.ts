@@ -1,8 +1,8 @@
 import { groupBy } from "@utebook/domain/collections";
 
-import { toComparisonKey } from "../businessText";
+import { toComparisonKey } from "../comparisonKey";
 import type { LocatedCell } from "../locateCells";
-import { repairDigits } from "./reading";
+import { repairDigits } from "./repairDigits";
 
 const LABEL_PATTERN =
   /\b(?:job|order|ref|reference|p\.?\/?o|o\/n|project)\.? ?(?:no|number|ref|id)?[ .:#]*$/i;
@@ -22,8 +22,11 @@ function listPhrases(cell: LocatedCell): Phrase[] {
     const precedingTexts =
       wordIndex === 0 ? [cell.previous?.text, cell.above?.text] : [cell.text.slice(0, word.index)];
     const label = precedingTexts.find((text) => LABEL_PATTERN.test(text ?? ""));
-    const run = words.slice(wordIndex, wordIndex + MAX_WORD_COUNT).map(([text]) => text);
-    return run.map((_, index) => ({ key: toJobKey(run.slice(0, index + 1).join(" ")), label }));
+    const phraseWords = words.slice(wordIndex, wordIndex + MAX_WORD_COUNT).map(([text]) => text);
+    return phraseWords.map((_, index) => ({
+      key: toJobKey(phraseWords.slice(0, index + 1).join(" ")),
+      label,
+    }));
   });
 }
 

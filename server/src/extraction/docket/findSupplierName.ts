@@ -1,13 +1,13 @@
 import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
 
 import {
+  ABN_LABEL_PATTERN,
   BUSINESS_WORD_PATTERN,
-  isAddress,
   isInternetAddress,
+  isPostalAddress,
   LEGAL_FORM_PATTERN,
-  listDomainNames,
-  matchesDomainName,
 } from "../businessText";
+import { listDomainNames, matchesDomainName } from "../domainNames";
 import type { LocatedCell } from "../locateCells";
 import { rankByScore, sumWeights } from "../scoring";
 import { listDates } from "./listDates";
@@ -21,12 +21,13 @@ const NON_NAME_PATTERN =
 
 const MISREAD_LETTER_PATTERN = /(?<=[A-Z])0(?!\d)|(?<!\d)0(?=[A-Za-z]{2})/g;
 
+const MAX_WORD_COUNT = 9;
 const HEADER_ROW_COUNT = 8;
 const MIN_SCORE = 3;
 const MIN_CERTAIN_SCORE = 5;
 
 /** Joins a name that wraps, such as one whose second line is only "Supplies Pty Ltd". */
-function getUnwrappedText({ text, above }: LocatedCell): string {
+function joinWrappedName({ text, above }: LocatedCell): string {
   const distinctiveText = text
     .replace(LEGAL_FORM_PATTERN, "")
     .replace(new RegExp(BUSINESS_WORD_PATTERN, "gi"), "")
@@ -54,9 +55,9 @@ function isPlausibleName(name: string): boolean {
   return (
     /\p{L}{2}/u.test(name.replace(LEGAL_FORM_PATTERN, "")) &&
     name.length <= MAX_NAME_LENGTH &&
-    name.split(" ").length <= 9 &&
+    name.split(" ").length <= MAX_WORD_COUNT &&
     !NON_NAME_PATTERN.test(name) &&
-    !isAddress(name) &&
+    !isPostalAddress(name) &&
     !isInternetAddress(name) &&
     listDates(name).length === 0
   );
@@ -77,7 +78,7 @@ export function findSupplierName(
   const medianHeight =
     cells.map((cell) => cell.height).sort((a, b) => a - b)[Math.floor(cells.length / 2)] ?? 0;
   const candidates = cells
-    .map((cell) => ({ cell, name: normalizeName(getUnwrappedText(cell)) }))
+    .map((cell) => ({ cell, name: normalizeName(joinWrappedName(cell)) }))
     .filter(({ name }) => isPlausibleName(name))
     .map(({ cell, name }, candidateIndex) => {
       const isInHeader = cell.rowIndex < HEADER_ROW_COUNT;
@@ -88,9 +89,9 @@ export function findSupplierName(
         [LEGAL_FORM_PATTERN.test(cell.text), 3.5],
         [BUSINESS_WORD_PATTERN.test(name), 1.25],
         [matchesDomainName(name, domainNames), 2],
-        [/\bA\.?B\.?N/i.test(`${cell.text} ${textBelow}`) || isAddress(textBelow), 1],
+        [ABN_LABEL_PATTERN.test(`${cell.text} ${textBelow}`) || isPostalAddress(textBelow), 1],
         [isInHeader && precedesContactDetails(cell, cells), 0.75],
-        [isAddress(cell.above?.text ?? ""), -1.5],
+        [isPostalAddress(cell.above?.text ?? ""), -1.5],
         [name === name.toLowerCase(), -2],
       ]);
       return { cell, name, score };

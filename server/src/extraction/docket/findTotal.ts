@@ -36,7 +36,7 @@ function scoreLabels(occurrences: readonly Amount[]): number {
 
 /** Scores how well the document's other amounts add up if its total is `cents`. */
 function scoreArithmetic(cents: number, amounts: readonly Amount[]): number {
-  const gsts = listCents(amounts, "gst").filter((gst) => gst > MAX_ROUNDING_CENTS);
+  const gstAmounts = listCents(amounts, "gst").filter((gst) => gst > MAX_ROUNDING_CENTS);
   const totals = listCents(amounts, "finalTotal", "total", "balanceDue");
   const sums = [...totals, ...listCents(amounts, "subtotal")];
   const payments = listCents(amounts, "payment");
@@ -44,11 +44,15 @@ function scoreArithmetic(cents: number, amounts: readonly Amount[]): number {
     listCents(amounts, "change").map((change) => payment - change),
   );
 
-  const isSumWithGst = gsts.some((gst) => sums.some((sum) => isWithinRounding(sum + gst, cents)));
-  const isElevenTimesGst = gsts.some((gst) => Math.abs(cents / 11 - gst) <= 1);
-  const sections = listCents(amounts, "finalTotal", "total").filter((total) => total > 0);
-  const isSumOfSections = sections.some((a) => sections.some((b) => a < b && a + b === cents));
-  const excludesGst = gsts.some((gst) =>
+  const isSumWithGst = gstAmounts.some((gst) =>
+    sums.some((sum) => isWithinRounding(sum + gst, cents)),
+  );
+  const isElevenTimesGst = gstAmounts.some((gst) => Math.abs(cents / 11 - gst) <= 1);
+  const sectionTotals = listCents(amounts, "finalTotal", "total").filter((total) => total > 0);
+  const isSumOfSections = sectionTotals.some((a) =>
+    sectionTotals.some((b) => a < b && a + b === cents),
+  );
+  const excludesGst = gstAmounts.some((gst) =>
     totals.some((total) => isWithinRounding(cents + gst, total)),
   );
   return sumWeights([

@@ -1,7 +1,7 @@
 import { type LocatedCell, locateCells } from "../locateCells";
 import { getRowText, type TextRow } from "../textRows";
 import { type AmountKind, classifyLabel, normalizeLabel } from "./amountKinds";
-import { repairDigits } from "./reading";
+import { repairDigits } from "./repairDigits";
 
 const DOLLARS = String.raw`\d{1,3}(?:, ?\d{3}){1,2}|(?<=\$)\d{1,3} \d{3}|\d{1,7}`;
 // Either dollars and cents that are no part of a date or percentage, or whole dollars after "$".

@@ -1,6 +1,6 @@
 import type { LocalDate } from "@utebook/domain/localDate";
 
-import { repairDigits } from "./reading";
+import { repairDigits } from "./repairDigits";
 
 const MONTH_NAMES = [
   "jan",

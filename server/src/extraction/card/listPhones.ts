@@ -1,23 +1,9 @@
 import { findPhoneNumbersInText } from "libphonenumber-js";
-import { z } from "zod";
 
-const EMAIL_PATTERN = /[\w.+'-]+@[a-z\d-]+(?:\.[a-z\d-]+)+/i;
 const NON_PHONE_LABEL_PATTERN =
   /(?:\bf|fax|facsimile|a\.?[bc]\.?n|\blic\w*|\breg\w*|\brec|qbcc|bsb|box)(?:[ .]*(?:no|number))?[ .:#)-]*(?:\d\d )?$/i;
 const PHONE_PREFIX_PATTERN = /^\(?(?:\+|0|1[38]|61)/;
 const LOCAL_NUMBER_PATTERN = /\b(?:p|ph|phone|t|tel|office)[ .:]*([2-9]\d{3}) ?(\d{4})(?! ?\d)/gi;
-
-export function findEmail(lines: readonly string[]): string | null {
-  const candidates = lines.flatMap((line) => {
-    // OCR inserts spaces around punctuation.
-    const text = line
-      .replace(/ ?@ ?/, "@")
-      .replace(/ ?[.,] ?(?=(?:com|net|org|gov|edu|au)\b)/gi, ".")
-      .replace(/(?<=[a-z]{2})(?<!mail) ?\. ?(?=\w+@)/i, ".");
-    return EMAIL_PATTERN.exec(text)?.[0].toLowerCase() ?? [];
-  });
-  return candidates.find((candidate) => z.email().safeParse(candidate).success) ?? null;
-}
 
 function listLinePhones(line: string): string[] {
   const fullNumbers = findPhoneNumbersInText(line, { defaultCountry: "AU" })
@@ -36,6 +22,7 @@ function listLinePhones(line: string): string[] {
   return [...fullNumbers, ...localNumbers];
 }
 
+/** Returns the distinct phone numbers in `lines`, with mobile numbers first. */
 export function listPhones(lines: readonly string[]): string[] {
   const phones = lines
     // libphonenumber needs a number separated from its label and from the next column's number.
