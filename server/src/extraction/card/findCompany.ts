@@ -1,10 +1,9 @@
-import { BUSINESS_WORD_PATTERN, LEGAL_FORM_PATTERN } from "../businessText";
+import { BUSINESS_WORD_PATTERN, LEGAL_FORM_PATTERN, SLOGAN_PATTERN } from "../businessText";
 import { toComparisonKey } from "../comparisonKey";
 import { matchesDomainName } from "../domainNames";
 import type { LocatedCell } from "../locateCells";
 import { rankByScore, sumWeights } from "../scoring";
 
-const SLOGAN_PATTERN = /\b(?:your|you|we|our|for|in|since|quotes?)\b|[,|!].*[,|]/i;
 const MIN_SCORE = 1.5;
 
 /** Appends the next line of a logo that wraps, such as "IRONBARK" above "PLANT HIRE". */

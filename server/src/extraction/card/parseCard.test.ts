@@ -10,6 +10,7 @@ function parseLines(...lines) {
 describe("name", () => {
   it.each([
     ["SARAH O'NEILL", "Sarah O'Neill"],
+    ["JO MCDONALD", "Jo McDonald"],
     ["Wei Ling Tan BEng CPEng", "Wei Ling Tan"],
     ["Anna van der Berg", "Anna van der Berg"],
     ["Call Tony 0491 571 266", "Tony"],
@@ -30,6 +31,18 @@ describe("name", () => {
       name: "Mick Dwyer",
       role: "Director",
     });
+  });
+
+  it("is the line above the mobile number, not a listed service", () => {
+    expect(parseLines("Blocked Drains", "Mick Dwyer", "0491 571 266").name).toBe("Mick Dwyer");
+  });
+
+  it("is not the name of a shared mailbox", () => {
+    expect(parseLines("Aisha Khan", "Accounts", "accounts@mulga.example").name).toBe("Aisha Khan");
+  });
+
+  it("is not a slogan", () => {
+    expect(parseLines("# Redgum Skip Bins", "Free Quotes", "Fully Insured").name).toBeNull();
   });
 
   it("is null on a card that names only a company", () => {
@@ -57,6 +70,10 @@ describe("phones", () => {
   ])("reads %s", (line, expectedPhones) => {
     expect(parseLines(line).phones).toEqual(expectedPhones);
   });
+});
+
+it("removes the label from an email address", () => {
+  expect(parseLines("E.kylie@example.com").email).toBe("kylie@example.com");
 });
 
 it("removes the spaces that OCR inserts in an email address", () => {

@@ -10,7 +10,7 @@ import { listPhones } from "./listPhones";
 import { findNameCell, formatPersonName } from "./personName";
 
 const ROLE_PATTERN =
-  /(?:manager|director|supervisor|estimator|representative|consultant|coordinator|technician|specialist|executive|administrator|electrician|\b(?:owner|operator|proprietor|founder|principal|partner|president|ceo|cfo|coo|head|lead|leader|officer|assistant|associate|advis[eo]r|agent|broker|rep|sales|buyer|foreman|architect|engineer|designer|planner|surveyor|certifier|inspector|accountant|bookkeeper|solicitor|analyst|contractor|apprentice|builder|plumber|(?:gas)?fitter|carpenter|joiner|(?:cabinet)?maker|painter|plasterer|tiler|roofer|glazier|bricklayer|concreter|landscaper|arborist|locksmith|mechanic|installer))\b/i;
+  /(?:manager|director|supervisor|estimator|representative|consultant|coordinator|technician|specialist|executive|administrator|electrician|\b(?:owner|operator|proprietor|founder|principal|partner|president|ceo|cfo|coo|head|lead|leader|officer|assistant|associate|advis[eo]r|agent|broker|rep|sales|accounts|admin|business development|buyer|foreman|architect|engineer|designer|planner|surveyor|certifier|inspector|accountant|bookkeeper|solicitor|analyst|contractor|apprentice|builder|plumber|(?:gas)?fitter|carpenter|joiner|(?:cabinet)?maker|painter|plasterer|tiler|roofer|glazier|bricklayer|concreter|landscaper|arborist|locksmith|mechanic|installer))\b/i;
 
 /** A field is null, and `phones` is empty, when the card does not establish it. */
 export interface CardFields {

@@ -1,4 +1,4 @@
-import { BUSINESS_WORD_PATTERN, LEGAL_FORM_PATTERN } from "../businessText";
+import { BUSINESS_WORD_PATTERN, LEGAL_FORM_PATTERN, SLOGAN_PATTERN } from "../businessText";
 import { toComparisonKey } from "../comparisonKey";
 import { matchesDomainName } from "../domainNames";
 import { getOverlapWidth, type LocatedCell } from "../locateCells";
@@ -6,6 +6,8 @@ import { rankByScore, sumWeights } from "../scoring";
 
 const NAME_PATTERN =
   /^\p{Lu}[\p{L}.'’-]*(?: (?:\p{Lu}[\p{L}.'’-]*|van|von|de[nr]?|d[ai]|l[ae]|bin|al)){1,3}$/u;
+const MOBILE_NUMBER_PATTERN = /(?:(?<!\d ?)0|\+61 ?)4\d\d/;
+const SHARED_MAILBOX_PATTERN = /^(?:accounts|admin|bookings|enquiries|office|sales|service)$/i;
 const MIN_SCORE = 0;
 
 interface NameEvidence {
@@ -21,7 +23,7 @@ export function formatPersonName(text: string): string {
     .replace(/(?<=\p{Ll} \S*\p{Ll})(?: \p{Lu}{2}\p{L}*)+$/u, "")
     .replace(/^(\p{Lu}\p{Ll}{2,})(?=\p{Lu}\S+$)/u, "$1 ");
   return name === name.toUpperCase()
-    ? name.replace(/(?<=\p{L})\p{L}/gu, (letter) => letter.toLowerCase())
+    ? name.replace(/(?<=\p{L})(?<!\bMC)\p{L}/gu, (letter) => letter.toLowerCase())
     : name;
 }
 
@@ -38,7 +40,8 @@ function matchesMailbox(name: string, email: string | null): boolean {
 function isPlausibleName(text: string, email: string | null): boolean {
   const isGivenName =
     /^(?:Call|CALL) \p{Lu}\p{L}+$/u.test(text) && !/ (?:us|now|today)$/i.test(text);
-  const isMailbox = email?.split("@")[0] === text.toLowerCase();
+  const isMailbox =
+    email?.split("@")[0] === text.toLowerCase() && !SHARED_MAILBOX_PATTERN.test(text);
   return (
     isGivenName ||
     isMailbox ||
@@ -54,6 +57,7 @@ export function findNameCell(
   const candidates = cells
     .filter(({ text }) => isPlausibleName(text, email))
     .map((cell) => {
+      const name = formatPersonName(cell.text);
       const precedesRole = roleCells.some(
         (role) =>
           role !== cell &&
@@ -61,9 +65,11 @@ export function findNameCell(
             (role.rowIndex === cell.rowIndex && getOverlapWidth(role, cell) > 0)),
       );
       const score = sumWeights([
-        [email !== null && matchesMailbox(formatPersonName(cell.text), email), 4],
+        [email !== null && matchesMailbox(name, email), 4],
         [precedesRole, 2.5],
+        [MOBILE_NUMBER_PATTERN.test(cell.below?.text ?? ""), 0.75],
         [roleCells.includes(cell), -3],
+        [SLOGAN_PATTERN.test(name), -3],
         [BUSINESS_WORD_PATTERN.test(cell.text), -5.5],
         [matchesDomainName(cell.text, domainNames), -2],
       ]);

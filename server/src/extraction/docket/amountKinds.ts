@@ -7,7 +7,9 @@ export type AmountKind =
   | "subtotal"
   | "gst"
   | "rounding"
+  | "surcharge"
   | "payment"
+  | "refund"
   | "change"
   | "unrelated";
 
@@ -20,24 +22,28 @@ const KIND_PATTERNS: [AmountKind, string][] = [
   ["change", "^.?hange|change(?:due|amt|amount|given)?$"],
   ["finalTotal", `${TOTAL}after|round(?:ed|d|ing)${TOTAL}|${TOTAL}rounded`],
   ["rounding", "^round|rounding|^adj"],
+  ["surcharge", "(?<!inc[a-z]*)(?:surcharge|(?:card|merchant|processing)fee)$"],
+  ["refund", `^(?:${TOTAL})?refund(?:ed|amount|${TOTAL})?$`],
   [
     "unrelated",
-    "sav(?:ed|ing)|discount|points|previous|opening|overdue|limit|cashout|(?<!inc[a-z]*)surcharge$|gstfree|taxable|qty|quantity",
+    "sav(?:ed|ing)|discount|points|previous|opening|overdue|limit|cashout|gstfree|taxable|qty|quantity",
   ],
   [
     "subtotal",
-    `sub.?${TOTAL}|(?:ex|exc|excl|excluding|exclusive(?:of)?|before|without)${GST}|^(?:nett?|goods|sale)(?:amount|amt|value)?$`,
+    `sub.?${TOTAL}|(?:ex|exc|excl|excluding|exclusive(?:of)?|before|without)${GST}|^${GST}exc|^(?:nett?|goods|sale)(?:amount|amt|value)?$`,
   ],
-  ["totalOrGst", `(?:${TOTAL}|amount|due).*(?:inc|with).*${GST}`],
-  ["finalTotal", `${TOTAL}.*${GST}inc(?:l|lusive)?$`],
+  ["totalOrGst", `(?:${TOTAL}|amount|due).*(?:inc|with).*${GST}|^incl?${GST}$`],
+  ["finalTotal", `${TOTAL}.*${GST}inc(?:l|lusive)?$|^${GST}inclusive${TOTAL}`],
   [
     "gst",
     `^(?:plus|add|inc[a-z]*|.?${TOTAL}|sales)?${GST}(?!invoice)|gst(?:amount|amt|included|content|component|payable|of)?$`,
   ],
   ["payment", `${TOTAL}(?:paid|tender|payment|received)`],
   ["finalTotal", `(?:grand|nett?|final|invoice).?${TOTAL}|payable$|invoiceamount`],
+  ["finalTotal", "^(?:total)?(?:thisinvoice|(?:new|current)charges)$"],
+  ["balanceDue", `(?:${TOTAL}|amount|amt|balance)(?:owing|outstanding)`],
   ["total", TOTAL],
-  ["balanceDue", "(?:amount|amt|balance)(?:due|owing)|topay$|^(?:due|balance|amount)$"],
+  ["balanceDue", "(?:amount|amt|balance)due|topay$|^(?:due|balance|amount)$"],
   [
     "payment",
     "^.?ash$|cash|tender|paid|payment|purchase|^eft|visa|master|amex|card|credit|debit|account$",

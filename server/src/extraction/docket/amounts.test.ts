@@ -11,6 +11,7 @@ describe("total", () => {
   it.each([
     ["TOTAL  $1,244.10", 124410],
     ["Total AUD 86.40", 8640],
+    ["GST inclusive total  86.40", 8640],
     ["Total.......86.40", 8640],
     ["Total for 3 items:  $86.40", 8640],
     ["Amount due  $450", 45000],
@@ -28,6 +29,9 @@ describe("total", () => {
       "the account's balance",
       ["GST  3.90", "Total  42.90", "Previous balance  100.00", "Total due  142.90"],
     ],
+    ["the account's outstanding total", ["Total  42.90", "Total outstanding  142.90"]],
+    ["the balance after this invoice", ["This invoice  42.90", "Total balance owing  142.90"]],
+    ["the amount due after new charges", ["New charges  42.90", "Total amount due  142.90"]],
     ["a total before GST", ["Total  39.00", "GST  3.90", "Amount due  42.90"]],
     ["the total of one section", ["Total parts  12.90", "Total labour  30.00", "Total  42.90"]],
     [
@@ -46,10 +50,23 @@ describe("total", () => {
   });
 
   it.each([
+    ["before the total", ["Subtotal  110.00", "Card fee  1.65", "Total  111.65"]],
+    ["after the total", ["Total inc GST  110.00", "Surcharge 1.5%  1.65", "Total paid  111.65"]],
+    [
+      "on the EFTPOS slip",
+      ["Total  110.00", "GST  10.00", "Purchase  110.00", "Surcharge  1.65", "Total  111.65"],
+    ],
+  ])("includes a card surcharge that is printed %s", (_, lines) => {
+    expect(parseLines(...lines).totalCents).toBe(11165);
+  });
+
+  it.each([
     ["only item prices", ["Tape  3.90", "Valve  42.00"]],
     ["only cash", ["Cash  50.00"]],
     ["two equally supported totals", ["Total  18.00", "Total  78.00"]],
-    ["a refund", ["Total  -$42.90"]],
+    ["a negative total", ["Total  -$42.90"]],
+    ["an EFTPOS refund", ["REFUND  $42.90", "TOTAL AUD  $42.90"]],
+    ["a credit note", ["ADJUSTMENT NOTE", "GST  3.90", "Total  42.90"]],
   ])("is null for %s", (_, lines) => {
     expect(parseLines(...lines).totalCents).toBeNull();
   });
@@ -68,6 +85,8 @@ describe("GST", () => {
     ["beside a rate", ["GST 10.00%  10.00", "Total  110.00"]],
     ["after 'Total includes GST'", ["Total  110.00", "Total includes GST  10.00"]],
     ["before 'Total including GST'", ["Total GST  10.00", "Total including GST  110.00"]],
+    ["inside the total's label", ["Total (inc. $10.00 GST)  $110.00"]],
+    ["beside an 'Inc GST' column", ["Ex GST  GST    Inc GST", "100.00  10.00  110.00"]],
     ["in a row of column totals", ["Totals  100.00  10.00  110.00"]],
     ["below its label", ["Total ex GST  GST    Total inc GST", "100.00        10.00  110.00"]],
   ])("is read %s", (_, lines) => {
@@ -80,6 +99,10 @@ describe("GST", () => {
 
   it("may be less than an eleventh of the total", () => {
     expect(parseLines("Total  110.00", "GST included in total  4.20").gstCents).toBe(420);
+  });
+
+  it("is read before its label", () => {
+    expect(parseLines("Total  110.00", "This sale includes $4.20 GST").gstCents).toBe(420);
   });
 
   it("is not derived when it is not printed", () => {

@@ -8,14 +8,15 @@ import { MIN_CONFIDENCE, type Reading } from "./reading";
 
 const ISSUE_LABEL_PATTERN = /inv|issue|receipt|tax|sale|doc|trans/i;
 const DATE_LABEL_PATTERN = /date/i;
-const RELATED_LABEL_PATTERN = /order|deliver|ship|d[ei]spatch|print|start|from|period/i;
-const DEADLINE_LABEL_PATTERN =
-  /due|expir|\bexp\b|valid|until|before|pay(?:able)? by|warranty|\bends?\b|next/i;
+// Such a date is near the invoice date, and is used when no better one is printed.
+const RELATED_LABEL_PATTERN = /order|deliver|ship|d[ei]spatch|print|return|start|from|period/i;
+const EXCLUDED_LABEL_PATTERN =
+  /due|expir|\bexp\b|valid|until|before|pay(?:able)? by|warranty|\bends?\b|next|\blast\b|previous/i;
 const LABEL_PATTERNS = [
   ISSUE_LABEL_PATTERN,
   DATE_LABEL_PATTERN,
   RELATED_LABEL_PATTERN,
-  DEADLINE_LABEL_PATTERN,
+  EXCLUDED_LABEL_PATTERN,
 ];
 
 function findLabel(cell: LocatedCell, offset: number): string {
@@ -36,7 +37,7 @@ export function findInvoiceDate(cells: readonly LocatedCell[]): Reading<LocalDat
         label: findLabel(cell, match.offset),
       })),
     )
-    .filter(({ label }) => !DEADLINE_LABEL_PATTERN.test(label));
+    .filter(({ label }) => !EXCLUDED_LABEL_PATTERN.test(label));
   const matchesByDate = groupBy(matches, ({ date }) => date);
   const [best, ...others] = rankByScore(
     matches.map(({ date, cell, label, isMonthFirst }) => {

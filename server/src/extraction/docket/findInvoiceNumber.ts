@@ -4,8 +4,8 @@ import { listDates } from "./listDates";
 import { MIN_CONFIDENCE, type Reading } from "./reading";
 
 const INVOICE = String.raw`\b(?:tax ?)?[il1]nv(?:[o0]ice)?`;
-const RECEIPT = String.raw`\b(?:receipt|rcpt|docket|dkt|doc(?:ument)?|bill)`;
-const NUMBER = String.raw`\.? ?(?:number|num|nbr|n[o0](?![a-z])|id\b|#)`;
+const RECEIPT = String.raw`\b(?:receipt|rcpt|docket|dkt|ticket|doc(?:ument)?|bill)`;
+const NUMBER = String.raw`\.? ?(?:number|num|nbr|n[o0](?![a-z])|id\b|ref(?:erence)?\b|#)`;
 
 /** In descending order of preference. */
 const LABELS = [

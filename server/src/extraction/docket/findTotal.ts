@@ -76,6 +76,20 @@ function isRoundedTotal(cents: number, amounts: readonly Amount[]): boolean {
   );
 }
 
+function isRefund(cents: number, amounts: readonly Amount[]): boolean {
+  return filterByKind(amounts, "finalTotal", "total", "refund").some(
+    (amount) => amount.cents === cents && (amount.isNegative || amount.kind === "refund"),
+  );
+}
+
+/** Returns the printed sum of `cents` and a card surcharge, which is what the buyer paid. */
+function findSurchargedTotal(cents: number, amounts: readonly Amount[]): number | undefined {
+  const surcharges = listCents(amounts, "surcharge");
+  return listCents(amounts, "finalTotal", "total", "payment").find(
+    (total) => total > cents && surcharges.includes(total - cents),
+  );
+}
+
 /** Returns null for a refund, and when no amount is better supported than the others. */
 export function findTotal(amounts: readonly Amount[]): Reading<number> | null {
   const candidates = filterByKind(
@@ -89,19 +103,21 @@ export function findTotal(amounts: readonly Amount[]): Reading<number> | null {
   const [best, ...others] = rankByScore(
     [...groupBy(candidates, ({ cents }) => cents)].map(([cents, occurrences]) => ({
       cents,
-      isRefund: filterByKind(occurrences, "finalTotal", "total").some(
-        ({ isNegative }) => isNegative,
-      ),
       score: scoreLabels(occurrences) + scoreArithmetic(cents, amounts),
     })),
   );
-  if (!best || best.isRefund || best.score < MIN_SCORE) {
+  if (!best || best.score < MIN_SCORE || isRefund(best.cents, amounts)) {
     return null;
   }
   const margin =
     best.score - (others.find(({ cents }) => !isWithinRounding(cents, best.cents))?.score ?? 0);
   if (margin === 0) {
     return null;
+  }
+  const surchargedCents = findSurchargedTotal(best.cents, amounts);
+  if (surchargedCents !== undefined) {
+    // The document prints two totals, and its GST may belong to either.
+    return { value: surchargedCents, isDoubtful: true };
   }
   return {
     value: best.cents,

@@ -10,8 +10,11 @@ const AMOUNT_PATTERN = new RegExp(
   "g",
 );
 // A faint decimal point is read as a space or a hyphen.
-const LOST_POINT_PATTERN = /(?<=^\$?\d{1,5})[ -](?=\d\d$)/;
+const MISREAD_POINT_PATTERN = /(?<=^\$?\d{1,5})[ -](?=\d\d$)/;
+const EMBEDDED_GST_PATTERN = /\binc\w*\.? ?\$?[\d,.]+ ?GST\)?:?$/i;
 const ITEM_HEADING_PATTERN = /qty|quantity|price|description/i;
+// GST is at most a tenth of the subtotal. The lower ratio allows for rounding.
+const MIN_SUBTOTAL_TO_GST_RATIO = 9;
 
 export interface Amount {
   /** The magnitude. */
@@ -46,31 +49,38 @@ function classifyAmount(
     : null;
 }
 
+/** Recognises "-1.00", "1.00-", "1.00 CR" and "(1.00)" from the text on each side of the digits. */
+function hasNegativeSign(prefix: string, suffix: string): boolean {
+  return (
+    /(?<!-)[-−]\$?$/.test(prefix) ||
+    /^(?:-| ?CR)$/.test(suffix) ||
+    (/^\(\$?$/.test(prefix) && suffix === ")")
+  );
+}
+
 function readAmounts(rows: readonly TextRow[]): Amount[] {
   const amounts: Amount[] = [];
   let precedingTexts: string[] = [];
   for (const cell of locateCells(rows)) {
     precedingTexts = cell.previous ? precedingTexts : [];
+    // A label such as "Total (inc. $8.00 GST)" applies to the amount inside it and to the next.
+    const hasEmbeddedGst = EMBEDDED_GST_PATTERN.test(cell.text);
+    const repairedText = repairDigits(cell.text).replace(MISREAD_POINT_PATTERN, ".");
     let offset = 0;
-    for (const match of repairDigits(cell.text)
-      .replace(LOST_POINT_PATTERN, ".")
-      .matchAll(AMOUNT_PATTERN)) {
+    for (const match of repairedText.matchAll(AMOUNT_PATTERN)) {
       const [text, dollars, fraction = "00", wholeDollars] = match;
       const prefix = cell.text.slice(offset, match.index);
       offset = match.index + text.length;
       amounts.push({
         cents: Number(`${dollars ?? wholeDollars}${fraction}`.replace(/\D/g, "")),
-        isNegative:
-          /(?<!-)[-−]\$?$/.test(prefix) ||
-          /^(?:-| ?CR)$/.test(cell.text.slice(offset)) ||
-          /^\(\$?[\d,.]+\)$/.test(cell.text),
-        kind: classifyAmount([...precedingTexts, prefix], cell, rows),
+        isNegative: hasNegativeSign(prefix, cell.text.slice(offset)),
+        kind: classifyAmount([...precedingTexts, hasEmbeddedGst ? cell.text : prefix], cell, rows),
         rowIndex: cell.rowIndex,
         confidence: cell.confidence,
       });
       precedingTexts = [];
     }
-    precedingTexts.push(cell.text.slice(offset));
+    precedingTexts.push(hasEmbeddedGst ? cell.text : cell.text.slice(offset));
   }
   return amounts;
 }
@@ -81,7 +91,11 @@ function classifyColumnTotals(amounts: Amount[]): void {
     const [gst, total] = amounts
       .slice(index + 1, index + 3)
       .filter(({ rowIndex, kind }) => rowIndex === subtotal.rowIndex && kind === null);
-    if (subtotal.kind === "total" && gst && gst.cents * 9 < subtotal.cents) {
+    if (
+      subtotal.kind === "total" &&
+      gst &&
+      gst.cents * MIN_SUBTOTAL_TO_GST_RATIO < subtotal.cents
+    ) {
       subtotal.kind = "subtotal";
       gst.kind = "gst";
       if (total?.cents === subtotal.cents + gst.cents) {
@@ -98,7 +112,8 @@ function classifyTotalsOrGst(amounts: Amount[]): void {
     const isEleventh = filterByKind(amounts, "payment", "balanceDue").some(
       ({ cents }) => Math.round(cents / 11) === amount.cents,
     );
-    amount.kind = isEleventh || amount.cents * 9 < largestCents ? "gst" : "finalTotal";
+    amount.kind =
+      isEleventh || amount.cents * MIN_SUBTOTAL_TO_GST_RATIO < largestCents ? "gst" : "finalTotal";
   }
 }
 

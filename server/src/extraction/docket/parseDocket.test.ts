@@ -61,6 +61,8 @@ describe("invoice number", () => {
   it.each([
     ["Invoice No: 408127", "408127"],
     ["TAX INVOICE  INV-88213", "INV-88213"],
+    ["Invoice Ref: BT-5521", "BT-5521"],
+    ["Ticket No: 3300912", "3300912"],
     ["Receipt # 77-30915 Reg 2", "77-30915"],
     ["Account  Invoice No.\n10442    731-448120", "731-448120"],
     ["Docket 5521\nInv No. A/204", "A/204"],
@@ -81,6 +83,8 @@ describe("date", () => {
     "March 4, 2026",
     "O4/03/202614:05",
     "Due date: 03/04/2026\nDate: 04/03/2026",
+    "Return date: 03/03/2026\nDate: 04/03/2026",
+    "04/03/2026\nLast payment date 20/02/2026",
     "Order date  Invoice date\n01/03/2026  04/03/2026",
   ])("reads %j as 4 March 2026", (text) => {
     expect(parseText(text).invoiceDate).toBe("2026-03-04");

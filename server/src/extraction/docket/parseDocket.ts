@@ -12,6 +12,8 @@ import { findSupplierName } from "./findSupplierName";
 import { findTotal } from "./findTotal";
 import { listAmounts } from "./listAmounts";
 
+const CREDIT_NOTE_TITLE_PATTERN = /^(?:tax )?(?:credit|adjustment) ?note$/i;
+
 export const DOCKET_FIELD_NAMES = [
   "supplierName",
   "abn",
@@ -56,7 +58,9 @@ export function parseDocket(
   const supplierCells = excludeCustomerCells(cells, ownBusiness?.name ?? "");
   const supplierName = findSupplierName(supplierCells);
   const amounts = listAmounts(rows);
-  const total = findTotal(amounts);
+  // A credit note prints positive amounts, but they are not a cost.
+  const isCreditNote = cells.some(({ text }) => CREDIT_NOTE_TITLE_PATTERN.test(text));
+  const total = isCreditNote ? null : findTotal(amounts);
   const gst = total && findGst(amounts, total.value);
   const readings = {
     supplierName,
