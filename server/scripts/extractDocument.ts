@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { parseCard } from "../src/extraction/card/parseCard";
+import { EMPTY_CARD_FIELDS } from "../src/extraction/card/cardFields";
 import { parseDocket } from "../src/extraction/docket/parseDocket";
 import { extractCard, extractDocket } from "../src/extraction/extract";
 
@@ -8,7 +8,7 @@ const USAGE = "Usage: npm run --silent --prefix server extract-document -- docke
 
 /** Returns the document's fields. For a file that cannot be read they are null, beside an `error`. */
 async function extractFields(kind: "docket" | "card", filePath: string): Promise<object> {
-  const emptyFields = kind === "docket" ? parseDocket([]) : parseCard([]);
+  const emptyFields = kind === "docket" ? parseDocket([]) : EMPTY_CARD_FIELDS;
   try {
     const outcome = await (kind === "docket" ? extractDocket([filePath]) : extractCard(filePath));
     return outcome.status === "succeeded"

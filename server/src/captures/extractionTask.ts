@@ -1,5 +1,5 @@
 // The entry point of the child process. The server imports only its types.
-import type { CardFields } from "../extraction/card/parseCard";
+import type { CardFields } from "../extraction/card/cardFields";
 import type { DocketFields, DocketOptions } from "../extraction/docket/parseDocket";
 import { extractCard, extractDocket, renderPdfPages } from "../extraction/extract";
 import type { ExtractionOutcome } from "../extraction/outcome";

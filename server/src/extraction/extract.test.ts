@@ -23,14 +23,11 @@ async function writeTemporaryFile(content) {
 }
 
 describe("extractDocket", () => {
-  it.each(["invoice.pdf", "invoiceCustomerFirst.pdf", "docket.jpg", "docketSideways.jpg"])(
-    "reads every field of %s",
-    async (fileName) => {
-      const { value } = await extractDocket([getFixturePath(fileName)]);
+  it.each(Object.keys(labels))("reads every field of %s", async (fileName) => {
+    const { value } = await extractDocket([getFixturePath(fileName)]);
 
-      expect(value).toMatchObject(labels[fileName]);
-    },
-  );
+    expect(value).toMatchObject(labels[fileName]);
+  });
 
   it("takes the supplier from the first page and the total from the last", async () => {
     const filePath = await writeTemporaryFile(

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { type CardFields, parseCard } from "./card/parseCard";
+import type { CardFields } from "./card/cardFields";
 import { type DocketFields, type DocketOptions, parseDocket } from "./docket/parseDocket";
 import { createOutcome, type ExtractionOutcome } from "./outcome";
 import { mapPdfPages } from "./pdf/mapPdfPages";
@@ -23,7 +23,9 @@ export function extractDocket(
 }
 
 /** Reads a business card. An illegible card succeeds with null fields. */
-export function extractCard(filePath: string): Promise<ExtractionOutcome<CardFields>> {
+export async function extractCard(filePath: string): Promise<ExtractionOutcome<CardFields>> {
+  // Imported on demand, so that reading a docket does not wait for the phone number metadata.
+  const { parseCard } = await import("./card/parseCard");
   return createOutcome(async () => parseCard(await readRows(filePath)));
 }
 

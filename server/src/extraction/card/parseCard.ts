@@ -4,6 +4,7 @@ import { isInternetAddress, isPostalAddress, LEGAL_FORM_PATTERN } from "../busin
 import { listDomainNames } from "../domainNames";
 import { type LocatedCell, locateCells } from "../locateCells";
 import { getRowText, type TextRow } from "../textRows";
+import type { CardFields } from "./cardFields";
 import { findCompany } from "./findCompany";
 import { findEmail } from "./findEmail";
 import { listPhones } from "./listPhones";
@@ -11,16 +12,6 @@ import { findNameCell, formatPersonName } from "./personName";
 
 const ROLE_PATTERN =
   /(?:manager|director|supervisor|estimator|representative|consultant|coordinator|technician|specialist|executive|administrator|electrician|\b(?:owner|operator|proprietor|founder|principal|partner|president|ceo|cfo|coo|head|lead|leader|officer|assistant|associate|advis[eo]r|agent|broker|rep|sales|accounts|admin|business development|buyer|foreman|architect|engineer|designer|planner|surveyor|certifier|inspector|accountant|bookkeeper|solicitor|analyst|contractor|apprentice|builder|plumber|(?:gas)?fitter|carpenter|joiner|(?:cabinet)?maker|painter|plasterer|tiler|roofer|glazier|bricklayer|concreter|landscaper|arborist|locksmith|mechanic|installer))\b/i;
-
-/** A field is null, and `phones` is empty, when the card does not establish it. */
-export interface CardFields {
-  name: string | null;
-  company: string | null;
-  role: string | null;
-  /** Formatted for display, with mobile numbers first and fax numbers excluded. */
-  phones: string[];
-  email: string | null;
-}
 
 function isRole(text: string): boolean {
   return (

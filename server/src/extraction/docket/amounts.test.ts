@@ -10,6 +10,7 @@ function parseLines(...lines) {
 describe("total", () => {
   it.each([
     ["TOTAL  $1,244.10", 124410],
+    ["TOTAL  $1.244.10", 124410],
     ["Total AUD 86.40", 8640],
     ["GST inclusive total  86.40", 8640],
     ["Total.......86.40", 8640],
@@ -47,6 +48,10 @@ describe("total", () => {
     expect(
       parseLines("Total  10.02", "Rounding  -0.02", "Cash  10.00", "Change  0.00").totalCents,
     ).toBe(1002);
+  });
+
+  it("is the subtotal when the total is illegible and cash less change agrees", () => {
+    expect(parseLines("Subtotal  10.02", "Cash  20.00", "Change  10.00").totalCents).toBe(1002);
   });
 
   it.each([

@@ -19,8 +19,6 @@ const SUFFIX_PATTERN = /\(?\bA\.?[BC]\.?N\b.*|\(?A[BC]N ?\d.*|\([^)]*\d{4}.*|\bt
 const NON_NAME_PATTERN =
   /in[vy][o0]ice|receipt|^(?:tax|cash(?: sales?)?|copy|original|duplicate|reprint|paid|from|supplier|us|welcome|australia|quote|statement|eftpos|change)$|\b(?:docket|thank|please|(?:customer|merchant) copy|description|qty|quantity|amount|subtotal|gst|cashier|served|terms|(?:credit|delivery) note)\b|^(?:ph|phone|tel|fax|date|time|page|order|your|due|ref|reference)\b|^total\W*$|:|\d{4}|\d\.\d\d/i;
 
-const MISREAD_LETTER_PATTERN = /(?<=[A-Z])0(?!\d)|(?<!\d)0(?=[A-Za-z]{2})/g;
-
 const MAX_WORD_COUNT = 9;
 const HEADER_ROW_COUNT = 8;
 const MIN_SCORE = 3;
@@ -38,11 +36,16 @@ function joinWrappedName({ text, above }: LocatedCell): string {
   return above && isContinuation && isPlausibleName(above.text) ? `${above.text} ${text}` : text;
 }
 
+/** Replaces the digits that OCR confuses with O, I and l inside a word. */
+function repairLetters(text: string): string {
+  return text
+    .replace(/(?<=[A-Z])0(?!\d)|(?<!\d)0(?=[A-Za-z]{2})/g, "O")
+    .replace(/(?<=[A-Z]{2})1(?=[A-Z])/g, "I")
+    .replace(/(?<=[A-Za-z])1(?=[a-z])/g, "l");
+}
+
 function normalizeName(text: string): string {
-  const name = text
-    .replace(PREFIX_PATTERN, "")
-    .replace(SUFFIX_PATTERN, "")
-    .replace(MISREAD_LETTER_PATTERN, "O");
+  const name = repairLetters(text.replace(PREFIX_PATTERN, "").replace(SUFFIX_PATTERN, ""));
   const legalForm = LEGAL_FORM_PATTERN.exec(name);
   return name
     .slice(0, legalForm ? legalForm.index + legalForm[0].length : undefined)

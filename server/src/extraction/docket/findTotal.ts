@@ -28,8 +28,8 @@ function scoreLabels(occurrences: readonly Amount[]): number {
     [hasKind("finalTotal", "total"), 0.5],
     [hasKind("finalTotal"), 0.75],
     [hasKind("payment"), 1],
-    [hasKind("subtotal"), 0.5],
-    [hasKind("subtotal") && hasKind("payment"), 1.5],
+    [hasKind("subtotal"), 1],
+    [hasKind("subtotal") && hasKind("payment"), 1],
     [occurrences.every(({ confidence }) => confidence < MIN_CONFIDENCE), -0.5],
   ]);
 }

@@ -3,7 +3,8 @@ import { getRowText, type TextRow } from "../textRows";
 import { type AmountKind, classifyLabel, normalizeLabel } from "./amountKinds";
 import { repairDigits } from "./repairDigits";
 
-const DOLLARS = String.raw`\d{1,3}(?:, ?\d{3}){1,2}|(?<=\$)\d{1,3} \d{3}|\d{1,7}`;
+// OCR may read the thousands separator as a point or a space.
+const DOLLARS = String.raw`\d{1,3}(?:, ?\d{3}){1,2}|\d{1,3}\.\d{3}(?=\.\d)|(?<=\$)\d{1,3} \d{3}|\d{1,7}`;
 // Either dollars and cents that are no part of a date or percentage, or whole dollars after "$".
 const AMOUNT_PATTERN = new RegExp(
   String.raw`(?<!\d[.,/:]?)(${DOLLARS}|(?<=^|[ $])(?=\.\d)) ?[.,] ?(\d\d)(?![./-]?\d| ?%)|(?<=\$ ?)(${DOLLARS})(?! ?[.,]? ?\d)`,

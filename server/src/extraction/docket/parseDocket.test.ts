@@ -12,6 +12,7 @@ describe("supplier", () => {
     ["TAX INVOICE\nMulga Timber\n4 Mill Rd, Orange NSW 2800", "Mulga Timber"],
     ["** Welcome to Mulga Timber **", "Mulga Timber"],
     ["# MULGA\nMulga Group Limited ABN 94 913 301 664", "Mulga Group Limited"],
+    ["Mu1ga Timber", "Mulga Timber"],
     ["KJR Holdings Pty Ltd T/A Mulga Timber", "Mulga Timber"],
     ["Mulga Creek\nHardware Pty Ltd", "Mulga Creek Hardware Pty Ltd"],
     ["TAX INVOICE\n4 Mill Rd, Orange NSW 2800\nTotal  12.00", null],

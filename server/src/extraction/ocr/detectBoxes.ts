@@ -1,25 +1,16 @@
-import { sumBy } from "@utebook/domain/arithmetic";
-
-import { type Bitmap, type Box, resizeBitmap } from "./bitmap";
-import { detectionModel, runModel } from "./models";
+import { type Bitmap, resizeBitmap } from "./bitmap";
+import { type Box, getAspectRatio, getMeanAngle } from "./box";
+import { runModel } from "./models";
 import { findRegions, getBoundingBox, getPrincipalAngle } from "./regions";
 
-const INPUT_EDGE_PIXELS = 960;
+const MAX_INPUT_EDGE_PIXELS = 960;
+// An A4 page at that length. Inference time is proportional to the area.
+const MAX_INPUT_PIXEL_COUNT = 650_000;
 const INPUT_STRIDE_PIXELS = 32;
 const UNCLIP_RATIO = 1.6;
 // The principal axis of a shorter region does not indicate the direction of its text.
 const MIN_LINE_ASPECT_RATIO = 4;
 const MAX_LINE_DEVIATION_RADIANS = 0.25;
-
-/** Returns the weighted mean direction of `boxes`, from -π/2 to π/2. */
-export function getMeanAngle(
-  boxes: readonly Box[],
-  getWeight = (box: Box): number => box.width,
-): number {
-  const sine = sumBy(boxes, (box) => getWeight(box) * Math.sin(2 * box.angle));
-  const cosine = sumBy(boxes, (box) => getWeight(box) * Math.cos(2 * box.angle));
-  return Math.atan2(sine, cosine) / 2;
-}
 
 /** Weights `lines` by proximity to `box`, since perspective and curl vary the angle over a page. */
 function getLocalAngle(box: Box, lines: readonly Box[]): number {
@@ -37,7 +28,10 @@ function unclipBox(box: Box): Box {
 
 /** Finds each run of text in `bitmap`. */
 export async function detectBoxes(bitmap: Bitmap): Promise<Box[]> {
-  const pixelSize = Math.max(bitmap.width, bitmap.height) / INPUT_EDGE_PIXELS;
+  const pixelSize = Math.max(
+    Math.max(bitmap.width, bitmap.height) / MAX_INPUT_EDGE_PIXELS,
+    Math.sqrt((bitmap.width * bitmap.height) / MAX_INPUT_PIXEL_COUNT),
+  );
   const toInputLength = (length: number): number =>
     Math.max(1, Math.round(length / pixelSize / INPUT_STRIDE_PIXELS)) * INPUT_STRIDE_PIXELS;
   const input = await resizeBitmap(
@@ -46,7 +40,7 @@ export async function detectBoxes(bitmap: Bitmap): Promise<Box[]> {
     toInputLength(bitmap.height),
   );
 
-  const regions = findRegions(await runModel(detectionModel, input), input.width).map((region) => {
+  const regions = findRegions(await runModel("detection", input), input.width).map((region) => {
     const points = region.map(({ x, y }) => ({
       x: (x * bitmap.width) / input.width,
       y: (y * bitmap.height) / input.height,
@@ -56,7 +50,7 @@ export async function detectBoxes(bitmap: Bitmap): Promise<Box[]> {
 
   const lines = regions
     .map(({ box }) => box)
-    .filter((box) => box.width / box.height >= MIN_LINE_ASPECT_RATIO);
+    .filter((box) => getAspectRatio(box) >= MIN_LINE_ASPECT_RATIO);
   const pageAngle = getMeanAngle(lines);
   const parallelLines = lines.filter(
     (line) => Math.abs(Math.sin(line.angle - pageAngle)) < MAX_LINE_DEVIATION_RADIANS,

@@ -1,19 +1,19 @@
 import { sumBy } from "@utebook/domain/arithmetic";
 
-import type { Box } from "./bitmap";
+import type { Box } from "./box";
 
 const MIN_PIXEL_SCORE = 0.3;
 const MIN_MEAN_SCORE = 0.5;
 const MIN_PIXEL_COUNT = 12;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** Returns the connected components of text in a row-major map of `scores` from 0 to 1. */
 export function findRegions(scores: Float32Array, width: number): Point[][] {
-  const isUnvisited = Uint8Array.from(scores, (score) => Number(score > MIN_PIXEL_SCORE));
+  const isUnvisited = new Uint8Array(scores.map((score) => Number(score > MIN_PIXEL_SCORE)));
   const regions: Point[][] = [];
   for (let seed = isUnvisited.indexOf(1); seed !== -1; seed = isUnvisited.indexOf(1, seed)) {
     const indexes = [seed];

@@ -1,4 +1,4 @@
-import { PDFiumModule } from "@hyzyla/pdfium";
+import type { PDFiumModule } from "@hyzyla/pdfium";
 
 /** The functions of PDFium's C API that the package exports without declaring. */
 interface UndeclaredFunctions {
@@ -22,7 +22,9 @@ export interface PdfPage {
  * Everything allocated in the instance is garbage collected with it.
  */
 export async function createPdfium(): Promise<Pdfium> {
-  const pdfium = (await PDFiumModule({})) as Pdfium;
+  // Imported on demand, so that reading a photo does not wait for it.
+  const library = await import("@hyzyla/pdfium");
+  const pdfium = (await library.PDFiumModule({})) as Pdfium;
   pdfium._FPDF_InitLibrary();
   return pdfium;
 }

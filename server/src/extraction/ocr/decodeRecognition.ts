@@ -1,11 +1,6 @@
-import { sumBy } from "@utebook/domain/arithmetic";
+import { CHARACTER_CLASSES } from "./models";
+import type { Recognition } from "./recognition";
 
-import { type Bitmap, type Box, cropBitmap } from "./bitmap";
-import { CHARACTER_CLASSES, recognitionModel, runModel } from "./models";
-
-const INPUT_HEIGHT_PIXELS = 48;
-const MIN_INPUT_WIDTH_PIXELS = 24;
-const MAX_INPUT_WIDTH_PIXELS = 2_400;
 // The model seldom ranks a space first, but gives it a small probability between words.
 const MIN_SPACE_PROBABILITY = 0.05;
 
@@ -16,14 +11,8 @@ const LATIN_CLASSES = CHARACTER_CLASSES.flatMap((character, classIndex) =>
   /^[ -~À-ÿ’]?$/.test(character.normalize("NFKC")) ? [classIndex] : [],
 );
 
-export interface Recognition {
-  text: string;
-  /** One for each character of `text` that is not a space. */
-  probabilities: number[];
-}
-
 /** Greedy CTC decoding of `output`, which holds every class's probability at each time step. */
-function decodeOutput(output: Float32Array): Recognition {
+export function decodeRecognition(output: Float32Array): Recognition {
   const probabilities: number[] = [];
   let text = "";
   let previousClass = BLANK_CLASS;
@@ -45,21 +34,4 @@ function decodeOutput(output: Float32Array): Recognition {
     previousClass = bestClass;
   }
   return { text: text.normalize("NFKC").trim(), probabilities };
-}
-
-export function getMeanProbability({ probabilities }: Recognition): number {
-  return sumBy(probabilities, (probability) => probability / probabilities.length);
-}
-
-/** Approximates the number of characters that were read with near certainty. */
-export function getLegibility({ probabilities }: Recognition): number {
-  return sumBy(probabilities, (probability) => probability ** 8);
-}
-
-export async function recognizeBox(bitmap: Bitmap, box: Box): Promise<Recognition> {
-  const scaledWidth = Math.round((INPUT_HEIGHT_PIXELS * box.width) / box.height);
-  const width = Math.min(Math.max(scaledWidth, MIN_INPUT_WIDTH_PIXELS), MAX_INPUT_WIDTH_PIXELS);
-  return decodeOutput(
-    await runModel(recognitionModel, cropBitmap(bitmap, box, width, INPUT_HEIGHT_PIXELS)),
-  );
 }
