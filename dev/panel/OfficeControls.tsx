@@ -39,7 +39,7 @@ export function OfficeControls(): ReactNode {
         <RowGroup>
           <Row
             title="Open the office console"
-            subtitle={`${login.url} · password ${login.password}`}
+            subtitle={`${login.url}\nPassword: ${login.password}`}
             onPress={() => window.open(login.url)}
           />
         </RowGroup>

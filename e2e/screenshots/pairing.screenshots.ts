@@ -28,7 +28,7 @@ test("an unreachable computer", async ({ phonePage, consoleClient }) => {
   await pressRow(phonePage, "Type the computer’s address");
   await capturePhone(phonePage, "address-empty");
   await phonePage.getByLabel("Network address").fill("127.0.0.1");
-  await pressButton(phonePage, "Connect");
+  await phonePage.keyboard.press("Enter");
   await capturePhone(phonePage, "address-unreachable");
 });
 

@@ -9,7 +9,9 @@ import { ReminderSwitches } from "../reminders/ReminderSwitches";
 import { useRuntime, useSession } from "../session/contexts";
 import { usePairing } from "../session/usePairing";
 import { useSyncStatus } from "../session/useSyncStatus";
+import { useUnsentCounts } from "../session/useUnsentCounts";
 import { useWorker } from "../session/useWorker";
+import { isPairingFailure } from "../sync/syncFailure";
 import { formatDayAndMonth } from "../ui/dateFormats";
 import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
@@ -29,6 +31,8 @@ export function PairedStatus(): ReactNode {
   const runAction = useAction();
   const showUnpairPrompt = useUnpairPrompt();
   const [isAddressOpen, setIsAddressOpen] = useState(false);
+  // What the worker must act on comes first, and nothing can be resent without a pairing.
+  const areRejectionsFirst = useUnsentCounts().refusedCount > 0 && !isPairingFailure(failure);
 
   async function saveAddress(computerId: string, socketAddress: SocketAddress): Promise<void> {
     if (await runAction(() => pairingStore.saveWorkingAddress(computerId, socketAddress))) {
@@ -41,8 +45,14 @@ export function PairedStatus(): ReactNode {
   }
   return (
     <>
-      <RejectedItems />
+      {areRejectionsFirst && (
+        <>
+          <RejectedItems />
+          <SectionLabel title="Connection" />
+        </>
+      )}
       <ConnectionCard />
+      {!areRejectionsFirst && <RejectedItems />}
       <PendingItems />
       <SectionLabel title="Paired with" />
       <RowGroup>

@@ -77,5 +77,5 @@ export function ClockButtons(props: ClockButtonsProps): ReactNode {
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: 8 },
   primary: { flex: 1, paddingHorizontal: 4 },
-  secondary: { width: "37%", paddingHorizontal: 4 },
+  secondary: { width: "38%", paddingHorizontal: 2 },
 });

@@ -1,6 +1,6 @@
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useCurrentTime } from "../device/useCurrentTime";
 import type { Job } from "../entities/job";
@@ -8,6 +8,7 @@ import { formatJobSubtitle } from "../jobs/jobLabels";
 import { JobNotListedButton } from "../jobs/JobNotListedButton";
 import { JobPickerSheet } from "../jobs/JobPickerSheet";
 import { SummaryCard } from "../ui/Card";
+import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "../ui/fontScale";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { ScalePressable } from "../ui/ScalePressable";
@@ -20,6 +21,9 @@ import { ShiftTimer } from "./ShiftTimer";
 import { useClock } from "./useClock";
 import { useClockJob } from "./useClockJob";
 import { useOpenShift, useRecentJobIds } from "./useShifts";
+
+// The screen width at which both buttons just fit on one line, at the standard text size.
+const MIN_SCALED_WIDTH = 278;
 
 function JobButton({ job, onPress }: { job: Job | undefined; onPress: () => void }): ReactNode {
   return (
@@ -53,6 +57,7 @@ export function ClockCard(): ReactNode {
   const recentJobIds = useRecentJobIds();
   const { job, chooseJob } = useClockJob(openShift, recentJobIds);
   const [pickerPurpose, setPickerPurpose] = useState<"choose" | "clockOn" | null>(null);
+  const { width } = useWindowDimensions();
   const closePicker = (): void => setPickerPurpose(null);
 
   async function selectJob(selectedJob: Job): Promise<void> {
@@ -65,7 +70,7 @@ export function ClockCard(): ReactNode {
   }
 
   return (
-    <>
+    <MaxFontScaleContext value={Math.min(width / MIN_SCALED_WIDTH, FIXED_AREA_MAX_FONT_SCALE)}>
       <SummaryCard style={styles.card}>
         <View style={[layout.row, styles.status]}>
           <JobButton job={job} onPress={() => setPickerPurpose("choose")} />
@@ -88,7 +93,7 @@ export function ClockCard(): ReactNode {
         onSelect={selectJob}
         renderFooter={(query) => <JobNotListedButton query={query} onNavigate={closePicker} />}
       />
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -15,7 +15,6 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
 import { type DaySummary, summarizeDay } from "./daySummary";
 import { DaySummaryCard } from "./DaySummaryCard";
-import { getShiftColor } from "./DayTimeline";
 import { ShiftCard } from "./ShiftCard";
 import { useDateParameter } from "./useDateParameter";
 
@@ -25,7 +24,7 @@ function WorkedDay({ day, now }: { day: DaySummary; now: string }): ReactNode {
       <DaySummaryCard day={day} now={now} />
       <SectionLabel title="Shifts" />
       {day.shifts.map((shift, shiftIndex) => (
-        <ShiftCard key={shift.id} shift={shift} color={getShiftColor(shiftIndex)} now={now} />
+        <ShiftCard key={shift.id} shift={shift} shiftIndex={shiftIndex} now={now} />
       ))}
     </>
   );

@@ -4,13 +4,28 @@ import { StyleSheet, View } from "react-native";
 import type { LocalShift } from "../entities/shift";
 import { formatTime } from "../ui/dateFormats";
 import { Text } from "../ui/Text";
-import { type ColorName, useColors } from "../ui/theme";
+import { type ColorName, PaletteContext, useColors } from "../ui/theme";
 import { formatShiftEnd } from "./shiftLabels";
 import { listTimelineSegments, type TimelineSegment } from "./timelineSegments";
 
-/** Neighbouring shifts alternate colours, on the timeline and on their cards. */
-export function getShiftColor(shiftIndex: number): ColorName {
-  return shiftIndex % 2 === 0 ? "accentBorder" : "info";
+/** Adjacent shifts alternate colours. */
+function getShiftColor(shiftIndex: number): ColorName {
+  return shiftIndex % 2 === 0 ? "accent" : "info";
+}
+
+function Swatch({ color }: { color: ColorName }): ReactNode {
+  const colors = useColors();
+  const colorStyle = { backgroundColor: colors[color], borderColor: colors.surfaceInverse };
+  return <View style={[styles.swatch, colorStyle]} />;
+}
+
+/** Identifies a shift's segments, in the palette of the summary card that holds the timeline. */
+export function TimelineKey({ shiftIndex }: { shiftIndex: number }): ReactNode {
+  return (
+    <PaletteContext value="inverse">
+      <Swatch color={getShiftColor(shiftIndex)} />
+    </PaletteContext>
+  );
 }
 
 function getSegmentColor({ kind, shiftIndex }: TimelineSegment): ColorName {
@@ -52,6 +67,7 @@ export function DayTimeline({ shifts, now }: { shifts: LocalShift[]; now: string
 }
 
 const styles = StyleSheet.create({
+  swatch: { width: 12, height: 12, marginRight: 2, borderRadius: 6, borderWidth: 1 },
   timeline: { gap: 6 },
   bar: { flexDirection: "row", gap: 2, height: 18, borderRadius: 6, overflow: "hidden" },
   times: { flexDirection: "row", justifyContent: "space-between" },

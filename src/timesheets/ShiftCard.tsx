@@ -16,14 +16,15 @@ import { Chip, type ChipProps } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
-import { type ColorName, useColors } from "../ui/theme";
+import { useColors } from "../ui/theme";
 import { isShiftOvernight } from "./daySummary";
+import { TimelineKey } from "./DayTimeline";
 import { formatShiftTimes } from "./shiftLabels";
 
 interface ShiftCardProps {
   shift: LocalShift;
-  /** The shift's colour on the day's timeline. */
-  color: ColorName;
+  /** The shift's index in its day. */
+  shiftIndex: number;
   now: string;
 }
 
@@ -38,7 +39,7 @@ function listChips(shift: LocalShift, now: string): ChipProps[] {
   return chips.filter((chip) => chip !== false);
 }
 
-export function ShiftCard({ shift, color, now }: ShiftCardProps): ReactNode {
+export function ShiftCard({ shift, shiftIndex, now }: ShiftCardProps): ReactNode {
   const colors = useColors();
   const job = useJobLookup()(shift.jobId);
   const chips = listChips(shift, now);
@@ -48,7 +49,7 @@ export function ShiftCard({ shift, color, now }: ShiftCardProps): ReactNode {
         <Card style={[styles.card, pressed && { backgroundColor: colors.raised }]}>
           <View style={[layout.wrappingRow, styles.heading]}>
             <View style={layout.tightRow}>
-              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+              <TimelineKey shiftIndex={shiftIndex} />
               <Text variant="strong">{formatShiftTimes(shift, now)}</Text>
             </View>
             <Text variant="strong">{formatHours(sumShiftCentihours([shift], now))}</Text>
@@ -81,5 +82,4 @@ export function ShiftCard({ shift, color, now }: ShiftCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 6 },
   heading: { justifyContent: "space-between", rowGap: 0 },
-  swatch: { width: 10, height: 10, marginRight: 2, borderRadius: 3 },
 });

@@ -9,21 +9,6 @@ import { SearchField } from "./SearchField";
 import { Text } from "./Text";
 import { RADIUS, useColors } from "./theme";
 
-function OptionSearch({ onSearch }: { onSearch: (query: string) => void }): ReactNode {
-  const [query, setQuery] = useState("");
-
-  function changeQuery(text: string): void {
-    setQuery(text);
-    onSearch(text);
-  }
-
-  return (
-    <View style={styles.search}>
-      <SearchField label="Search" placeholder="Search" value={query} onChangeText={changeQuery} />
-    </View>
-  );
-}
-
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
 const MAX_DROPDOWN_HEIGHT = 310;
 
@@ -35,6 +20,7 @@ export function OptionDropdown<TValue extends string>(props: OptionMenuProps<TVa
   const anchorRef = useRef<View>(null);
   const windowSize = useWindowDimensions();
   const [isAbove, setIsAbove] = useState(false);
+  const [query, setQuery] = useState("");
   const hasSearch = options.length > MAX_UNSEARCHED_OPTION_COUNT;
 
   // The library's own choice is to open downwards whenever there is room for one row.
@@ -75,9 +61,19 @@ export function OptionDropdown<TValue extends string>(props: OptionMenuProps<TVa
           accessibilityLabel: label,
           ListEmptyComponent: emptyState,
         }}
-        renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
+        renderInputSearch={(onSearch) => (
+          <View style={styles.search}>
+            <SearchField
+              label="Search"
+              placeholder="Search"
+              value={query}
+              onChangeText={onSearch}
+            />
+          </View>
+        )}
         renderItem={(option: Option<TValue>) => <OptionRow {...props} option={option} />}
         renderRightIcon={() => null}
+        onChangeText={setQuery}
         onChange={onSelect}
         onBlur={onClose}
       />

@@ -61,8 +61,8 @@ function SelectControl<TValue extends string>({
   const menuProps = { label, options, value, onSelect: selectOption, onClose: closeMenu };
   return (
     <View>
+      {/* A button, because React Native maps the `combobox` role to no iOS trait. */}
       <ScalePressable
-        role="combobox"
         aria-expanded={menuKind !== null}
         accessibilityLabel={`${label}, ${text}`}
         accessibilityHint="Opens a list to choose from"

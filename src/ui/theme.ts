@@ -26,7 +26,7 @@ const LIGHT_COLORS = {
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
-export type Colors = Record<ColorName, string>;
+type Colors = Record<ColorName, string>;
 
 const DARK_COLORS: Colors = {
   background: "#101318",
@@ -59,7 +59,7 @@ const PALETTES = {
   inverse: { ...DARK_COLORS, raised: "#333B49" },
 };
 
-export type PaletteName = keyof typeof PALETTES;
+type PaletteName = keyof typeof PALETTES;
 
 export type Tone = "neutral" | "success" | "warning" | "danger" | "info";
 

@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { createShift, toInstant } from "../factories";
+import { CAFE_JOB, createShift, toInstant } from "../factories";
 import {
   enterText,
   pickDateTime,
@@ -80,6 +80,21 @@ describe("editing shifts", () => {
 
     expect(screen.getByRole("heading", { name: "Job" })).toBeVisible();
     expect(screen.getByRole("radio", { name: "J-1042 · Harbour View Cafe" })).toBeChecked();
+  });
+
+  it("keeps a job search applied when the form renders again", async () => {
+    const shift = createShift();
+    const jobs = Array.from({ length: 8 }, (_, index) => ({ ...CAFE_JOB, id: `job-${index}` }));
+    const { phone } = await renderPairedApp({
+      records: { job: jobs, shift: [shift] },
+      initialUrl: `/shift/${shift.id}`,
+    });
+    await pressButton(/^Job, /);
+    await enterText("Search", "Geelong");
+
+    await act(async () => phone.device.enterForeground());
+
+    expect(screen.getByText("Nothing matches that search.")).toBeVisible();
   });
 
   it("deletes an unsynced shift after confirmation", async () => {
