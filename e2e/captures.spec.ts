@@ -82,7 +82,7 @@ test("acceptance 8: a 25 MB PDF is refused and a 2 MB PDF becomes a draft bill",
   await callPreviewControl(phonePage, "supplyDocument", createSamplePdf(25 * 1024 ** 2));
   await pressButton(phonePage, "Pick PDF");
   await expect(phonePage.getByText(/the limit is 20 MB/)).toBeVisible();
-  await pressButton(phonePage, "Cancel");
+  await pressButton(phonePage, "OK");
 
   await callPreviewControl(phonePage, "setOffline", true);
   await callPreviewControl(phonePage, "supplyDocument", createSamplePdf(2 * 1024 ** 2));

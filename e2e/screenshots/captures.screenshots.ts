@@ -129,11 +129,12 @@ test("hundreds of captures, and each failure", async ({ phonePage, server }) => 
   await callPreviewControl(phonePage, "supplyDocument", createSamplePdf(25 * 1024 ** 2));
   await pressButton(phonePage, "Pick PDF");
   await capturePhone(phonePage, "pdf-too-large");
-  await pressButton(phonePage, "Cancel");
+  await pressButton(phonePage, "OK");
   await pressButton(phonePage, "Scan docket");
   await pressButton(phonePage, "Take photo");
   await phonePage.getByText("Page 1 of 1").waitFor();
   await failStorageWrites(phonePage);
   await pressButton(phonePage, "Send to office");
+  await phonePage.getByText("That didn’t save").waitFor();
   await capturePhone(phonePage, "docket-save-failed");
 });

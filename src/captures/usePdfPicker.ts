@@ -54,19 +54,10 @@ export function usePdfPicker(): () => void {
     showPrompt({
       title: "This file can’t be sent",
       message: `${error} Pick another, or scan the docket with the camera.`,
-      actions: [
-        { label: "Pick another", onPress: openPicker },
-        { label: "Cancel", variant: "plain" },
-      ],
+      actions: [{ label: "OK" }],
     });
   }
 
-  function openPicker(): void {
-    void runAction(
-      pickPdf,
-      "That file didn’t open or save. Download it to this phone and try again.",
-    );
-  }
-
-  return openPicker;
+  return () =>
+    runAction(pickPdf, "That file didn’t open or save. Download it to this phone and try again.");
 }
