@@ -105,5 +105,5 @@ export function TitleSelect<TValue extends string>(props: SelectProps<TValue>): 
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: FIELD_PADDING, paddingVertical: 10 },
-  title: { minHeight: MIN_TOUCH_SIZE },
+  title: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 8 },
 });
