@@ -24,10 +24,7 @@ test("a shift becomes a confirmed trip in the office's log book", async ({
   await test.step("the worker has Utebook ask for the odometer", async () => {
     await pairPhone(phonePage, consoleClient);
     await openTab(phonePage, "Vehicle");
-    // The switch changes once the setting is stored, which `check` does not wait for.
-    const odometerSwitch = phonePage.getByRole("switch", { name: "Ask for the odometer" });
-    await odometerSwitch.click();
-    await expect(odometerSwitch).toBeChecked();
+    await phonePage.getByRole("switch", { name: "Ask for the odometer" }).check();
     await openTab(phonePage, "Time");
   });
 

@@ -29,9 +29,11 @@ export function useVehiclePreferences(): PreferencesState {
     });
   }, [storage, logError]);
 
+  // The update is optimistic, so that the switch moves as it is tapped. A failed write reverts it.
   async function savePreferences(nextPreferences: VehiclePreferences): Promise<void> {
-    if (await runAction(() => writePreferences(storage, nextPreferences))) {
-      setPreferences(nextPreferences);
+    setPreferences(nextPreferences);
+    if (!(await runAction(() => writePreferences(storage, nextPreferences)))) {
+      setPreferences(preferences);
     }
   }
 
