@@ -20,7 +20,7 @@ export interface DeviceEvents {
   subscribeToNetworkChange(listener: () => void): Unsubscribe;
 }
 
-export type HapticFeedback = "success" | "warning" | "error";
+type HapticFeedback = "success" | "warning" | "error";
 
 export interface SystemActions {
   playHaptic(feedback: HapticFeedback): void;

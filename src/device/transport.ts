@@ -35,14 +35,8 @@ export interface PinnedResponse {
 /** Receives the uploaded fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
-export const TRANSPORT_ERROR_CODES = [
-  "unreachable",
-  "timeout",
-  "certificateMismatch",
-  "fileUnreadable",
-] as const;
-
-export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
+export type TransportErrorCode =
+  "unreachable" | "timeout" | "certificateMismatch" | "fileUnreadable";
 
 export class TransportError extends Error {
   constructor(

@@ -62,7 +62,7 @@ export const timeOffSchema = leaveFieldsSchema
     }
   });
 
-export type TimeOffValues = z.infer<typeof timeOffSchema>;
+type TimeOffValues = z.infer<typeof timeOffSchema>;
 
 /** Returns empty text for a period that is invalid or has no weekday. */
 function proposeHours({ fromDate, toDate }: LeavePeriod): string {
