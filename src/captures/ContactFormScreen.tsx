@@ -61,7 +61,7 @@ export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode
         <CardPhoto capture={capture} />
         {isUnreadable && (
           <Banner
-            message="This card couldn’t be read. Type its details from the photo."
+            message="This card couldn’t be read. Type its details below."
             icon={PencilSimpleIcon}
             tone="warning"
           />

@@ -55,7 +55,7 @@ function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
     return (
       <EmptyState
         icon={MagnifyingGlassIcon}
-        title="Find a part"
+        title="Search the catalogues"
         message="Type a few words, like “copper 15”, or a product code. It works without signal."
       >
         {photoButton}
@@ -117,7 +117,7 @@ export function CatalogueSearchSheet({
   ...searchProps
 }: SearchProps & { isOpen: boolean; onClose: () => void }): ReactNode {
   return (
-    <Sheet title="Search the catalogues" size="tall" isOpen={isOpen} onClose={onClose}>
+    <Sheet title="Find a part" size="tall" isOpen={isOpen} onClose={onClose}>
       <CatalogueSearch {...searchProps} />
     </Sheet>
   );

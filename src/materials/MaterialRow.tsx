@@ -15,6 +15,7 @@ import type { LocalMaterialLine } from "../entities/materials";
 import { getPhotoFileName } from "../entities/photo";
 import { AttachmentThumbnail } from "../photos/AttachmentThumbnail";
 import { useSession } from "../session/contexts";
+import { useScaledWidth } from "../ui/fontScale";
 import { Icon } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { layout } from "../ui/layout";
@@ -32,6 +33,8 @@ interface LineProps {
 }
 
 const ACTION_WIDTH = 112;
+// A narrower screen needs the tile's space for the description.
+const TILE_MIN_SCREEN_WIDTH = 340;
 
 function LineTile({ line }: LineProps): ReactNode {
   if (line.status === "invoiced") {
@@ -78,6 +81,7 @@ export function MaterialRow({ line }: LineProps): ReactNode {
   const { workerId } = useSession();
   const { removeLine } = useLineActions();
   const backgroundColor = useColors().surface;
+  const isTileShown = useScaledWidth() >= TILE_MIN_SCREEN_WIDTH;
   const swipeableRef = useRef<SwipeableMethods>(null);
   // A pointer that drags the row is still over it on release, which would also count as a press.
   const isSwiping = useRef(false);
@@ -96,7 +100,7 @@ export function MaterialRow({ line }: LineProps): ReactNode {
         line.status === "invoiced" && "Invoiced",
         line.addedByWorkerId !== workerId && `Added by ${formatLineAuthor(line)}`,
       )}
-      leading={<LineTile line={line} />}
+      leading={isTileShown && <LineTile line={line} />}
       value={<LineAmount line={line} />}
       onPress={openLine}
     />

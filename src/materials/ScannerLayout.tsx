@@ -113,7 +113,12 @@ export function ScannerLayout({
 }
 
 const styles = StyleSheet.create({
-  denied: { paddingHorizontal: PAGE_MARGIN, paddingBottom: GAP },
+  denied: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: GAP,
+  },
   zoom: {
     position: "absolute",
     right: PAGE_MARGIN,
