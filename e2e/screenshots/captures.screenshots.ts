@@ -85,6 +85,7 @@ test("captures offline", async ({ phonePage, server }) => {
   await pressButton(phonePage, "Details");
   await phonePage.getByRole("button", { name: /^(Add job|Job,)/ }).click();
   await phonePage.getByRole("button", { name: /Northcote Dental/ }).click();
+  await phonePage.getByText("Which job is it for?").waitFor({ state: "detached" });
   await capturePhone(phonePage, "docket-queued");
   await pressButton(phonePage, "Back");
   await capturePhone(phonePage, "capture-offline");
