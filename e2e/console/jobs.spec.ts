@@ -15,6 +15,16 @@ test("saves a distance in kilometres", async ({ page }) => {
   await expect(page.getByText("12.05 km")).toBeVisible();
 });
 
+test("asks before the browser's Back button discards a changed dialog", async ({ page }) => {
+  await pressButton(page, "New job");
+  await page.getByLabel("Customer").fill("Corner Cafe");
+
+  await page.evaluate(() => history.back());
+  await pressButton(page, "Keep editing");
+
+  await expect(page.getByLabel("Customer")).toHaveValue("Corner Cafe");
+});
+
 test("searches as the owner types", async ({ page }) => {
   await page.getByLabel("Search jobs").pressSequentially("williamstown cafe");
 

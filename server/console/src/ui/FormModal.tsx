@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { DialogFooter } from "./DialogFooter";
 import { Form, type FormProps } from "./Form";
+import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
 
 interface FormModalProps<TValues> extends Omit<FormProps<TValues>, "footer"> {
   title: string;
@@ -72,6 +73,8 @@ export function FormModal<TValues extends object>({
       >
         {children}
       </Form>
+      {/* The router obeys only its newest blocker, and `onSubmit` may navigate. */}
+      {form.isDirty() && !form.submitting && <UnsavedChangesGuard hasChanges={() => true} />}
     </Modal>
   );
 }
