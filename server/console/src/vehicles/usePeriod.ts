@@ -14,5 +14,11 @@ export function usePeriod(
     fromDate: searchParams.get("fromDate") ?? defaultPeriod.fromDate,
     toDate: searchParams.get("toDate") ?? defaultPeriod.toDate,
   };
-  return [period, (changes) => setSearchParams({ ...period, ...changes }, { replace: true })];
+
+  function updatePeriod(changes: Partial<Period>): void {
+    // A deferred render would leave `period` stale when the other date changes straight afterwards.
+    setSearchParams({ ...period, ...changes }, { replace: true, flushSync: true });
+  }
+
+  return [period, updatePeriod];
 }
