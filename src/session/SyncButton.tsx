@@ -32,7 +32,7 @@ export function SyncButton(): ReactNode {
           style={[
             layout.center,
             styles.badge,
-            { backgroundColor: refusedCount > 0 ? colors.danger : colors.text },
+            { backgroundColor: refusedCount > 0 ? colors.warning : colors.text },
           ]}
         >
           <Text variant="caption" color="background" allowFontScaling={false}>
