@@ -20,7 +20,7 @@ export interface InvoiceLine {
   gstCents: number;
 }
 
-export interface InvoiceTotals {
+interface InvoiceTotals {
   subtotalCents: number;
   gstCents: number;
   totalCents: number;

@@ -46,7 +46,7 @@ export function findCashOutError(centihours: number, balanceCentihours: number):
     : "You have none of this leave to cash out.";
 }
 
-export interface CashOutAdvice {
+interface CashOutAdvice {
   message: string;
   /** True when the cash-out is unlikely to be lawful. It is advice only: the office decides. */
   isWarning: boolean;

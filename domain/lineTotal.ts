@@ -1,7 +1,7 @@
 import { scaleInteger } from "./arithmetic";
 import { toThousandths } from "./quantity";
 
-export interface LineAmounts {
+interface LineAmounts {
   qty: number;
   /** The price of `unitsPerPrice` units, ex GST. Null until the line is priced. */
   unitPriceCents: number | null;

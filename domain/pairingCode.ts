@@ -13,7 +13,7 @@ export interface PairingCode {
 
 export type PairingCodeError = "foreignCode" | "unsupportedVersion" | "malformedCode";
 
-export type PairingCodeResult = { code: PairingCode } | { error: PairingCodeError };
+type PairingCodeResult = { code: PairingCode } | { error: PairingCodeError };
 
 const CODE_PREFIX = "utebook://pair?";
 const CODE_VERSION = "1";

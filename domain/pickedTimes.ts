@@ -9,7 +9,7 @@ import { addDays, getLocalDate, type LocalDate } from "./localDate";
 import { areBreaksInsideShift } from "./shiftRules";
 
 /** A completed shift as a form shows it. The times are local and formatted as `HH:mm`. */
-export interface PickedTimes {
+interface PickedTimes {
   workDate: LocalDate;
   startTime: string;
   endTime: string;

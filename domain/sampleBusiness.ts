@@ -1,12 +1,12 @@
 /** An invented plumbing business for sample mode and the development seed. */
 export const SAMPLE_BUSINESS_NAME = "Hobsons Bay Plumbing";
 
-export interface SampleWorker {
+interface SampleWorker {
   displayName: string;
   payRateCents: number;
 }
 
-export interface SampleJob {
+interface SampleJob {
   number: string;
   customerName: string;
   siteAddress: string;

@@ -1,7 +1,7 @@
 import { getCheckDigit } from "./barcodes";
 import type { PriceListItem } from "./catalogueShards";
 
-export interface SampleSupplier {
+interface SampleSupplier {
   name: string;
   items: PriceListItem[];
 }

@@ -32,7 +32,7 @@ export const SAMPLE_LEAVE_CENTIHOURS: Record<LeaveType, number> = {
   longService: 9_880,
 };
 
-export interface SampleLeaveRequest {
+interface SampleLeaveRequest {
   kind: LeaveKind;
   type: LeaveType;
   fromDate: LocalDate;

@@ -15,9 +15,9 @@ export const SHIFT_VIOLATION_MESSAGES = {
   breakOutsideShift: "The break must fit inside the shift.",
 };
 
-export type ShiftViolation = keyof typeof SHIFT_VIOLATION_MESSAGES;
+type ShiftViolation = keyof typeof SHIFT_VIOLATION_MESSAGES;
 
-export type ShiftState = "running" | "onBreak" | "completed";
+type ShiftState = "running" | "onBreak" | "completed";
 
 export function getShiftState(shift: ShiftTimes): ShiftState {
   if (shift.endAt !== null) {

@@ -20,7 +20,7 @@ export interface SiteJob {
 }
 
 /** One drive that a day's shifts imply. `km` is known only between the depot and a job. */
-export interface TripLeg extends Pick<TripValues, "fromLabel" | "toLabel" | "km" | "purpose"> {
+interface TripLeg extends Pick<TripValues, "fromLabel" | "toLabel" | "km" | "purpose"> {
   legIndex: number;
   fromLocationId: string;
   toLocationId: string;

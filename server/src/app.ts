@@ -7,7 +7,7 @@ import type { OfficeApp } from "./http/configureApp";
 import { buildPhoneApp } from "./phoneApp";
 import { openEpoch } from "./sync/position";
 
-export interface OfficeServer {
+interface OfficeServer {
   context: OfficeContext;
   phoneApp: OfficeApp;
   consoleApp: OfficeApp;

@@ -20,7 +20,7 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 const ADDRESS_TTL_MS = 90_000;
 
 /** Where the computer is and how to authenticate to it. */
-export interface ConnectionTarget {
+interface ConnectionTarget {
   getLocation(): ComputerLocation;
   bearerToken: string;
   /** Stores the port, and the address as the first of the location's addresses. */

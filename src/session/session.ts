@@ -32,7 +32,7 @@ export interface Session {
   close(): void;
 }
 
-export interface SessionOptions extends Pick<Session, "mode" | "workerId"> {
+interface SessionOptions extends Pick<Session, "mode" | "workerId"> {
   namespaceName: string;
   createClient: (records: RecordStore) => OfficeClient;
 }

@@ -2,7 +2,7 @@ import { getRecordKey } from "../sync/entityDefinition";
 import { useSession } from "./contexts";
 import { useObservable } from "./useObservable";
 
-export interface UnsentCounts {
+interface UnsentCounts {
   /** The records of which the office lacks a change or a file, including those that it refused. */
   unsentCount: number;
   refusedCount: number;

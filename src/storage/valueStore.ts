@@ -16,7 +16,7 @@ export function parseJson<TValue>(text: string, schema: z.ZodType<TValue>): TVal
   }
 }
 
-export interface ValueStoreOptions<TValue> {
+interface ValueStoreOptions<TValue> {
   storage: KeyValueStorage;
   /** The first part of every key. */
   name: string;

@@ -11,7 +11,7 @@ import type {
 import type { OutboxItem } from "./outbox";
 import { isItemShown, type Replica } from "./replica";
 
-export type RecordView<TRecord extends BaseRecord> = ReadonlyObservable<
+type RecordView<TRecord extends BaseRecord> = ReadonlyObservable<
   ReadonlyMap<string, LocalRecord<TRecord>>
 >;
 

@@ -10,7 +10,7 @@ import { type ConfirmedRecord, ConfirmedRecords } from "./confirmedRecords";
 import type { EntityDefinition, LocalRecord, RecordReference } from "./entityDefinition";
 import { Outbox, OUTBOX_STORE_NAME, type OutboxItem } from "./outbox";
 
-export type RecordMap = ReadonlyMap<string, LocalRecord>;
+type RecordMap = ReadonlyMap<string, LocalRecord>;
 
 interface Collection {
   confirmed: ConfirmedRecords;

@@ -9,7 +9,7 @@ export interface LoopStatus {
   failure: SyncFailure | null;
 }
 
-export interface SyncLoopOptions extends Pick<DeviceServices, "clock" | "logError"> {
+interface SyncLoopOptions extends Pick<DeviceServices, "clock" | "logError"> {
   runPass: () => Promise<void>;
   /** While this returns true, no pass starts. */
   isHalted: () => boolean;

@@ -24,7 +24,7 @@ import { catalogueShards } from "./tables";
 export const MANUAL_SUPPLIER_NAME = "Priced by the office";
 const MANUAL_LIST_ID = "manual";
 
-export interface ManualItem extends Omit<PriceListItem, "sku" | "barcode"> {
+interface ManualItem extends Omit<PriceListItem, "sku" | "barcode"> {
   barcode: string;
 }
 

@@ -76,8 +76,6 @@ export const priceFileImportSchema = z
   })
   .meta({ id: "PriceFileImport" });
 
-export type PriceFileImport = z.infer<typeof priceFileImportSchema>;
-
 const priceListSchema = z
   .object({
     importId: z.string(),

@@ -7,7 +7,7 @@ import type { StopBackgroundWork } from "../feature";
 
 export type WithdrawService = () => Promise<void>;
 
-export interface AdvertisingNetwork {
+interface AdvertisingNetwork {
   listAddresses: (host: string) => string[];
   /** Answers mDNS queries with the addresses that the computer has at the time of the call. */
   publishService: (

@@ -16,12 +16,12 @@ export interface ReceivedFile {
   byteCount: number;
 }
 
-export interface ReceivedUpload {
+interface ReceivedUpload {
   fields: Record<string, unknown>;
   files: ReceivedFile[];
 }
 
-export interface UploadLimits {
+interface UploadLimits {
   maxFileCount: number;
   maxFileBytes: number;
 }

@@ -13,7 +13,7 @@ export const errorResponseSchema = z
   })
   .meta({ id: "ErrorResponse" });
 
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** An expected refusal. Its message is shown to the user. */
 export class RequestError extends Error {

@@ -13,13 +13,13 @@ import { getWorker } from "../workers/service";
 import { findActivePhone } from "./service";
 import { pairingCodes, phones } from "./tables";
 
-export interface IssuedPairingCode {
+interface IssuedPairingCode {
   text: string;
   phoneId: string;
   expiresAt: string;
 }
 
-export interface PairingRequest {
+interface PairingRequest {
   /** The bearer token that replaces the code's secret. */
   secret: string;
   deviceName: string;

@@ -7,7 +7,7 @@ import { type EntityWriter, RejectionError } from "./entityDefinition";
 import { findVersion, saveVersion } from "./recordVersions";
 import type { Rejection, SyncItem } from "./schemas";
 
-export interface SyncResult {
+interface SyncResult {
   status: "accepted" | "rejected" | "locked";
   rejection: Rejection | null;
   change: RecordChange | null;

@@ -23,7 +23,7 @@ export interface RecordChange {
   sequence: number;
 }
 
-export interface ChangePage {
+interface ChangePage {
   changes: RecordChange[];
   cursor: number;
   hasMore: boolean;

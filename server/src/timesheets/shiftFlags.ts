@@ -5,7 +5,7 @@ import type { JobRow } from "../jobs/tables";
 import type { ShiftFlag } from "./schemas";
 import type { ShiftRow } from "./tables";
 
-export interface ShiftFlagInput {
+interface ShiftFlagInput {
   shift: ShiftRow;
   job: JobRow;
   /** The worker's shifts from the day before the week to the day after it. */

@@ -2,7 +2,7 @@ import { scaleInteger } from "@utebook/domain/arithmetic";
 import type { PriceListItem } from "@utebook/domain/catalogueShards";
 
 export type DecimalMark = "." | ",";
-export type Price = Pick<PriceListItem, "unitPriceCents" | "unitsPerPrice">;
+type Price = Pick<PriceListItem, "unitPriceCents" | "unitsPerPrice">;
 
 const MICROS_PER_DOLLAR = 1_000_000;
 const MICROS_PER_CENT = 10_000;

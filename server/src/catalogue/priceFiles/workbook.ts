@@ -4,7 +4,7 @@ import readXlsxFile from "read-excel-file/node";
 
 import { PriceFileError } from "./priceFileError";
 
-export interface Sheet {
+interface Sheet {
   name: string;
   rows: string[][];
 }
