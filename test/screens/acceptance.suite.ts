@@ -12,6 +12,9 @@ const testFileNames = readdirSync(ACCEPTANCE_DIRECTORY).filter((name) =>
   name.endsWith(".test.tsx"),
 );
 
+// Recorded mock calls would keep every unmounted screen in memory.
+afterEach(() => jest.clearAllMocks());
+
 describe.each(testFileNames)("%s", (fileName) => {
   require(path.join(ACCEPTANCE_DIRECTORY, fileName));
 });
