@@ -32,6 +32,8 @@ function runTimers({ phones, network }) {
 /** Stops the faults. No app is restarted and no Retry is pressed, so a stuck phone stays stuck. */
 async function finishSync(simulation) {
   simulation.phones.forEach((phone) => phone.scheduleCrash(Infinity, false));
+  // A phone with a request in flight has no timer, and would learn of a revocation too late to pair.
+  await simulation.network.flushExchanges();
   await runTimers(simulation);
   await pairPhones(simulation);
   await runTimers(simulation);
