@@ -2,11 +2,12 @@ import { mergeChangeIds } from "@utebook/domain/changeIds";
 
 import type { RandomSource } from "../device/services";
 import type { ReadonlyObservable } from "../storage/observable";
-import type {
-  BaseRecord,
-  EntityDefinition,
-  LocalRecord,
-  RecordReference,
+import {
+  type BaseRecord,
+  type EntityDefinition,
+  getRecordKey,
+  type LocalRecord,
+  type RecordReference,
 } from "./entityDefinition";
 import type { OutboxItem } from "./outbox";
 import { isItemShown, type Replica } from "./replica";
@@ -18,6 +19,8 @@ type RecordView<TRecord extends BaseRecord> = ReadonlyObservable<
 /** What screens read and write. A change is one write of one outbox item. */
 export class RecordStore {
   readonly outboxItems: ReadonlyObservable<OutboxItem[]>;
+  /** By record key, the change ids of the last save since the app started. */
+  private readonly savedChangeIds = new Map<string, string[]>();
 
   constructor(
     private readonly replica: Replica,
@@ -67,11 +70,16 @@ export class RecordStore {
     entityId: string,
   ): (record: TRecord) => Promise<void> {
     const reference = { entity: entity.name, entityId };
-    let baseChangeIds = this.getShownChangeIds(reference);
+    const key = getRecordKey(reference);
+    const openedChangeIds = this.getShownChangeIds(reference);
+    const previousSave = this.savedChangeIds.get(key);
     return (record) =>
-      this.replica.runWrite([reference], async () => {
+      this.replica.runWrite([reference], () => {
+        // The worker knows of any change that this phone has saved since, such as "Keep mine".
+        const lastSave = this.savedChangeIds.get(key);
+        const baseChangeIds = lastSave && lastSave !== previousSave ? lastSave : openedChangeIds;
         const payload = entity.schema.parse(record);
-        baseChangeIds = await this.saveItem({ ...reference, op: "upsert", payload }, baseChangeIds);
+        return this.saveItem({ ...reference, op: "upsert", payload }, baseChangeIds);
       });
   }
 
@@ -141,14 +149,13 @@ export class RecordStore {
     return shownVersion?.changeIds ?? [];
   }
 
-  /** Returns the saved item's change ids. */
   private async saveItem(
     item: Pick<OutboxItem, "entity" | "entityId" | "op" | "payload">,
     previousChangeIds: string[],
-  ): Promise<string[]> {
+  ): Promise<void> {
     const changeIds = [...previousChangeIds, this.random.createUuid()];
     await this.replica.outbox.saveItems([{ ...item, changeIds, rejection: null }]);
+    this.savedChangeIds.set(getRecordKey(item), changeIds);
     this.onItemQueued();
-    return changeIds;
   }
 }

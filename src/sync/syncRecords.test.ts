@@ -142,6 +142,21 @@ describe("saving a form", () => {
     expect(server.receivedItems[1].changeIds).not.toContain("office-edit");
   });
 
+  it("includes an office change that the worker overrode while the form was open", async () => {
+    const { phone, server } = await startPairedPhone();
+    const shift = createShift();
+    server.publishRecord("shift", shift, ["office-edit"]);
+    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    await saveAndSync(phone, shift);
+    const saveRecord = phone.session.records.createFormSaver(shiftEntity, shift.id);
+    await phone.session.records.resendItem({ entity: "shift", entityId: shift.id });
+
+    await saveRecord({ ...shift, note: "Worker" });
+    await phone.runSync();
+
+    expect(server.receivedItems.at(-1).changeIds).toContain("office-edit");
+  });
+
   it("bases a second save on the first", async () => {
     const { phone, server } = await startPairedPhone();
     const shift = createShift();
