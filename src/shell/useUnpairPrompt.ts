@@ -7,11 +7,16 @@ import { useSyncStatus } from "../session/useSyncStatus";
 import { useUnsentCounts } from "../session/useUnsentCounts";
 import { type PromptAction, usePrompt } from "../ui/PromptProvider";
 
+function useIsRevoked(): boolean {
+  return useSyncStatus().failure?.kind === "revoked";
+}
+
 /** Returns a function that offers to unpair beneath `safeActions`. Unsent work is kept by default. */
 export function useUnpairPrompt(): (title: string, safeActions: PromptAction[]) => void {
   const runtime = useRuntime();
   const showPrompt = usePrompt();
   const { unsentCount } = useUnsentCounts();
+  const isRevoked = useIsRevoked();
   const unpairAndKeep = (): Promise<void> => runtime.unpair({ shouldDeleteData: false });
   const unpairAndDelete = (): Promise<void> => runtime.unpair({ shouldDeleteData: true });
 
@@ -30,7 +35,10 @@ export function useUnpairPrompt(): (title: string, safeActions: PromptAction[]) 
     if (unsentCount === 0) {
       showPrompt({
         title,
-        message: "The office has all your work. Unpairing removes it from this phone.",
+        // A restored backup that predates the pairing also answers 401, and lacks the synced work.
+        message: isRevoked
+          ? "If the office has restored a backup, this phone may hold the only copy of your work. Pair again to send it. Unpairing removes it from this phone."
+          : "The office has all your work. Unpairing removes it from this phone.",
         actions: [
           ...safeActions,
           { label: "Unpair", variant: "destructive", onPress: unpairAndDelete },
@@ -52,7 +60,7 @@ export function useUnpairPrompt(): (title: string, safeActions: PromptAction[]) 
 
 /** Shows the unpair prompt when the office revokes this phone. */
 export function useRevocationPrompt(): void {
-  const isRevoked = useSyncStatus().failure?.kind === "revoked";
+  const isRevoked = useIsRevoked();
   const showUnpairPrompt = useUnpairPrompt();
   const showRevocation = useEffectEvent(() =>
     showUnpairPrompt("This phone is no longer paired", [
