@@ -20,8 +20,8 @@ function listLeaveDays({ fromDate, toDate, centihours, requestedAt }: LeaveReque
 function listPayableLines(database: Database, request: LeaveRequestRow): PayrollLine[] {
   const workerName = getWorker(database, request.workerId).displayName;
   return listLeaveDays(request).map(({ date, centihours }) => ({
-date,
-centihours,
+    date,
+    centihours,
     sourceType: "leaveRequest",
     sourceId: request.id,
     workerId: request.workerId,

@@ -1,5 +1,5 @@
 import { type ChildProcess, fork } from "node:child_process";
-import { constants, setPriority } from "node:os";
+import { constants, getPriority, setPriority } from "node:os";
 
 import { Mutex } from "async-mutex";
 
@@ -66,9 +66,11 @@ export class TaskProcess<TInput, TOutput> {
         execArgv: ["--import", "tsx"],
         serialization: "advanced",
       });
-      // The server answers phones first. `pid` is undefined when the fork failed.
+      // A lower CPU priority keeps request latency low. `pid` is undefined when the fork failed.
       if (this.child.pid !== undefined) {
-        setPriority(this.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+        // A higher value is a lower priority, and only root may decrease it.
+        const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+        setPriority(this.child.pid, priority);
       }
     }
     return this.child;
