@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { useServices } from "../device/ServicesContext";
+import { useNewRecordId } from "../device/useNewRecordId";
 import { useErrorHaptic } from "../device/useErrorHaptic";
 import { formatJobNumber } from "../jobs/jobLabels";
 import { PhotoField } from "../photos/PhotoField";
@@ -31,9 +32,10 @@ const UNPRICED_PRODUCT = {
 /** Adds a product that no catalogue has. Its route has a `qty` only when it is being reopened. */
 export function PhotoLineScreen(): ReactNode {
   const parameters = useLocalSearchParams<
-    Partial<LineFormValues> & { lineId: string; barcode?: string }
+    Partial<LineFormValues> & { lineId?: string; barcode?: string }
   >();
-  const { lineId, barcode = "", description = "", qty } = parameters;
+  const newLineId = useNewRecordId();
+  const { lineId = newLineId, barcode = "", description = "", qty } = parameters;
   const services = useServices();
   const session = useSession();
   const job = useRouteJob();
