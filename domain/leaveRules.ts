@@ -42,7 +42,7 @@ export function findCashOutError(centihours: number, balanceCentihours: number):
     return null;
   }
   return balanceCentihours > 0
-    ? `You have ${formatLeaveCentihours(balanceCentihours)} hours. Enter that or less.`
+    ? `That’s more than your balance of ${formatLeaveCentihours(balanceCentihours)} hours.`
     : "You have none of this leave to cash out.";
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "../ui/fontScale";
 import { Text } from "../ui/Text";
 import { type ColorName, GAP, PAGE_MARGIN } from "../ui/theme";
 
@@ -12,8 +13,9 @@ interface ValueRowProps {
 
 /** A row of a `RowGroup`. The value moves beneath the label when both do not fit on one line. */
 export function ValueRow({ label, value, color }: ValueRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, !isLargeText && styles.inline]}>
       <Text variant="rowTitle">{label}</Text>
       <Text variant="strong" color={color}>
         {value}
@@ -23,12 +25,11 @@ export function ValueRow({ label, value, color }: ValueRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 15 },
+  inline: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
     columnGap: GAP,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingVertical: 15,
   },
 });

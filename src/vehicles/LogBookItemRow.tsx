@@ -11,6 +11,7 @@ import type { LocalReading, LocalTrip } from "../entities/vehicles";
 import { AttachmentThumbnail } from "../photos/AttachmentThumbnail";
 import { useSession } from "../session/contexts";
 import { formatTime } from "../ui/dateFormats";
+import { useScaledWidth } from "../ui/fontScale";
 import { IconTile } from "../ui/IconTile";
 import { layout } from "../ui/layout";
 import { Row } from "../ui/Row";
@@ -18,6 +19,9 @@ import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import type { LogBookItem } from "./logBookSections";
 import { DECISION_LABELS } from "./tripLabels";
+
+// On a narrower screen a route needs the width of the icon beside it.
+const ICON_MIN_SCALED_WIDTH = 360;
 
 function ReadingRow({ reading }: { reading: LocalReading }): ReactNode {
   const { id, photoId, syncState, workerId } = reading;
@@ -46,6 +50,7 @@ function ReadingRow({ reading }: { reading: LocalReading }): ReactNode {
 
 function TripRow({ trip }: { trip: LocalTrip }): ReactNode {
   const { label, icon } = DECISION_LABELS[trip.decision];
+  const hasIcon = useScaledWidth() >= ICON_MIN_SCALED_WIDTH;
   const isBusiness = trip.decision === "business";
   const km = isTripConfirmed(trip) ? trip.km : null;
   return (
@@ -53,7 +58,7 @@ function TripRow({ trip }: { trip: LocalTrip }): ReactNode {
       title={formatRoute(trip)}
       titleColor={km === null ? "muted" : "text"}
       subtitle={joinDetails(label, isBusiness && trip.purpose)}
-      leading={<IconTile icon={icon} color={isBusiness ? "accentText" : "muted"} />}
+      leading={hasIcon && <IconTile icon={icon} color={isBusiness ? "accentText" : "muted"} />}
       value={
         <View style={layout.tightRow}>
           <SyncStateIcon syncState={trip.syncState} />

@@ -107,7 +107,7 @@ describe("leave", () => {
 
     await enterText("Hours", "200");
 
-    expect(screen.getByText("You have 186.4 hours. Enter that or less.")).toBeVisible();
+    expect(screen.getByText("That’s more than your balance of 186.4 hours.")).toBeVisible();
     expect(screen.getByRole("button", { name: "Send request" })).toBeDisabled();
   });
 
