@@ -4,10 +4,9 @@ import { SignOutIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 import { NavLink } from "react-router";
 
-import { api } from "../api/client";
 import type { PendingTask } from "../feature";
+import { useSignOut } from "../session/useSignOut";
 import { Brand } from "../ui/Brand";
-import { showError } from "../ui/notifications";
 import classes from "./Sidebar.module.css";
 import { SIDEBAR_ITEMS } from "./sidebarItems";
 
@@ -19,11 +18,7 @@ function TaskCount({ useTask }: { useTask: () => PendingTask }): ReactNode {
 /** In a narrow window it is a top bar, and a button expands its menu. */
 export function Sidebar({ businessName }: { businessName: string }): ReactNode {
   const [isExpanded, menu] = useDisclosure();
-  const signOut = api.useMutation("delete", "/api/session", {
-    // Reloading clears every cached record from the tab.
-    onSuccess: () => window.location.reload(),
-    onError: showError,
-  });
+  const signOut = useSignOut();
   return (
     <aside className={classes.sidebar} data-print="hidden">
       <div className={classes.panel}>
@@ -56,7 +51,7 @@ export function Sidebar({ businessName }: { businessName: string }): ReactNode {
             <Text size="sm" px="sm" truncate>
               {businessName}
             </Text>
-            <UnstyledButton className={classes.item} onClick={() => signOut.mutate({})}>
+            <UnstyledButton className={classes.item} onClick={signOut}>
               <SignOutIcon />
               Sign out
             </UnstyledButton>
