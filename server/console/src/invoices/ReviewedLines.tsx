@@ -9,6 +9,13 @@ import { Caption } from "../ui/Caption";
 export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
   return (
     <Card p={0}>
+      <Group justify="space-between" px="md" py="sm">
+        <Text c="dimmed">{formatCount(lines.length, "line")}, with GST</Text>
+        <Text size="lg" fw={800}>
+          {formatCents(getInvoiceTotals(lines).totalCents)}
+        </Text>
+      </Group>
+      <Divider color="var(--color-border)" />
       <Box
         component="ul"
         aria-label="Lines"
@@ -38,13 +45,6 @@ export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
           </Group>
         ))}
       </Box>
-      <Divider color="var(--color-border)" />
-      <Group justify="space-between" px="md" py="sm">
-        <Text c="dimmed">{formatCount(lines.length, "line")}, with GST</Text>
-        <Text size="lg" fw={800}>
-          {formatCents(getInvoiceTotals(lines).totalCents)}
-        </Text>
-      </Group>
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function MergeJobModal({ job, onClose }: MergeJobModalProps): ReactNode {
       onClose={onClose}
     >
       <Text>Everything logged on this job moves to the job you choose. This can’t be undone.</Text>
-      <JobSelect label="Merge into" data-autofocus {...form.getInputProps("targetJobId")} />
+      <JobSelect label="Merge into" {...form.getInputProps("targetJobId")} />
     </FormModal>
   );
 }

@@ -47,6 +47,7 @@ export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: numb
   return (
     <Section title="Waiting for you">
       <RowGroup label="Waiting for you" className={classes.list}>
+        {backupProblem && <TaskRow icon={HardDrivesIcon} title={backupProblem} path="/backups" />}
         {flaggedShiftCount > 0 && (
           <TaskRow
             icon={WarningIcon}
@@ -58,7 +59,6 @@ export function PendingTaskList({ flaggedShiftCount }: { flaggedShiftCount: numb
           (item) =>
             item.useTask && <SidebarTaskRow key={item.path} item={item} useTask={item.useTask} />,
         )}
-        {backupProblem && <TaskRow icon={HardDrivesIcon} title={backupProblem} path="/backups" />}
         <Row
           icon={isLoading ? HourglassIcon : CheckCircleIcon}
           title={isLoading ? "Checking…" : "Nothing is waiting"}

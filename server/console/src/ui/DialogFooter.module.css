@@ -4,7 +4,7 @@
   border-top: 1px solid var(--color-border);
   background: var(--color-surface);
 
-  @media (height >= 32em) {
+  @media (height >= 26em) {
     position: sticky;
     bottom: 0;
     z-index: 2;

@@ -19,7 +19,7 @@ function scrollIntoView(element: Element | null): void {
 }
 
 /** A modal focuses its initial field without scrolling, and a short window can hide that field. */
-function revealInitialField({ target }: FocusEvent): void {
+function scrollToAutofocusField({ target }: FocusEvent): void {
   scrollIntoView(target.closest("[data-autofocus]"));
 }
 
@@ -53,7 +53,7 @@ export function Form<TValues extends object>({
   return (
     <form
       noValidate
-      onFocus={revealInitialField}
+      onFocus={scrollToAutofocusField}
       onSubmit={form.onSubmit(submitValues, focusFirstInvalidField)}
     >
       <Stack>

@@ -60,13 +60,12 @@ export function LogBookView({ vehicle }: { vehicle: Schemas["Vehicle"] }): React
           />
         ))}
         {isSuccess && (
-          <>
+          <Group gap="sm" ml="auto" wrap="nowrap">
             <Button
               component="a"
               href={csvUrl}
               download
               variant="default"
-              ml="auto"
               leftSection={<DownloadSimpleIcon weight="bold" />}
             >
               Download CSV
@@ -74,7 +73,7 @@ export function LogBookView({ vehicle }: { vehicle: Schemas["Vehicle"] }): React
             <Button leftSection={<PrinterIcon weight="bold" />} onClick={() => window.print()}>
               Print
             </Button>
-          </>
+          </Group>
         )}
       </Group>
       {error?.code === "invalidInput" ? (

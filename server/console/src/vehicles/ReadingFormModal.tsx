@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { formatLongDate } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
 
 interface ReadingFormValues {
@@ -72,6 +73,7 @@ export function ReadingFormModal({
         <TextInput
           type="datetime-local"
           label="Read at"
+          description={form.values.at && formatLongDate(form.values.at)}
           disabled={reading !== undefined}
           {...form.getInputProps("at")}
         />
