@@ -43,10 +43,15 @@ test("signs in at the requested page", async ({ page, server }) => {
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Workers");
 });
 
-test("signs out", async ({ consolePage: page }) => {
+test("signs out of every tab", async ({ consolePage: page, context }) => {
+  const otherPage = await context.newPage();
+  await otherPage.goto(page.url());
+  await otherPage.getByRole("navigation").waitFor();
+
   await pressButton(page, "Sign out");
 
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Sign in");
+  await expect(otherPage.getByRole("navigation", { includeHidden: true })).toHaveCount(0);
 });
 
 test("keeps a form’s values when the session expires", async ({ consolePage: page, context }) => {

@@ -96,6 +96,15 @@ describe("sync status", () => {
     expect(server.receivedItems).toMatchObject([{ payload: { endAt: toInstant("16:00") } }]);
   });
 
+  it("warns a revoked phone with nothing unsent that a restored office may lack its work", async () => {
+    const { phone, server } = await renderPairedApp();
+    server.setFault("unauthorized");
+
+    await runSync(phone);
+
+    expect(screen.getByText(/may hold the only copy of your work/)).toBeVisible();
+  });
+
   it("discards unsent work only after a second confirmation", async () => {
     const { phone } = await renderAfterClockOff((server) => server.setFault("unreachable"));
     await pressButton("Sync status, 1 not sent");

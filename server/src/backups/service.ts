@@ -47,7 +47,7 @@ export function createBackup(context: OfficeContext, trigger: Manifest["trigger"
       await addBackup(context, trigger);
       backupActivity.lastFailure = null;
     } catch (error) {
-      // A cancellation says nothing about the backup directory.
+      // A cancellation must not set `lastFailure`.
       backupActivity.stopSignal.throwIfAborted();
       logger.error(error);
       const message = describeFileError(error);

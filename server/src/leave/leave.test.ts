@@ -46,7 +46,7 @@ async function createOfficeWithRequest(overrides = {}) {
 
 describe("a request from a phone", () => {
   it.each([
-    ["a cash-out above the balance", { ...CASH_OUT, centihours: 10_001 }, /You have 100 hours/],
+    ["a cash-out above the balance", { ...CASH_OUT, centihours: 10_001 }, /balance of 100 hours/],
     ["zero hours", { centihours: 0 }, /above zero/],
     ["a reversed period", { toDate: "2027-03-21" }, /can’t be before/],
     ["a period over a year", { toDate: "9999-12-31" }, /a year at most/],
