@@ -43,7 +43,7 @@ export async function configureApp(app: FastifyInstance): Promise<OfficeApp> {
   // `receiveUpload` reports an oversized file itself, after reading the whole request.
   await app.register(multipart, { throwFileSizeLimit: false });
   await app.register(swagger, {
-    openapi: { openapi: "3.1.0", info: { title: "Utebook Office", version: "1.0.0" } },
+    openapi: { openapi: "3.1.0", info: { title: "Utebook Office", version: "1.1.0" } },
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   });
