@@ -3,8 +3,8 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { useServices } from "../device/ServicesContext";
-import { useNewRecordId } from "../device/useNewRecordId";
 import { useErrorHaptic } from "../device/useErrorHaptic";
+import { useNewRecordId } from "../device/useNewRecordId";
 import { formatJobNumber } from "../jobs/jobLabels";
 import { PhotoField } from "../photos/PhotoField";
 import { savePhoto } from "../photos/savePhoto";
