@@ -7,6 +7,9 @@ import type { Replica } from "./replica";
 
 type ResentItem = Omit<OutboxItem, "order" | "rejection">;
 
+/** No office has this epoch, so every request that carries it is answered with `restored`. */
+const UNKNOWN_POSITION = "00000000-0000-0000-0000-000000000000:0";
+
 function listOwnRecords(replica: Replica): ResentItem[] {
   return replica
     .listConfirmed()
@@ -48,6 +51,8 @@ async function resendOwnRecords(replica: Replica, client: OfficeClient): Promise
  * position is stored last, so an interruption at any step starts the recovery again.
  */
 export async function recoverFromRestore(replica: Replica, client: OfficeClient): Promise<void> {
+  // Restoring a newer backup would make the old position valid again, and end a partial recovery.
+  await replica.checkpoints.updateCheckpoint({ position: UNKNOWN_POSITION });
   let position = await resendOwnRecords(replica, client);
 
   // Each record starts as a tombstone, which remains only if the office no longer knows it.

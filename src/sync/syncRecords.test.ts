@@ -209,6 +209,19 @@ describe("pulling changes", () => {
     ]);
   });
 
+  it("holds a position that no office knows after an interrupted recovery", async () => {
+    const { phone, server } = await startPairedPhone();
+    server.routes["GET /sync/pull"] = vi
+      .fn(() => createErrorReply(500, "internalError"))
+      .mockReturnValueOnce(createErrorReply(409, "restored"));
+
+    await phone.runSync();
+
+    expect(phone.session.checkpoint.getValue().position).toBe(
+      "00000000-0000-0000-0000-000000000000:0",
+    );
+  });
+
   it("shows no refusal after a restore for a record that the worker never saved", async () => {
     const { phone, server } = await startPairedPhone();
     const listChanges = server.routes["GET /sync/pull"];
