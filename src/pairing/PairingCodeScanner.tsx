@@ -11,7 +11,6 @@ import { ScanFrame } from "../ui/ScanFrame";
 import { ScrollBody } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { RADIUS, useColors } from "../ui/theme";
-import { useAnnouncement } from "../ui/useAnnouncement";
 import { CODE_ERROR_MESSAGES } from "./pairingFailures";
 
 interface PairingCodeScannerProps {
@@ -22,7 +21,6 @@ interface PairingCodeScannerProps {
 export function PairingCodeScanner({ hasCamera, onSubmit }: PairingCodeScannerProps): ReactNode {
   const { camera } = useServices();
   const [error, setError] = useState<string | null>(null);
-  useAnnouncement(error);
 
   function handleScan({ text }: ScannedCode): void {
     const result = parsePairingCode(text);

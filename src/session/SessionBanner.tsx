@@ -7,7 +7,7 @@ import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "../ui/Banner";
+import { SilentBanner } from "../ui/Banner";
 import { GAP, PAGE_MARGIN } from "../ui/theme";
 import { useRuntime, useSession } from "./contexts";
 import { useSampleReset } from "./useSampleReset";
@@ -18,7 +18,7 @@ const PAIR_ACTIONS = [{ label: "Pair", onPress: () => router.navigate("/pair") }
 const REVIEW_ACTIONS = [{ label: "Review", onPress: () => router.navigate("/sync") }];
 
 /** Returns the one thing about the session that every tab should say, if there is any. */
-export function useSessionNotice(): ComponentProps<typeof Banner> | null {
+export function useSessionNotice(): ComponentProps<typeof SilentBanner> | null {
   const runtime = useRuntime();
   const { mode } = useSession();
   const { failure } = useSyncStatus();
@@ -51,12 +51,13 @@ export function useSessionNotice(): ComponentProps<typeof Banner> | null {
   return failure && { message, icon: WarningIcon, tone: "warning", actions: REVIEW_ACTIONS };
 }
 
+/** Every tab has one, so `useSyncAnnouncements` announces the notice once for all of them. */
 export function SessionBanner(): ReactNode {
   const notice = useSessionNotice();
   return (
     notice && (
       <View style={styles.container}>
-        <Banner {...notice} />
+        <SilentBanner {...notice} />
       </View>
     )
   );

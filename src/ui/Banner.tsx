@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,6 +7,7 @@ import { layout } from "./layout";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
 import { MIN_TOUCH_SIZE, RADIUS, type Tone, TONE_COLORS, useColors } from "./theme";
+import { useAnnouncement } from "./useAnnouncement";
 
 export interface LabelledAction {
   label: string;
@@ -19,13 +21,16 @@ interface BannerProps {
   actions?: LabelledAction[];
 }
 
-export function Banner({ message, icon, tone = "neutral", actions = [] }: BannerProps): ReactNode {
+/** A banner whose message the caller announces. */
+export function SilentBanner({
+  message,
+  icon,
+  tone = "neutral",
+  actions = [],
+}: BannerProps): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
   return (
-    <View
-      aria-live="polite"
-      style={[layout.row, styles.banner, { backgroundColor: useColors()[background] }]}
-    >
+    <View style={[layout.row, styles.banner, { backgroundColor: useColors()[background] }]}>
       <Icon icon={icon} size={18} color={foreground} weight="bold" />
       <Text variant="label" color={foreground} style={styles.message}>
         {message}
@@ -49,6 +54,13 @@ export function Banner({ message, icon, tone = "neutral", actions = [] }: Banner
       ))}
     </View>
   );
+}
+
+/** Screen readers announce a warning or danger banner while its screen has focus. */
+export function Banner(props: BannerProps): ReactNode {
+  const isAlert = props.tone === "warning" || props.tone === "danger";
+  useAnnouncement(useIsFocused() && isAlert ? props.message : null);
+  return <SilentBanner {...props} />;
 }
 
 const styles = StyleSheet.create({

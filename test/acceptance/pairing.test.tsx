@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { formatPairingCode } from "@utebook/domain/pairingCode";
+import { AccessibilityInfo } from "react-native";
 
 import { createErrorReply } from "../fakeServer";
 import { pressButton, scanCode, setPhoneOffline } from "../screens/interactions";
@@ -103,12 +104,15 @@ describe("pairing", () => {
     expect(await screen.findByLabelText("Camera view")).toBeVisible();
   });
 
-  it("explains a foreign code", async () => {
+  it("explains a foreign code, on screen and to a screen reader", async () => {
     const { phone } = await renderPairing();
 
     await scanCode(phone, "WIFI:S:Office;;");
 
     expect(screen.getByText(/That isn’t a Utebook code/)).toBeVisible();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining("That isn’t a Utebook code"),
+    );
   });
 
   it.each([
