@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import { pageInfoSchema } from "../database/pagination";
 import { searchQuerySchema } from "../database/search";
-import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
+import { createTextSchema, instantSchema, localDateSchema, typedDateSchema } from "../http/schemas";
 import { abnSchema } from "../settings/schemas";
 import { bills } from "./tables";
 
@@ -25,7 +25,7 @@ export const billFieldsSchema = z.object({
   supplierName: createTextSchema(MAX_NAME_LENGTH),
   abn: abnSchema,
   invoiceNumber: createTextSchema(MAX_NAME_LENGTH),
-  invoiceDate: localDateSchema.nullable(),
+  invoiceDate: typedDateSchema.nullable(),
   jobId: z.uuid().nullable(),
   subtotalCents: createAmountSchema("Enter an amount.").nullable(),
   gstCents: createAmountSchema("Enter an amount.").nullable(),
@@ -41,7 +41,7 @@ export type BillFields = z.infer<typeof billFieldsSchema>;
 const completeFieldsSchema = billFieldsSchema
   .extend({
     supplierName: billFieldsSchema.shape.supplierName.min(1, "Enter the supplier’s name."),
-    invoiceDate: localDateSchema,
+    invoiceDate: typedDateSchema,
     subtotalCents: createAmountSchema("Enter the amount."),
     gstCents: createAmountSchema("Enter the GST, or 0."),
     totalCents: createAmountSchema("Enter the total.", 1),
@@ -68,6 +68,7 @@ export const billSchema = z
     supplierName: z.string(),
     abn: z.string(),
     invoiceNumber: z.string(),
+    invoiceDate: localDateSchema.nullable(),
     subtotalCents: z.number().nullable(),
     gstCents: z.number().nullable(),
     totalCents: z.number().nullable(),

@@ -36,6 +36,12 @@ describe("a draft bill", () => {
     expect(bill).toMatchObject({ ...supplier, doubtfulFields: [] });
   });
 
+  it("opens with a stored year that cannot be typed", async () => {
+    const { bill } = await addDraftBill(await createPairedOffice(), { invoiceDate: "0027-01-07" });
+
+    expect(bill.invoiceDate).toBe("0027-01-07");
+  });
+
   it("keeps only its unchanged doubtful fields when saved", async () => {
     const fixture = await createPairedOffice();
     const { bill } = await addDraftBill(fixture, {
@@ -67,6 +73,7 @@ describe("approving a bill", () => {
     [{ totalCents: null }, { totalCents: "Enter the total." }],
     [{ totalCents: 18993 }, { totalCents: "Ex GST and GST add up to $188.93, not $189.93." }],
     [{ invoiceDate: null }, { invoiceDate: "Enter a date." }],
+    [{ invoiceDate: "0027-01-07" }, { invoiceDate: "Check the year." }],
     [{ abn: "11 223 493 504" }, { abn: "That isn’t a valid ABN. Check its 11 digits." }],
     [{ jobId: null, isChargedToCustomer: true }, { jobId: "Choose a customer’s job to charge." }],
   ])("refuses %o", async (changes, expectedErrors) => {

@@ -2,13 +2,14 @@ import { randomUUID } from "node:crypto";
 
 import { getDueDate, getTaxableCents } from "@utebook/domain/billRules";
 import { eq } from "drizzle-orm";
+import { z } from "zod";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
 import { formatExportAmount, formatExportDate } from "../exports/delimitedText";
 import { streamXeroFile, XERO_ACCOUNT_COLUMNS, XERO_CONTACT_COLUMNS } from "../exports/xero";
 import { RequestError } from "../http/errors";
-import { approvedFieldsSchema, type Bill } from "./schemas";
+import type { Bill } from "./schemas";
 import { getBill, getSignedCents, IS_UNEXPORTED, toBill } from "./store";
 import { bills } from "./tables";
 
@@ -24,11 +25,18 @@ const COLUMNS = [
   ...XERO_ACCOUNT_COLUMNS,
 ] as const;
 
+/** The fields that a draft may lack and an approved bill has. */
+const exportedFieldsSchema = z.object({
+  invoiceDate: z.string(),
+  subtotalCents: z.int(),
+  gstCents: z.int(),
+});
+
 type XeroRow = Partial<Record<(typeof COLUMNS)[number], string>>;
 
 /** Returns a bill's taxable line and its GST-free line, ex GST, omitting one that is zero. */
 function listXeroRows(bill: Bill): XeroRow[] {
-  const { invoiceDate, subtotalCents, gstCents } = approvedFieldsSchema.parse(bill);
+  const { invoiceDate, subtotalCents, gstCents } = exportedFieldsSchema.parse(bill);
   const taxableCents = getTaxableCents(subtotalCents, gstCents);
   const description = bill.jobNumber
     ? `${bill.supplierName}, job ${bill.jobNumber}`

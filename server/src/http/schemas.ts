@@ -9,6 +9,12 @@ export const instantSchema = z.iso.datetime({ precision: 3 }).meta({ id: "Instan
 
 export const localDateSchema = z.iso.date("Enter a date.").meta({ id: "LocalDate" });
 
+/**
+ * A date that the owner types, where a two-digit year such as 27 can arrive as 0027. A response
+ * uses `localDateSchema`, because a stored date can have any year.
+ */
+export const typedDateSchema = localDateSchema.startsWith("20", "Check the year.");
+
 export const noContentSchema = z.undefined().describe("No content");
 
 /**

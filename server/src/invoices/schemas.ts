@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import { z } from "zod";
 
 import { pageInfoSchema } from "../database/pagination";
-import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
+import { createTextSchema, instantSchema, localDateSchema, typedDateSchema } from "../http/schemas";
 
 const MAX_BUYER_ADDRESS_LENGTH = 400;
 
@@ -41,7 +41,7 @@ export const newInvoiceSchema = z.object({
   buyerName: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter who the invoice is for."),
   buyerAddress: createTextSchema(MAX_BUYER_ADDRESS_LENGTH),
   reference: createTextSchema(MAX_NAME_LENGTH),
-  issueDate: localDateSchema.startsWith("20", "Check the year."),
+  issueDate: typedDateSchema,
   lines: z
     .array(invoiceLineSchema)
     .min(1, "Choose at least one line.")

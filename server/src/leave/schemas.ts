@@ -8,7 +8,7 @@ import { LEAVE_HOURS_MESSAGE } from "@utebook/domain/leaveRules";
 import { MAX_NOTE_LENGTH } from "@utebook/domain/limits";
 import { z } from "zod";
 
-import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
+import { createTextSchema, instantSchema, localDateSchema, typedDateSchema } from "../http/schemas";
 
 const BALANCE_MESSAGE = "Enter fewer than 10,000 hours.";
 
@@ -50,7 +50,7 @@ export const leaveBalancesSchema = z
 export type LeaveBalances = z.infer<typeof leaveBalancesSchema>;
 
 export const balanceChangesSchema = z.object({
-  asOf: localDateSchema,
+  asOf: typedDateSchema,
   balances: z.array(
     z.object({
       workerId: z.uuid(),

@@ -4,14 +4,14 @@ import type { OfficeContext } from "../context";
 import { pageInfoSchema, pageNumberSchema } from "../database/pagination";
 import { sendDownload } from "../exports/downloads";
 import type { OfficeApp } from "../http/configureApp";
-import { localDateSchema, noContentSchema } from "../http/schemas";
+import { noContentSchema, typedDateSchema } from "../http/schemas";
 import { createExportFile, EXPORT_FORMATS } from "./exportFiles";
 import { listExportPage, summarizeExport } from "./exportStore";
 import { exportPreviewSchema, exportSummarySchema, payrollSettingsSchema } from "./schemas";
 import { createExport, previewExport } from "./service";
 import { getPayrollSettings, savePayrollSettings } from "./settings";
 
-const periodSchema = z.object({ toDate: localDateSchema });
+const periodSchema = z.object({ toDate: typedDateSchema });
 const ordinalSchema = z.coerce.number().int().min(1).max(1_000_000);
 
 export function registerPayrollRoutes(app: OfficeApp, context: OfficeContext): void {

@@ -26,9 +26,6 @@ import {
 } from "./shiftStore";
 import type { ShiftRow } from "./tables";
 
-// A date field turns a two-digit year such as 27 into the year 0027.
-const MIN_WORK_DATE = "2000-01-01";
-
 function getEditableShift(database: Database, { id, receivedAt }: ReviewedShift): ShiftRow {
   const shift = requireRow(findShift(database, id), "shift");
   if (shift.invoiceId !== null) {
@@ -44,9 +41,6 @@ function getEditableShift(database: Database, { id, receivedAt }: ReviewedShift)
 }
 
 function validateTimes(shift: ShiftRow, now: string): void {
-  if (shift.workDate < MIN_WORK_DATE) {
-    throw createFieldError("workDate", "Check the year.");
-  }
   if (shift.startAt > now) {
     throw createFieldError("startTime", "The start can’t be in the future.");
   }

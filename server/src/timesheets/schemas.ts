@@ -2,16 +2,16 @@ import { MAX_DESCRIPTION_LENGTH, MAX_NOTE_LENGTH } from "@utebook/domain/limits"
 import { MAX_SHIFT_MINUTES, SHIFT_VIOLATION_MESSAGES } from "@utebook/domain/shiftRules";
 import { z } from "zod";
 
-import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
+import { createTextSchema, instantSchema, localDateSchema, typedDateSchema } from "../http/schemas";
 
 const MAX_BREAK_COUNT = 100;
 
 // A week of the year 0 starts in a year that a `LocalDate` cannot hold. A reset clock reads 1970.
-const workDateSchema = localDateSchema.refine((date) => date >= "1900", "Check the year.");
+const phoneDateSchema = localDateSchema.refine((date) => date >= "1900", "Check the year.");
 
 export const shiftPayloadSchema = z.object({
   jobId: z.uuid(),
-  workDate: workDateSchema,
+  workDate: phoneDateSchema,
   startAt: instantSchema,
   endAt: instantSchema.nullable(),
   breaks: z
@@ -52,7 +52,7 @@ export const reasonSchema = createTextSchema(MAX_DESCRIPTION_LENGTH).min(1, "Ent
 
 export const shiftCorrectionSchema = z.object({
   jobId: z.uuid("Choose a job."),
-  workDate: workDateSchema,
+  workDate: typedDateSchema,
   startTime: z.iso.time({ precision: -1, error: "Enter the start time." }),
   endTime: z.iso.time({ precision: -1, error: "Enter the finish time." }),
   breakMinutes: z

@@ -12,14 +12,14 @@ import {
 import { z } from "zod";
 
 import { pageInfoSchema } from "../database/pagination";
-import { createTextSchema, instantSchema, localDateSchema } from "../http/schemas";
+import { createTextSchema, instantSchema, localDateSchema, typedDateSchema } from "../http/schemas";
 
 export const vehicleFieldsSchema = z.object({
   make: createTextSchema(40),
   model: createTextSchema(40).min(1, "Enter the model."),
   registration: createTextSchema(12).min(1, "Enter the registration."),
   engineCapacity: createTextSchema(20),
-  logBookStartDate: localDateSchema.nullable(),
+  logBookStartDate: typedDateSchema.nullable(),
 });
 
 export type VehicleFields = z.infer<typeof vehicleFieldsSchema>;
@@ -29,6 +29,7 @@ export const vehicleSchema = z
     id: z.string(),
     ...vehicleFieldsSchema.shape,
     registration: z.string().describe("Empty for a placeholder."),
+    logBookStartDate: localDateSchema.nullable(),
     isArchived: z.boolean(),
     isPlaceholder: z.boolean(),
   })
