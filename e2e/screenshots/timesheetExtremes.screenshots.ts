@@ -11,7 +11,8 @@ const LONG_JOB = {
 const LONG_NOTE = "Cut out the split copper under the slab, then pressure tested it. ".repeat(8);
 
 test("no shifts and no jobs", async ({ phonePage, consoleClient, previewUrl }) => {
-  for (const { id } of await requireData(consoleClient.GET("/api/jobs"))) {
+  const { jobs } = await requireData(consoleClient.GET("/api/jobs/search"));
+  for (const { id } of jobs) {
     await consoleClient.PUT("/api/jobs/{id}/status", {
       params: { path: { id } },
       body: { status: "closed" },

@@ -9,7 +9,8 @@ import {
 
 import type { OfficeContext } from "../src/context";
 import { type Database, runInTransaction } from "../src/database/database";
-import { listJobs, saveJob } from "../src/jobs/store";
+import { saveJob } from "../src/jobs/store";
+import { jobs } from "../src/jobs/tables";
 import { assignVehicle } from "../src/vehicles/assignments";
 import { saveReadingEdit } from "../src/vehicles/readingService";
 import { saveTripState } from "../src/vehicles/tripStore";
@@ -18,7 +19,7 @@ import { listWorkers } from "../src/workers/service";
 import { getJobId } from "./seededIds";
 
 function seedJobDistances(database: Database): void {
-  for (const job of listJobs(database)) {
+  for (const job of database.select().from(jobs).all()) {
     saveJob(database, { ...job, distanceFromDepotMetres: SAMPLE_DEPOT_METRES[job.number] ?? null });
   }
 }

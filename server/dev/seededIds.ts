@@ -1,6 +1,8 @@
+import { eq } from "drizzle-orm";
+
 import type { OfficeContext } from "../src/context";
 import { requireRow } from "../src/http/errors";
-import { listJobs } from "../src/jobs/store";
+import { jobs } from "../src/jobs/tables";
 import { listWorkers } from "../src/workers/service";
 
 export function getWorkerId({ database }: OfficeContext, displayName: string): string {
@@ -9,6 +11,6 @@ export function getWorkerId({ database }: OfficeContext, displayName: string): s
 }
 
 export function getJobId({ database }: OfficeContext, jobNumber: string): string {
-  const job = listJobs(database).find((candidate) => candidate.number === jobNumber);
+  const job = database.select().from(jobs).where(eq(jobs.number, jobNumber)).get();
   return requireRow(job, "job").id;
 }

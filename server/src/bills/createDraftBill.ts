@@ -5,7 +5,7 @@ import type { CaptureRow } from "../captures/tables";
 import type { OfficeContext } from "../context";
 import { runInTransaction } from "../database/database";
 import type { DocketFields } from "../extraction/docket/parseDocket";
-import { listOpenJobs } from "../jobs/store";
+import { listOpenInvoiceableJobs } from "../jobs/store";
 import { getSettings } from "../settings/service";
 import { toMatchKey } from "./duplicates";
 import { bills, billSuppliers } from "./tables";
@@ -24,7 +24,8 @@ export function createDraftBill(
   const invoiceNumber = fields.invoiceNumber ?? "";
   const supplier = database.select().from(billSuppliers).where(eq(billSuppliers.abn, abn)).get();
   const jobId =
-    listOpenJobs(database).find((job) => job.number === fields.jobNumber)?.id ?? capture.jobId;
+    listOpenInvoiceableJobs(database).find((job) => job.number === fields.jobNumber)?.id ??
+    capture.jobId;
   const hasJobConflict = capture.jobId !== null && capture.jobId !== jobId;
   runInTransaction(database, () => {
     database

@@ -5,7 +5,7 @@ import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { defineUpsert } from "../database/statements";
 import { createFieldError, RequestError } from "../http/errors";
-import { getJob } from "../jobs/store";
+import { getCanonicalJob } from "../jobs/store";
 import { addOfficeMaterialLine, removeOfficeMaterialLine } from "../materials/service";
 import { toMatchKey } from "./duplicates";
 import type { ApprovedFields, BillFields } from "./schemas";
@@ -34,7 +34,7 @@ export function saveDraftBill(database: Database, billId: string, fields: BillFi
   const { jobId, ...columns } = fields;
   runInTransaction(database, () => {
     updateCapture(database, billId, {
-      jobId: jobId && (getJob(database, jobId).mergedIntoJobId ?? jobId),
+      jobId: jobId && getCanonicalJob(database, jobId).id,
     });
     updateBill(database, billId, {
       ...columns,
@@ -47,7 +47,7 @@ export function saveDraftBill(database: Database, billId: string, fields: BillFi
 /** Adds the bill's cost to its job and returns the new line's id. */
 function chargeToCustomer(context: OfficeContext, fields: ApprovedFields): string {
   const { jobId, supplierName, invoiceNumber, isCredit } = fields;
-  if (jobId === null || !getJob(context.database, jobId).isBillable) {
+  if (jobId === null || !getCanonicalJob(context.database, jobId).isBillable) {
     throw createFieldError("jobId", "Choose a customer’s job to charge.");
   }
   const description = `${isCredit ? "Credit" : "Materials"} from ${supplierName} ${invoiceNumber}`;

@@ -4,7 +4,7 @@ import path from "node:path";
 import { createDraftBill } from "../bills/createDraftBill";
 import type { OfficeContext } from "../context";
 import { getStoredFilePath, storeFile } from "../files/storedFiles";
-import { listOpenJobs } from "../jobs/store";
+import { listOpenInvoiceableJobs } from "../jobs/store";
 import { TaskError } from "../processes/taskProcess";
 import { getSettings } from "../settings/service";
 import type { ExtractionResult, ExtractionTask } from "./extractionTask";
@@ -29,7 +29,7 @@ function createReadTask(context: OfficeContext, capture: CaptureRow): Extraction
       getUploadPath(context, capture, fileIndex),
     ),
     options: {
-      jobNumbers: listOpenJobs(context.database).map((job) => job.number),
+      jobNumbers: listOpenInvoiceableJobs(context.database).map((job) => job.number),
       ownBusiness: { name: businessName, abn: abn || null },
     },
   };

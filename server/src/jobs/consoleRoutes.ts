@@ -13,14 +13,10 @@ import {
 } from "./schemas";
 import { searchJobs } from "./searchJobs";
 import { createJob, mergeJob, setJobStatus, updateJob } from "./service";
-import { getJob, listJobs, toJob } from "./store";
+import { getJob, toJob } from "./store";
 
 export function registerJobRoutes(app: OfficeApp, context: OfficeContext): void {
   const { database } = context;
-
-  app.get("/jobs", { schema: { response: { 200: z.array(jobSchema) } } }, () =>
-    listJobs(database).map(toJob),
-  );
 
   app.get(
     "/jobs/search",

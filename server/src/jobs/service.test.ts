@@ -20,7 +20,7 @@ describe("jobs", () => {
   it("starts a business with non-billable Travel and Workshop", async () => {
     const office = await createTestOffice();
 
-    expect((await office.requestConsole("GET", "/api/jobs")).json()).toMatchObject([
+    expect((await office.requestConsole("GET", "/api/jobs/search")).json().jobs).toMatchObject([
       { customerName: "Workshop", isBillable: false },
       { customerName: "Travel", isBillable: false },
     ]);

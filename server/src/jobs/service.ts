@@ -8,7 +8,7 @@ import { createFieldError, RequestError } from "../http/errors";
 import { listJobShifts } from "../timesheets/shiftStore";
 import { resolveJobNumber } from "./jobNumbers";
 import type { Job, JobFields } from "./schemas";
-import { createJobRow, findJob, getJob, saveJob } from "./store";
+import { createJobRow, findCanonicalJob, getJob, saveJob } from "./store";
 import type { JobRow } from "./tables";
 
 /** Saves `job` as a confirmed job with a unique number. An empty number takes the next one. */
@@ -107,9 +107,9 @@ export function mergeJob(context: OfficeContext, sourceJobId: string, targetJobI
  * placeholder for an unknown `jobId`, so that work is never refused for lack of a job.
  */
 export function resolveJob(context: OfficeContext, jobId: string, workerId: string): JobRow {
-  const job = findJob(context.database, jobId);
+  const job = findCanonicalJob(context.database, jobId);
   if (job) {
-    return job.mergedIntoJobId === null ? job : getJob(context.database, job.mergedIntoJobId);
+    return job;
   }
   const placeholder = createJobRow(context, {
     id: jobId,

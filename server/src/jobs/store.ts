@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
@@ -44,18 +44,18 @@ export function getJob(database: Database, jobId: string): JobRow {
   return requireRow(findJob(database, jobId), "job");
 }
 
-/** Returns every job that was not merged into another, newest first. */
-export function listJobs(database: Database): JobRow[] {
-  return database
-    .select()
-    .from(jobs)
-    .where(isNull(jobs.mergedIntoJobId))
-    .orderBy(desc(jobs.createdAt), desc(jobs.number))
-    .all();
+/** Finds the job that holds the work of `jobId`: the job itself, or the one it was merged into. */
+export function findCanonicalJob(database: Database, jobId: string): JobRow | undefined {
+  const job = findJob(database, jobId);
+  return job?.mergedIntoJobId ? findJob(database, job.mergedIntoJobId) : job;
 }
 
-/** Returns the open, confirmed, billable jobs. */
-export function listOpenJobs(database: Database): JobRow[] {
+export function getCanonicalJob(database: Database, jobId: string): JobRow {
+  return requireRow(findCanonicalJob(database, jobId), "job");
+}
+
+/** Returns the jobs that are open, confirmed and billable. */
+export function listOpenInvoiceableJobs(database: Database): JobRow[] {
   return database
     .select()
     .from(jobs)

@@ -5,7 +5,7 @@ import { toThousandths } from "@utebook/domain/quantity";
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { RequestError } from "../http/errors";
-import { getJob } from "../jobs/store";
+import { getCanonicalJob } from "../jobs/store";
 import { publishEdit } from "../sync/recordVersions";
 import {
   deleteMaterialLine,
@@ -37,11 +37,10 @@ export function addOfficeMaterialLine(
   { database, getCurrentTime }: OfficeContext,
   fields: OfficeLineFields,
 ): MaterialLineRow {
-  const job = getJob(database, fields.jobId);
   const line: MaterialLineRow = {
     ...fields,
     id: randomUUID(),
-    jobId: job.mergedIntoJobId ?? job.id,
+    jobId: getCanonicalJob(database, fields.jobId).id,
     barcode: null,
     photoId: null,
     qtyThousandths: toThousandths(1),

@@ -1,14 +1,14 @@
 import { eq, or } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { findJob } from "../jobs/store";
+import { findCanonicalJob } from "../jobs/store";
 import { type TripRow, trips } from "./tables";
 import { saveTripState } from "./tripStore";
 
 /** Returns `trip` with each merged job replaced by the job that it was merged into. */
 export function resolveLocations(database: Database, trip: TripRow): TripRow {
   const resolveLocationId = (locationId: string | null): string | null =>
-    locationId && (findJob(database, locationId)?.mergedIntoJobId ?? locationId);
+    locationId && (findCanonicalJob(database, locationId)?.id ?? locationId);
   return {
     ...trip,
     fromLocationId: resolveLocationId(trip.fromLocationId),
