@@ -5,6 +5,7 @@ import { type BetterSQLite3Database, drizzle } from "drizzle-orm/better-sqlite3"
 import { migrate } from "drizzle-orm/better-sqlite3/migrator";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
+import { registerSqlFunctions } from "./sqlFunctions";
 import { defineStatement } from "./statements";
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
@@ -31,6 +32,7 @@ export function openDatabase(filePath: string): Database {
   connection.pragma("synchronous = FULL");
   // Savepoint journals play no part in crash recovery, and a sync opens one for every item.
   connection.pragma("temp_store = MEMORY");
+  registerSqlFunctions(connection);
   const database = drizzle({ client: connection, casing: "snake_case" });
   // A migration that rebuilds a table needs foreign keys off, which no transaction can change.
   connection.pragma("foreign_keys = OFF");

@@ -1,12 +1,10 @@
 // Nearly every exported line is a new ordinary shift: one that is approved, is dated after the last
 // export, has no overtime and has no earlier line. Years of them can accumulate, so SQLite totals
 // and copies them without loading them. `shiftLines.ts` handles all other shifts.
-import { getShiftCentihours } from "@utebook/domain/hours";
 import type { LocalDate } from "@utebook/domain/localDate";
 import { and, eq, gt, isNotNull, lte, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { defineStatement } from "../database/statements";
 import { jobs } from "../jobs/tables";
 import { shiftOvertime, shifts } from "../timesheets/tables";
 import { workers } from "../workers/tables";
@@ -25,13 +23,8 @@ const IS_EXPORTED = sql`exists (
   select 1 from ${payrollLines}
   where ${payrollLines.sourceType} = 'shift' and ${payrollLines.sourceId} = ${shifts.id})`;
 
-/** Registers the domain's rule with SQLite, and returns the expression for a completed shift. */
-const getCentihoursExpression = defineStatement(({ $client }) => {
-  $client.function("shift_centihours", (startAt: string, endAt: string, breaksJson: string) =>
-    getShiftCentihours({ startAt, endAt, breaks: JSON.parse(breaksJson) }, endAt),
-  );
-  return sql`shift_centihours(${shifts.startAt}, ${shifts.endAt}, ${shifts.breaks})`;
-});
+/** The hours of a completed shift. `registerSqlFunctions` defines the function. */
+const CENTIHOURS = sql`shift_centihours(${shifts.startAt}, ${shifts.endAt}, ${shifts.breaks})`;
 
 /** The redundant condition on `workerId` lets SQLite use the index `shifts_worker_date`. */
 export function matchShiftsAfter(date: LocalDate): SQL {
@@ -54,7 +47,7 @@ export function listOrdinarySubtotals(database: Database, period: ExportPeriod):
       category: sql<"ordinary">`'ordinary'`,
       fromDate: sql<LocalDate>`min(${shifts.workDate})`,
       toDate: sql<LocalDate>`max(${shifts.workDate})`,
-      centihours: sql<number>`sum(${getCentihoursExpression(database)})`,
+      centihours: sql<number>`sum(${CENTIHOURS})`,
     })
     .from(shifts)
     .where(matchPeriod(period))
@@ -78,7 +71,7 @@ export function insertOrdinaryLines(
       workerName: workers.displayName,
       date: shifts.workDate,
       category: sql`'ordinary'`.as("category"),
-      centihours: getCentihoursExpression(database).as("centihours"),
+      centihours: CENTIHOURS.as("centihours"),
       isCorrection: sql`false`.as("is_correction"),
       payRateCents: shifts.approvedPayRateCents,
       jobNumber: jobs.number,
