@@ -7,6 +7,9 @@ import Papa from "papaparse";
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
 const BATCH_SIZE = 200;
 
+/** Starts a file that people open in Excel, which otherwise decodes it as Windows-1252. */
+export const BYTE_ORDER_MARK = "\uFEFF";
+
 /** Formats rows so that no cell can run as a spreadsheet formula. */
 export function formatRows(rows: string[][], delimiter = ","): string {
   return rows.length === 0

@@ -17,11 +17,11 @@ async function createOfficeWithExport(displayName = "Sam Carter") {
   };
 }
 
-it("writes CSV", async () => {
+it("writes CSV with a byte-order mark", async () => {
   const { downloadLines, job } = await createOfficeWithExport();
 
   expect(await downloadLines("csv")).toEqual([
-    "Worker,Employee ID,Date,Payroll category,Hours,Base rate,Job,Customer,Correction",
+    "\uFEFFWorker,Employee ID,Date,Payroll category,Hours,Base rate,Job,Customer,Correction",
     `Sam Carter,,11/01/2027,Base Hourly,8.00,42.50,${job.number},Harbour View Cafe,`,
     "",
   ]);

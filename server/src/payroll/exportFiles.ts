@@ -2,6 +2,7 @@ import { formatCentihours } from "@utebook/domain/hours";
 
 import type { Database } from "../database/database";
 import {
+  BYTE_ORDER_MARK,
   formatExportAmount,
   formatExportDate,
   formatRows,
@@ -46,7 +47,7 @@ const MYOB_COLUMNS: Columns = {
 };
 
 const FILE_LAYOUTS = {
-  csv: { fileNameSuffix: ".csv", preamble: "", columns: CSV_COLUMNS, delimiter: "," },
+  csv: { fileNameSuffix: ".csv", preamble: BYTE_ORDER_MARK, columns: CSV_COLUMNS, delimiter: "," },
   myob: { fileNameSuffix: "-myob.txt", preamble: "{}\r\n", columns: MYOB_COLUMNS, delimiter: "\t" },
 };
 

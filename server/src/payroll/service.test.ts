@@ -19,7 +19,7 @@ async function exportRows(office, toDate = "2027-01-17") {
     return [];
   }
   const { body } = await office.requestConsole("GET", `/api/payroll/exports/${number}/csv`);
-  expect(body).toMatch(/^Worker,/);
+  expect(body).toMatch(/^\uFEFFWorker,/);
   const { data } = Papa.parse(body, { header: true, skipEmptyLines: true });
   return data.map((row) => [row.Date, row["Payroll category"], row.Hours]);
 }

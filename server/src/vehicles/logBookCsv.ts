@@ -2,7 +2,7 @@ import { ODOMETER_FLAG_LABELS, type OdometerSpan } from "@utebook/domain/logBook
 import { formatKm } from "@utebook/domain/odometer";
 import { formatRoute } from "@utebook/domain/trips";
 
-import { formatExportDate, formatRows } from "../exports/delimitedText";
+import { BYTE_ORDER_MARK, formatExportDate, formatRows } from "../exports/delimitedText";
 import type { VehicleLogBook } from "./logBookSchemas";
 
 const JOURNEY_HEADER = [
@@ -55,7 +55,7 @@ function createReadingRow(label: string, reading: OdometerSpan["openingReading"]
 /** Returns the journeys under one header row, followed by the vehicle and the period's totals. */
 export function formatLogBookCsv(logBook: VehicleLogBook): string {
   const { vehicle } = logBook;
-  return formatRows([
+  const rows = [
     JOURNEY_HEADER,
     ...logBook.days.map(createJourneyRow),
     [""],
@@ -71,5 +71,6 @@ export function formatLogBookCsv(logBook: VehicleLogBook): string {
     ["Business km", formatNumber(logBook.businessKm)],
     ["Business km outside the readings", formatNumber(logBook.unmeasuredBusinessKm)],
     ["Business use %", formatNumber(logBook.businessPercent), formatFlag(logBook)],
-  ]);
+  ];
+  return BYTE_ORDER_MARK + formatRows(rows);
 }

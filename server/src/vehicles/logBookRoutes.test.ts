@@ -37,6 +37,12 @@ describe("the log book", () => {
     );
   });
 
+  it("starts with a byte-order mark", async () => {
+    const [header] = await downloadLines([]);
+
+    expect(header).toMatch(/^\uFEFFStart date,/);
+  });
+
   it("leaves both odometer cells empty on a day with one reading", async () => {
     const lines = await downloadLines([{ km: 84213 }]);
 
