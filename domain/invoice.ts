@@ -1,8 +1,9 @@
 import { scaleInteger, sumBy } from "./arithmetic";
 import { formatCentihours } from "./hours";
 import { getLineTotalCents } from "./lineTotal";
-import { formatCents, formatInteger } from "./money";
+import { formatCents } from "./money";
 import { formatQuantity } from "./quantity";
+import { formatInteger } from "./textFormats";
 
 export const INVOICE_LINE_KINDS = ["labour", "material", "extra"] as const;
 

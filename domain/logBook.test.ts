@@ -55,7 +55,7 @@ describe("a day with 22.8 km of trips", () => {
     [[], "noReadings"],
     [[100], "oneReading"],
     [[100, 90], "lowerReading"],
-    [[100, 110], "tooShort"],
+    [[100, 110], "tripsExceedOdometer"],
     [[100, 122], null],
   ])("with readings %j has flag %s", (values, expectedFlag) => {
     const readings = values.map((km, index) => createReading(km, "2027-01-11", `0${index}`));

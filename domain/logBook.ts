@@ -5,7 +5,12 @@ import { isLowerReading, type ReadingValue, sortReadings } from "./odometer";
 import { isTripConfirmed, METRES_PER_KM, sortTrips, sumTripKm, type TripValues } from "./trips";
 
 export const LOG_BOOK_WEEK_COUNT = 12;
-export const ODOMETER_FLAGS = ["noReadings", "oneReading", "lowerReading", "tooShort"] as const;
+export const ODOMETER_FLAGS = [
+  "noReadings",
+  "oneReading",
+  "lowerReading",
+  "tripsExceedOdometer",
+] as const;
 
 export type OdometerFlag = (typeof ODOMETER_FLAGS)[number];
 
@@ -13,7 +18,7 @@ export const ODOMETER_FLAG_LABELS: Record<OdometerFlag, string> = {
   noReadings: "No odometer readings",
   oneReading: "Only one reading",
   lowerReading: "Odometer went down",
-  tooShort: "Trips exceed the odometer",
+  tripsExceedOdometer: "Trips exceed the odometer",
 };
 
 /** Both dates are inclusive. */
@@ -79,8 +84,8 @@ function measureSpan(sortedReadings: DatedReading[], businessKm: number): Odomet
     return { ...span, flag: "lowerReading" };
   }
   const odometerKm = closingReading.km - openingReading.km;
-  const isTooShort = businessKm > odometerKm + ODOMETER_TOLERANCE_KM;
-  return { ...span, odometerKm, flag: isTooShort ? "tooShort" : null };
+  const isExceededByTrips = businessKm > odometerKm + ODOMETER_TOLERANCE_KM;
+  return { ...span, odometerKm, flag: isExceededByTrips ? "tripsExceedOdometer" : null };
 }
 
 function listDays<TTrip extends TripValues>(

@@ -1,15 +1,11 @@
 import { scaleInteger } from "./arithmetic";
+import { formatInteger } from "./textFormats";
 
 const DOLLARS_PATTERN = /^\$?\s*(\d{1,9}|\d{1,3}(?:,\d{3}){1,2})?(?:\.(\d{0,2}))?$/;
 
 /** Returns the amount for `centihours` (hundredths of an hour) at an hourly rate. */
 export function getPayCents(centihours: number, rateCents: number): number {
   return scaleInteger(rateCents, centihours, 100);
-}
-
-/** Formats a non-negative integer with thousands separators: `84,213`. */
-export function formatInteger(value: number): string {
-  return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
 /** Formats as `$1,030.63`. `Intl` is avoided because its output differs between phone platforms. */

@@ -1,6 +1,6 @@
 import { compareStrings } from "./collections";
 import { MS_PER_DAY } from "./localDate";
-import { formatInteger } from "./money";
+import { formatInteger } from "./textFormats";
 
 export interface ReadingValue {
   km: number;

@@ -17,7 +17,7 @@ type PairingCodeResult = { code: PairingCode } | { error: PairingCodeError };
 
 const CODE_PREFIX = "utebook://pair?";
 const CODE_VERSION = "1";
-const MAX_ADDRESS_COUNT = 16;
+export const MAX_ADDRESS_COUNT = 16;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const HEX_256_BIT_PATTERN = /^[0-9a-f]{64}$/;
 const OCTET_PATTERN = /^(25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)$/;

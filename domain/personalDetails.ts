@@ -1,4 +1,5 @@
 import { formatBsb, formatMaskedNumber } from "./bankAccount";
+import { joinDetails } from "./textFormats";
 
 export interface ContactDetailFields {
   phone: string;
@@ -59,15 +60,19 @@ export function getContactFormValues(
 }
 
 export function describeContactDetails(contact: ContactDetailFields): string {
-  return joinParts([formatPhoneNumber(contact.phone), formatAddress(contact)], " · ");
+  return joinDetails(formatPhoneNumber(contact.phone), formatAddress(contact));
 }
 
 export function describeBankAccount(
   account: Omit<BankAccountFields, "accountNumber"> & { lastDigits: string },
 ): string {
-  return `${account.accountName} · ${formatBsb(account.bsb)} · ${formatMaskedNumber(account.lastDigits)}`;
+  return joinDetails(
+    account.accountName,
+    formatBsb(account.bsb),
+    formatMaskedNumber(account.lastDigits),
+  );
 }
 
 export function describeSuperFund({ superUsi, superMemberNo }: SuperFundFields): string {
-  return joinParts([superUsi, superMemberNo && `Member ${superMemberNo}`], " · ");
+  return joinDetails(superUsi, superMemberNo && `Member ${superMemberNo}`);
 }

@@ -1,4 +1,7 @@
-import { formatInteger } from "./money";
+/** Formats a non-negative integer with thousands separators: `84,213`. */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
+}
 
 /** Formats as `1 shift` or `1,200 shifts`. `singularNoun` must have a regular plural. */
 export function formatCount(count: number, singularNoun: string): string {

@@ -1,5 +1,6 @@
 import type { PriceListItem } from "./catalogueShards";
-import { formatCents, formatInteger } from "./money";
+import { formatCents } from "./money";
+import { formatInteger } from "./textFormats";
 
 type UnitPrice = Pick<PriceListItem, "unit" | "unitPriceCents" | "unitsPerPrice">;
 

@@ -14,6 +14,11 @@ export function waitForPaint(page) {
   );
 }
 
+/** Sets the phone's clock to `time` (`HH:mm`) on `date`, in Australian Eastern Standard Time. */
+export function setPhoneDateTime(phonePage, date, time) {
+  return phonePage.clock.setSystemTime(`${date}T${time}:00+10:00`);
+}
+
 export function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
 }

@@ -1,12 +1,15 @@
 import { TEST_PASSWORD } from "../dev/consoleClient";
-import { callPreviewControl, expect, pressButton, scanPairingCode, test } from "./fixtures";
+import {
+  callPreviewControl,
+  expect,
+  pressButton,
+  scanPairingCode,
+  setPhoneDateTime,
+  test,
+} from "./fixtures";
 
 // A Monday that is always earlier than the seeded shifts, so its week starts empty.
 const WORK_DATE = "2024-07-01";
-
-function setPhoneTime(phonePage, time) {
-  return phonePage.clock.setSystemTime(`${WORK_DATE}T${time}:00+10:00`);
-}
 
 test("a shift worked offline reaches the console and is then locked on the phone", async ({
   page,
@@ -36,7 +39,7 @@ test("a shift worked offline reaches the console and is then locked on the phone
     ];
     for (const [time, buttonName] of taps) {
       await phonePage.getByRole("button", { name: buttonName }).waitFor();
-      await setPhoneTime(phonePage, time);
+      await setPhoneDateTime(phonePage, WORK_DATE, time);
       await pressButton(phonePage, buttonName);
       await phonePage.getByRole("button", { name: buttonName }).waitFor({ state: "detached" });
     }

@@ -1,14 +1,18 @@
 import { readFile } from "node:fs/promises";
 
 import { openPage } from "./console/navigation";
-import { callPreviewControl, expect, openTab, pairPhone, pressButton, test } from "./fixtures";
+import {
+  callPreviewControl,
+  expect,
+  openTab,
+  pairPhone,
+  pressButton,
+  setPhoneDateTime,
+  test,
+} from "./fixtures";
 
 // A Monday that is always later than the seeded shifts, so its trips come first on the phone.
 const WORK_DATE = "2099-06-01";
-
-function setPhoneTime(phonePage, time) {
-  return phonePage.clock.setSystemTime(`${WORK_DATE}T${time}:00+10:00`);
-}
 
 async function saveOdometer(phonePage, km) {
   await phonePage.getByLabel("Odometer (km)").fill(km);
@@ -29,13 +33,13 @@ test("a shift becomes a confirmed trip in the office's log book", async ({
   });
 
   await test.step("the worker clocks a shift, with a reading at each end", async () => {
-    await setPhoneTime(phonePage, "07:00");
+    await setPhoneDateTime(phonePage, WORK_DATE, "07:00");
     await phonePage.getByLabel("Change job").click();
     await phonePage.getByLabel("Search jobs").fill("Northcote");
     await phonePage.getByText("Northcote Dental").click();
     await pressButton(phonePage, "Clock on");
     await saveOdometer(phonePage, "200100");
-    await setPhoneTime(phonePage, "11:00");
+    await setPhoneDateTime(phonePage, WORK_DATE, "11:00");
     await pressButton(phonePage, "Clock off");
     await saveOdometer(phonePage, "200140");
   });

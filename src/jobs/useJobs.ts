@@ -2,8 +2,8 @@ import { useMemo } from "react";
 
 import { type Job, jobEntity } from "../entities/job";
 import { useRecordMap, useRecords } from "../session/useRecords";
-import { resolveJob } from "./jobLabels";
 import { searchOpenJobs } from "./jobSearch";
+import { resolveJob } from "./resolveJob";
 
 export function useJobLookup(): (jobId: string) => Job {
   const jobs = useRecordMap(jobEntity);

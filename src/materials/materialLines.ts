@@ -2,7 +2,7 @@ import { compareStrings } from "@utebook/domain/collections";
 
 import type { Job } from "../entities/job";
 import type { MaterialLine } from "../entities/materials";
-import { resolveJob } from "../jobs/jobLabels";
+import { resolveJob } from "../jobs/resolveJob";
 
 export function canEditLine(line: MaterialLine, workerId: string): boolean {
   return line.status === "draft" && line.addedByWorkerId === workerId;

@@ -2,7 +2,8 @@ import { BarcodeIcon } from "phosphor-react-native/src/icons/Barcode";
 
 import { jobEntity } from "../entities/job";
 import { type MaterialLine, materialLineEntity } from "../entities/materials";
-import { formatJobTitle, resolveJob } from "../jobs/jobLabels";
+import { formatJobTitle } from "../jobs/jobLabels";
+import { resolveJob } from "../jobs/resolveJob";
 import type { RecordPresenter } from "../session/recordPresenter";
 import { formatLineQuantity } from "./lineLabels";
 

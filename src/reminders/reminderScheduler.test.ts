@@ -12,14 +12,14 @@ async function getDueTime(phone, kind) {
   return phone.device.scheduledNotifications.get(kind)?.dueAt;
 }
 
-function getTimeClock(phone, time) {
-  phone.clock.setCurrentTime(toInstant(time));
+function createTimeClock(phone) {
   return new TimeClock(phone.session, phone.services);
 }
 
 async function startClockedOnPhone() {
   const { phone, server } = await startPairedPhone();
-  await getTimeClock(phone, "08:00").clockOn(CAFE_JOB.id);
+  phone.clock.setCurrentTime(toInstant("08:00"));
+  await createTimeClock(phone).clockOn(CAFE_JOB.id);
   await phone.runSync();
   return { phone, server };
 }
@@ -42,7 +42,8 @@ describe("the long shift reminder", () => {
   it("is not postponed by switching job", async () => {
     const { phone } = await startClockedOnPhone();
 
-    await getTimeClock(phone, "15:00").switchJob(DENTAL_JOB.id);
+    phone.clock.setCurrentTime(toInstant("15:00"));
+    await createTimeClock(phone).switchJob(DENTAL_JOB.id);
 
     expect(await getDueTime(phone, "longShift")).toBe(toInstant("18:00"));
   });
@@ -50,7 +51,8 @@ describe("the long shift reminder", () => {
   it("is cancelled by clocking off", async () => {
     const { phone } = await startClockedOnPhone();
 
-    await getTimeClock(phone, "16:00").clockOff();
+    phone.clock.setCurrentTime(toInstant("16:00"));
+    await createTimeClock(phone).clockOff();
 
     expect(await getDueTime(phone, "longShift")).toBeUndefined();
   });
@@ -79,16 +81,19 @@ describe("the long break reminder", () => {
   it("is due an hour into the break", async () => {
     const { phone } = await startClockedOnPhone();
 
-    await getTimeClock(phone, "12:15").startBreak();
+    phone.clock.setCurrentTime(toInstant("12:15"));
+    await createTimeClock(phone).startBreak();
 
     expect(await getDueTime(phone, "longBreak")).toBe(toInstant("13:15"));
   });
 
   it("is cancelled by resuming", async () => {
     const { phone } = await startClockedOnPhone();
-    await getTimeClock(phone, "12:15").startBreak();
+    phone.clock.setCurrentTime(toInstant("12:15"));
+    await createTimeClock(phone).startBreak();
 
-    await getTimeClock(phone, "12:45").endBreak();
+    phone.clock.setCurrentTime(toInstant("12:45"));
+    await createTimeClock(phone).endBreak();
 
     expect(await getDueTime(phone, "longBreak")).toBeUndefined();
   });
@@ -132,7 +137,8 @@ describe("a reminder", () => {
   it("is scheduled once Settings grants the permission", async () => {
     const { phone } = await startPairedPhone();
     phone.device.setNotificationPermission("blocked");
-    await getTimeClock(phone, "08:00").clockOn(CAFE_JOB.id);
+    phone.clock.setCurrentTime(toInstant("08:00"));
+    await createTimeClock(phone).clockOn(CAFE_JOB.id);
     expect(await getDueTime(phone, "longShift")).toBeUndefined();
 
     phone.device.setNotificationPermission("granted");
@@ -152,7 +158,8 @@ describe("a reminder", () => {
     const phone = await startTestPhone();
     await phone.runtime.startSample();
 
-    await getTimeClock(phone, "08:00").clockOn(CAFE_JOB.id);
+    phone.clock.setCurrentTime(toInstant("08:00"));
+    await createTimeClock(phone).clockOn(CAFE_JOB.id);
 
     expect(await getDueTime(phone, "longShift")).toBeUndefined();
   });

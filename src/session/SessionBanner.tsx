@@ -22,7 +22,7 @@ export function useSessionNotice(): ComponentProps<typeof SilentBanner> | null {
   const runtime = useRuntime();
   const { mode } = useSession();
   const { failure } = useSyncStatus();
-  const { refusedCount } = useUnsentCounts();
+  const { rejectedCount } = useUnsentCounts();
   const resetSample = useSampleReset();
 
   if (mode === "sample") {
@@ -40,8 +40,8 @@ export function useSessionNotice(): ComponentProps<typeof SilentBanner> | null {
     const message = "The office unpaired this phone";
     return { message, icon: ShieldWarningIcon, tone: "danger", actions: REVIEW_ACTIONS };
   }
-  if (refusedCount > 0) {
-    const message = `The office didn’t accept ${formatCount(refusedCount, "change")}`;
+  if (rejectedCount > 0) {
+    const message = `The office didn’t accept ${formatCount(rejectedCount, "change")}`;
     return { message, icon: WarningIcon, tone: "warning", actions: REVIEW_ACTIONS };
   }
   if (failure?.kind === "unreachable") {

@@ -17,7 +17,7 @@ const MAX_BADGE_COUNT = 99;
 export function SyncButton(): ReactNode {
   const colors = useColors();
   const { failure } = useSyncStatus();
-  const { unsentCount, refusedCount } = useUnsentCounts();
+  const { unsentCount, rejectedCount } = useUnsentCounts();
   const connectedIcon = unsentCount > 0 ? CloudArrowUpIcon : CloudCheckIcon;
   return (
     <View>
@@ -32,7 +32,7 @@ export function SyncButton(): ReactNode {
           style={[
             layout.center,
             styles.badge,
-            { backgroundColor: refusedCount > 0 ? colors.warning : colors.text },
+            { backgroundColor: rejectedCount > 0 ? colors.warning : colors.text },
           ]}
         >
           <Text variant="caption" color="background" allowFontScaling={false}>

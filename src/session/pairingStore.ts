@@ -1,3 +1,4 @@
+import { MAX_ADDRESS_COUNT } from "@utebook/domain/pairingCode";
 import { Mutex } from "async-mutex";
 import { z } from "zod";
 
@@ -23,7 +24,6 @@ export type Pairing = z.infer<typeof pairingSchema>;
 
 const PAIRING_KEY = "pairing";
 // Keeps the pairing under the secure store's 2,048 bytes.
-const MAX_ADDRESS_COUNT = 16;
 
 /** Returns the addresses in order, without duplicates. The last are dropped beyond the limit. */
 export function mergeAddresses(...addressLists: string[][]): string[] {

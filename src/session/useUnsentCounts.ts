@@ -5,7 +5,7 @@ import { useObservable } from "./useObservable";
 interface UnsentCounts {
   /** The records of which the office lacks a change or a file, including those that it refused. */
   unsentCount: number;
-  refusedCount: number;
+  rejectedCount: number;
 }
 
 export function useUnsentCounts(): UnsentCounts {
@@ -13,6 +13,6 @@ export function useUnsentCounts(): UnsentCounts {
   const entries = [...useObservable(records.outboxItems), ...useObservable(uploadQueue.uploads)];
   return {
     unsentCount: new Set(entries.map(getRecordKey)).size,
-    refusedCount: entries.filter((entry) => entry.rejection).length,
+    rejectedCount: entries.filter((entry) => entry.rejection).length,
   };
 }

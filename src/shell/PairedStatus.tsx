@@ -32,7 +32,7 @@ export function PairedStatus(): ReactNode {
   const showUnpairPrompt = useUnpairPrompt();
   const [isAddressOpen, setIsAddressOpen] = useState(false);
   // What the worker must act on comes first, and nothing can be resent without a pairing.
-  const areRejectionsFirst = useUnsentCounts().refusedCount > 0 && !isPairingFailure(failure);
+  const areRejectionsFirst = useUnsentCounts().rejectedCount > 0 && !isPairingFailure(failure);
 
   async function saveAddress(computerId: string, socketAddress: SocketAddress): Promise<void> {
     if (await runAction(() => pairingStore.saveWorkingAddress(computerId, socketAddress))) {

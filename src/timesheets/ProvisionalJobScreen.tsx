@@ -38,7 +38,7 @@ export function ProvisionalJobScreen(): ReactNode {
     resolver: zodResolver(formSchema),
     mode: "onTouched",
   });
-  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   async function startJob(values: z.infer<typeof formSchema>): Promise<void> {
     const job = createJob({
@@ -49,7 +49,7 @@ export function ProvisionalJobScreen(): ReactNode {
     });
     if (await runAction(() => records.saveRecord(jobEntity, job))) {
       await startWorkOn(job);
-      leaveForm(() => router.dismissTo("/"));
+      closeScreen(() => router.dismissTo("/"));
     }
   }
 

@@ -37,7 +37,7 @@ function canDeleteShift(shift: LocalShift, now: string): boolean {
 export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
   const now = useCurrentTime();
   const jobOptions = useJobOptions(shift.jobId);
-  const { form, editedShift, setTimes, saveShift, leaveForm } = useShiftForm(shift);
+  const { form, editedShift, setTimes, saveShift, closeScreen } = useShiftForm(shift);
   const storedShift = "syncState" in shift ? shift : null;
   const endedBreaks = editedShift.breaks.filter((shiftBreak) => shiftBreak.endAt !== null);
   const endedBreakMinutes = getBreakMinutes({ ...editedShift, breaks: endedBreaks }, now);
@@ -63,7 +63,7 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
               recordId={shift.id}
               noun="shift"
               message="Its hours come off your timesheet."
-              onDeleted={leaveForm}
+              onDeleted={closeScreen}
             />
           )}
         </>
@@ -112,7 +112,7 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
           multiline
         />
         {storedShift && !form.formState.isDirty && (
-          <UndoClockOffButton shift={storedShift} onDone={leaveForm} />
+          <UndoClockOffButton shift={storedShift} onDone={closeScreen} />
         )}
       </ScrollBody>
     </Screen>

@@ -1,11 +1,11 @@
 import { MAX_NOTE_LENGTH } from "@utebook/domain/limits";
-import { formatInteger } from "@utebook/domain/money";
 import {
   areIntervalsOverlapping,
   findShiftViolation,
   isShiftOverdue,
   SHIFT_VIOLATION_MESSAGES,
 } from "@utebook/domain/shiftRules";
+import { formatInteger } from "@utebook/domain/textFormats";
 
 import type { Shift } from "../entities/shift";
 import { formatShortDate } from "../ui/dateFormats";

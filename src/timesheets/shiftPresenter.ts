@@ -9,7 +9,8 @@ import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 
 import { jobEntity } from "../entities/job";
 import { type Shift, shiftEntity } from "../entities/shift";
-import { formatJobTitle, resolveJob } from "../jobs/jobLabels";
+import { formatJobTitle } from "../jobs/jobLabels";
+import { resolveJob } from "../jobs/resolveJob";
 import type { RecordPresenter } from "../session/recordPresenter";
 import { formatShortDate } from "../ui/dateFormats";
 import { formatShiftTimes } from "./shiftLabels";

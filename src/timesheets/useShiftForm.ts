@@ -18,7 +18,7 @@ interface ShiftFormState {
   editedShift: Shift;
   setTimes: (times: Interval) => void;
   saveShift: () => Promise<void>;
-  leaveForm: () => void;
+  closeScreen: () => void;
 }
 
 export function useShiftForm(shift: Shift): ShiftFormState {
@@ -49,7 +49,7 @@ export function useShiftForm(shift: Shift): ShiftFormState {
     resolver: validateDraft,
     mode: "onTouched",
   });
-  const leaveForm = useUnsavedChangesGuard(form.formState.isDirty);
+  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   function setTimes({ startAt, endAt }: Interval): void {
     form.setValue("startAt", startAt, { shouldDirty: true });
@@ -60,7 +60,7 @@ export function useShiftForm(shift: Shift): ShiftFormState {
   async function saveDraft(draft: ShiftDraft): Promise<void> {
     if (await runAction(() => saveRecord(applyDraft(shift, draft, clock.getCurrentTime())))) {
       showToast({ message: "Shift saved" });
-      leaveForm();
+      closeScreen();
     }
   }
 
@@ -69,6 +69,6 @@ export function useShiftForm(shift: Shift): ShiftFormState {
     editedShift: applyDraft(shift, form.watch(), clock.getCurrentTime()),
     setTimes,
     saveShift: form.handleSubmit(saveDraft, () => system.playHaptic("error")),
-    leaveForm,
+    closeScreen,
   };
 }

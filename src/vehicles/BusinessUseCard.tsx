@@ -22,7 +22,7 @@ const FLAG_ADVICE: Record<OdometerFlag, string> = {
   noReadings: "Log the odometer before and after a day’s driving to see your business use.",
   oneReading: "Log the odometer again after some driving to see your business use.",
   lowerReading: "The odometer went down in this period. Correct the reading if it was a slip.",
-  tooShort: "Your trips add up to more than the odometer shows. Log a new reading.",
+  tripsExceedOdometer: "Your trips add up to more than the odometer shows. Log a new reading.",
 };
 
 export function BusinessUseCard({

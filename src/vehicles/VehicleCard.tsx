@@ -1,4 +1,4 @@
-import { formatInteger } from "@utebook/domain/money";
+import { formatInteger } from "@utebook/domain/textFormats";
 import { router } from "expo-router";
 import { GaugeIcon } from "phosphor-react-native/src/icons/Gauge";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";

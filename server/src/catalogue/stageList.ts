@@ -10,7 +10,7 @@ import {
   splitLines,
 } from "@utebook/domain/catalogueShards";
 import { MAX_CATALOGUE_ITEM_COUNT } from "@utebook/domain/limits";
-import { formatInteger } from "@utebook/domain/money";
+import { formatInteger } from "@utebook/domain/textFormats";
 import { notInArray, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";

@@ -1,7 +1,6 @@
 import { Card, Progress, SimpleGrid, Stack, Text } from "@mantine/core";
 import { CheckCircleIcon, WarningCircleIcon } from "@phosphor-icons/react";
-import { formatInteger } from "@utebook/domain/money";
-import { formatCount, joinDetails } from "@utebook/domain/textFormats";
+import { formatCount, formatInteger, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";

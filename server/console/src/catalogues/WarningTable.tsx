@@ -1,5 +1,5 @@
 import { Table } from "@mantine/core";
-import { formatInteger } from "@utebook/domain/money";
+import { formatInteger } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";

@@ -1,9 +1,8 @@
 import { Box, Table, Text } from "@mantine/core";
 import { WarningIcon } from "@phosphor-icons/react";
 import { ODOMETER_FLAG_LABELS } from "@utebook/domain/logBook";
-import { formatInteger } from "@utebook/domain/money";
 import { formatKm } from "@utebook/domain/odometer";
-import { joinDetails } from "@utebook/domain/textFormats";
+import { formatInteger, joinDetails } from "@utebook/domain/textFormats";
 import { formatRoute } from "@utebook/domain/trips";
 import type { ReactNode } from "react";
 

@@ -11,7 +11,7 @@ const FLAG_WARNINGS: Record<OdometerFlag, string> = {
   oneReading: "Business use needs a closing odometer reading.",
   lowerReading:
     "The odometer went down in this period. Correct that reading, or if the odometer was replaced, start the period after it.",
-  tooShort: "The business trips add up to more than the odometer’s total.",
+  tripsExceedOdometer: "The business trips add up to more than the odometer’s total.",
 };
 
 /** Returns what keeps `logBook` from being a finished record for the ATO. */

@@ -1,4 +1,4 @@
-import { formatInteger } from "@utebook/domain/money";
+import { formatInteger } from "@utebook/domain/textFormats";
 import { Unzip, UnzipInflate } from "fflate";
 import readXlsxFile from "read-excel-file/node";
 
