@@ -1,6 +1,7 @@
 import js from "@eslint/js";
 import { defineConfig } from "eslint/config";
 import { importX } from "eslint-plugin-import-x";
+import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
 import tseslint from "typescript-eslint";
 
@@ -11,7 +12,11 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.strict,
   importX.flatConfigs.typescript,
-  { plugins: { "react-hooks": reactHooks }, rules: SHARED_RULES },
+  {
+    plugins: { react, "react-hooks": reactHooks },
+    settings: { react: { version: "detect" } },
+    rules: { ...SHARED_RULES, "react/jsx-key": "error" },
+  },
   {
     files: ["{src,dev,scripts,benchmarks,console/src}/**/*.{ts,tsx}"],
     ignores: ["**/*.test.ts"],

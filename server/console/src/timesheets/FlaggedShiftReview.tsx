@@ -30,7 +30,7 @@ export function FlaggedShiftReview({
         {(openDialog) => (
           <>
             {entries.map(({ workerName, shift }) => (
-              <Section title={workerName} detail={formatDate(shift.workDate)}>
+              <Section key={shift.id} title={workerName} detail={formatDate(shift.workDate)}>
                 <ShiftCard shift={shift} onOpenDialog={openDialog} />
               </Section>
             ))}
