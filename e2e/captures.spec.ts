@@ -45,7 +45,7 @@ test("a photographed docket becomes an approved bill", async ({ phonePage, conso
     await openPage(consolePage, "Bills");
     await consolePage.getByRole("link", { name: "Bayside Plumbing Supplies" }).click();
     await expect(consolePage.getByLabel("Total")).toHaveValue("188.93");
-    await expect(consolePage.getByLabel("Date")).toHaveValue("2027-01-07");
+    await expect(consolePage.getByLabel("Date")).toHaveValue("7 Jan 2027");
     await expect(consolePage.getByLabel("ABN")).toHaveValue("42 999 000 263");
     await expect(consolePage.getByRole("textbox", { name: "Job" })).toHaveValue(/J-1042/);
     await expect(consolePage.getByRole("img", { name: "Page 1" })).toHaveJSProperty(

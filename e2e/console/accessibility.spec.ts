@@ -70,6 +70,9 @@ test("drawers, forms and the pairing code pass axe", async ({
   await pressButton(page, "Correct");
   await expectNoViolations(page, "Correct shift");
 
+  await pressButton(page, "Calendar");
+  await expectNoViolations(page, /^March 2024$/);
+
   await page.goto(`${server.consoleUrl}/jobs/${await pushProvisionalJob(consoleClient)}`);
   await pressButton(page, "Merge Mrs Patel");
   await page.getByRole("textbox", { name: "Merge into" }).fill("J-");

@@ -1,4 +1,5 @@
-import { expect, test } from "../fixtures";
+import { expect, pressButton, test } from "../fixtures";
+import { openPage } from "./navigation";
 
 const MAX_TAB_COUNT = 40;
 
@@ -40,5 +41,48 @@ test("keeps focus in order while a leave request is approved by keyboard", async
       page.getByRole("dialog").getByRole("button", { name: "Approve" }),
     );
     await expect(page.locator("section:focus")).toContainText("Nothing to decide");
+  });
+});
+
+test.describe("in a month-first locale", () => {
+  test.use({ locale: "en-US" });
+
+  test("enters a date by keyboard", async ({ consolePage: page }) => {
+    const dateInput = page.getByLabel("Log book starts");
+    const calendarButton = page.getByRole("button", { name: "Calendar" });
+    const getDayButton = (name) => page.getByRole("button", { name, exact: true });
+    await openPage(page, "Vehicles");
+    await pressButton(page, "Add a vehicle");
+    await expect(page.getByLabel("Make")).toBeFocused();
+
+    await test.step("an impossible date stops the form", async () => {
+      await dateInput.fill("3/25/27");
+      await pressButton(page, "Save");
+      await expect(dateInput).toHaveAccessibleDescription(/Enter a date like 25\/3\/27/);
+      await expect(dateInput).toBeFocused();
+    });
+
+    await test.step("the day comes first", async () => {
+      await dateInput.fill("4/3/27");
+      await page.keyboard.press("Tab");
+      await expect(dateInput).toHaveValue("4 Mar 2027");
+    });
+
+    await test.step("the arrow keys choose a day in the calendar", async () => {
+      await calendarButton.press("Enter");
+      await expect(getDayButton("4 March 2027")).toBeFocused();
+      await page.keyboard.press("ArrowDown");
+      await page.keyboard.press("Enter");
+      await expect(dateInput).toHaveValue("11 Mar 2027");
+      await expect(calendarButton).toBeFocused();
+    });
+
+    await test.step("Escape closes only the calendar", async () => {
+      await page.keyboard.press("Enter");
+      await expect(getDayButton("11 March 2027")).toBeFocused();
+      await page.keyboard.press("Escape");
+      await expect(calendarButton).toBeFocused();
+      await expect(page.getByRole("button", { name: "Save" })).toBeVisible();
+    });
   });
 });

@@ -47,7 +47,7 @@ test("adds a shift to an empty week", async ({ page }) => {
   await page.getByLabel("Worker", { exact: true }).selectOption("Jo Tran");
   await page.getByRole("textbox", { name: "Job" }).fill("J-1042");
   await page.getByRole("option", { name: "J-1042" }).click();
-  await page.getByLabel("Start").fill("22:00");
+  await page.getByLabel("Start").fill("10pm");
   await page.getByLabel("Finish").fill("02:00");
   await page.getByLabel("Reason").fill("Flat phone");
   await pressDialogButton(page, "Save");

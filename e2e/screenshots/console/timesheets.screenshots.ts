@@ -39,6 +39,9 @@ test("changing shifts", async ({ page }) => {
   await page.getByLabel("Finish").fill("16:30");
   await page.getByLabel("Reason").fill("Forgot to clock off");
   await captureConsole(page, "shift-correct");
+  await pressButton(page, "Calendar");
+  await captureConsole(page, "shift-calendar");
+  await page.keyboard.press("Escape");
   await pressDialogButton(page, "Save");
   await pressButton(page, "History");
   await captureConsole(page, "shift-history");

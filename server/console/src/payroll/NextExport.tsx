@@ -43,7 +43,7 @@ export function NextExport({ initialToDate, onCreated }: NextExportProps): React
             w="13rem"
             value={toDate}
             error={isDateValid ? null : "Enter a date."}
-            onChange={(event) => setToDate(event.currentTarget.value)}
+            onChange={setToDate}
           />
           <Button
             disabled={!hasLines || previewQuery.isPlaceholderData}

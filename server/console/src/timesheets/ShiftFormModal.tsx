@@ -11,6 +11,7 @@ import { DateInput } from "../ui/DateInput";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
 import { showSuccess } from "../ui/notifications";
+import { TimeInput } from "../ui/TimeInput";
 import { useWorkerName } from "../workers/useWorkerName";
 import { ReasonInput } from "./ReasonInput";
 import {
@@ -86,8 +87,8 @@ export function ShiftFormModal({
       </SimpleGrid>
       <JobSelect label="Job" {...form.getInputProps("jobId")} />
       <SimpleGrid cols={3}>
-        <TextInput label="Start" type="time" {...form.getInputProps("startTime")} />
-        <TextInput label="Finish" type="time" data-autofocus {...form.getInputProps("endTime")} />
+        <TimeInput label="Start" {...form.getInputProps("startTime")} />
+        <TimeInput label="Finish" data-autofocus {...form.getInputProps("endTime")} />
         <NumberInput
           label="Break (minutes)"
           placeholder="0"

@@ -1,27 +1,21 @@
-import { TextInput, type TextInputProps } from "@mantine/core";
-import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
-import { formatLongDate } from "./formats";
+import { CalendarButton } from "./CalendarButton";
+import { parseDate } from "./dateParsing";
+import { formatDateWithYear } from "./formats";
+import { type ParsedFieldProps, ParsedInput } from "./ParsedInput";
 
-interface DateInputProps extends Omit<TextInputProps, "type" | "value" | "description"> {
-  /** A local date, or an empty string while the field is incomplete. */
-  value?: string;
-  description?: string;
-}
-
-/** Also shows the date in words, because the browser's locale may put the month before the day. */
-export function DateInput({
-  value = "",
-  description = "",
-  ...inputProps
-}: DateInputProps): ReactNode {
+/** `value` is a local date. A native date input would order its fields by the browser's locale. */
+export function DateInput(props: ParsedFieldProps): ReactNode {
+  const { value, disabled, onChange } = props;
   return (
-    <TextInput
-      {...inputProps}
-      type="date"
-      value={value}
-      description={joinDetails(value && formatLongDate(value), description)}
+    <ParsedInput
+      {...props}
+      placeholder="dd/mm/yyyy"
+      parseText={parseDate}
+      formatValue={formatDateWithYear}
+      parseErrorMessage="Enter a date like 25/3/27."
+      rightSection={!disabled && <CalendarButton date={value || null} onSelect={onChange} />}
     />
   );
 }

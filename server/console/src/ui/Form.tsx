@@ -1,7 +1,7 @@
 import { Stack } from "@mantine/core";
 import type { FormErrors, UseFormReturnType } from "@mantine/form";
 import { WarningCircleIcon } from "@phosphor-icons/react";
-import { type FocusEvent, type ReactNode, useState } from "react";
+import { type FocusEvent, type FormEvent, type ReactNode, useState } from "react";
 
 import { mapFormErrors } from "./formErrors";
 import { Notice } from "./Notice";
@@ -50,12 +50,19 @@ export function Form<TValues extends object>({
     }
   }
 
+  function handleSubmit(event: FormEvent<HTMLFormElement>): void {
+    // Such a field reports an empty value, which would clear an optional date.
+    const unparsedField = event.currentTarget.querySelector<HTMLElement>("[data-unparsed]");
+    if (unparsedField) {
+      event.preventDefault();
+      unparsedField.focus();
+    } else {
+      form.onSubmit(submitValues, focusFirstInvalidField)(event);
+    }
+  }
+
   return (
-    <form
-      noValidate
-      onFocus={scrollToAutofocusField}
-      onSubmit={form.onSubmit(submitValues, focusFirstInvalidField)}
-    >
+    <form noValidate onFocus={scrollToAutofocusField} onSubmit={handleSubmit}>
       <Stack>
         {children}
         {formError && (

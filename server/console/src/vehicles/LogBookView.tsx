@@ -1,4 +1,4 @@
-import { Button, Group, TextInput } from "@mantine/core";
+import { Button, Group } from "@mantine/core";
 import {
   CalendarBlankIcon,
   DownloadSimpleIcon,
@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
+import { DateInput } from "../ui/DateInput";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { JourneyTable } from "./JourneyTable";
@@ -49,16 +50,18 @@ export function LogBookView({ vehicle }: { vehicle: Schemas["Vehicle"] }): React
   const csvUrl = `/api/vehicles/${vehicle.id}/log-book.csv?${new URLSearchParams({ ...period })}`;
   return (
     <>
-      <Group key={vehicle.logBookStartDate} gap="sm" align="flex-end" data-print="hidden">
-        {DATE_FIELDS.map(({ name, label }) => (
-          <TextInput
-            key={name}
-            type="date"
-            label={label}
-            defaultValue={period[name]}
-            onChange={(event) => updatePeriod({ [name]: event.currentTarget.value })}
-          />
-        ))}
+      <Group gap="sm" align="flex-end" data-print="hidden">
+        <Group gap="sm" align="flex-start">
+          {DATE_FIELDS.map(({ name, label }) => (
+            <DateInput
+              key={name}
+              label={label}
+              w="11rem"
+              value={period[name]}
+              onChange={(date) => updatePeriod({ [name]: date })}
+            />
+          ))}
+        </Group>
         {isSuccess && (
           <Group gap="sm" ml="auto" wrap="nowrap">
             <Button

@@ -1,18 +1,19 @@
 import { NumberInput, SimpleGrid, TextInput } from "@mantine/core";
-import { useForm } from "@mantine/form";
+import { isNotEmpty, useForm } from "@mantine/form";
 import { getLocalDate } from "@utebook/domain/localDate";
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { formatLongDate } from "../ui/formats";
+import { DateInput } from "../ui/DateInput";
+import { formatTime } from "../ui/formats";
 import { FormModal } from "../ui/FormModal";
+import { TimeInput } from "../ui/TimeInput";
 
 interface ReadingFormValues {
   km: number | string;
-  /** In local time, as a `datetime-local` input holds it. */
-  at: string;
+  date: string;
+  time: string;
   note: string;
 }
 
@@ -30,15 +31,18 @@ export function ReadingFormModal({
 }: ReadingFormModalProps): ReactNode {
   const addReading = api.useMutation("post", "/api/vehicles/{id}/readings");
   const correctReading = api.useMutation("patch", "/api/odometer-readings/{id}");
+  const initialInstant = reading?.at ?? new Date().toISOString();
   const form = useForm<ReadingFormValues>({
     initialValues: {
       km: reading?.km ?? "",
-      at: dayjs(reading?.at).format("YYYY-MM-DDTHH:mm"),
+      date: getLocalDate(new Date(initialInstant)),
+      time: formatTime(initialInstant),
       note: reading?.note ?? "",
     },
     validate: {
       km: (km) => (km === "" ? "Enter the odometer." : null),
-      at: (at) => (dayjs(at).isValid() ? null : "Enter the date and time."),
+      date: isNotEmpty("Enter the date."),
+      time: isNotEmpty("Enter the time."),
     },
   });
 
@@ -47,10 +51,10 @@ export function ReadingFormModal({
     if (reading) {
       return correctReading.mutateAsync({ params: { path: { id: reading.id } }, body });
     }
-    const instant = new Date(values.at);
+    const instant = new Date(`${values.date}T${values.time}`);
     return addReading.mutateAsync({
       params: { path: { id: vehicleId } },
-      body: { ...body, at: instant.toISOString(), date: getLocalDate(instant) },
+      body: { ...body, at: instant.toISOString(), date: values.date },
     });
   }
 
@@ -62,21 +66,16 @@ export function ReadingFormModal({
       onSubmit={saveReading}
       onClose={onClose}
     >
-      <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <NumberInput
-          label="Odometer (km)"
-          allowNegative={false}
-          thousandSeparator=","
-          data-autofocus
-          {...form.getInputProps("km")}
-        />
-        <TextInput
-          type="datetime-local"
-          label="Read at"
-          description={form.values.at && formatLongDate(form.values.at)}
-          disabled={reading !== undefined}
-          {...form.getInputProps("at")}
-        />
+      <NumberInput
+        label="Odometer (km)"
+        allowNegative={false}
+        thousandSeparator=","
+        data-autofocus
+        {...form.getInputProps("km")}
+      />
+      <SimpleGrid cols={2}>
+        <DateInput label="Date" disabled={reading !== undefined} {...form.getInputProps("date")} />
+        <TimeInput label="Time" disabled={reading !== undefined} {...form.getInputProps("time")} />
       </SimpleGrid>
       <TextInput label="Note" {...form.getInputProps("note")} />
     </FormModal>

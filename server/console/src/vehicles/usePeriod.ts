@@ -2,6 +2,8 @@ import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
 import { getPeriodEnding, getPeriodStarting, type Period } from "@utebook/domain/logBook";
 import { useSearchParams } from "react-router";
 
+import { parseDate } from "../ui/dateParsing";
+
 /** Keeps the period in the URL. It defaults to 12 weeks from `startDate`, or up to today. */
 export function usePeriod(
   startDate: LocalDate | null,
@@ -11,8 +13,8 @@ export function usePeriod(
     ? getPeriodStarting(startDate)
     : getPeriodEnding(getLocalDate(new Date()));
   const period = {
-    fromDate: searchParams.get("fromDate") ?? defaultPeriod.fromDate,
-    toDate: searchParams.get("toDate") ?? defaultPeriod.toDate,
+    fromDate: parseDate(searchParams.get("fromDate") ?? defaultPeriod.fromDate) ?? "",
+    toDate: parseDate(searchParams.get("toDate") ?? defaultPeriod.toDate) ?? "",
   };
 
   function updatePeriod(changes: Partial<Period>): void {
