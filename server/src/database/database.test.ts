@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 
 import { createTemporaryDirectory } from "../../test/testOffice";
 import { openDatabase } from "./database";
@@ -15,4 +15,11 @@ it("refuses a database from a newer version without changing it", () => {
 
   expect(() => openDatabase(filePath)).toThrow("has format version 999");
   expect(readFileSync(filePath).equals(originalBytes)).toBe(true);
+});
+
+it("asks macOS to flush the drive's cache at each commit", () => {
+  const connection = openDatabase(":memory:").$client;
+  onTestFinished(() => connection.close());
+
+  expect(connection.pragma("fullfsync", { simple: true })).toBe(1);
 });

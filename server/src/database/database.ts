@@ -28,6 +28,8 @@ export function openDatabase(filePath: string): Database {
       `${filePath} has format version ${storedVersion}; this build supports up to ${supportedVersion}. Update Utebook Office.`,
     );
   }
+  // On macOS, a plain fsync leaves the data in the drive's cache. Other systems ignore this.
+  connection.pragma("fullfsync = ON");
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   // Savepoint journals play no part in crash recovery, and a sync opens one for every item.
