@@ -11,7 +11,7 @@ const SPREADSHEET_ERROR_PATTERN = /^#[A-Z/0]{3,8}[!?]$/;
 const FORMATTED_NUMBER_PATTERN = /^(\d{8,}|\d{1,3}(?:[,.]\d{3}){2,})(?:[.,]0{1,2})?$/;
 
 const UNIT_PATTERNS: [unit: string, pattern: RegExp][] = [
-  ["each", /^(?:|e|ea|each|pce?s?|unit|(?:per |\/)\d+)$/i],
+  ["each", /^(?:|e|ea|each|pce?s?|piece|item|unit|(?:per |\/)\d+)$/i],
   ["m", /^(?:m|mt|mtr|lm|metres?|meters?)$/i],
   ["pack", /^(?:pk|pkt|pack)$/i],
 ];

@@ -4,13 +4,8 @@ import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
 import type { ColumnMapping } from "../schemas";
 import { parseBarcode, parseUnit, truncateText } from "./cells";
 import type { FieldName } from "./headers";
-import {
-  type DecimalMark,
-  MAX_PRICE_MICROS,
-  parseMicros,
-  parseUnitsPerPrice,
-  toPrice,
-} from "./prices";
+import { parsePriceBasis } from "./priceBasis";
+import { type DecimalMark, MAX_PRICE_MICROS, parseMicros, toPrice } from "./prices";
 
 /** `item` is null for a skipped row. */
 export interface RowResult {
@@ -41,9 +36,9 @@ export function parseRow(
   const priceText = getCell("price");
   const micros = priceText === "" ? 0 : parseMicros(priceText, decimalMark);
   const quantityText = getCell("unitsPerPrice") || /^(?:per |\/)\d+$/i.exec(unitText)?.[0];
-  const unitsPerPrice = quantityText
-    ? parseUnitsPerPrice(quantityText)
-    : mapping.defaultUnitsPerPrice;
+  const basis = quantityText
+    ? parsePriceBasis(quantityText, unitText)
+    : { unit: parseUnit(unitText), unitsPerPrice: mapping.defaultUnitsPerPrice };
 
   if (description === "") {
     return skipRow("it has no description");
@@ -54,7 +49,7 @@ export function parseRow(
   if (micros === 0) {
     return skipRow("it has no price");
   }
-  if (unitsPerPrice === null) {
+  if (basis === null) {
     return skipRow(`${quoteText(quantityText ?? "")} doesn’t say how many units the price is for`);
   }
   if (sku.length > MAX_SKU_LENGTH) {
@@ -70,8 +65,8 @@ export function parseRow(
     sku,
     description: truncateText(description, MAX_DESCRIPTION_LENGTH),
     barcode,
-    unit: truncateText(parseUnit(unitText), MAX_UNIT_LENGTH),
-    ...toPrice(micros, unitsPerPrice, mapping.isGstIncluded),
+    unit: truncateText(basis.unit, MAX_UNIT_LENGTH),
+    ...toPrice(micros, basis.unitsPerPrice, mapping.isGstIncluded),
   };
   return { item, messages };
 }

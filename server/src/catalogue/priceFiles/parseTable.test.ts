@@ -107,6 +107,14 @@ describe("invalid rows", () => {
     });
   });
 
+  it("skips a row with an unknown Per word and reports it", async () => {
+    const { warnings } = await parseContent("Description,Price,Per\nClip,12.00,DOZ\nNail,9.00,MIL");
+
+    expect(warnings).toEqual([
+      { rowNumber: 3, message: 'Skipped: "MIL" doesn’t say how many units the price is for.' },
+    ]);
+  });
+
   it.each(["9.31E+12", "#REF!"])("reports the barcode %s and stores none", async (barcode) => {
     const { items, warnings } = await parseContent(CLEAN_FILE.replace("012345000058", barcode));
 

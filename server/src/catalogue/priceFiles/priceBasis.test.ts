@@ -1,0 +1,27 @@
+import { describe, expect, it } from "vitest";
+
+import { parsePriceBasis } from "./priceBasis";
+
+describe("parsePriceBasis", () => {
+  it.each([
+    ["per 1,000", "MT", 1_000, "m"],
+    ["per 100", "per 100", 100, "each"],
+    ["DOZ", "", 12, "each"],
+    ["THOU", "EA", 1_000, "each"],
+    ["Ea.", "Roll", 1, "roll"],
+    ["Mtr", "MT", 1, "m"],
+    ["DOZ", "DOZ", 1, "doz"],
+    ["Pallet", "PALLET", 1, "pallet"],
+    ["Roll", "", 1, "roll"],
+  ])("reads %j beside the unit %j as %i %s", (perText, unitText, unitsPerPrice, unit) => {
+    expect(parsePriceBasis(perText, unitText)).toEqual({ unit, unitsPerPrice });
+  });
+
+  it.each([
+    ["whether M means a metre or a thousand", "M", "M"],
+    ["the meaning of an unknown word", "MIL", ""],
+    ["how many items a box holds", "BOX", "EA"],
+  ])("does not guess %s", (_description, perText, unitText) => {
+    expect(parsePriceBasis(perText, unitText)).toBeNull();
+  });
+});
