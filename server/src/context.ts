@@ -7,6 +7,7 @@ import type { LocalDate } from "@utebook/domain/localDate";
 import type { FastifyBaseLogger } from "fastify";
 
 import { BackupActivity } from "./backups/activity";
+import { ImportActivity } from "./catalogue/importActivity";
 import type { Config } from "./config";
 import { type Database, openDatabase } from "./database/database";
 import { createLogger } from "./logger";
@@ -23,6 +24,8 @@ export interface OfficeEvents {
   restoreStaged: [];
   /** A capture joined the extraction queue. */
   captureSent: [];
+  /** A price file joined the import queue. */
+  importQueued: [];
   jobMerged: [{ sourceJobId: string; targetJobId: string }];
   /** A shift of this worker and day was added, changed or deleted. */
   workDayChanged: [{ workerId: string; workDate: LocalDate }];
@@ -36,6 +39,7 @@ export interface OfficeContext {
   /** Encrypts tax file numbers and account numbers in the database. */
   encryptionKey: KeyObject;
   backupActivity: BackupActivity;
+  importActivity: ImportActivity;
   events: EventEmitter<OfficeEvents>;
   logger: FastifyBaseLogger;
   /** Returns the current instant in ISO 8601 format. */
@@ -50,6 +54,7 @@ export async function createContext(config: Config): Promise<OfficeContext> {
     certificate: await loadCertificate(config.dataDirectory),
     encryptionKey: await loadEncryptionKey(config.dataDirectory),
     backupActivity: new BackupActivity(),
+    importActivity: new ImportActivity(),
     events: new EventEmitter<OfficeEvents>(),
     logger: createLogger("warn"),
     getCurrentTime: () => new Date().toISOString(),

@@ -3,15 +3,11 @@ import { z } from "zod";
 import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
 import { noContentSchema } from "../http/schemas";
-import { registerImportRoutes } from "./importRoutes";
 import { listPriceLists } from "./imports";
 import { listManualItems, removeManualItem } from "./manualItems";
 import { catalogueOverviewSchema } from "./schemas";
 
-export function registerCatalogueConsoleRoutes(app: OfficeApp, context: OfficeContext): void {
-  const { database } = context;
-  registerImportRoutes(app, context);
-
+export function registerCatalogueConsoleRoutes(app: OfficeApp, { database }: OfficeContext): void {
   app.get("/catalogue", { schema: { response: { 200: catalogueOverviewSchema } } }, () => ({
     priceLists: listPriceLists(database),
     manualItems: listManualItems(database),

@@ -6,8 +6,9 @@ import { receiveUpload } from "../files/receiveUpload";
 import type { OfficeApp } from "../http/configureApp";
 import { createFieldError, RequestError } from "../http/errors";
 import { createTextSchema, idParamsSchema, noContentSchema } from "../http/schemas";
-import { PriceFileImporter } from "./importer";
+import { addPriceFile, deletePriceFile, previewPriceFile } from "./importFiles";
 import {
+  deleteImport,
   findQueuedImportId,
   findSavedMapping,
   getImport,
@@ -34,10 +35,7 @@ const mappingChoiceSchema = columnMappingSchema
   .meta({ id: "MappingChoice" });
 
 export function registerImportRoutes(app: OfficeApp, context: OfficeContext): void {
-  const { config, database } = context;
-  const importer = new PriceFileImporter(context);
-  app.addHook("onReady", async () => importer.processQueue());
-  app.addHook("onClose", () => importer.stop());
+  const { config, database, events, importActivity } = context;
 
   function getUploadedImport(importId: string): SupplierImport {
     const priceImport = getImport(database, importId);
@@ -63,7 +61,7 @@ export function registerImportRoutes(app: OfficeApp, context: OfficeContext): vo
         if (!file) {
           throw createFieldError("file", "Choose a price file.");
         }
-        return importer.addFile(request.query.supplierName, file);
+        return addPriceFile(context, request.query.supplierName, file);
       });
       return reply.code(201).send({ id });
     },
@@ -78,7 +76,7 @@ export function registerImportRoutes(app: OfficeApp, context: OfficeContext): vo
         ...priceImport,
         supplierName: supplier.name,
         currentItemCount: supplier.itemCount,
-        progress: importer.getProgress(params.id),
+        progress: importActivity.getProgress(params.id),
       };
     },
   );
@@ -98,7 +96,7 @@ export function registerImportRoutes(app: OfficeApp, context: OfficeContext): vo
       const mapping = body.mapping
         ? { ...createMapping(body.mapping.columns), ...body.mapping }
         : findSavedMapping(database, supplierId);
-      return importer.previewFile(params.id, mapping);
+      return previewPriceFile(context, params.id, mapping);
     },
   );
 
@@ -114,7 +112,7 @@ export function registerImportRoutes(app: OfficeApp, context: OfficeContext): vo
     ({ params, body }, reply) => {
       const { id } = getUploadedImport(params.id);
       updateImport(context, id, { status: "queued", mapping: body.mapping });
-      importer.processQueue();
+      events.emit("importQueued");
       return reply.code(204).send();
     },
   );
@@ -131,7 +129,8 @@ export function registerImportRoutes(app: OfficeApp, context: OfficeContext): vo
     async ({ params }, reply) => {
       const { id, status, supplier } = getImport(database, params.id);
       if (status === "uploaded" || status === "failed") {
-        await importer.discardFile(id);
+        deleteImport(database, id);
+        await deletePriceFile(context, id);
       } else if (findQueuedImportId(database) !== undefined) {
         const message = "A price file is being imported. Try again when it has finished.";
         throw new RequestError(409, { code: "importStarted", message });
