@@ -6,6 +6,7 @@ import rateLimit from "@fastify/rate-limit";
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
 
+import { registerRestoreRoutes } from "./backups/restoreRoutes";
 import type { OfficeContext } from "./context";
 import { FEATURES } from "./features";
 import { configureApp, type OfficeApp } from "./http/configureApp";
@@ -21,6 +22,7 @@ async function registerApiRoutes(api: OfficeApp, context: OfficeContext): Promis
   api.addHook("onRequest", async (_request, reply) => {
     reply.header("cache-control", "no-store");
   });
+  registerRestoreRoutes(api, context);
   registerSessionRoutes(api, context);
   await api.register(async (signedInScope: OfficeApp) => {
     signedInScope.addHook("onRequest", async (request) => requireSession(context, request));

@@ -15,6 +15,7 @@ import {
 } from "fastify-type-provider-zod";
 import type { z } from "zod";
 
+import packageJson from "../../package.json" with { type: "json" };
 import { errorResponseSchema, handleError } from "./errors";
 
 export type OfficeApp = FastifyInstance<
@@ -43,7 +44,7 @@ export async function configureApp(app: FastifyInstance): Promise<OfficeApp> {
   // `receiveUpload` reports an oversized file itself, after reading the whole request.
   await app.register(multipart, { throwFileSizeLimit: false });
   await app.register(swagger, {
-    openapi: { openapi: "3.1.0", info: { title: "Utebook Office", version: "1.1.0" } },
+    openapi: { openapi: "3.1.0", info: { title: "Utebook Office", version: packageJson.version } },
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   });

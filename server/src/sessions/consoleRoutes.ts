@@ -2,7 +2,6 @@ import { hostname } from "node:os";
 
 import { z } from "zod";
 
-import { registerRestoreRoutes } from "../backups/restoreRoutes";
 import { findUnconfirmedRestore } from "../backups/store";
 import type { OfficeContext } from "../context";
 import type { OfficeApp } from "../http/configureApp";
@@ -22,10 +21,8 @@ const sessionSchema = z
   ])
   .meta({ id: "Session" });
 
-/** Registers the only console routes that work without a session. */
+/** Registers set-up, sign-in and sign-out, which work without a session. */
 export function registerSessionRoutes(app: OfficeApp, context: OfficeContext): void {
-  registerRestoreRoutes(app, context);
-
   app.get(
     "/session",
     { schema: { response: { 200: sessionSchema } } },

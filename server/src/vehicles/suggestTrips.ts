@@ -22,8 +22,11 @@ import {
 const POLL_INTERVAL_MS = 500;
 const RETRY_DELAY_MS = 60_000;
 
-/** Once a worker has decided one of a day's trips, that day ignores a change of assignment. */
-function getDayAssignment(assignment: AssignmentRow, dayTrips: TripRow[]): AssignmentRow {
+/**
+ * Past assignments are not stored, so a day with a decided trip infers its own from `dayTrips`. Any
+ * other day uses the current `assignment`, and keeps its suggested vehicle if that has none.
+ */
+function inferDayAssignment(assignment: AssignmentRow, dayTrips: TripRow[]): AssignmentRow {
   const decidedTrip =
     dayTrips.findLast(isTripConfirmed) ?? dayTrips.find((trip) => trip.decision === "rejected");
   if (!decidedTrip) {
@@ -37,7 +40,7 @@ function getDayAssignment(assignment: AssignmentRow, dayTrips: TripRow[]): Assig
 function suggestDayTrips(database: Database, workDay: WorkDay): void {
   const { workerId, workDate: date } = workDay;
   const dayTrips = listSuggestedTrips(database, workDay);
-  const { vehicleId, ...driver } = getDayAssignment(getAssignment(database, workerId), dayTrips);
+  const { vehicleId, ...driver } = inferDayAssignment(getAssignment(database, workerId), dayTrips);
   if (vehicleId === null) {
     return;
   }
