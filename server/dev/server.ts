@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 
 import { LOOPBACK_ADDRESS, readConfig } from "../src/config";
 import { runServer } from "../src/runServer";
+import { reportStartupError } from "../src/startupError";
 import { seedEmptyDatabase } from "./seed";
 
 const config = readConfig({
@@ -11,4 +12,4 @@ const config = readConfig({
   UTEBOOK_HOST: LOOPBACK_ADDRESS,
   ...process.env,
 });
-await runServer(config, { prepareData: seedEmptyDatabase });
+await runServer(config, { prepareData: seedEmptyDatabase }).catch(reportStartupError);

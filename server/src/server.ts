@@ -3,5 +3,6 @@ import "zod/compile";
 
 import { readConfig } from "./config";
 import { runServer } from "./runServer";
+import { reportStartupError } from "./startupError";
 
-await runServer(readConfig(process.env));
+await runServer(readConfig(process.env)).catch(reportStartupError);
