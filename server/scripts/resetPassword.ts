@@ -25,7 +25,8 @@ async function readHiddenLines(prompts: string[]): Promise<string[]> {
   return answers;
 }
 
-const { config, database } = await createContext(readConfig(process.env));
+const context = await createContext(readConfig(process.env));
+const { config, database } = context;
 const office = findOffice(database);
 if (!office) {
   exitWithError(`No business is set up in ${config.dataDirectory}.`);
@@ -41,6 +42,9 @@ if (answer !== repeatedAnswer) {
   exitWithError("The two passwords don’t match.");
 }
 
-await resetPassword(database, password.data);
+await resetPassword(context, password.data);
 database.$client.close();
 console.log("Password changed. Every browser is signed out, and phones stay paired.");
+console.log(
+  "Earlier backups still need the old password. Leave Utebook Office running for a few minutes, with the backup drive plugged in, and it makes one with the new password.",
+);

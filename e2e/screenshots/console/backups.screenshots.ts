@@ -31,6 +31,17 @@ test("making backups", async ({ consolePage: page, server }) => {
   await captureConsole(page, "backups-failed-today");
 });
 
+test("backups after a password change", async ({ consolePage: page, server }) => {
+  await page.request.post(`${server.consoleUrl}/api/backups`);
+  await page.request.put(`${server.consoleUrl}/api/password`, {
+    data: { currentPassword: TEST_PASSWORD, newPassword: "copper pipe elbow" },
+  });
+  await page.request.post(`${server.consoleUrl}/api/backups`);
+  await openPage(page, "Backups");
+  await page.getByText("Needs an old password").waitFor();
+  await captureConsole(page, "backups-old-password");
+});
+
 test("restoring on a new computer", async ({ page, server, consoleClient }) => {
   await createPhoneClient(consoleClient);
   await consoleClient.POST("/api/backups");

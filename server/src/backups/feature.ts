@@ -1,6 +1,6 @@
 import type { Feature } from "../feature";
+import { startAutomaticBackups } from "./automaticBackups";
 import { registerBackupRoutes } from "./consoleRoutes";
-import { startDailyBackups } from "./dailyBackups";
 import { createBackupState } from "./store";
 
 export const backupsFeature: Feature = {
@@ -8,5 +8,5 @@ export const backupsFeature: Feature = {
   subscribeToEvents({ database, events }) {
     events.on("officeSetUp", () => createBackupState(database));
   },
-  startBackgroundWork: startDailyBackups,
+  startBackgroundWork: startAutomaticBackups,
 };

@@ -25,6 +25,7 @@ export const manifestVersionsSchema = z.object({
 /** A backup's unencrypted metadata. */
 export const manifestSchema = manifestVersionsSchema.extend({
   createdAt: z.iso.datetime({ precision: 3 }),
+  /** `daily` covers every automatic backup. */
   trigger: z.enum(["daily", "manual", "restore"]),
   businessName: z.string(),
   fileCount: z.int(),

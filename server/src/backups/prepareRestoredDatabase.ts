@@ -1,4 +1,4 @@
-import { eq, isNotNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { findOffice, getOffice } from "../office/service";
@@ -6,6 +6,8 @@ import { office } from "../office/tables";
 import { pairingCodes, phones } from "../phones/tables";
 import { sessions } from "../sessions/tables";
 import { getSettings, updateSettings } from "../settings/service";
+import { openEpoch } from "../sync/position";
+import { findWorker, listWorkers, saveWorker } from "../workers/service";
 import { getBackupState, updateBackupState } from "./store";
 import { type UnconfirmedRestore, unconfirmedRestore } from "./tables";
 
@@ -14,6 +16,9 @@ export function markAsRestored(
   restoredDatabase: Database,
   restore: Omit<UnconfirmedRestore, "id">,
 ): void {
+  // A later write in the backup's epoch would reuse a position that a phone already holds, and that
+  // phone would not detect the restore.
+  openEpoch(restoredDatabase);
   restoredDatabase.delete(sessions).run();
   restoredDatabase.delete(pairingCodes).run();
   restoredDatabase.delete(unconfirmedRestore).run();
@@ -22,9 +27,34 @@ export function markAsRestored(
   updateBackupState(restoredDatabase, { repositoryDirectory: null, lastBackupAt: null });
 }
 
+/** A phone stores its records under its worker's id, which adding the worker again would change. */
+function copyMissingWorkers(currentDatabase: Database, restoredDatabase: Database): void {
+  for (const worker of listWorkers(currentDatabase)) {
+    if (!findWorker(restoredDatabase, worker.id)) {
+      saveWorker(restoredDatabase, worker);
+    }
+  }
+}
+
+/** Keeps the pairings and revocations that followed the backup. */
+function copyPhones(currentDatabase: Database, restoredDatabase: Database): void {
+  for (const phone of currentDatabase.select().from(phones).all()) {
+    const { id, revokedAt } = phone;
+    // The restored database has none of a newer phone's work until that phone syncs again.
+    restoredDatabase
+      .insert(phones)
+      .values({ ...phone, lastSyncAt: null })
+      .onConflictDoNothing()
+      .run();
+    if (revokedAt !== null) {
+      restoredDatabase.update(phones).set({ revokedAt }).where(eq(phones.id, id)).run();
+    }
+  }
+}
+
 /**
  * Copies the state that a restore must not revert, if `currentDatabase` is the same business: the
- * password, the backup location, revoked phones and used invoice numbers.
+ * password, the backup location, used invoice numbers, newer workers and the state of each phone.
  */
 export function copyCurrentState(currentDatabase: Database, restoredDatabase: Database): void {
   const currentOffice = findOffice(currentDatabase);
@@ -35,18 +65,12 @@ export function copyCurrentState(currentDatabase: Database, restoredDatabase: Da
   restoredDatabase.update(office).set({ passwordHash, backupKey }).run();
   updateBackupState(restoredDatabase, getBackupState(currentDatabase));
 
-  const revokedPhones = currentDatabase
-    .select()
-    .from(phones)
-    .where(isNotNull(phones.revokedAt))
-    .all();
-  for (const { id, revokedAt } of revokedPhones) {
-    restoredDatabase.update(phones).set({ revokedAt }).where(eq(phones.id, id)).run();
-  }
-
   const nextInvoiceNumber = Math.max(
     getSettings(currentDatabase).nextInvoiceNumber,
     getSettings(restoredDatabase).nextInvoiceNumber,
   );
   updateSettings(restoredDatabase, { nextInvoiceNumber });
+
+  copyMissingWorkers(currentDatabase, restoredDatabase);
+  copyPhones(currentDatabase, restoredDatabase);
 }

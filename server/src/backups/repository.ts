@@ -1,4 +1,4 @@
-import { readdir, readFile } from "node:fs/promises";
+import { mkdir, readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { OfficeContext } from "../context";
@@ -30,6 +30,15 @@ export function getRepositoryDirectory(context: OfficeContext): string {
     getBackupState(context.database).repositoryDirectory ??
     resolveRepository(context, context.config.dataDirectory)
   );
+}
+
+/** Creates the default repository if needed. A chosen one that is missing is an unplugged drive. */
+export async function prepareRepository(context: OfficeContext): Promise<string> {
+  const directory = getRepositoryDirectory(context);
+  if (getBackupState(context.database).repositoryDirectory === null) {
+    await mkdir(directory, { recursive: true });
+  }
+  return directory;
 }
 
 /** Returns undefined if `filePath` does not exist or does not hold JSON. */

@@ -8,7 +8,6 @@ import {
   createBackup,
   listBackups,
   listObjectPaths,
-  reopenOffice,
   requestRestore,
   restoreBackup,
 } from "../../test/backups";
@@ -24,7 +23,7 @@ function changePassword(office) {
 }
 
 async function resetPasswordAndSignIn(office) {
-  await resetPassword(office.context.database, NEW_PASSWORD);
+  await resetPassword(office.context, NEW_PASSWORD);
   await office.requestConsole("POST", "/api/session", { password: NEW_PASSWORD });
 }
 
@@ -136,17 +135,34 @@ describe("a restore on the same computer", () => {
     ]);
   });
 
-  it("does not undo a later password, revocation or invoice number", async () => {
-    const { office, phone } = await createPairedOffice();
+  it("keeps a later password", async () => {
+    const office = await createTestOffice();
     const backup = await createBackup(office);
     await changePassword(office);
-    await phone.request("DELETE", "/pairing");
-    await office.requestConsole("PATCH", "/api/settings", { nextInvoiceNumber: 1050 });
 
-    await requestRestore(office, backup);
-    const { requestConsole } = await reopenOffice(office, NEW_PASSWORD);
+    const { requestConsole } = await restoreBackup(office, backup);
+
+    const response = await requestConsole("POST", "/api/session", { password: NEW_PASSWORD });
+    expect(response.statusCode).toBe(204);
+  });
+
+  it("keeps a later revocation", async () => {
+    const { office, phone } = await createPairedOffice();
+    const backup = await createBackup(office);
+    await phone.request("DELETE", "/pairing");
+
+    const { requestConsole } = await restoreBackup(office, backup);
 
     expect((await requestConsole("GET", "/api/phones")).json()).toEqual([]);
+  });
+
+  it("keeps a later invoice number", async () => {
+    const office = await createTestOffice();
+    const backup = await createBackup(office);
+    await office.requestConsole("PATCH", "/api/settings", { nextInvoiceNumber: 1050 });
+
+    const { requestConsole } = await restoreBackup(office, backup);
+
     expect((await requestConsole("GET", "/api/restore")).json().nextInvoiceNumber).toBe(1050);
   });
 });

@@ -33,7 +33,9 @@ export type BackupStatus = z.infer<typeof backupStatusSchema>;
 
 export const backupListSchema = z
   .object({
-    backups: z.array(backupSchema).describe("Newest first."),
+    backups: z
+      .array(backupSchema.extend({ needsOtherPassword: z.boolean() }))
+      .describe("Newest first."),
     isOnDataDrive: z.boolean(),
     errorMessage: z.string().nullable().describe("Why the backup directory cannot be read."),
   })

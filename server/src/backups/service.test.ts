@@ -7,7 +7,7 @@ import { addStoredFile, createBackup, listObjectPaths } from "../../test/backups
 import { createTemporaryDirectory, createTestOffice } from "../../test/testOffice";
 import { getStoredFilePath } from "../files/storedFiles";
 import { getOffice } from "../office/service";
-import { createBackupIfDue } from "./dailyBackups";
+import { createBackupIfDue } from "./automaticBackups";
 import { getBackupList, getBackupStatus } from "./service";
 
 async function getStatus(office) {

@@ -4,10 +4,17 @@ import dayjs from "dayjs";
 
 import type { OfficeContext } from "../context";
 import { createFieldError, RequestError } from "../http/errors";
+import { getPasswordSalt } from "../office/password";
+import { getOffice } from "../office/service";
 import { pruneArchives } from "./archives";
 import { describeFileError } from "./errors";
 import type { Manifest } from "./format";
-import { getRepositoryDirectory, listBackups, resolveRepository } from "./repository";
+import {
+  getRepositoryDirectory,
+  listBackups,
+  prepareRepository,
+  resolveRepository,
+} from "./repository";
 import { pruneBackups } from "./retention";
 import type { BackupList, BackupStatus } from "./schemas";
 import { getBackupState, updateBackupState } from "./store";
@@ -15,36 +22,17 @@ import { writeBackup } from "./writeBackup";
 
 const OVERDUE_HOURS = 48;
 
-/** Creates the default repository if needed. A chosen one that is missing is an unplugged drive. */
-async function prepareRepository(context: OfficeContext): Promise<string> {
-  const directory = getRepositoryDirectory(context);
-  if (getBackupState(context.database).repositoryDirectory === null) {
-    await mkdir(directory, { recursive: true });
-  }
-  return directory;
-}
-
-/** Writes a backup and deletes expired data. The caller holds `backupActivity.mutex`. */
-export async function addBackup(
-  context: OfficeContext,
-  trigger: Manifest["trigger"],
-): Promise<void> {
-  const repositoryDirectory = await prepareRepository(context);
-  await writeBackup(context, repositoryDirectory, trigger);
-  updateBackupState(context.database, { lastBackupAt: context.getCurrentTime() });
-  // The backup that is being restored must not expire.
-  if (trigger !== "restore") {
-    await pruneBackups(repositoryDirectory);
-    await pruneArchives(context.config, context.getCurrentTime());
-  }
-}
-
-/** Makes a backup once any running one ends. The status reports a failure until the next success. */
+/**
+ * Writes a backup once any running one ends, then deletes expired data. The status reports a failure
+ * until the next success.
+ */
 export function createBackup(context: OfficeContext, trigger: Manifest["trigger"]): Promise<void> {
   const { backupActivity, logger } = context;
   return backupActivity.mutex.runExclusive(async () => {
     try {
-      await addBackup(context, trigger);
+      await writeBackup(context, trigger);
+      await pruneBackups(getRepositoryDirectory(context));
+      await pruneArchives(context.config, context.getCurrentTime());
       backupActivity.lastFailure = null;
     } catch (error) {
       // A cancellation must not set `lastFailure`.
@@ -104,11 +92,15 @@ export function getBackupStatus(context: OfficeContext): BackupStatus {
 }
 
 export async function getBackupList(context: OfficeContext): Promise<BackupList> {
+  const currentSalt = getPasswordSalt(getOffice(context.database).passwordHash);
   try {
     const directory = await prepareRepository(context);
     const dataDevice = (await stat(context.config.dataDirectory)).dev;
     return {
-      backups: await listBackups(directory),
+      backups: (await listBackups(directory)).map((backup) => ({
+        ...backup,
+        needsOtherPassword: backup.passwordSalt !== currentSalt,
+      })),
       isOnDataDrive: (await stat(directory)).dev === dataDevice,
       errorMessage: null,
     };

@@ -11,8 +11,8 @@ import { restoreFiles } from "./objects";
 import { copyCurrentState, markAsRestored } from "./prepareRestoredDatabase";
 import { decryptBackup, readBackup } from "./readBackup";
 import type { RestoreInput } from "./schemas";
-import { addBackup } from "./service";
 import { runWithTemporaryDirectory } from "./temporaryDirectory";
+import { writeBackup } from "./writeBackup";
 
 /** A failure is only logged: the current database may be the damaged one that needs replacing. */
 async function preserveCurrentData(
@@ -22,7 +22,8 @@ async function preserveCurrentData(
   try {
     if (findOffice(context.database)) {
       copyCurrentState(context.database, restoredDatabase);
-      await addBackup(context, "restore");
+      // Nothing is pruned, because the backup that is being restored could expire.
+      await writeBackup(context, "restore");
     }
   } catch (error) {
     context.backupActivity.stopSignal.throwIfAborted();

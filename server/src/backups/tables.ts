@@ -5,7 +5,7 @@ export const backupState = sqliteTable("backup_state", {
   id: integer().primaryKey(),
   /** Null until the owner chooses a location. */
   repositoryDirectory: text(),
-  /** The time of the last complete backup in that location. */
+  /** When the last complete backup in that location started. */
   lastBackupAt: text(),
 });
 

@@ -22,8 +22,9 @@ import {
   OBJECT_INDEX_FILE_NAME,
 } from "./format";
 import { type BackedUpFile, backUpFiles } from "./objects";
+import { prepareRepository } from "./repository";
 import { runDatabaseTask } from "./runDatabaseTask";
-import { getDatabaseVersion } from "./store";
+import { getDatabaseVersion, updateBackupState } from "./store";
 import { runWithTemporaryDirectory } from "./temporaryDirectory";
 
 /** Returns the database's size. Its unencrypted snapshot never leaves the data directory. */
@@ -64,18 +65,21 @@ async function writeContents(
   await writePrivateFile(path.join(directory, OBJECT_INDEX_FILE_NAME), JSON.stringify(objectNames));
 }
 
-/** Adds a backup to the repository. It gets its final name only when it is complete and durable. */
-export function writeBackup(
+/**
+ * Adds a backup to the repository. It gets its final name only when it is complete and durable. The
+ * caller holds `backupActivity.mutex`.
+ */
+export async function writeBackup(
   context: OfficeContext,
-  repositoryDirectory: string,
   trigger: Manifest["trigger"],
 ): Promise<void> {
+  const repositoryDirectory = await prepareRepository(context);
   const office = getOffice(context.database);
   const backupKey = Buffer.from(office.backupKey, "hex");
   const createdAt = context.getCurrentTime();
   const directory = path.join(repositoryDirectory, "backup.tmp");
 
-  return runWithTemporaryDirectory(directory, async () => {
+  await runWithTemporaryDirectory(directory, async () => {
     // A file is stored before a row refers to it, so the database is copied first.
     const databaseByteCount = await writeDatabase(context, directory, backupKey);
     const files = await backUpFiles(context, repositoryDirectory);
@@ -98,4 +102,5 @@ export function writeBackup(
     await rename(directory, path.join(repositoryDirectory, name));
     await flushDirectory(repositoryDirectory);
   });
+  updateBackupState(context.database, { lastBackupAt: createdAt });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { requestBackup } from "../backups/backupRequest";
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
 import { createFieldError, RequestError, requireRow } from "../http/errors";
@@ -37,13 +38,16 @@ export function renameOffice(database: Database, names: OfficeNames): void {
   database.update(office).set(names).run();
 }
 
+/** Replaces the owner's password and requests a backup, because the new one opens no earlier backup. */
 export async function changePassword(
-  database: Database,
+  context: OfficeContext,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
+  const { database } = context;
   if (!(await verifyPassword(currentPassword, getOffice(database).passwordHash))) {
     throw createFieldError("currentPassword", "That password isn’t right.");
   }
   const credentials = await createCredentials(newPassword);
+  requestBackup(context);
   database.update(office).set(credentials).run();
 }

@@ -4,6 +4,7 @@ import { formatPairingCode } from "@utebook/domain/pairingCode";
 import dayjs from "dayjs";
 import { eq } from "drizzle-orm";
 
+import { requestBackup } from "../backups/backupRequest";
 import type { OfficeContext } from "../context";
 import { createFieldError, RequestError } from "../http/errors";
 import { createToken, hashToken } from "../http/tokens";
@@ -63,10 +64,11 @@ export function issuePairingCode(context: OfficeContext, workerId: string): Issu
 
 /** Exchanges a code for the phone's own secret. Repeating a successful request succeeds. */
 export function redeemPairingCode(
-  { database, getCurrentTime }: OfficeContext,
+  context: OfficeContext,
   codeSecret: string,
   { secret, deviceName }: PairingRequest,
 ): void {
+  const { database, getCurrentTime } = context;
   const code = database
     .select()
     .from(pairingCodes)
@@ -95,4 +97,6 @@ export function redeemPairingCode(
       pairedAt: getCurrentTime(),
     })
     .run();
+  // A new computer can take this phone's work only if the restored backup has its worker.
+  requestBackup(context);
 }

@@ -29,10 +29,16 @@ it("replaces the password while the server runs", async () => {
   expect(await getSignInStatus(office, NEW_PASSWORD)).toBe(204);
 });
 
+it("says that earlier backups need the old password", async () => {
+  const { stdout } = runResetCommand(await createTestOffice(), [NEW_PASSWORD, NEW_PASSWORD]);
+
+  expect(stdout).toContain("Earlier backups still need the old password.");
+});
+
 it("ends every session", async () => {
   const office = await createTestOffice();
 
-  await resetPassword(office.context.database, NEW_PASSWORD);
+  await resetPassword(office.context, NEW_PASSWORD);
 
   expect((await office.requestConsole("GET", "/api/session")).json().status).toBe("signedOut");
 });

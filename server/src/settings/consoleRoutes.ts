@@ -7,7 +7,9 @@ import { endOtherSessions, PASSWORD_ROUTE_CONFIG } from "../sessions/service";
 import { settingsChangesSchema, settingsSchema } from "./schemas";
 import { getSettings, updateSettings } from "./service";
 
-export function registerSettingsRoutes(app: OfficeApp, { database }: OfficeContext): void {
+export function registerSettingsRoutes(app: OfficeApp, context: OfficeContext): void {
+  const { database } = context;
+
   app.get("/settings", { schema: { response: { 200: settingsSchema } } }, () =>
     getSettings(database),
   );
@@ -29,7 +31,7 @@ export function registerSettingsRoutes(app: OfficeApp, { database }: OfficeConte
       },
     },
     async (request, reply) => {
-      await changePassword(database, request.body);
+      await changePassword(context, request.body);
       endOtherSessions(database, request);
       return reply.code(204).send();
     },

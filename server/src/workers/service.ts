@@ -24,7 +24,7 @@ const getWorkersStatement = defineStatement((database) =>
     .prepare(),
 );
 
-function saveWorker(database: Database, worker: WorkerRow): WorkerRow {
+export function saveWorker(database: Database, worker: WorkerRow): WorkerRow {
   runInTransaction(database, () => {
     upsertWorker(database, worker);
     publishState(database, {

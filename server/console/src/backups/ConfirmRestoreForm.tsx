@@ -51,7 +51,7 @@ export function ConfirmRestoreForm({ restore, phones }: ConfirmRestoreFormProps)
       <Checkbox.Group
         size="md"
         label="Phones that stay paired"
-        description="Untick any that was lost or revoked since the backup. Pair newer phones again."
+        description="Untick any that was lost or revoked since the backup. Pair any missing phone again."
         {...form.getInputProps("phoneIds")}
       >
         <Stack gap="sm" my="sm">

@@ -52,7 +52,7 @@ export function RestoreModal({
     >
       {!isNewComputer && (
         <Text>
-          Everything done in the office since the backup is undone, and phones send their own work
+          Office work since the backup is undone. New workers stay, and phones send their own work
           again. A copy of your current records is kept.
         </Text>
       )}

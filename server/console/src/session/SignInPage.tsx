@@ -50,7 +50,7 @@ export function SignInPage({ businessName, isSessionExpired = false }: SignInPag
       {isHelpOpen && (
         <Caption>
           Run this in the Utebook folder on this computer. Your records are kept, and phones stay
-          paired.
+          paired. Earlier backups still need the forgotten password, so a new backup is made.
           <Code
             display="block"
             fz="sm"

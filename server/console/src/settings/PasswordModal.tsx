@@ -1,9 +1,11 @@
 import { PasswordInput } from "@mantine/core";
 import { matchesField, useForm } from "@mantine/form";
+import { KeyIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import { api } from "../api/client";
 import { FormModal } from "../ui/FormModal";
+import { Notice } from "../ui/Notice";
 import { showSuccess } from "../ui/notifications";
 
 export function PasswordModal({ onClose }: { onClose: () => void }): ReactNode {
@@ -43,6 +45,10 @@ export function PasswordModal({ onClose }: { onClose: () => void }): ReactNode {
         autoComplete="new-password"
         {...form.getInputProps("confirmation")}
       />
+      <Notice tone="info" icon={KeyIcon}>
+        Keep your old password: earlier backups still need it. A backup with the new one starts
+        within a minute.
+      </Notice>
     </FormModal>
   );
 }

@@ -4,6 +4,7 @@ import type { OfficeContext } from "../context";
 import type { StopBackgroundWork } from "../feature";
 import { RequestError } from "../http/errors";
 import { findOffice } from "../office/service";
+import { isBackupRequestedAfter } from "./backupRequest";
 import { createBackup } from "./service";
 import { findUnconfirmedRestore, getBackupState } from "./store";
 
@@ -11,7 +12,8 @@ import { findUnconfirmedRestore, getBackupState } from "./store";
 const POLL_INTERVAL_MS = 60_000;
 const RETRY_DELAY_MINUTES = 15;
 
-function isBackupDue({ database, backupActivity, getCurrentTime }: OfficeContext): boolean {
+function isBackupDue(context: OfficeContext): boolean {
+  const { database, backupActivity, getCurrentTime } = context;
   if (
     !findOffice(database) ||
     findUnconfirmedRestore(database) ||
@@ -24,7 +26,11 @@ function isBackupDue({ database, backupActivity, getCurrentTime }: OfficeContext
     return now.diff(backupActivity.lastFailure.failedAt, "minutes") >= RETRY_DELAY_MINUTES;
   }
   const { lastBackupAt } = getBackupState(database);
-  return lastBackupAt === null || !now.isSame(lastBackupAt, "day");
+  return (
+    lastBackupAt === null ||
+    !now.isSame(lastBackupAt, "day") ||
+    isBackupRequestedAfter(context, lastBackupAt)
+  );
 }
 
 export async function createBackupIfDue(context: OfficeContext): Promise<void> {
@@ -33,7 +39,7 @@ export async function createBackupIfDue(context: OfficeContext): Promise<void> {
   }
 }
 
-export function startDailyBackups(context: OfficeContext): StopBackgroundWork {
+export function startAutomaticBackups(context: OfficeContext): StopBackgroundWork {
   const { backupActivity, logger } = context;
   const timer = setInterval(() => {
     createBackupIfDue(context).catch((error: unknown) => {
