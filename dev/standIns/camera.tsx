@@ -1,4 +1,4 @@
-import { usePathname } from "expo-router";
+import { useIsFocused, usePathname } from "expo-router";
 import {
   type ComponentType,
   type ReactNode,
@@ -19,7 +19,7 @@ export function createCameraStandIn(
   defaultImages: Record<string, ImageFile> = {},
   Overlay?: ComponentType,
 ): Camera {
-  function CameraView({
+  function ActiveCameraView({
     ref,
     codeFormats = [],
     onCodeScanned,
@@ -53,6 +53,10 @@ export function createCameraStandIn(
         {Overlay && <Overlay />}
       </View>
     );
+  }
+
+  function CameraView(props: CameraViewProps): ReactNode {
+    return useIsFocused() && <ActiveCameraView {...props} />;
   }
 
   return {

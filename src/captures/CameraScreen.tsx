@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -40,16 +39,15 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
   const colors = useColors();
   const isSample = useSession().mode === "sample";
   const permission = useCameraPermission();
-  const isFocused = useIsFocused();
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { isBusy, runAction } = useExclusiveAction();
+  const { isBusy, runExclusiveAction } = useExclusiveAction();
   const showToast = useToast();
   const { isDenied } = permission;
 
   function submitPhoto(getPhoto: () => Promise<ImageFile | undefined>): Promise<boolean> {
-    return runAction(async () => {
+    return runExclusiveAction(async () => {
       const photo = await getPhoto();
       if (photo) {
         await onPhoto(photo);
@@ -100,7 +98,7 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
         ) : (
           <>
             <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
-              {permission.state === "granted" && isFocused && (
+              {permission.state === "granted" && (
                 <camera.View
                   ref={cameraRef}
                   isTorchOn={isTorchOn}

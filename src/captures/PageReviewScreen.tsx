@@ -39,7 +39,7 @@ export function PageReviewScreen({
 }: PageReviewScreenProps): ReactNode {
   const navigation = useNavigation();
   const runAction = useAction();
-  const sending = useExclusiveAction();
+  const { isBusy: isSending, runExclusiveAction } = useExclusiveAction();
   const showPrompt = usePrompt();
   const showToast = useToast();
   const pageIndex = scan.pages.indexOf(page);
@@ -62,7 +62,7 @@ export function PageReviewScreen({
   }
 
   async function sendScan(): Promise<void> {
-    if (await sending.runAction(() => store.sendScan())) {
+    if (await runExclusiveAction(() => store.sendScan())) {
       showToast({ message: "Docket saved for the office." });
       if (navigation.isFocused()) {
         navigateBack();
@@ -81,11 +81,11 @@ export function PageReviewScreen({
     </StackHeader>
   );
   return (
-    <View style={[layout.fill, { pointerEvents: sending.isBusy ? "none" : "auto" }]}>
+    <View style={[layout.fill, { pointerEvents: isSending ? "none" : "auto" }]}>
       <Screen
         header={header}
         footer={
-          <Button label="Send to office" size="large" isBusy={sending.isBusy} onPress={sendScan} />
+          <Button label="Send to office" size="large" isBusy={isSending} onPress={sendScan} />
         }
       >
         <ScrollBody>

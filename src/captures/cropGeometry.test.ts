@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 
-import { fitSize, moveCorner, moveNearestCorner, NO_EDITS, rotateClockwise } from "./cropGeometry";
+import { NO_EDITS } from "../device/images";
+import { fitSize, moveCorner, moveNearestCorner, rotateClockwise } from "./cropGeometry";
 
 const TOP_LEFT = { horizontalEdge: "left", verticalEdge: "top" };
 

@@ -10,11 +10,6 @@ export interface Corner {
   verticalEdge: "top" | "bottom";
 }
 
-export const NO_EDITS: Required<ImageEdits> = {
-  rotationDegrees: 0,
-  crop: { left: 0, top: 0, right: 1, bottom: 1 },
-};
-
 const MIN_CROP_FRACTION = 0.15;
 
 /** Moves a corner by fractions of the image, within the image and short of the opposite edges. */

@@ -2,7 +2,7 @@ import { MAX_DOCKET_PAGE_COUNT } from "@utebook/domain/limits";
 import { Mutex } from "async-mutex";
 import { z } from "zod";
 
-import type { ImageEdits, ImageFile } from "../device/images";
+import { type ImageEdits, type ImageFile, NO_EDITS } from "../device/images";
 import type { DeviceServices } from "../device/services";
 import { captureEntity } from "../entities/captures";
 import { shiftEntity } from "../entities/shift";
@@ -10,7 +10,6 @@ import type { Session } from "../session/session";
 import { Observable } from "../storage/observable";
 import { ValueStore } from "../storage/valueStore";
 import { findOpenShift } from "../timesheets/openShift";
-import { NO_EDITS } from "./cropGeometry";
 import { queueCapture } from "./queueCapture";
 
 const pageSchema = z.object({

@@ -36,7 +36,7 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
   const openSettings = useOpenSettings();
   const playErrorHaptic = useErrorHaptic();
   const runAction = useAction();
-  const saving = useExclusiveAction();
+  const { isBusy: isSaving, runExclusiveAction } = useExclusiveAction();
   const showToast = useToast();
   const form = useForm({
     defaultValues: toFormValues(contact ?? capture.card ?? EMPTY_CONTACT),
@@ -66,14 +66,14 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
       closeScreen();
     }
     return form.handleSubmit(
-      (values) => saving.runAction(() => saveContact(toContactFields(values))),
+      (values) => runExclusiveAction(() => saveContact(toContactFields(values))),
       playErrorHaptic,
     );
   }
 
   return {
     form,
-    isSaving: saving.isBusy,
+    isSaving,
     saveToBooks: createSubmitHandler(() => showToast({ message: "Saved to the office books." })),
     saveToBooksAndPhone: createSubmitHandler((fields) =>
       runAction(

@@ -1,25 +1,27 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { useAction } from "../ui/useAction";
+import { useReentryGuard } from "../ui/useReentryGuard";
+
+interface ExclusiveAction {
+  isBusy: boolean;
+  runExclusiveAction: ReturnType<typeof useAction>;
+}
 
 /** Like `useAction`, but a call made while another runs is ignored and resolves to false. */
-export function useExclusiveAction(): { isBusy: boolean; runAction: ReturnType<typeof useAction> } {
-  const runReportedAction = useAction();
+export function useExclusiveAction(): ExclusiveAction {
+  const runAction = useAction();
+  const runGuarded = useReentryGuard();
   const [isBusy, setIsBusy] = useState(false);
-  // A second tap can arrive before `isBusy` has rendered.
-  const isRunning = useRef(false);
 
-  async function runAction(action: () => Promise<void>, failureMessage?: string): Promise<boolean> {
-    if (isRunning.current) {
-      return false;
-    }
-    isRunning.current = true;
-    setIsBusy(true);
-    const isSuccessful = await runReportedAction(action, failureMessage);
-    isRunning.current = false;
-    setIsBusy(false);
-    return isSuccessful;
-  }
-
-  return { isBusy, runAction };
+  return {
+    isBusy,
+    async runExclusiveAction(action, failureMessage) {
+      const isSuccessful = await runGuarded(() => {
+        setIsBusy(true);
+        return runAction(action, failureMessage).finally(() => setIsBusy(false));
+      });
+      return isSuccessful ?? false;
+    },
+  };
 }

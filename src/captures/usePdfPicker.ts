@@ -16,7 +16,7 @@ export function usePdfPicker(): () => void {
   const { clock, documentPicker, random, system } = useServices();
   const session = useSession();
   const jobId = useOpenShift()?.jobId ?? null;
-  const { runAction } = useExclusiveAction();
+  const { runExclusiveAction } = useExclusiveAction();
   const showPrompt = usePrompt();
   const showToast = useToast();
 
@@ -59,5 +59,8 @@ export function usePdfPicker(): () => void {
   }
 
   return () =>
-    runAction(pickPdf, "That file didn’t open or save. Download it to this phone and try again.");
+    runExclusiveAction(
+      pickPdf,
+      "That file didn’t open or save. Download it to this phone and try again.",
+    );
 }

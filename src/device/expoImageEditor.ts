@@ -7,9 +7,8 @@ import {
   SaveFormat,
 } from "expo-image-manipulator";
 
-import type { CropArea, ImageEditor } from "./images";
+import { type CropArea, type ImageEditor, NO_EDITS } from "./images";
 
-const WHOLE_IMAGE: CropArea = { left: 0, top: 0, right: 1, bottom: 1 };
 const JPEG_QUALITY = 0.8;
 
 /** Each native image holds a full-size bitmap, so it is released before garbage collection. */
@@ -34,7 +33,7 @@ function getCropRectangle(crop: CropArea, image: ImageRef): ActionCrop["crop"] {
 }
 
 export const expoImageEditor: ImageEditor = {
-  async exportJpeg(sourceUri, { rotationDegrees = 0, crop = WHOLE_IMAGE } = {}) {
+  async exportJpeg(sourceUri, { rotationDegrees = 0, crop = NO_EDITS.crop } = {}) {
     const context = ImageManipulator.manipulate(sourceUri);
     try {
       // iOS redraws the whole image on the main thread to rotate it, even by 0 degrees.

@@ -18,6 +18,11 @@ export interface ImageEdits {
   crop?: CropArea;
 }
 
+export const NO_EDITS: Required<ImageEdits> = {
+  rotationDegrees: 0,
+  crop: { left: 0, top: 0, right: 1, bottom: 1 },
+};
+
 export interface ImageEditor {
   /** Returns a temporary JPEG, at most 1600 px on its long edge, without the source's metadata. */
   exportJpeg(sourceUri: string, edits?: ImageEdits): Promise<ImageFile>;

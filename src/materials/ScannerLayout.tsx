@@ -60,7 +60,7 @@ export function ScannerLayout({
   return (
     <View style={[layout.fill, { backgroundColor }]}>
       {isFocused && <StatusBar style="light" />}
-      {isFocused && hasCamera && (
+      {hasCamera && (
         <camera.View
           codeFormats={CODE_FORMATS}
           isTorchOn={isTorchOn}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useServices } from "../device/ServicesContext";
@@ -16,7 +15,8 @@ export interface PhotoDraft {
   removePhoto: () => void;
 }
 
-const FORM_HREF_PATH = "interrupted-photo-form";
+/** The file that holds the form's route while the system's camera is open. */
+export const FORM_HREF_PATH = "interrupted-photo-form";
 
 /** Holds a form's photo, taken with the system's camera. */
 export function usePhotoDraft(): PhotoDraft {
@@ -64,15 +64,4 @@ export function usePhotoDraft(): PhotoDraft {
   }
 
   return { uri, takePhoto, removePhoto: () => setUri(null) };
-}
-
-/** Reopens the form that was waiting for a photo when the app was killed. */
-export function useInterruptedPhotoForm(): void {
-  const { logError } = useServices();
-  const { files } = useSession().namespace;
-  useEffect(() => {
-    files
-      .readText(FORM_HREF_PATH)
-      .then((formHref) => formHref && router.navigate(formHref), logError);
-  }, [files, logError]);
 }

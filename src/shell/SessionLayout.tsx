@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
-import { useInterruptedPhotoForm } from "../photos/usePhotoDraft";
+import { useInterruptedPhotoForm } from "../photos/useInterruptedPhotoForm";
 import { useReminderNavigation } from "../reminders/useReminderNavigation";
 import { useReminderOffer } from "../reminders/useReminderOffer";
 import { SessionContext, useRuntime } from "../session/contexts";
