@@ -35,7 +35,7 @@ const HINTS = {
 };
 
 export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenProps): ReactNode {
-  const { camera, system } = useServices();
+  const { camera, imageEditor, system } = useServices();
   const colors = useColors();
   const isSample = useSession().mode === "sample";
   const permission = useCameraPermission();
@@ -54,6 +54,11 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
         system.playHaptic("success");
       }
     }, PHOTO_FAILURE_MESSAGE);
+  }
+
+  /** A sample image is a data URL, and `onPhoto` requires a file. */
+  function exportSamplePhoto(): Promise<ImageFile> {
+    return imageEditor.exportJpeg(SAMPLE_IMAGES[kind].uri);
   }
 
   const header = (
@@ -79,7 +84,7 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
             label={`Use sample ${kind}`}
             variant="secondary"
             size="compact"
-            onPress={() => submitPhoto(async () => SAMPLE_IMAGES[kind])}
+            onPress={() => submitPhoto(exportSamplePhoto)}
           />
         )}
       </Columns>

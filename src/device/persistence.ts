@@ -19,7 +19,7 @@ export interface FileStore {
   readText(path: string): Promise<string | null>;
   /** Creates missing parent directories. */
   writeText(path: string, text: string): Promise<void>;
-  /** Copies a temporary file to `path`, replacing any file there. */
+  /** Copies a temporary file to `path`, replacing any file there. `sourceUri` is a `file:` URI. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Returns a URI for display or upload, or null when the file does not exist. Never store it. */
   getUri(path: string): Promise<string | null>;

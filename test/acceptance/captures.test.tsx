@@ -171,6 +171,16 @@ describe("a scanned docket", () => {
     expect(screen.queryByLabelText("Add page")).toBeNull();
   });
 
+  it("is stored from a file, not a data URL, when it is the sample", async () => {
+    const { phone } = await renderSampleApp("/captures/docket");
+    phone.services.imageEditor.exportJpeg = async () => ({ ...PHOTO, uri: "file:///sample.jpg" });
+    const importFile = jest.spyOn(phone.services.files, "importFile");
+
+    await pressButton("Use sample docket");
+
+    expect(importFile).toHaveBeenCalledWith("file:///sample.jpg", expect.any(String));
+  });
+
   it("passes through every status in sample mode", async () => {
     const { phone } = await renderSampleApp("/capture");
     await pressButton("Scan docket");
