@@ -20,8 +20,8 @@ import { ScalePressable } from "../ui/ScalePressable";
 import { Text } from "../ui/Text";
 import { RADIUS, useColors } from "../ui/theme";
 import { useAction } from "../ui/useAction";
+import { useScan } from "./ScanProvider";
 import { usePdfPicker } from "./usePdfPicker";
-import { useScan } from "./useScan";
 
 function ActionTile({ icon, label, onPress }: LabelledAction & { icon: IconComponent }): ReactNode {
   return (
@@ -43,18 +43,17 @@ export function CaptureButtons(): ReactNode {
   const pageCount = scan?.pages.length ?? 0;
   const scanLabel = pageCount > 0 ? "Finish docket" : "Scan docket";
 
-  async function discardScan(): Promise<void> {
-    await store.deleteScan();
-    await store.loadScan();
-  }
-
   function confirmDiscard(): void {
     showPrompt({
       title: "Discard this docket?",
       message: "It hasn’t been sent, so its photos can’t be brought back.",
       actions: [
         { label: "Keep it" },
-        { label: "Discard docket", variant: "destructive", onPress: () => runAction(discardScan) },
+        {
+          label: "Discard docket",
+          variant: "destructive",
+          onPress: () => runAction(() => store.discardScan()),
+        },
       ],
     });
   }

@@ -7,8 +7,8 @@ import { Screen } from "../ui/Screen";
 import { PaletteContext } from "../ui/theme";
 import { CameraScreen } from "./CameraScreen";
 import { PageReviewScreen } from "./PageReviewScreen";
+import { useScan } from "./ScanProvider";
 import type { Scan, ScanStore } from "./scanStore";
-import { useScan } from "./useScan";
 
 function ScanSteps({ scan, store }: { scan: Scan; store: ScanStore }): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState(0);

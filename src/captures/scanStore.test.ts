@@ -67,9 +67,35 @@ describe("ScanStore", () => {
     expect(listPageUris(await openStore(phone))).toEqual(["first", "second"]);
   });
 
+  it("starts an empty scan after a discard", async () => {
+    const { store } = await startScan();
+
+    await store.discardScan();
+
+    expect(listPageUris(store)).toEqual([]);
+  });
+
+  it("deletes no page until every page that is being sent has been exported", async () => {
+    const { phone, store } = await startScan();
+    const deleteDirectory = vi.spyOn(phone.services.files, "deleteDirectory");
+    const saveRecord = vi.spyOn(phone.session.records, "saveRecord");
+
+    await Promise.all([store.sendScan(), store.discardScan()]);
+
+    expect(deleteDirectory).toHaveBeenCalledAfter(saveRecord);
+  });
+
+  it("does not load a scan that is being sent", async () => {
+    const { store } = await startScan();
+
+    await Promise.all([store.sendScan(), store.loadScan()]);
+
+    expect(listPageUris(store)).toEqual([]);
+  });
+
   it("does not offer a queued scan again when deleting it was interrupted", async () => {
     const { phone, store } = await startScan();
-    vi.spyOn(store, "deleteScan").mockRejectedValue(new Error("killed"));
+    vi.spyOn(phone.session.namespace.storage, "multiRemove").mockRejectedValue(new Error("killed"));
     await store.sendScan();
 
     await phone.restartApp();

@@ -61,19 +61,11 @@ export class ScanStore {
     });
   }
 
-  async loadScan(): Promise<void> {
-    const stored = await this.values.readValue(SCAN_KEY);
-    const pages: ScanPage[] = [];
-    for (const page of stored?.pages ?? []) {
-      const uri = await this.findPageUri(page.id);
-      if (uri !== null) {
-        pages.push({ ...page, uri });
-      }
-    }
-    // The app can be killed after a scan is queued and before it is deleted.
-    const isUnfinished =
-      stored && pages.length > 0 && !this.session.records.findRecord(captureEntity, stored.id);
-    this.scan.setValue(isUnfinished ? { ...stored, pages } : this.createScan());
+  /** Waits for any `sendScan` in progress. */
+  loadScan(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      this.scan.setValue((await this.readUnfinishedScan()) ?? this.createScan());
+    });
   }
 
   /** Replaces the page at `pageIndex`, or appends one when `pageIndex` is the page count. */
@@ -118,11 +110,34 @@ export class ScanStore {
         { ...values, kind: "docket", capturedAt: clock.getCurrentTime() },
         fileUris,
       );
-      await this.deleteScan().catch(logError);
+      await this.deleteStoredScan().catch(logError);
     });
   }
 
-  async deleteScan(): Promise<void> {
+  discardScan(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.deleteStoredScan();
+      this.scan.setValue(this.createScan());
+    });
+  }
+
+  private async readUnfinishedScan(): Promise<Scan | null> {
+    const stored = await this.values.readValue(SCAN_KEY);
+    // The app can be killed after a scan is queued and before it is deleted.
+    if (!stored || this.session.records.findRecord(captureEntity, stored.id)) {
+      return null;
+    }
+    const pages: ScanPage[] = [];
+    for (const page of stored.pages) {
+      const uri = await this.findPageUri(page.id);
+      if (uri !== null) {
+        pages.push({ ...page, uri });
+      }
+    }
+    return pages.length > 0 ? { ...stored, pages } : null;
+  }
+
+  private async deleteStoredScan(): Promise<void> {
     await this.values.removeValues([SCAN_KEY]);
     await this.session.namespace.files.deleteDirectory(STORE_NAME);
   }

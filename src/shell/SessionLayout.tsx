@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
+import { ScanProvider } from "../captures/ScanProvider";
 import { useInterruptedPhotoForm } from "../photos/useInterruptedPhotoForm";
 import { useReminderNavigation } from "../reminders/useReminderNavigation";
 import { useReminderOffer } from "../reminders/useReminderOffer";
@@ -32,7 +33,9 @@ export function SessionLayout(): ReactNode {
   return (
     <SessionContext value={state.session}>
       <SheetProvider>
-        <SessionStack />
+        <ScanProvider>
+          <SessionStack />
+        </ScanProvider>
       </SheetProvider>
     </SessionContext>
   );
