@@ -42,6 +42,10 @@ export function CaptureButtons(): ReactNode {
   const showPrompt = usePrompt();
   const pageCount = scan?.pages.length ?? 0;
   const scanLabel = pageCount > 0 ? "Finish docket" : "Scan docket";
+  const scanDetail =
+    pageCount > 0
+      ? `${formatCount(pageCount, "page")} so far`
+      : `Up to ${MAX_DOCKET_PAGE_COUNT} pages`;
 
   function confirmDiscard(): void {
     showPrompt({
@@ -61,7 +65,7 @@ export function CaptureButtons(): ReactNode {
   return (
     <View style={layout.column}>
       <ScalePressable
-        accessibilityLabel={scanLabel}
+        accessibilityLabel={pageCount > 0 ? `${scanLabel}, ${scanDetail}` : scanLabel}
         onPress={() => router.navigate("/captures/docket")}
       >
         <SummaryCard style={[layout.row, styles.scanCard]}>
@@ -71,9 +75,7 @@ export function CaptureButtons(): ReactNode {
           <View style={layout.fill}>
             <Text variant="heading">{scanLabel}</Text>
             <Text variant="secondary" color="muted">
-              {pageCount > 0
-                ? `${formatCount(pageCount, "page")} so far`
-                : `Up to ${MAX_DOCKET_PAGE_COUNT} pages`}
+              {scanDetail}
             </Text>
           </View>
           <Icon icon={CaretRightIcon} weight="bold" />

@@ -3,6 +3,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle";
 import type { ReactNode } from "react";
 import { useFieldArray, type UseFormReturn } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
@@ -58,6 +59,16 @@ export function ContactInputs({ form }: { form: UseFormReturn<ContactFormValues>
           }
         />
       ))}
+      {phones.fields.length < MAX_CONTACT_PHONE_COUNT && (
+        <Button
+          label="Add a phone number"
+          variant="plain"
+          size="compact"
+          icon={PlusIcon}
+          style={styles.addButton}
+          onPress={() => phones.append({ number: "" })}
+        />
+      )}
       <FormTextField
         {...inputProps}
         name="email"
@@ -65,15 +76,11 @@ export function ContactInputs({ form }: { form: UseFormReturn<ContactFormValues>
         inputMode="email"
         autoCapitalize="none"
       />
-      {phones.fields.length < MAX_CONTACT_PHONE_COUNT && (
-        <Button
-          label="Add a phone number"
-          variant="plain"
-          size="compact"
-          icon={PlusIcon}
-          onPress={() => phones.append({ number: "" })}
-        />
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margins keep the button with the number above it.
+  addButton: { alignSelf: "flex-start", marginTop: -10, marginBottom: -6, paddingHorizontal: 2 },
+});

@@ -44,7 +44,9 @@ export function PageReviewScreen({
   const showToast = useToast();
   const pageIndex = scan.pages.indexOf(page);
   const title = `Page ${pageIndex + 1} of ${scan.pages.length}`;
-  useAnnouncement(title);
+  const rotationLabel =
+    page.rotationDegrees === 0 ? "not rotated" : `rotated ${page.rotationDegrees} degrees`;
+  useAnnouncement(`${title}, ${rotationLabel}`);
 
   function confirmDelete(): void {
     showPrompt({

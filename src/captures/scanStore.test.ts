@@ -1,7 +1,9 @@
 import { describe, expect, it, vi } from "vitest";
 
+import { CAFE_JOB, createRunningShift } from "../../test/factories";
 import { startPairedPhone } from "../../test/pairedPhone";
 import { captureEntity } from "../entities/captures";
+import { shiftEntity } from "../entities/shift";
 import { rotateClockwise } from "./cropGeometry";
 import { ScanStore } from "./scanStore";
 
@@ -30,6 +32,19 @@ function listPageUris(store) {
 }
 
 describe("ScanStore", () => {
+  it("sends a docket on the job that is clocked on", async () => {
+    const { phone } = await startPairedPhone();
+    await phone.session.records.saveRecord(shiftEntity, createRunningShift());
+    const store = await openStore(phone);
+    await store.savePage(0, createPhoto("first"));
+
+    await store.sendScan();
+
+    expect(phone.session.records.listRecords(captureEntity)).toMatchObject([
+      { jobId: CAFE_JOB.id, isPaidByWorker: false },
+    ]);
+  });
+
   it("replaces a retaken page at its index", async () => {
     const { store } = await startScan();
 

@@ -45,13 +45,21 @@ describe("personal details", () => {
     expect(server.receivedItems).toEqual([]);
   });
 
-  it("acceptance 10: sends a valid TFN in one sync and then masks it", async () => {
+  it("acceptance 10: sends a valid TFN in one sync", async () => {
     const { phone, server } = await renderMe();
 
     await saveDetails("Tax file number", { "Your TFN": "123 456-782" });
     await runSync(phone);
 
     expect(server.receivedItems).toMatchObject([{ payload: { tfn: "123456782" } }]);
+  });
+
+  it("masks a saved TFN", async () => {
+    const { phone } = await renderMe();
+
+    await saveDetails("Tax file number", { "Your TFN": "123456782" });
+    await runSync(phone);
+
     expect(screen.getByText("••• ••• 782")).toBeVisible();
   });
 
