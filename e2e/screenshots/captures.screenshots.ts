@@ -4,6 +4,7 @@ import { SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
 import { createSamplePdf } from "../../dev/samplePdf";
 import { createCapture } from "../../src/entities/captures";
 import { toInstant } from "../../test/factories";
+import { createErrorReply } from "../../test/fakeServer";
 import { dragCropHandle, scanSampleCard } from "../captureSteps";
 import { callPreviewControl, openTab, pressButton, pressRow } from "../fixtures";
 import { capturePhone, setPhoneTime } from "./capture";
@@ -105,6 +106,24 @@ test("a card that the office is reading", async ({ phonePage, server }) => {
   await pressRow(phonePage, "Priya Raman");
   await phonePage.getByText("Contacts are turned off").waitFor({ state: "hidden" });
   await capturePhone(phonePage, "card-saved");
+});
+
+test("uploads to a full office computer", async ({ phonePage, server }) => {
+  const message = "The office computer’s disk is full. Free some space and try again.";
+  server.routes["POST /captures"] = () => createErrorReply(507, "diskFull", message);
+  await pairWithRecords(phonePage, server);
+  await openTab(phonePage, "Capture");
+  await scanSampleCard(phonePage);
+  await phonePage.getByText("The card didn’t send").waitFor();
+  await capturePhone(phonePage, "card-upload-failed");
+  await pressButton(phonePage, "Later");
+  await pressButton(phonePage, "Pick PDF");
+  await pressButton(phonePage, "Details");
+  await capturePhone(phonePage, "docket-upload-failed");
+  await pressButton(phonePage, "Back");
+  await capturePhone(phonePage, "capture-upload-failed");
+  await pressButton(phonePage, "Review");
+  await capturePhone(phonePage, "sync-upload-failed");
 });
 
 test("hundreds of captures, and each failure", async ({ phonePage, server }) => {

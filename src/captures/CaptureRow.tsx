@@ -16,7 +16,7 @@ import { Text } from "../ui/Text";
 import { PAGE_MARGIN, useColors } from "../ui/theme";
 import { CaptureChip } from "./CaptureChip";
 import { getCaptureIcon, getCaptureTitle } from "./captureLabels";
-import { type CaptureEntry, findFailureMessage } from "./captureState";
+import { type CaptureEntry, findFailureMessage, findUploadFailureMessage } from "./captureState";
 import { UploadProgress } from "./UploadProgress";
 
 export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string }): ReactNode {
@@ -25,7 +25,9 @@ export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string })
   const { capture, contact, upload } = entry;
   const { capturedAt } = capture;
   const totalCents = capture.bill?.totalCents ?? null;
-  const failureMessage = contact ? null : findFailureMessage(entry);
+  const failureMessage = contact
+    ? null
+    : (findFailureMessage(entry) ?? findUploadFailureMessage(entry));
   return (
     <Pressable
       role="button"

@@ -1,27 +1,24 @@
-import { CloudSlashIcon } from "phosphor-react-native/src/icons/CloudSlash";
-import { ScanIcon } from "phosphor-react-native/src/icons/Scan";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
-import { ActivityIndicator } from "react-native";
 
-import { useSyncStatus } from "../session/useSyncStatus";
+import { useSession } from "../session/contexts";
+import { useObservable } from "../session/useObservable";
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
-import { EmptyState } from "../ui/EmptyState";
 import { StackHeader } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
 import { navigateBack } from "../ui/navigation";
 import { Screen, ScrollBody } from "../ui/Screen";
-import { useColors } from "../ui/theme";
-import { type CaptureEntry, isAwaitingOffice } from "./captureState";
+import { type CaptureEntry, findUploadFailureMessage, isAwaitingOffice } from "./captureState";
 import { CardPhoto } from "./CardPhoto";
+import { CardStatus } from "./CardStatus";
 import { ContactFormScreen } from "./ContactFormScreen";
 import { useCaptureActions } from "./useCaptureActions";
 
 /** Waits for the office to read a card, then shows its form. */
 export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode {
-  const colors = useColors();
-  const isOffline = useSyncStatus().failure !== null;
+  const recordFailure = useObservable(useSession().sync.recordLoop.status).failure;
+  const isDelayed = Boolean(recordFailure ?? entry.upload?.failure);
   const { confirmDiscard } = useCaptureActions(entry);
   const [isTyping, setIsTyping] = useState(false);
   if (isTyping || !isAwaitingOffice(entry)) {
@@ -38,7 +35,7 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
       <Button label="Later" variant="secondary" onPress={navigateBack} />
       <Button
         label="Type it now"
-        variant={isOffline ? "primary" : "secondary"}
+        variant={isDelayed ? "primary" : "secondary"}
         onPress={() => setIsTyping(true)}
       />
     </Columns>
@@ -47,22 +44,7 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
     <Screen header={header} footer={footer}>
       <ScrollBody>
         <CardPhoto capture={entry.capture} />
-        {isOffline ? (
-          <EmptyState
-            icon={CloudSlashIcon}
-            title="Saved on your phone"
-            message="The office computer reads the card when it’s back in reach."
-          />
-        ) : (
-          <EmptyState
-            icon={ScanIcon}
-            tone="info"
-            title="Reading the card"
-            message="The office computer takes a few seconds."
-          >
-            <ActivityIndicator aria-label="Reading" color={colors.muted} />
-          </EmptyState>
-        )}
+        <CardStatus isDelayed={isDelayed} failureMessage={findUploadFailureMessage(entry)} />
       </ScrollBody>
     </Screen>
   );

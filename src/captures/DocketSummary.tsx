@@ -11,7 +11,7 @@ import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { CaptureChip } from "./CaptureChip";
 import { getCaptureTitle } from "./captureLabels";
-import { type CaptureEntry, findFailureMessage } from "./captureState";
+import { type CaptureEntry, findFailureMessage, findUploadFailureMessage } from "./captureState";
 import { UploadProgress } from "./UploadProgress";
 
 function BillField({ label, value }: { label: string; value: string | null }): ReactNode {
@@ -38,10 +38,12 @@ export function DocketSummary({ entry }: { entry: CaptureEntry }): ReactNode {
   const now = useCurrentTime();
   const { capture, upload } = entry;
   const { bill } = capture;
+  const queuedMessage =
+    findUploadFailureMessage(entry) ?? "It goes to the office when the computer is in reach.";
   const waitingMessage =
     capture.status === "sent"
       ? "The office computer is reading it."
-      : "Saved on this phone. It goes to the office when the computer is in reach.";
+      : `Saved on this phone. ${queuedMessage}`;
   return (
     <SummaryCard style={styles.card}>
       <View style={layout.row}>

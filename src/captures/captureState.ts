@@ -26,6 +26,17 @@ export function findFailureMessage({ capture, upload }: CaptureEntry): string | 
   return (recordRejection ?? upload?.rejection)?.message ?? capture.error;
 }
 
+/** Returns why a queued capture's last upload failed, or null. Being offline is not a failure. */
+export function findUploadFailureMessage({ upload }: CaptureEntry): string | null {
+  const failure = upload?.failure;
+  if (!failure || failure.kind === "unreachable") {
+    return null;
+  }
+  return failure.kind === "officeError"
+    ? failure.message
+    : "Open Sync status to see why it didn’t send.";
+}
+
 export function getCaptureState(entry: CaptureEntry): CaptureState {
   const { capture, upload, contact } = entry;
   if (contact) {

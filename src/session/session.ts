@@ -49,6 +49,22 @@ function addCatalogueLoop(
   records.getView(catalogueEntity).subscribe(() => void loop.requestPass());
 }
 
+/** The upload failures from an outage are stale as soon as the record loop succeeds again. */
+function retryUploadsOnRecovery({
+  sync,
+  uploadQueue,
+}: Pick<Session, "sync" | "uploadQueue">): void {
+  const { status } = sync.recordLoop;
+  let wasFailing = false;
+  status.subscribe(() => {
+    const isFailing = status.getValue().failure !== null;
+    if (wasFailing && !isFailing) {
+      uploadQueue.retryFailedUploads();
+    }
+    wasFailing = isFailing;
+  });
+}
+
 /** Loads a namespace. Nothing is sent until `sync.start()` is called. */
 export async function openSession(
   services: DeviceServices,
@@ -76,6 +92,7 @@ export async function openSession(
   const uploadLoop: SyncLoop = sync.addLoop(() =>
     uploadQueue.sendUploads(client, () => void sync.recordLoop.requestPass()),
   );
+  retryUploadsOnRecovery({ sync, uploadQueue });
   await deleteExpiredFiles(replica, attachments, ENTITIES, services.clock.getCurrentTime()).catch(
     services.logError,
   );

@@ -10,10 +10,12 @@ import type { ReactNode } from "react";
 import { useCurrentTime } from "../device/useCurrentTime";
 import { SyncNowButton } from "../session/SyncNowButton";
 import { type SyncStatus, useSyncStatus } from "../session/useSyncStatus";
-import { isPairingFailure } from "../sync/syncFailure";
+import { isPairingFailure, type SyncFailure } from "../sync/syncFailure";
 import { Button } from "../ui/Button";
 import { formatRecentInstant } from "../ui/dateFormats";
 import { StatusCard, type StatusCardProps } from "./StatusCard";
+
+type Description = Omit<StatusCardProps, "subtitle" | "children">;
 
 const SAVED_NOTE = "Your work is saved on this phone.";
 const SYNC_FAILURE_PROPS = {
@@ -23,16 +25,7 @@ const SYNC_FAILURE_PROPS = {
 } as const;
 const PAIRING_FAILURE_PROPS = { icon: ShieldWarningIcon, tone: "danger" } as const;
 
-function describeConnection({
-  failure,
-  isSyncing,
-}: SyncStatus): Omit<StatusCardProps, "subtitle" | "children"> {
-  if (!failure) {
-    const message = "On the office Wi-Fi, your work is sent by itself.";
-    return isSyncing
-      ? { title: "Syncing…", message, icon: ArrowsClockwiseIcon, tone: "neutral" }
-      : { title: "Connected", message, icon: CloudCheckIcon, tone: "success" };
-  }
+function describeFailure(failure: SyncFailure): Description {
   switch (failure.kind) {
     case "unreachable":
       return {
@@ -66,6 +59,23 @@ function describeConnection({
     case "officeError":
       return { ...SYNC_FAILURE_PROPS, message: `${SAVED_NOTE} ${failure.message}` };
   }
+}
+
+function describeConnection({ failure, isSyncing, isUploadFailure }: SyncStatus): Description {
+  if (!failure) {
+    const message = "On the office Wi-Fi, your work is sent by itself.";
+    return isSyncing
+      ? { title: "Syncing…", message, icon: ArrowsClockwiseIcon, tone: "neutral" }
+      : { title: "Connected", message, icon: CloudCheckIcon, tone: "success" };
+  }
+  if (!isUploadFailure || isPairingFailure(failure)) {
+    return describeFailure(failure);
+  }
+  const message =
+    failure.kind === "unreachable"
+      ? `${SAVED_NOTE} The connection dropped. Move closer to the office Wi-Fi, then retry.`
+      : describeFailure(failure).message;
+  return { ...describeFailure(failure), title: "A photo or PDF didn’t send", message };
 }
 
 export function ConnectionCard(): ReactNode {

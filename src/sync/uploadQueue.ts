@@ -11,12 +11,16 @@ import type {
   RecordReference,
 } from "./entityDefinition";
 import type { Replica } from "./replica";
+import { type SyncFailure, toSyncFailure } from "./syncFailure";
 
 interface UploadState {
   /** From 0 to 1 while the files are being sent, otherwise null. */
   progress: number | null;
   /** Why the office will not take the files. They are not sent again until the worker asks. */
   rejection: Rejection | null;
+  /** Why the last attempt failed. The loop tries again. */
+  failure: SyncFailure | null;
+  failureCount: number;
   isSent: boolean;
 }
 
@@ -25,17 +29,27 @@ export interface Upload extends RecordReference, UploadState {
   request: AttachmentRequest;
 }
 
-const WAITING: UploadState = { progress: null, rejection: null, isSent: false };
+const WAITING: UploadState = {
+  progress: null,
+  rejection: null,
+  failure: null,
+  failureCount: 0,
+  isSent: false,
+};
 
 /** Returns null for a failure that is not about the files, which the loop retries. */
 function toRejection(error: unknown): Rejection | null {
   if (error instanceof TransportError) {
     return { reason: error.code, message: "This phone can no longer read the file." };
   }
-  const isRefusal = error instanceof OfficeError && error.status !== null && error.status < 500;
-  return isRefusal && error.code !== "unauthorized"
+  const isClientError = error instanceof OfficeError && error.status !== null && error.status < 500;
+  return isClientError && error.code !== "unauthorized"
     ? { reason: error.code, message: error.message }
     : null;
+}
+
+function isServerError(error: unknown): error is OfficeError {
+  return error instanceof OfficeError && error.status !== null && error.status >= 500;
 }
 
 /**
@@ -44,6 +58,8 @@ function toRejection(error: unknown): Rejection | null {
  */
 export class UploadQueue {
   readonly uploads = new Observable<Upload[]>([]);
+  /** The failure of the first upload that has one. */
+  readonly failure = new Observable<SyncFailure | null>(null);
   /** By record id, until the record itself says that the office has its files. */
   private readonly states = new Map<string, UploadState>();
   private epochId: string | undefined;
@@ -69,34 +85,70 @@ export class UploadQueue {
 
   /** One pass of the upload loop. `onUploaded` runs after each upload that the office takes. */
   async sendUploads(client: OfficeClient, onUploaded: () => void): Promise<void> {
-    for (let upload = this.findReadyUpload(); upload; upload = this.findReadyUpload()) {
-      const { record, request } = upload;
-      const { epochId } = this;
-      const setResult = (result: Partial<UploadState>): void =>
-        this.setState(record, epochId === this.epochId ? result : WAITING);
+    const failedIds = new Set<string>();
+    let serverError: OfficeError | null = null;
+    for (
+      let upload = this.findNextUpload(failedIds);
+      upload;
+      upload = this.findNextUpload(failedIds)
+    ) {
       try {
-        const files = await this.locateFiles(request);
-        await client.uploadFiles({ ...request, files }, (progress) =>
-          this.setState(record, { progress }),
-        );
-        setResult({ isSent: true });
-        onUploaded();
+        await this.sendUpload(upload, client, onUploaded);
       } catch (error) {
-        const rejection = toRejection(error);
-        setResult({ rejection });
-        if (!rejection) {
+        // Without a connection, each remaining upload would wait for its own timeout.
+        if (!isServerError(error)) {
           throw error;
         }
+        failedIds.add(upload.entityId);
+        serverError = error;
       }
+    }
+    if (serverError) {
+      throw serverError;
     }
   }
 
-  retryUpload({ record }: Upload): void {
-    this.setState(record, WAITING);
+  retryUpload({ entityId }: Upload): void {
+    this.updateState(entityId, WAITING);
     this.onUploadReady();
   }
 
-  /** A restore can undo an upload, and the office refuses files until their record is sent again. */
+  /** Clears every failure and skips the loop's backoff. */
+  retryFailedUploads(): void {
+    for (const [entityId, state] of this.states) {
+      this.states.set(entityId, { ...state, failure: null });
+    }
+    this.refreshUploads();
+    this.onUploadReady();
+  }
+
+  /** Resolves after a success or a rejection, and rethrows any other failure. */
+  private async sendUpload(
+    { entityId, request, failureCount }: Upload,
+    client: OfficeClient,
+    onUploaded: () => void,
+  ): Promise<void> {
+    const { epochId } = this;
+    const setResult = (result: Partial<UploadState>): void =>
+      this.updateState(entityId, epochId === this.epochId ? { ...WAITING, ...result } : WAITING);
+    try {
+      const files = await this.locateFiles(request);
+      await client.uploadFiles({ ...request, files }, (progress) =>
+        this.updateState(entityId, { progress }),
+      );
+      setResult({ isSent: true });
+      onUploaded();
+    } catch (error) {
+      const rejection = toRejection(error);
+      if (!rejection) {
+        setResult({ failure: toSyncFailure(error), failureCount: failureCount + 1 });
+        throw error;
+      }
+      setResult({ rejection });
+    }
+  }
+
+  /** A restore can undo an upload, and the office rejects files until their record is sent again. */
   private resetStatesInNewEpoch(): void {
     const epochId = this.replica.checkpoints.getEpochId();
     if (epochId !== this.epochId) {
@@ -107,11 +159,16 @@ export class UploadQueue {
     }
   }
 
-  /** The office takes files only for a record that it has. */
-  private findReadyUpload(): Upload | undefined {
+  /**
+   * Prefers the upload with the fewest failures, so that one that times out cannot block the rest.
+   * The office takes files only for a record that it has.
+   */
+  private findNextUpload(excludedIds: ReadonlySet<string>): Upload | undefined {
     return this.uploads
       .getValue()
-      .find((upload) => !upload.rejection && this.replica.findConfirmed(upload)?.record);
+      .filter(({ entityId, rejection }) => !rejection && !excludedIds.has(entityId))
+      .sort((left, right) => left.failureCount - right.failureCount)
+      .find((upload) => this.replica.findConfirmed(upload)?.record);
   }
 
   private locateFiles({ files }: AttachmentRequest): Promise<UploadFile[]> {
@@ -126,8 +183,8 @@ export class UploadQueue {
     );
   }
 
-  private setState(record: LocalRecord, state: Partial<UploadState>): void {
-    this.states.set(record.id, { ...WAITING, ...state });
+  private updateState(entityId: string, changes: Partial<UploadState>): void {
+    this.states.set(entityId, { ...(this.states.get(entityId) ?? WAITING), ...changes });
     this.refreshUploads();
   }
 
@@ -154,5 +211,6 @@ export class UploadQueue {
     const hasFiles = ({ request }: Upload): boolean =>
       request.files.every(({ fileName }) => this.files.hasFile(fileName));
     this.uploads.setValue(uploads.filter((upload) => !upload.isSent && hasFiles(upload)));
+    this.failure.setValue(this.uploads.getValue().find(({ failure }) => failure)?.failure ?? null);
   }
 }

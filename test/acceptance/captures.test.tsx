@@ -238,6 +238,16 @@ describe("a business card", () => {
     expect(app.phone.device.savedContacts).toEqual([]);
   });
 
+  it("says why its upload failed", async () => {
+    const { server } = await renderCaptureTab();
+    server.routes["POST /captures"] = () => createErrorReply(507, "diskFull", "The disk is full.");
+
+    await scanCard();
+
+    expect(await screen.findByText("The card didn’t send")).toBeVisible();
+    expect(screen.getByText("The disk is full.")).toBeVisible();
+  });
+
   it("opens an empty form when it cannot be read", async () => {
     const app = await renderCaptureTab();
     await scanCard();

@@ -2,7 +2,9 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { formatPairingCode } from "@utebook/domain/pairingCode";
 import { AccessibilityInfo } from "react-native";
 
+import { savePhoto } from "../../src/photos/savePhoto";
 import { createRunningShift, toInstant } from "../factories";
+import { createErrorReply } from "../fakeServer";
 import { pressButton, pressText, scanCode } from "../screens/interactions";
 import { renderPairedApp, runSync } from "../screens/renderApp";
 
@@ -33,6 +35,16 @@ describe("sync status", () => {
     await pressButton("Sync status, 1 not sent");
 
     expect(screen.getByText("8.00 h · J-1042 · Harbour View Cafe")).toBeVisible();
+  });
+
+  it("says why an upload failed while the records synced", async () => {
+    const { phone, server } = await renderPairedApp({ initialUrl: "/sync" });
+    server.routes["PUT /photos/:id"] = () => createErrorReply(507, "diskFull", "The disk is full.");
+
+    await savePhoto(phone.session, phone.services, "data:image/jpeg;base64,AAAA");
+
+    expect(await screen.findByText("A photo or PDF didn’t send")).toBeVisible();
+    expect(screen.getByText(/The disk is full/)).toBeVisible();
   });
 
   it("sends waiting work on Retry", async () => {
