@@ -45,7 +45,7 @@ export class SimulatedDevice {
   setFontScale = (fontScale: number): void => this.fontScale.setValue(fontScale);
 
   scanCode = (text: string, format = "unknown"): void =>
-    this.scannedCode.setValue({ text, format });
+    this.scannedCode.setValue({ text, format, isVisible: true });
 
   supplyPhoto = (photo: ImageFile | null): void => this.photo.setValue(photo);
 

@@ -8,6 +8,8 @@ export type CodeFormat = "qr" | "ean13" | "ean8" | "upc_a" | "upc_e" | "itf14" |
 export interface ScannedCode {
   text: string;
   format: string;
+  /** False when the code is in the part of the camera's image that the view crops off. */
+  isVisible: boolean;
 }
 
 export interface CameraHandle {
@@ -18,8 +20,8 @@ export interface CameraHandle {
 export interface CameraViewProps {
   ref?: Ref<CameraHandle>;
   isTorchOn?: boolean;
-  /** From 0 to 1, as a share of the camera's zoom range. */
-  zoom?: number;
+  /** The magnification, from 1. */
+  zoomRatio?: number;
   onReady?: () => void;
   /** Called when the camera cannot be opened, for example while another app holds it. */
   onStartFailure?: () => void;

@@ -1,9 +1,11 @@
 import { type BarcodeScanningResult, Camera as CameraPermissions, CameraView } from "expo-camera";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { type LayoutRectangle, StyleSheet } from "react-native";
 
 import type { Camera, CameraViewProps } from "./camera";
+import { toZoomFraction } from "./cameraZoom";
+import { isCodeVisible } from "./codeVisibility";
 import { toPermissionState } from "./expoPermission";
 import { useServices } from "./ServicesContext";
 
@@ -11,7 +13,7 @@ function ExpoCameraView({
   ref,
   codeFormats = [],
   isTorchOn,
-  zoom,
+  zoomRatio = 1,
   onCodeScanned,
   onReady,
   onStartFailure,
@@ -19,6 +21,7 @@ function ExpoCameraView({
   const { logError } = useServices();
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraView>(null);
+  const viewSize = useRef<LayoutRectangle>(null);
   useImperativeHandle(ref, () => ({
     async takePicture() {
       if (!cameraRef.current) {
@@ -29,8 +32,9 @@ function ExpoCameraView({
   }));
 
   // Android's `data` is a display value that can omit part of the code; `raw` is complete.
-  function reportCode({ raw, data, type }: BarcodeScanningResult): void {
-    onCodeScanned?.({ text: raw ?? data, format: type });
+  function reportCode({ raw, data, type, bounds }: BarcodeScanningResult): void {
+    const isVisible = viewSize.current === null || isCodeVisible(bounds, viewSize.current);
+    onCodeScanned?.({ text: raw ?? data, format: type, isVisible });
   }
 
   // A covered screen stays mounted, and only one view at a time can hold the camera.
@@ -43,7 +47,8 @@ function ExpoCameraView({
       accessibilityLabel="Camera view"
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
-      zoom={zoom}
+      zoom={toZoomFraction(zoomRatio)}
+      onLayout={({ nativeEvent }) => (viewSize.current = nativeEvent.layout)}
       onCameraReady={onReady}
       onMountError={(error) => {
         logError(error);

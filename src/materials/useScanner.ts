@@ -9,7 +9,7 @@ import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import type { AddedLine } from "./jobMaterials";
 import type { CatalogueItem } from "./products";
-import { createScanFilter } from "./scanFilter";
+import { ScanFilter } from "./scanFilter";
 import { useJobMaterials } from "./useMaterials";
 
 interface Scanner {
@@ -17,7 +17,7 @@ interface Scanner {
   addedLines: AddedLine[];
   /** The last barcode scanned, when no catalogue has it. */
   unknownBarcode: string | null;
-  /** Takes every report from the camera. While `isPaused`, a code is noted but not added. */
+  /** Takes every report from the camera. While `isPaused`, nothing is added. */
   handleCode(code: ScannedCode, isPaused: boolean): void;
   addBarcode(barcode: string): void;
   addItem(item: CatalogueItem): void;
@@ -31,7 +31,7 @@ export function useScanner(jobId: string): Scanner {
   const jobMaterials = useJobMaterials(jobId);
   const runAction = useAction();
   const showToast = useToast();
-  const [recordDetection] = useState(createScanFilter);
+  const [scanFilter] = useState(() => new ScanFilter());
   const [addedLines, setAddedLines] = useState<AddedLine[]>([]);
   const [unknownBarcode, setUnknownBarcode] = useState<string | null>(null);
   const photographedBarcode = useRef<string | null>(null);
@@ -40,9 +40,10 @@ export function useScanner(jobId: string): Scanner {
   useFocusEffect(
     useCallback(() => {
       if (photographedBarcode.current !== null) {
-        recordDetection(photographedBarcode.current, getEpochMs(clock));
+        scanFilter.recordDetection(photographedBarcode.current, getEpochMs(clock));
+        scanFilter.recordMatch(photographedBarcode.current);
       }
-    }, [clock, recordDetection]),
+    }, [clock, scanFilter]),
   );
 
   function appendLine(addedLine: AddedLine): void {
@@ -67,18 +68,26 @@ export function useScanner(jobId: string): Scanner {
     void runAction(async () => {
       const addedLine = await jobMaterials.addBarcode(barcode);
       if (addedLine) {
+        scanFilter.recordMatch(barcode);
         showAddedLine(addedLine);
-      } else {
+      } else if (scanFilter.recordNoMatch(barcode, getEpochMs(clock))) {
         system.playHaptic("warning");
         setUnknownBarcode(barcode);
       }
     });
   }
 
-  function handleCode({ text, format }: ScannedCode, isPaused: boolean): void {
+  function handleCode({ text, format, isVisible }: ScannedCode, isPaused: boolean): void {
     const barcode = normalizeBarcode(text, format);
-    const isNewInView = barcode !== null && recordDetection(barcode, getEpochMs(clock));
-    if (isNewInView && !isPaused) {
+    if (barcode === null) {
+      return;
+    }
+    const nowMs = getEpochMs(clock);
+    if (isPaused) {
+      scanFilter.recordPausedDetection(barcode, nowMs);
+    } else if (!isVisible) {
+      scanFilter.recordHiddenDetection(barcode, nowMs);
+    } else if (scanFilter.recordDetection(barcode, nowMs)) {
       addBarcode(barcode);
     }
   }

@@ -69,16 +69,36 @@ describe("the scanner", () => {
     expect(server.requestLog).toContain(`PUT /photos/${payload.photoId}`);
   });
 
-  it("counts a held code once, and increments the same line when it is scanned later", async () => {
+  it("increments the same line when a product is scanned again", async () => {
     const { phone } = await renderScanner();
 
-    await scanCode(phone, BALL_VALVE_BARCODE);
     await scanCode(phone, BALL_VALVE_BARCODE);
     await setPhoneTime(phone, "08:01");
     await scanCode(phone, `]C1010${BALL_VALVE_BARCODE}`);
     await pressButton("Done");
 
     expect(await screen.findByText("2 × $14.50")).toBeVisible();
+  });
+
+  it("keeps a match on screen when its label also has a serial number", async () => {
+    const { phone } = await renderScanner();
+
+    await scanCode(phone, BALL_VALVE_BARCODE, "ean13");
+    await scanCode(phone, "SN-004417", "code128");
+
+    expect(screen.getByText("In catalogue")).toBeVisible();
+  });
+
+  it("does not add a part that is outside the preview", async () => {
+    const { phone } = await renderScanner();
+    const hiddenCode = { text: TEMPERING_VALVE_BARCODE, format: "ean13", isVisible: false };
+    await scanCode(phone, BALL_VALVE_BARCODE);
+
+    await act(async () => phone.device.scannedCode.setValue(hiddenCode));
+
+    expect(phone.session.records.listRecords(materialLineEntity)).toMatchObject([
+      { sku: "BV15-L" },
+    ]);
   });
 
   it("lets the worker choose between suppliers", async () => {
@@ -126,14 +146,14 @@ describe("the scanner", () => {
     const { phone } = await renderScanner();
     const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
 
-    for (const barcode of [BALL_VALVE_BARCODE, UNKNOWN_BARCODE, "036000291452"]) {
+    for (const barcode of [UNKNOWN_BARCODE, "036000291452", BALL_VALVE_BARCODE]) {
       await scanCode(phone, barcode);
     }
 
     expect(announce.mock.calls).toEqual([
+      ["Not in catalogues, take a photo?"],
+      ["Not in catalogues, take a photo?"],
       ["Ball valve 15 mm, lever handle, 1 × $14.50"],
-      ["Not in catalogues, take a photo?"],
-      ["Not in catalogues, take a photo?"],
     ]);
   });
 

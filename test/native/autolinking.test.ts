@@ -25,6 +25,19 @@ it("links pinned-https on iOS", () => {
   });
 });
 
+it("links camera-zoom on Android", () => {
+  expect(findModule("android", "camera-zoom")).toMatchObject({
+    projects: [{ modules: [{ classifier: "au.com.utebook.camerazoom.CameraZoomModule" }] }],
+  });
+});
+
+it("links camera-zoom on iOS", () => {
+  expect(findModule("apple", "camera-zoom")).toMatchObject({
+    pods: [{ podName: "CameraZoom" }],
+    modules: [{ class: "CameraZoomModule" }],
+  });
+});
+
 it("links backup-exclusion on iOS", () => {
   expect(findModule("apple", "backup-exclusion")).toMatchObject({
     pods: [{ podName: "BackupExclusion" }],
