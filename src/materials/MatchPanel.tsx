@@ -1,4 +1,4 @@
-import { formatQuantity, parseQuantity } from "@utebook/domain/quantity";
+import { formatQuantity } from "@utebook/domain/quantity";
 import { formatCount } from "@utebook/domain/textFormats";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { StorefrontIcon } from "phosphor-react-native/src/icons/Storefront";
@@ -16,6 +16,7 @@ import { useAnnouncement } from "../ui/useAnnouncement";
 import { formatLineQuantity } from "./lineLabels";
 import { LineSummary } from "./LineSummary";
 import { QuantityStepper } from "./QuantityStepper";
+import { parseTypedQuantity } from "./typedQuantity";
 import { useLineActions } from "./useLineActions";
 
 interface MatchPanelProps {
@@ -43,7 +44,7 @@ export function MatchPanel({
 
   async function changeQuantity(text: string): Promise<void> {
     setEnteredText(text);
-    const qty = parseQuantity(text);
+    const qty = parseTypedQuantity(text);
     if (qty !== null && !(await updateLine(line.id, { qty }))) {
       setEnteredText(null);
     }
@@ -70,7 +71,7 @@ export function MatchPanel({
         <Button label="Remove" variant="secondary" onPress={() => removeLine(line)} />
         <Button
           label="Done"
-          isDisabled={parseQuantity(quantityText) === null}
+          isDisabled={parseTypedQuantity(quantityText) === null}
           onPress={navigateBack}
         />
       </Columns>

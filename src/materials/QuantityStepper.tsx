@@ -5,7 +5,6 @@ import {
   formatQuantity,
   INVALID_QUANTITY_MESSAGE,
   isValidQuantity,
-  parseQuantity,
 } from "@utebook/domain/quantity";
 import { MinusIcon } from "phosphor-react-native/src/icons/Minus";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -21,6 +20,7 @@ import { Text } from "../ui/Text";
 import { TextInput } from "../ui/TextInput";
 import { FONTS, GAP, MIN_TOUCH_SIZE, TEXT_VARIANTS, useColors } from "../ui/theme";
 import type { Product } from "./products";
+import { parseTypedQuantity } from "./typedQuantity";
 import { UnpricedChip } from "./UnpricedChip";
 
 interface QuantityStepperProps {
@@ -40,7 +40,7 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
   const colors = useColors();
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const isDisabled = onChangeText === undefined;
-  const quantity = parseQuantity(text);
+  const quantity = parseTypedQuantity(text);
   const inputWidth = Math.max(MIN_TOUCH_SIZE, (text.length + 1) * DIGIT_WIDTH * textScale);
 
   function renderStepButton(label: string, icon: IconComponent, delta: number): ReactNode {
@@ -71,8 +71,7 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
               maxLength={MAX_TEXT_LENGTH}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
               selectTextOnFocus
-              // The keypad of some regions offers a comma as its only decimal key.
-              onChangeText={(typedText) => onChangeText?.(typedText.replace(/,$/, "."))}
+              onChangeText={onChangeText}
               style={styles.input}
             />
           </View>

@@ -1,0 +1,17 @@
+import { expect, it } from "vitest";
+
+import { parseTypedQuantity } from "./typedQuantity";
+
+it.each([
+  ["1,000", 1_000],
+  ["12,500.5", 12_500.5],
+  ["1.000", 1],
+  ["2,5", 2.5],
+  ["0,125", 0.125],
+  ["1,", 1],
+  ["1,0000", null],
+  ["1,000,000", null],
+  [",", null],
+])("parseTypedQuantity reads %s as %s", (text, expected) => {
+  expect(parseTypedQuantity(text)).toBe(expected);
+});
