@@ -7,6 +7,7 @@ import { useErrorHaptic } from "../device/useErrorHaptic";
 import { type LocalMaterialLine, materialLineEntity } from "../entities/materials";
 import { useSession } from "../session/contexts";
 import { RejectionBanner } from "../session/RejectionBanner";
+import { useFormSaver } from "../session/useFormSaver";
 import { useRecordMap } from "../session/useRecords";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -16,6 +17,7 @@ import { StackHeader } from "../ui/Header";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SyncStateChip } from "../ui/SyncStateChip";
+import { useAction } from "../ui/useAction";
 import { useRetainedValue } from "../ui/useRetainedValue";
 import { useTapGuard } from "../ui/useTapGuard";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
@@ -35,7 +37,9 @@ function getReadOnlyMessage(line: LocalMaterialLine): string {
 
 function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
   const isEditable = canEditLine(line, useSession().workerId);
-  const { updateLine, removeLine } = useLineActions();
+  const saveRecord = useFormSaver(materialLineEntity, line.id);
+  const { removeLine } = useLineActions();
+  const runAction = useAction();
   const playErrorHaptic = useErrorHaptic();
   const guardTap = useTapGuard();
   const form = useLineForm({ description: line.description, qty: formatQuantity(line.qty) });
@@ -54,7 +58,7 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
     }
     // Only an unpriced line has a description field.
     const changes = line.unitPriceCents === null ? values : { qty: values.qty };
-    await closeAfterWrite(updateLine(line.id, changes));
+    await closeAfterWrite(runAction(() => saveRecord({ ...line, ...changes })));
   }
 
   const header = (

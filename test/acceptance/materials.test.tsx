@@ -268,6 +268,19 @@ describe("a job's materials", () => {
     expect(server.receivedItems).toMatchObject([{ payload: { description: "Gas tape", qty: 5 } }]);
   });
 
+  it("does not base a save on an office correction that the worker has not seen", async () => {
+    const { phone, server } = await renderJob({ materialLine: [TAPE_LINE] });
+    await pressText("Thread tape");
+    await enterText("Quantity", "5");
+    server.publishRecord("materialLine", { ...TAPE_LINE, qty: 3 }, ["office-change"]);
+    await runSync(phone);
+
+    await pressButton("Save");
+    await runSync(phone);
+
+    expect(server.receivedItems[0].changeIds).not.toContain("office-change");
+  });
+
   it("calls the customer", async () => {
     const { phone } = await renderJob({ job: [{ ...CAFE_JOB, customerPhone: "(03) 5550 0142" }] });
 
