@@ -37,7 +37,7 @@ test("scanning", async ({ phonePage }) => {
   await capturePhone(phonePage, "scanner-match");
   await pressButton(phonePage, "Choose from 2 suppliers");
   await capturePhone(phonePage, "scanner-suppliers");
-  await phonePage.getByRole("button", { name: /Westgate/ }).click();
+  await phonePage.getByRole("radio", { name: /Westgate/ }).click();
   await pressButton(phonePage, "Unknown part");
   await capturePhone(phonePage, "scanner-no-match");
   await supplyDrawnPhoto(phonePage, COVER_PLATE_SHAPES);

@@ -1,5 +1,5 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
-import { joinDetails } from "@utebook/domain/textFormats";
+import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
@@ -15,6 +15,7 @@ import { Row } from "../ui/Row";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
 import { PAGE_MARGIN, useColors } from "../ui/theme";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { CatalogueNotice } from "./CatalogueNotice";
 import { ItemPrice } from "./ItemPrice";
 import { type CatalogueItem, getProductKey } from "./products";
@@ -31,6 +32,23 @@ interface NoItemsProps extends Pick<SearchProps, "onTakePhoto"> {
   status: SearchStatus;
 }
 
+const FAILURE_TITLE = "The catalogues didn’t open";
+const NO_MATCH_TITLE = "Nothing matches";
+
+function describeResult(query: string, status: SearchStatus, itemCount: number): string | null {
+  if (status === "failed") {
+    return FAILURE_TITLE;
+  }
+  if (status === "loading" || query.trim() === "") {
+    return null;
+  }
+  if (itemCount === 0) {
+    return NO_MATCH_TITLE;
+  }
+  const countLabel = formatCount(itemCount, "result");
+  return itemCount < MAX_RESULT_COUNT ? countLabel : `First ${countLabel}`;
+}
+
 function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
   const color = useColors().muted;
   if (status === "failed") {
@@ -38,7 +56,7 @@ function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
       <EmptyState
         icon={WarningIcon}
         tone="warning"
-        title="The catalogues didn’t open"
+        title={FAILURE_TITLE}
         message="Close the search and try again."
       />
     );
@@ -68,7 +86,7 @@ function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
   return (
     <EmptyState
       icon={MagnifyingGlassIcon}
-      title="Nothing matches"
+      title={NO_MATCH_TITLE}
       message="Try fewer words, or take a photo and the office will price it."
     >
       {photoButton}
@@ -79,6 +97,7 @@ function NoItems({ query, status, onTakePhoto }: NoItemsProps): ReactNode {
 function CatalogueSearch({ onSelect, onTakePhoto }: SearchProps): ReactNode {
   const [query, setQuery] = useState("");
   const { status, items } = useCatalogueSearch(query);
+  useAnnouncement(describeResult(query, status, items.length));
   const detail =
     items.length < MAX_RESULT_COUNT ? String(items.length) : `First ${items.length}. Add a word.`;
   return (

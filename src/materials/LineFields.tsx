@@ -1,11 +1,15 @@
 import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
+import { getLineTotalCents } from "@utebook/domain/lineTotal";
+import { formatCents } from "@utebook/domain/money";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
+import { AccessibilityInfo } from "react-native";
 
 import { Field } from "../ui/Field";
 import { FormTextField } from "../ui/FormTextField";
 import type { Product } from "./products";
 import { QuantityStepper } from "./QuantityStepper";
+import { parseTypedQuantity } from "./typedQuantity";
 import type { LineForm } from "./useLineForm";
 
 interface LineFieldsProps {
@@ -16,6 +20,19 @@ interface LineFieldsProps {
 /** The quantity, and for an unpriced product the worker's description of it. */
 export function LineFields({ control, product }: LineFieldsProps): ReactNode {
   const { field } = useController({ control, name: "qty" });
+
+  function changeQuantity(text: string): void {
+    field.onChange(text);
+    const qty = parseTypedQuantity(text);
+    if (qty !== null) {
+      const total =
+        product.unitPriceCents === null
+          ? "office to price"
+          : formatCents(getLineTotalCents({ ...product, qty }));
+      AccessibilityInfo.announceForAccessibility(`Quantity ${qty}, ${total}`);
+    }
+  }
+
   return (
     <>
       {product.unitPriceCents === null && (
@@ -28,7 +45,7 @@ export function LineFields({ control, product }: LineFieldsProps): ReactNode {
         />
       )}
       <Field label="Quantity">
-        <QuantityStepper text={field.value} onChangeText={field.onChange} product={product} />
+        <QuantityStepper text={field.value} onChangeText={changeQuantity} product={product} />
       </Field>
     </>
   );

@@ -8,6 +8,7 @@ import { createMaterialLine } from "../materialFactories";
 import {
   enterText,
   pressButton,
+  pressRadio,
   pressText,
   scanCode,
   setPhoneOffline,
@@ -106,7 +107,7 @@ describe("the scanner", () => {
 
     await scanCode(phone, TEMPERING_VALVE_BARCODE);
     await pressButton("Choose from 2 suppliers");
-    await pressText("Westgate Trade Centre");
+    await pressRadio(/Westgate Trade Centre/);
 
     expect(await screen.findByText("$91.25 each ex GST, as of last sync")).toBeVisible();
   });
@@ -155,6 +156,15 @@ describe("the scanner", () => {
       ["Not in catalogues, take a photo?"],
       ["Ball valve 15 mm, lever handle, 1 × $14.50"],
     ]);
+  });
+
+  it("announces the number of search results", async () => {
+    await renderScanner();
+    await pressButton("Search");
+
+    await enterText("Search catalogues", "tempering");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("2 results");
   });
 
   it("does not count a photographed product again when it is still in view", async () => {
@@ -241,6 +251,17 @@ describe("a job's materials", () => {
     await pressButton("Undo");
 
     expect(await screen.findByText("2 × $1.20")).toBeVisible();
+  });
+
+  it("announces a stepped quantity with its total", async () => {
+    await renderJob({ materialLine: [TAPE_LINE] });
+    await pressText("Thread tape");
+
+    await pressButton("Increase quantity");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Quantity 3, $3.60",
+    );
   });
 
   it("refuses a quantity of zero", async () => {
