@@ -2,14 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getStringAsync } from "expo-clipboard";
 import { getRandomValues, randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { addNetworkStateListener } from "expo-network";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { AppState, Linking, Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { systemClock } from "./clock";
 import { expoCamera } from "./expoCamera";
 import { expoContacts } from "./expoContacts";
 import { expoDocumentPicker } from "./expoDocumentPicker";
+import { expoEvents } from "./expoEvents";
 import { expoFileStore } from "./expoFileStore";
 import { expoImageEditor } from "./expoImageEditor";
 import { createExpoNotifications } from "./expoNotifications";
@@ -17,36 +17,13 @@ import { expoPhotoPicker } from "./expoPhotoPicker";
 import { expoSecureStore } from "./expoSecureStore";
 import { createExpoTransport } from "./expoTransport";
 import { nativeDateTimePicker } from "./nativeDateTimePicker";
-import type { DeviceEvents, DeviceServices, SystemActions } from "./services";
+import type { DeviceServices, SystemActions } from "./services";
 import { zeroconfDiscovery } from "./zeroconfDiscovery";
 
 const HAPTIC_TYPES = {
   success: NotificationFeedbackType.Success,
   warning: NotificationFeedbackType.Warning,
   error: NotificationFeedbackType.Error,
-};
-
-const events: DeviceEvents = {
-  subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") {
-        listener();
-      }
-    });
-    return () => subscription.remove();
-  },
-  subscribeToNetworkChange(listener) {
-    let previousState = "";
-    // Android repeats the state whenever the signal varies, which would cancel every backoff.
-    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
-      const state = JSON.stringify([type, isConnected, isInternetReachable]);
-      if (state !== previousState) {
-        previousState = state;
-        listener();
-      }
-    });
-    return () => subscription.remove();
-  },
 };
 
 const system: SystemActions = {
@@ -70,7 +47,7 @@ export function createExpoServices(): DeviceServices {
     storage: AsyncStorage,
     secureStore: expoSecureStore,
     files: expoFileStore,
-    events,
+    events: expoEvents,
     system,
     camera: expoCamera,
     photoPicker: expoPhotoPicker,
