@@ -48,7 +48,11 @@ export function createCameraStandIn(
     return (
       <View accessible role="img" aria-label="Camera view" style={styles.view}>
         {photo && (
-          <Image source={{ uri: photo.uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri: photo.uri }}
+            resizeMode="contain"
+            style={[StyleSheet.absoluteFill, photo.width > photo.height && styles.landscapePhoto]}
+          />
         )}
         {Overlay && <Overlay />}
       </View>
@@ -68,4 +72,6 @@ export function createCameraStandIn(
 
 const styles = StyleSheet.create({
   view: { ...StyleSheet.absoluteFill, backgroundColor: "#2B2823" },
+  // Fits inside the business card frame.
+  landscapePhoto: { left: "11%", right: "11%" },
 });

@@ -13,11 +13,13 @@ import { Button } from "../ui/Button";
 import { CameraDenied } from "../ui/CameraDenied";
 import { Columns } from "../ui/Columns";
 import { StackHeader } from "../ui/Header";
+import { layout } from "../ui/layout";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { RADIUS, useColors } from "../ui/theme";
 import { useToast } from "../ui/Toast";
 import { TorchButton } from "../ui/TorchButton";
+import { CARD_ASPECT_RATIO } from "./CardPhoto";
 import { ShutterButton } from "./ShutterButton";
 import { useExclusiveAction } from "./useExclusiveAction";
 
@@ -31,7 +33,7 @@ interface CameraScreenProps {
 
 const HINTS = {
   docket: "Lay it flat and fit the whole page in.",
-  card: "Get as close as you can while it stays sharp.",
+  card: "Centre the card, as close as it stays sharp.",
 };
 
 export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenProps): ReactNode {
@@ -102,7 +104,7 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
           </View>
         ) : (
           <>
-            <View style={[styles.viewfinder, { backgroundColor: colors.surface }]}>
+            <View style={[layout.center, styles.viewfinder, { backgroundColor: colors.surface }]}>
               {permission.state === "granted" && (
                 <camera.View
                   ref={cameraRef}
@@ -112,6 +114,9 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
                     showToast({ message: CAMERA_FAILURE_MESSAGE, isError: true })
                   }
                 />
+              )}
+              {kind === "card" && (
+                <View style={[styles.cardFrame, { borderColor: colors.accent }]} />
               )}
             </View>
             <Text variant="secondary" color="muted" isCentered>
@@ -127,4 +132,10 @@ export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenPro
 const styles = StyleSheet.create({
   denied: { flexGrow: 1, justifyContent: "center" },
   viewfinder: { flex: 1, minHeight: 200, borderRadius: RADIUS.card, overflow: "hidden" },
+  cardFrame: {
+    width: "88%",
+    aspectRatio: CARD_ASPECT_RATIO,
+    borderWidth: 4,
+    borderRadius: RADIUS.card,
+  },
 });

@@ -12,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner, type LabelledAction } from "../ui/Banner";
 import { Card, SummaryCard } from "../ui/Card";
 import { Columns } from "../ui/Columns";
+import { useIsLargeText } from "../ui/fontScale";
 import { Icon, type IconComponent } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { layout } from "../ui/layout";
@@ -24,11 +25,14 @@ import { useScan } from "./ScanProvider";
 import { usePdfPicker } from "./usePdfPicker";
 
 function ActionTile({ icon, label, onPress }: LabelledAction & { icon: IconComponent }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <ScalePressable accessibilityLabel={label} onPress={() => onPress()} style={styles.tile}>
-      <Card style={styles.tileCard}>
+      <Card style={[styles.tileCard, isLargeText && layout.row]}>
         <IconTile icon={icon} />
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong" style={layout.shrink}>
+          {label}
+        </Text>
       </Card>
     </ScalePressable>
   );

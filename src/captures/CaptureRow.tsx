@@ -45,6 +45,7 @@ export function CaptureRow({ entry, now }: { entry: CaptureEntry; now: string })
           fileName={getCaptureFileName(capture, 0)}
           fallbackUri={findSampleImageUri(capture)}
           fallbackIcon={getCaptureIcon(capture)}
+          contentPosition="left"
         />
       )}
       <View style={styles.content}>

@@ -4,7 +4,7 @@ import type { Capture } from "../entities/captures";
 import { ScalePressable } from "../ui/ScalePressable";
 import { CapturePhoto } from "./CapturePhoto";
 
-const CARD_ASPECT_RATIO = 90 / 55;
+export const CARD_ASPECT_RATIO = 90 / 55;
 
 /** The middle of a card's photo, so that the form fits beneath it. A tap shows all of it. */
 export function CardPhoto({ capture }: { capture: Capture }): ReactNode {

@@ -1,4 +1,4 @@
-import { formatLeaveHours, LEAVE_TYPE_LABELS } from "@utebook/domain/leave";
+import { formatLeaveCentihours, LEAVE_TYPE_LABELS } from "@utebook/domain/leave";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -11,6 +11,7 @@ import { useRecordMap } from "../session/useRecords";
 import { SummaryCard } from "../ui/Card";
 import { formatShortDate } from "../ui/dateFormats";
 import { StackHeader } from "../ui/Header";
+import { LargeFigure } from "../ui/LargeFigure";
 import { layout } from "../ui/layout";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { NoteSection } from "../ui/NoteSection";
@@ -45,7 +46,7 @@ export function LeaveRequestScreen(): ReactNode {
             </Text>
             <LeaveStatusChip request={request} />
           </View>
-          <Text variant="display">{formatLeaveHours(request.centihours)}</Text>
+          <LargeFigure value={formatLeaveCentihours(request.centihours)} unit="h" />
         </SummaryCard>
         <NoteSection title="Office’s reply" text={request.reply} />
         <SectionLabel title="Dates" />

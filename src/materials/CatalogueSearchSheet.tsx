@@ -18,6 +18,7 @@ import { PAGE_MARGIN, useColors } from "../ui/theme";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { CatalogueNotice } from "./CatalogueNotice";
 import { ItemPrice } from "./ItemPrice";
+import { formatDescription } from "./lineLabels";
 import { type CatalogueItem, getProductKey } from "./products";
 import { type SearchStatus, useCatalogueSearch } from "./useCatalogue";
 
@@ -117,7 +118,7 @@ function CatalogueSearch({ onSelect, onTakePhoto }: SearchProps): ReactNode {
         getKey={getProductKey}
         renderRow={(item) => (
           <Row
-            title={item.description}
+            title={formatDescription(item.description)}
             subtitle={joinDetails(item.supplierName, item.sku)}
             value={<ItemPrice item={item} />}
             onPress={() => onSelect(item)}

@@ -4,14 +4,14 @@ import { View } from "react-native";
 
 import type { MaterialLine } from "../entities/materials";
 import { Text } from "../ui/Text";
-import { formatPriceNote } from "./lineLabels";
+import { formatDescription, formatPriceNote } from "./lineLabels";
 
 export function LineSummary({ line }: { line: MaterialLine }): ReactNode {
   const source = joinDetails(line.supplierName, line.sku);
   return (
     <View>
       <Text role="heading" variant="heading">
-        {line.description}
+        {formatDescription(line.description)}
       </Text>
       {source !== "" && (
         <Text variant="secondary" color="muted">

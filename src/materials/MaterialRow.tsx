@@ -23,7 +23,7 @@ import { Row } from "../ui/Row";
 import { SyncStateIcon } from "../ui/SyncStateChip";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
-import { formatLineAuthor, formatLineQuantity } from "./lineLabels";
+import { formatDescription, formatLineAuthor, formatLineQuantity } from "./lineLabels";
 import { canEditLine } from "./materialLines";
 import { UnpricedChip } from "./UnpricedChip";
 import { useLineActions } from "./useLineActions";
@@ -94,7 +94,7 @@ export function MaterialRow({ line }: LineProps): ReactNode {
 
   const row = (
     <Row
-      title={line.description}
+      title={formatDescription(line.description)}
       subtitle={joinDetails(
         formatLineQuantity(line),
         line.status === "invoiced" && "Invoiced",

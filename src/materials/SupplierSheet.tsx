@@ -10,6 +10,7 @@ import { Row, RowGroup } from "../ui/Row";
 import { Sheet } from "../ui/Sheet";
 import { useColors } from "../ui/theme";
 import { ItemPrice } from "./ItemPrice";
+import { formatDescription } from "./lineLabels";
 import { type CatalogueItem, getProductKey } from "./products";
 import { useLineActions } from "./useLineActions";
 
@@ -42,7 +43,7 @@ function OfferRow({ offer, isSelected, onSelect }: OfferRowProps): ReactNode {
     >
       <Row
         title={offer.supplierName}
-        subtitle={joinDetails(offer.description, offer.sku)}
+        subtitle={joinDetails(formatDescription(offer.description), offer.sku)}
         leading={indicator}
         value={<ItemPrice item={offer} />}
       />

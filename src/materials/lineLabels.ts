@@ -4,6 +4,11 @@ import { formatUnitPrice, isCountedUnit } from "@utebook/domain/unitPrice";
 
 import type { MaterialLine } from "../entities/materials";
 
+/** Joins a number to its unit with a no-break space, so that `20 mm` never wraps. */
+export function formatDescription(description: string): string {
+  return description.replace(/(\d) (mm|m|mL|L|g|kg|kPa)\b/g, "$1\u00a0$2");
+}
+
 /** `3 × $14.50`, `3 m × $13.95`, `8 × $12.50 per 100`, or `2 each` without a price */
 export function formatLineQuantity(line: MaterialLine): string {
   const { unit, unitPriceCents, unitsPerPrice } = line;

@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,7 +7,7 @@ import type { IconComponent } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { MIN_TOUCH_SIZE, RADIUS } from "../ui/theme";
 
-interface AttachmentThumbnailProps {
+interface AttachmentThumbnailProps extends Pick<ImageProps, "contentPosition"> {
   fileName: string;
   /** Shown when the file is not on this phone. */
   fallbackUri?: string | null;
@@ -20,12 +20,14 @@ export function AttachmentThumbnail({
   fileName,
   fallbackUri,
   fallbackIcon,
+  contentPosition,
 }: AttachmentThumbnailProps): ReactNode {
   const uri = useAttachmentUri(fileName) ?? fallbackUri;
   return uri ? (
     <Image
       source={{ uri }}
       accessibilityLabel=""
+      contentPosition={contentPosition}
       recyclingKey={fileName}
       style={styles.thumbnail}
     />
