@@ -18,8 +18,8 @@ export async function requireData<TData>(
   return data;
 }
 
-/** Signs in to a development or test server with the test login. */
-export async function signInToConsole(consoleUrl: string): Promise<ConsoleClient> {
+/** Signs in to a development or test server with the test login, and returns `name=value`. */
+export async function requestSessionCookie(consoleUrl: string): Promise<string> {
   const { response } = await createClient<paths>({ baseUrl: consoleUrl }).POST("/api/session", {
     body: { password: TEST_PASSWORD },
   });
@@ -27,7 +27,15 @@ export async function signInToConsole(consoleUrl: string): Promise<ConsoleClient
   if (!cookie) {
     throw new Error(`Sign-in at ${consoleUrl} returned status ${response.status}`);
   }
+  return cookie;
+}
+
+export function createConsoleClient(consoleUrl: string, cookie: string): ConsoleClient {
   return createClient<paths>({ baseUrl: consoleUrl, headers: { cookie } });
+}
+
+export async function signInToConsole(consoleUrl: string): Promise<ConsoleClient> {
+  return createConsoleClient(consoleUrl, await requestSessionCookie(consoleUrl));
 }
 
 /** Returns the text of a new pairing code for the worker named `workerName`. */

@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { signInToConsole, TEST_PASSWORD } from "../dev/consoleClient";
+import { createConsoleClient } from "../dev/consoleClient";
 import { startOfficeProcess } from "./officeProcess";
 import { startPreviewServer } from "./previewServer";
 
@@ -33,14 +33,13 @@ export const test = baseTest.extend({
 
   /** A typed, signed-in client of the console's API, for arranging data. */
   consoleClient: async ({ server }, provide) => {
-    await provide(await signInToConsole(server.consoleUrl));
+    await provide(createConsoleClient(server.consoleUrl, server.sessionCookie));
   },
 
   /** The console, signed in. */
   consolePage: async ({ page, server }, provide) => {
-    await page.request.post(`${server.consoleUrl}/api/session`, {
-      data: { password: TEST_PASSWORD },
-    });
+    const [name, value] = server.sessionCookie.split("=");
+    await page.context().addCookies([{ name, value, url: server.consoleUrl }]);
     await page.goto(server.consoleUrl);
     await provide(page);
   },

@@ -1,6 +1,7 @@
 import { on, once } from "node:events";
 import { cp } from "node:fs/promises";
 
+import { requestSessionCookie } from "../dev/consoleClient";
 import { createServerEnvironment, readAddresses, spawnServerProcess } from "../test/serverProcess";
 import { createTemporaryDirectory, deleteDirectory } from "../test/temporaryDirectory";
 
@@ -30,10 +31,11 @@ export async function startOfficeProcess() {
 
   await idleEvents.next();
   const seededDirectory = await createTemporaryDirectory();
-  await serveDirectory(seededDirectory, true);
+  const { consoleUrl } = await serveDirectory(seededDirectory, true);
+  const sessionCookie = await requestSessionCookie(consoleUrl);
   await stopServing();
 
-  /** With `isSeeded`, the office has the sample business and the test login. */
+  /** With `isSeeded`, the office has the sample business, the test login and `sessionCookie`. */
   async function startOffice({ isSeeded }) {
     const dataDirectory = await createTemporaryDirectory();
     if (isSeeded) {
@@ -45,7 +47,8 @@ export async function startOfficeProcess() {
       await deleteDirectory(dataDirectory);
     }
 
-    return { ...(await serveDirectory(dataDirectory, isSeeded)), dataDirectory, stop };
+    const addresses = await serveDirectory(dataDirectory, isSeeded);
+    return { ...addresses, dataDirectory, sessionCookie, stop };
   }
 
   async function stopProcess() {
