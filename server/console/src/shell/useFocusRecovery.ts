@@ -1,20 +1,15 @@
 import { useMutationObserver, useWindowEvent } from "@mantine/hooks";
 import { useCallback, useRef } from "react";
 
-const OBSERVER_OPTIONS = {
-  subtree: true,
-  childList: true,
-  attributeFilter: ["disabled", "data-loading"],
-};
+const OBSERVER_OPTIONS = { subtree: true, childList: true, attributeFilter: ["disabled"] };
 
-/** A loading button is disabled only until its request settles. */
 function isAvailable(element: HTMLElement): boolean {
-  return element.isConnected && !element.matches(":disabled:not([data-loading])");
+  return element.isConnected && !element.matches(":disabled");
 }
 
 /**
- * Browsers move focus to the body when the focused element is removed or disabled. This returns it
- * to that element once it is enabled, to the opener of a closed dialog, or to the nearest ancestor.
+ * Browsers move focus to the body when the focused element is removed or disabled. This moves it
+ * to the opener of a closed dialog, or to the nearest ancestor.
  */
 export function useFocusRecovery(): void {
   // In order of preference.

@@ -1,9 +1,3 @@
-.dropdown {
-  padding: 0.75rem;
-  border-color: var(--color-border);
-  background: var(--color-surface);
-}
-
 .monthName {
   font-size: var(--mantine-font-size-md);
   font-weight: 700;

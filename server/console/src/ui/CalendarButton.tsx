@@ -31,7 +31,6 @@ export function CalendarButton({ date, onSelect }: CalendarButtonProps): ReactNo
       opened={isOpen}
       position="bottom-end"
       radius="lg"
-      shadow="md"
       trapFocus
       returnFocus
       // In a short window, the calendar covers its field rather than leaving the viewport.
@@ -43,7 +42,7 @@ export function CalendarButton({ date, onSelect }: CalendarButtonProps): ReactNo
           <CalendarBlankIcon />
         </ActionIcon>
       </Popover.Target>
-      <Popover.Dropdown className={classes.dropdown} {...ESCAPE_ATTRIBUTES}>
+      <Popover.Dropdown p="sm" {...ESCAPE_ATTRIBUTES}>
         <DatePicker
           value={date}
           defaultDate={initialDate}

@@ -26,6 +26,7 @@ const LIGHT_COLORS = {
   "--color-raised": "#E4E7ED",
   "--color-inverse": "#161A21",
   "--color-border": "#DBDEE6",
+  "--color-shadow": "#14171C2E",
   "--color-text": "#14171C",
   "--color-muted": "#555C69",
   "--color-success": "#096B47",
@@ -44,6 +45,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   "--color-raised": "#252A33",
   "--color-inverse": "#1F2530",
   "--color-border": "#2D333E",
+  "--color-shadow": "#000000A6",
   "--color-text": "#EEF0F3",
   "--color-muted": "#A0A8B5",
   "--color-success": "#5EE0A8",
@@ -59,6 +61,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
 const COLOR_ALIASES = {
   "--color-neutral": "var(--color-muted)",
   "--color-neutral-surface": "var(--color-raised)",
+  "--color-strong-border": "color-mix(in srgb, var(--color-border), var(--color-muted) 25%)",
   "--mantine-color-body": "var(--color-surface)",
   "--mantine-color-text": "var(--color-text)",
   "--mantine-color-anchor": "var(--color-text)",

@@ -19,6 +19,17 @@
   }
 }
 
+.dropdown,
+.notification {
+  border: 1px solid var(--color-strong-border);
+  background: var(--color-surface);
+  box-shadow: 0 0.75rem 2rem var(--color-shadow);
+}
+
+.dropdown {
+  overflow-y: auto;
+}
+
 .checkbox:not(:checked, :disabled) {
   border-color: var(--color-muted);
 }
@@ -49,7 +60,7 @@
   --input-bg: var(--color-surface);
 
   &:not([data-error]) {
-    --input-bd: color-mix(in srgb, var(--color-border), var(--color-muted) 25%);
+    --input-bd: var(--color-strong-border);
   }
 }
 

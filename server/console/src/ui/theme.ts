@@ -3,6 +3,7 @@ import {
   Button,
   Card,
   Checkbox,
+  Combobox,
   createTheme,
   Drawer,
   FileInput,
@@ -15,6 +16,7 @@ import {
   NumberInput,
   Pagination,
   PasswordInput,
+  Popover,
   Progress,
   SegmentedControl,
   Select,
@@ -23,13 +25,14 @@ import {
 } from "@mantine/core";
 import type { IconProps } from "@phosphor-icons/react";
 
+import { ButtonRoot } from "./ButtonRoot";
 import { PALETTES, resolveVariantColors } from "./colors";
 import classes from "./theme.module.css";
 
 export const ICON_DEFAULTS: IconProps = { size: 20, color: "currentColor", "aria-hidden": true };
 
 const FIELD_DEFAULTS = { defaultProps: { size: "md" } } as const;
-const DROPDOWN_CLASS_NAMES = { dropdown: classes.card, option: classes.option };
+const DROPDOWN_CLASS_NAMES = { dropdown: classes.dropdown, option: classes.option };
 const OVERLAY_PROPS = { backgroundOpacity: 0.45 };
 const CLOSE_BUTTON_PROPS = { "aria-label": "Close", size: "xl", radius: "xl", iconSize: 22 };
 
@@ -54,13 +57,17 @@ export const THEME = createTheme({
   components: {
     Autocomplete: Autocomplete.extend({ ...FIELD_DEFAULTS, classNames: DROPDOWN_CLASS_NAMES }),
     Button: Button.extend({
-      defaultProps: { variant: "filled", size: "md", radius: "xl" },
+      defaultProps: { component: ButtonRoot, variant: "filled", size: "md", radius: "xl" },
       classNames: { root: classes.button },
     }),
     Card: Card.extend({ defaultProps: { radius: "lg" }, classNames: { root: classes.card } }),
     Checkbox: Checkbox.extend({
       defaultProps: { size: "md", radius: "sm", iconColor: "var(--color-surface)" },
       classNames: { input: classes.checkbox },
+    }),
+    Combobox: Combobox.extend({
+      // Limits the list to the space between its field and the edge of the window.
+      defaultProps: { middlewares: { size: { padding: 8 } } },
     }),
     Drawer: Drawer.extend({
       defaultProps: {
@@ -85,13 +92,12 @@ export const THEME = createTheme({
     Menu: Menu.extend({
       defaultProps: {
         position: "bottom-end",
-        shadow: "md",
         // Returning focus would take it from a dialog that an item opens.
         returnFocus: false,
         // The placeholder is not a valid child of an ARIA menu.
         withInitialFocusPlaceholder: false,
       },
-      classNames: { dropdown: classes.card, item: classes.menuItem },
+      classNames: { dropdown: classes.dropdown, item: classes.menuItem },
     }),
     Modal: Modal.extend({
       defaultProps: {
@@ -112,7 +118,7 @@ export const THEME = createTheme({
     Notification: Notification.extend({
       defaultProps: { radius: "lg", closeButtonProps: { "aria-label": "Dismiss" } },
       classNames: {
-        root: classes.card,
+        root: classes.notification,
         icon: classes.notificationIcon,
         description: classes.notificationText,
       },
@@ -134,6 +140,7 @@ export const THEME = createTheme({
         visibilityToggleButtonProps: { "aria-label": "Show what you typed", tabIndex: 0 },
       },
     }),
+    Popover: Popover.extend({ classNames: { dropdown: classes.dropdown } }),
     Progress: Progress.extend({
       defaultProps: { size: 10, radius: "xl" },
       classNames: { root: classes.progress, section: classes.progressBar },
@@ -147,7 +154,8 @@ export const THEME = createTheme({
       },
     }),
     Select: Select.extend({
-      defaultProps: { size: "md", withScrollArea: false, limit: 8 },
+      // A form focuses its first invalid field, and an open list would cover the error.
+      defaultProps: { size: "md", withScrollArea: false, limit: 8, openOnFocus: false },
       classNames: DROPDOWN_CLASS_NAMES,
     }),
     Textarea: Textarea.extend(FIELD_DEFAULTS),
