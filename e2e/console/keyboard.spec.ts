@@ -1,4 +1,4 @@
-import { expect, pressButton, test } from "../fixtures";
+import { expect, pressButton, test, waitForPaint } from "../fixtures";
 import { openPage } from "./navigation";
 
 const MAX_TAB_COUNT = 40;
@@ -41,6 +41,34 @@ test("keeps focus in order while a leave request is approved by keyboard", async
       page.getByRole("dialog").getByRole("button", { name: "Approve" }),
     );
     await expect(page.locator("section:focus")).toContainText("Nothing to decide");
+  });
+});
+
+test("works through the week grid by keyboard", async ({ consolePage: page }) => {
+  const getButton = (name) => page.getByRole("button", { name });
+  await page.getByRole("link", { name: "timesheets to approve" }).click();
+
+  await test.step("the arrow keys move between cells", async () => {
+    await getButton("Jo Tran, Mon").press("ArrowRight");
+    await page.keyboard.press("ArrowDown");
+    await expect(getButton("Lee Okafor, Tue")).toBeFocused();
+  });
+
+  await test.step("Tab skips the rest of the row’s days", async () => {
+    await page.keyboard.press("ArrowUp");
+    await page.keyboard.press("Tab");
+    await expect(getButton("Approve Jo Tran")).toBeFocused();
+  });
+
+  await test.step("a loading button keeps focus and ignores another press", async () => {
+    const pendingRoutes = [];
+    await page.route("**/api/shifts/approve", (route) => pendingRoutes.push(route));
+    await page.keyboard.press("Enter");
+    await expect(getButton("Approve Jo Tran")).toBeDisabled();
+    await page.keyboard.press("Enter");
+    await waitForPaint(page);
+    await expect(getButton("Approve Jo Tran")).toHaveCSS("outline-style", "solid");
+    expect(pendingRoutes).toHaveLength(1);
   });
 });
 

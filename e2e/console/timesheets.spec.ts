@@ -8,11 +8,12 @@ test.beforeEach(({ consolePage, server }) =>
   consolePage.goto(`${server.consoleUrl}/timesheets?date=${WORK_DATE}`),
 );
 
-test("offers approval again after unlocking", async ({ page, consoleClient }) => {
+test("unlocks a week after confirmation", async ({ page, consoleClient }) => {
   await pushShift(consoleClient);
   await pressButton(page, "Approve Sam Carter");
 
   await pressButton(page, "Unlock Sam Carter");
+  await pressDialogButton(page, "Unlock");
 
   await expect(page.getByRole("button", { name: "Approve Sam Carter" })).toBeVisible();
 });
@@ -91,4 +92,15 @@ test("fits the week grid in a window 1024 px wide", async ({ page, consoleClient
   await page.setViewportSize({ width: 1024, height: 1100 });
 
   await expect(page.getByRole("table")).toBeInViewport({ ratio: 1 });
+});
+
+test("keeps the job list inside a window at 200% zoom", async ({ page }) => {
+  await page.setViewportSize({ width: 680, height: 450 });
+  await pressButton(page, "Add shift");
+
+  await page.getByRole("textbox", { name: "Job" }).click();
+  await expect(page.getByRole("listbox").getByRole("option").first()).toBeInViewport();
+  await page.keyboard.press("ArrowUp");
+
+  await expect(page.getByRole("listbox").getByRole("option").last()).toBeInViewport();
 });

@@ -10,8 +10,10 @@ import { formatDate, formatTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { showError } from "../ui/notifications";
 import { StatusChip } from "../ui/StatusChip";
+import { focusAdjacentCell } from "./gridNavigation";
 import { SHIFT_FLAG_MESSAGES } from "./shiftFlags";
 import { isApprovable, isFlagged, ORDINARY_WEEK_HOURS } from "./timesheetSummary";
+import { UnlockButton } from "./UnlockButton";
 import { getUnmarkedCentihours, listOvertimeEntries } from "./weekOvertime";
 
 interface FlagListProps {
@@ -40,7 +42,6 @@ function FlagList({ shifts, unmarkedCentihours }: FlagListProps): ReactNode {
 
 export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"] }): ReactNode {
   const approveShifts = api.useMutation("post", "/api/shifts/approve", { onError: showError });
-  const unlockShifts = api.useMutation("post", "/api/shifts/unlock", { onError: showError });
   const { workerName, shifts } = timesheet;
   const approvableShifts = shifts.filter(isApprovable);
   const approvedShiftIds = shifts.filter((shift) => shift.isApproved).map((shift) => shift.id);
@@ -68,18 +69,9 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
   }
 
   return (
-    <Group justify="flex-end" gap={4}>
+    <Group justify="flex-end" gap={4} wrap="wrap-reverse">
       {approvedShiftIds.length > 0 && (
-        <Button
-          variant="subtle"
-          size="sm"
-          px="sm"
-          aria-label={`Unlock ${workerName}`}
-          loading={unlockShifts.isPending}
-          onClick={() => unlockShifts.mutate({ body: { shiftIds: approvedShiftIds } })}
-        >
-          Unlock
-        </Button>
+        <UnlockButton workerName={workerName} shiftIds={approvedShiftIds} />
       )}
       {isWeekLocked && <StatusChip tone="success" icon={LockKeyIcon} label="Locked" />}
       {approvableShifts.length > 0 && (
@@ -90,6 +82,7 @@ export function ApprovalControls({ timesheet }: { timesheet: Schemas["Timesheet"
           aria-label={`Approve ${workerName}`}
           loading={approveShifts.isPending}
           onClick={requestApproval}
+          onKeyDown={focusAdjacentCell}
         >
           Approve
         </Button>

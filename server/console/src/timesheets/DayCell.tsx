@@ -39,7 +39,12 @@ export function DayCell({ timesheet, date }: DayCellProps): ReactNode {
   const status = getDayStatus(timesheet, date);
   return (
     <Table.Td p={0} ta="right">
-      <HoursButton label={`${title}, ${hours} hours`} status={status} onClick={drawer.open}>
+      <HoursButton
+        label={`${title}, ${hours} hours`}
+        status={status}
+        isTabStop={date === timesheet.weekStartDate}
+        onClick={drawer.open}
+      >
         {shifts.length > 0 || status ? hours : "–"}
       </HoursButton>
       <ShiftDrawer title={title} isOpen={isOpen} onClose={drawer.close}>

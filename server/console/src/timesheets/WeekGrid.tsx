@@ -8,6 +8,7 @@ import { Section } from "../ui/Section";
 import { TableCard } from "../ui/TableCard";
 import { TimesheetRow } from "./TimesheetRow";
 import type { WeekGroup } from "./timesheetSummary";
+import classes from "./WeekGrid.module.css";
 
 interface WeekGridProps {
   group: WeekGroup;
@@ -23,7 +24,7 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
         <Table.Tr>
           <Table.Th miw={104}>Worker</Table.Th>
           {listWeekDates(weekStartDate).map((date) => (
-            <Table.Th key={date} w="7%" px={8} ta="right">
+            <Table.Th key={date} w={{ base: "7%", lg: "7.5%" }} px={8} ta="right">
               {dayjs(date).format("ddd")}{" "}
               <Box component="span" display={{ base: "block", lg: "inline" }}>
                 {dayjs(date).date()}
@@ -36,8 +37,11 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
           <Table.Th px={8} ta="right" data-optional>
             Base pay
           </Table.Th>
-          <Table.Th>
+          <Table.Th pl={0} ta="right">
             <VisuallyHidden>Approval</VisuallyHidden>
+            <span aria-hidden className={classes.keyboardHint}>
+              Arrow keys move
+            </span>
           </Table.Th>
         </Table.Tr>
       </Table.Thead>

@@ -1,0 +1,7 @@
+.keyboardHint {
+  visibility: hidden;
+
+  table:has(td :focus-visible) & {
+    visibility: visible;
+  }
+}
