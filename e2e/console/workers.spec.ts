@@ -16,6 +16,7 @@ test("saves a worker’s rate and week start", async ({ page }) => {
 test("keeps the form’s values when the server does not answer", async ({ page }) => {
   await pressButton(page, "Add a worker");
   await page.getByLabel("Name").fill("Ash Nguyen");
+  await page.getByLabel("Hourly rate").fill("40");
   await page.route("**/api/**", (route) => route.abort());
 
   await pressButton(page, "Save");

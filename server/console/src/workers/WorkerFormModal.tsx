@@ -1,5 +1,5 @@
 import { NativeSelect, SimpleGrid, TextInput } from "@mantine/core";
-import { useForm } from "@mantine/form";
+import { isNotEmpty, useForm } from "@mantine/form";
 import { MONDAY } from "@utebook/domain/localDate";
 import type { ReactNode } from "react";
 
@@ -35,13 +35,16 @@ export function WorkerFormModal({ worker, onClose }: WorkerFormModalProps): Reac
       payRateCents: worker?.payRateCents ?? null,
       weekStartsOn: String(worker?.weekStartsOn ?? MONDAY),
     },
+    validate: {
+      displayName: isNotEmpty("Enter the worker’s name."),
+      payRateCents: isNotEmpty("Enter an hourly rate."),
+    },
   });
 
   function saveWorker(values: WorkerFormValues): Promise<unknown> {
     const body = {
       displayName: values.displayName,
-      // NaN is serialised as null, which the server refuses with the field's message.
-      payRateCents: values.payRateCents ?? Number.NaN,
+      payRateCents: Number(values.payRateCents),
       weekStartsOn: Number(values.weekStartsOn),
     };
     return worker
