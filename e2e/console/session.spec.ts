@@ -19,7 +19,7 @@ test.describe("a new office", () => {
     await expect(page.getByText("The passwords don’t match.")).toBeVisible();
   });
 
-  test("guides the owner through a worker and a job to pairing", async ({ page }) => {
+  test("guides the owner through adding a worker and a job", async ({ page }) => {
     await submitSetup(page, TEST_PASSWORD);
 
     await pressButton(page, "Add a worker");
@@ -30,7 +30,9 @@ test.describe("a new office", () => {
     await page.getByLabel("Customer").fill("Corner Cafe");
     await pressButton(page, "Save");
 
-    await expect(page.getByRole("link", { name: "Pair a phone" })).toBeVisible();
+    await expect(page.getByText("2 of 3 done")).toBeVisible();
+    await openPage(page, "Jobs");
+    await expect(page.getByRole("link", { name: "Corner Cafe" })).toBeVisible();
   });
 });
 
