@@ -9,10 +9,13 @@ async function showPairingCode(page) {
 
 test.beforeEach(({ consolePage }) => openPage(consolePage, "Phones"));
 
-test("reports success when a phone redeems the code", async ({ page }) => {
-  await redeemPairingCode(await showPairingCode(page));
+test("pairs the worker whom a notice names", async ({ page }) => {
+  await openPage(page, "Workers");
+  await page.getByRole("link", { name: "Pair Jo Tran’s phone" }).click();
 
-  await expect(page.getByRole("heading", { name: "Phone paired" })).toBeVisible();
+  await redeemPairingCode(await page.getByLabel("Pairing code").inputValue());
+
+  await expect(page.getByRole("alert")).toContainText("Jo Tran’s iPhone now syncs");
 });
 
 test("copies the code", async ({ page, context }) => {

@@ -1,22 +1,21 @@
-import { Button, Card, NativeSelect, Skeleton, Stack, Text, Title } from "@mantine/core";
-import { WarningCircleIcon } from "@phosphor-icons/react";
+import { Card, NativeSelect, Stack, Text, Title } from "@mantine/core";
 import type { ReactNode } from "react";
+import { useSearchParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
-import { EmptyState } from "../ui/EmptyState";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { NoWorkersState } from "../workers/NoWorkersState";
-import { PairingProgress } from "./PairingProgress";
+import { PairingCodeRequest } from "./PairingCodeRequest";
 
+/** Keeps the selected worker in the URL's `workerId` parameter, so that a link can choose them. */
 export function PairingCard({ phones }: { phones: Schemas["Phone"][] }): ReactNode {
   const workersQuery = api.useQuery("get", "/api/workers");
-  const issueCode = api.useMutation("post", "/api/pairing-codes");
-  const selectedWorkerId = issueCode.variables?.body.workerId ?? "";
-  const code = issueCode.data;
+  const [searchParams, setSearchParams] = useSearchParams();
 
-  function requestCode(workerId: string): void {
-    issueCode.mutate({ body: { workerId } });
+  function selectWorker(workerId: string | null): void {
+    // Without flushSync, the select would show the previous worker until the deferred render.
+    setSearchParams(workerId === null ? {} : { workerId }, { replace: true, flushSync: true });
   }
 
   function renderWorkerSelect(workers: Schemas["Worker"][]): ReactNode {
@@ -24,12 +23,13 @@ export function PairingCard({ phones }: { phones: Schemas["Phone"][] }): ReactNo
     if (currentWorkers.length === 0) {
       return <NoWorkersState message="Each phone belongs to one worker." />;
     }
+    const selectedWorker = currentWorkers.find(({ id }) => id === searchParams.get("workerId"));
     return (
       <>
         <NativeSelect
           label="Worker"
-          value={selectedWorkerId}
-          onChange={(event) => requestCode(event.currentTarget.value)}
+          value={selectedWorker?.id ?? ""}
+          onChange={(event) => selectWorker(event.currentTarget.value)}
         >
           <option value="" disabled>
             Choose a worker
@@ -40,7 +40,14 @@ export function PairingCard({ phones }: { phones: Schemas["Phone"][] }): ReactNo
             </option>
           ))}
         </NativeSelect>
-        {issueCode.isIdle && (
+        {selectedWorker ? (
+          <PairingCodeRequest
+            key={selectedWorker.id}
+            workerId={selectedWorker.id}
+            phones={phones}
+            onDone={() => selectWorker(null)}
+          />
+        ) : (
           <Text c="dimmed">Choose whose phone it is to get a code for them to scan.</Text>
         )}
       </>
@@ -52,26 +59,6 @@ export function PairingCard({ phones }: { phones: Schemas["Phone"][] }): ReactNo
       <Stack gap="sm">
         <Title order={2}>Pair a phone</Title>
         <QueryBoundary query={workersQuery}>{renderWorkerSelect}</QueryBoundary>
-        {issueCode.isPending && <Skeleton h={500} radius="md" />}
-        {issueCode.error && (
-          <EmptyState
-            icon={WarningCircleIcon}
-            tone="danger"
-            title="Couldn’t make a code"
-            message={issueCode.error.message}
-          >
-            <Button onClick={() => requestCode(selectedWorkerId)}>Try again</Button>
-          </EmptyState>
-        )}
-        {code && (
-          <PairingProgress
-            key={code.phoneId}
-            code={code}
-            pairedPhone={phones.find((phone) => phone.id === code.phoneId)}
-            onRenew={() => requestCode(selectedWorkerId)}
-            onDone={issueCode.reset}
-          />
-        )}
       </Stack>
     </Card>
   );

@@ -10,15 +10,21 @@ import { RowGroup } from "../ui/RowGroup";
 import { AddressCard } from "./AddressCard";
 import { PairingCard } from "./PairingCard";
 import { PhoneRow } from "./PhoneRow";
+import { UnpairedWorkerRow } from "./UnpairedWorkerRow";
+import { useUnpairedWorkers } from "./useUnpairedWorkers";
 
 export function PhonesPage(): ReactNode {
   const phonesQuery = api.useQuery("get", "/api/phones");
+  const unpairedWorkers = useUnpairedWorkers();
   return (
     <>
       <PageHeader title="Phones" />
       <QueryBoundary query={phonesQuery}>
         {(phones) => (
           <Grid gutter="lg">
+            <Grid.Col span={{ base: 12, md: 5.5 }} order={{ base: 0, md: 1 }}>
+              <PairingCard phones={phones} />
+            </Grid.Col>
             <Grid.Col span={{ base: 12, md: 6.5 }}>
               <Stack gap="lg">
                 {phones.length === 0 ? (
@@ -34,11 +40,15 @@ export function PhonesPage(): ReactNode {
                     ))}
                   </RowGroup>
                 )}
+                {unpairedWorkers.length > 0 && (
+                  <RowGroup label="Not paired">
+                    {unpairedWorkers.map((worker) => (
+                      <UnpairedWorkerRow key={worker.id} worker={worker} />
+                    ))}
+                  </RowGroup>
+                )}
                 <AddressCard />
               </Stack>
-            </Grid.Col>
-            <Grid.Col span={{ base: 12, md: 5.5 }}>
-              <PairingCard phones={phones} />
             </Grid.Col>
           </Grid>
         )}

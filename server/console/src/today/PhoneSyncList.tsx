@@ -1,20 +1,25 @@
 import { CloudCheckIcon, CloudSlashIcon, DeviceMobileIcon } from "@phosphor-icons/react";
+import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
+import { UnpairedWorkerRow } from "../phones/UnpairedWorkerRow";
+import { useUnpairedWorkers } from "../phones/useUnpairedWorkers";
 import { isSyncRecent } from "../timesheets/syncAge";
 import { formatLastSync } from "../ui/formats";
 import { Row, RowGroup } from "../ui/RowGroup";
 import { Section } from "../ui/Section";
-import { StatusChip } from "../ui/StatusChip";
-import { UnpairedWorkersNotice } from "../workers/UnpairedWorkersNotice";
 
-function SyncChip({ lastSyncAt, now }: { lastSyncAt: string | null; now: Date }): ReactNode {
-  const label = formatLastSync(lastSyncAt, now);
-  return lastSyncAt !== null && isSyncRecent(lastSyncAt, now) ? (
-    <StatusChip tone="success" icon={CloudCheckIcon} label={label} />
-  ) : (
-    <StatusChip tone="neutral" icon={CloudSlashIcon} label={label} />
+function PhoneSyncRow({ phone, now }: { phone: Schemas["Phone"]; now: Date }): ReactNode {
+  const { workerName, deviceName, lastSyncAt } = phone;
+  const isRecent = lastSyncAt !== null && isSyncRecent(lastSyncAt, now);
+  return (
+    <Row
+      icon={isRecent ? CloudCheckIcon : CloudSlashIcon}
+      iconTone={isRecent ? "success" : "neutral"}
+      title={workerName}
+      subtitle={joinDetails(formatLastSync(lastSyncAt, now), deviceName)}
+    />
   );
 }
 
@@ -25,15 +30,17 @@ export function PhoneSyncList({
   phones: Schemas["Phone"][];
   now: Date;
 }): ReactNode {
+  const unpairedWorkers = useUnpairedWorkers();
   return (
     <Section title="Phones">
       <RowGroup label="Phones">
-        {phones.map(({ id, workerName, deviceName, lastSyncAt }) => (
-          <Row key={id} icon={DeviceMobileIcon} title={workerName} subtitle={deviceName}>
-            <SyncChip lastSyncAt={lastSyncAt} now={now} />
-          </Row>
+        {phones.map((phone) => (
+          <PhoneSyncRow key={phone.id} phone={phone} now={now} />
         ))}
-        {phones.length === 0 && (
+        {unpairedWorkers.map((worker) => (
+          <UnpairedWorkerRow key={worker.id} worker={worker} />
+        ))}
+        {phones.length === 0 && unpairedWorkers.length === 0 && (
           <Row
             icon={DeviceMobileIcon}
             title="No phones paired"
@@ -41,7 +48,6 @@ export function PhoneSyncList({
           />
         )}
       </RowGroup>
-      {phones.length > 0 && <UnpairedWorkersNotice />}
     </Section>
   );
 }
