@@ -1,8 +1,10 @@
 import type { Icon } from "@phosphor-icons/react";
 import type { RouteObject } from "react-router";
 
-/** Work that needs the owner's action. The sidebar and the Today page omit a count of zero. */
+/** Work that needs the owner's action. `usePendingTasks` lists it for the sidebar and Today. */
 export interface PendingTask {
+  /** The item that shows `count`. */
+  sidebarItem: SidebarItem;
   count: number;
   /** For example, "3 bills to check". */
   title: string;
@@ -14,7 +16,6 @@ export interface SidebarItem {
   label: string;
   path: string;
   icon: Icon;
-  useTask?: () => PendingTask;
 }
 
 /** What a feature directory contributes to the console. */

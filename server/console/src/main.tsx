@@ -3,8 +3,7 @@ import "@mantine/dates/styles.layer.css";
 import "@mantine/notifications/styles.layer.css";
 import "./ui/global.css";
 
-import { getDefaultZIndex, MantineProvider } from "@mantine/core";
-import { Notifications } from "@mantine/notifications";
+import { MantineProvider } from "@mantine/core";
 import { IconContext } from "@phosphor-icons/react";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StrictMode } from "react";
@@ -14,6 +13,7 @@ import { RouterProvider } from "react-router/dom";
 
 import { createQueryClient } from "./api/queryClient";
 import { ROUTES } from "./shell/routes";
+import { ToastArea } from "./shell/ToastArea";
 import { PRINT_CSS, resolveCssVariables } from "./ui/colors";
 import { ICON_DEFAULTS, THEME } from "./ui/theme";
 
@@ -34,12 +34,7 @@ createRoot(rootElement).render(
         <QueryClientProvider client={createQueryClient()}>
           <RouterProvider router={createBrowserRouter(ROUTES)} />
         </QueryClientProvider>
-        <Notifications
-          limit={3}
-          position="bottom-center"
-          zIndex={getDefaultZIndex("app")}
-          data-print="hidden"
-        />
+        <ToastArea />
       </IconContext>
     </MantineProvider>
   </StrictMode>,

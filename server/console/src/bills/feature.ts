@@ -6,9 +6,11 @@ import type { ConsoleFeature, PendingTask } from "../feature";
 import { BillPage } from "./BillPage";
 import { BillsPage } from "./BillsPage";
 
-function useDraftBillsTask(): PendingTask {
+const sidebarItem = { label: "Bills", path: "/bills", icon: ReceiptIcon };
+
+export function useDraftBillsTask(): PendingTask {
   const count = api.useQuery("get", "/api/bills/counts").data?.draftCount ?? 0;
-  return { count, title: `${formatCount(count, "bill")} to check` };
+  return { sidebarItem, count, title: `${formatCount(count, "bill")} to check` };
 }
 
 export const billsFeature: ConsoleFeature = {
@@ -16,5 +18,5 @@ export const billsFeature: ConsoleFeature = {
     { path: "/bills", Component: BillsPage },
     { path: "/bills/:id", Component: BillPage },
   ],
-  sidebarItem: { label: "Bills", path: "/bills", icon: ReceiptIcon, useTask: useDraftBillsTask },
+  sidebarItem,
 };

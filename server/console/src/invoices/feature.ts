@@ -6,9 +6,11 @@ import type { ConsoleFeature, PendingTask } from "../feature";
 import { InvoicePage } from "./InvoicePage";
 import { InvoicesPage } from "./InvoicesPage";
 
-function useClosedJobsTask(): PendingTask {
+const sidebarItem = { label: "Invoices", path: "/invoices", icon: FileTextIcon };
+
+export function useClosedJobsTask(): PendingTask {
   const count = api.useQuery("get", "/api/ready-jobs/closed-count").data?.count ?? 0;
-  return { count, title: `${formatCount(count, "closed job")} to invoice` };
+  return { sidebarItem, count, title: `${formatCount(count, "closed job")} to invoice` };
 }
 
 export const invoicesFeature: ConsoleFeature = {
@@ -16,10 +18,5 @@ export const invoicesFeature: ConsoleFeature = {
     { path: "/invoices", Component: InvoicesPage },
     { path: "/invoices/:id", Component: InvoicePage },
   ],
-  sidebarItem: {
-    label: "Invoices",
-    path: "/invoices",
-    icon: FileTextIcon,
-    useTask: useClosedJobsTask,
-  },
+  sidebarItem,
 };

@@ -6,9 +6,11 @@ import { JobPage } from "./JobPage";
 import { JobsPage } from "./JobsPage";
 import { useJobSearch } from "./queries";
 
-function useProvisionalJobsTask(): PendingTask {
+const sidebarItem = { label: "Jobs", path: "/jobs", icon: WrenchIcon };
+
+export function useProvisionalJobsTask(): PendingTask {
   const count = useJobSearch({ isProvisional: "true" }).data?.totalCount ?? 0;
-  return { count, title: `${formatCount(count, "new job")} to confirm` };
+  return { sidebarItem, count, title: `${formatCount(count, "new job")} to confirm` };
 }
 
 export const jobsFeature: ConsoleFeature = {
@@ -16,5 +18,5 @@ export const jobsFeature: ConsoleFeature = {
     { path: "/jobs", Component: JobsPage },
     { path: "/jobs/:id", Component: JobPage },
   ],
-  sidebarItem: { label: "Jobs", path: "/jobs", icon: WrenchIcon, useTask: useProvisionalJobsTask },
+  sidebarItem,
 };

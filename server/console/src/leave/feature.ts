@@ -5,17 +5,14 @@ import { api } from "../api/client";
 import type { ConsoleFeature, PendingTask } from "../feature";
 import { LeavePage } from "./LeavePage";
 
-function useUndecidedRequestsTask(): PendingTask {
+const sidebarItem = { label: "Leave", path: "/leave", icon: CalendarCheckIcon };
+
+export function useUndecidedRequestsTask(): PendingTask {
   const count = api.useQuery("get", "/api/leave/requests/undecided").data?.length ?? 0;
-  return { count, title: `${formatCount(count, "leave request")} to decide` };
+  return { sidebarItem, count, title: `${formatCount(count, "leave request")} to decide` };
 }
 
 export const leaveFeature: ConsoleFeature = {
   routes: [{ path: "/leave", Component: LeavePage }],
-  sidebarItem: {
-    label: "Leave",
-    path: "/leave",
-    icon: CalendarCheckIcon,
-    useTask: useUndecidedRequestsTask,
-  },
+  sidebarItem,
 };

@@ -6,7 +6,7 @@
   flex: 1;
   min-width: 0;
   max-width: 90rem;
-  padding: 1.5rem clamp(1rem, 2.35vw, 2rem) 5rem;
+  padding: 1.5rem var(--page-margin) 5rem;
   outline: none;
 }
 

@@ -7,8 +7,6 @@ import { Outlet, ScrollRestoration, useLocation } from "react-router";
 import classes from "./AppLayout.module.css";
 import { ConnectionNotice } from "./ConnectionNotice";
 import { Sidebar } from "./Sidebar";
-import { SIDEBAR_ITEMS } from "./sidebarItems";
-import { SidebarItemsContext } from "./sidebarItemsContext";
 
 export function AppLayout({ businessName }: { businessName: string }): ReactNode {
   const contentRef = useRef<HTMLDivElement>(null);
@@ -40,9 +38,7 @@ export function AppLayout({ businessName }: { businessName: string }): ReactNode
           className={classes.content}
         >
           <ConnectionNotice />
-          <SidebarItemsContext value={SIDEBAR_ITEMS}>
-            <Outlet />
-          </SidebarItemsContext>
+          <Outlet />
         </Stack>
       </div>
       <ScrollRestoration />

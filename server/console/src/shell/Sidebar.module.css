@@ -1,7 +1,7 @@
 .sidebar {
   --mantine-primary-color-filled: var(--color-accent);
   flex: none;
-  width: 14.5rem;
+  width: var(--sidebar-width);
   background: var(--color-inverse);
   color: var(--color-on-inverse);
 }

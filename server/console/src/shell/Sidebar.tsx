@@ -6,19 +6,20 @@ import { NavLink } from "react-router";
 
 import type { PendingTask } from "../feature";
 import { useSignOut } from "../session/useSignOut";
+import { usePendingTasks } from "../today/usePendingTasks";
 import { Brand } from "../ui/Brand";
 import classes from "./Sidebar.module.css";
 import { SIDEBAR_ITEMS } from "./sidebarItems";
 
-function TaskCount({ useTask }: { useTask: () => PendingTask }): ReactNode {
-  const { count } = useTask();
-  return count > 0 && <span className={classes.count}>{count}</span>;
+function TaskCount({ task }: { task: PendingTask | undefined }): ReactNode {
+  return task && <span className={classes.count}>{task.count}</span>;
 }
 
 /** In a narrow window it is a top bar, and a button expands its menu. */
 export function Sidebar({ businessName }: { businessName: string }): ReactNode {
   const [isExpanded, menu] = useDisclosure();
   const signOut = useSignOut();
+  const tasks = usePendingTasks();
   return (
     <aside className={classes.sidebar} data-print="hidden">
       <div className={classes.panel}>
@@ -35,13 +36,13 @@ export function Sidebar({ businessName }: { businessName: string }): ReactNode {
         </div>
         <Box className={classes.menu} mod={{ expanded: isExpanded }}>
           <nav aria-label="Pages" className={classes.items}>
-            {SIDEBAR_ITEMS.map(({ label, path, icon: ItemIcon, useTask }) => (
+            {SIDEBAR_ITEMS.map(({ label, path, icon: ItemIcon }) => (
               <NavLink key={path} to={path} className={classes.item} onClick={menu.close}>
                 {({ isActive }) => (
                   <>
                     <ItemIcon weight={isActive ? "fill" : "regular"} />
                     {label}
-                    {useTask && <TaskCount useTask={useTask} />}
+                    <TaskCount task={tasks.find((task) => task.sidebarItem.path === path)} />
                   </>
                 )}
               </NavLink>

@@ -6,11 +6,14 @@ import { api } from "../api/client";
 import type { ConsoleFeature, PendingTask } from "../feature";
 import { TimesheetsPage } from "./TimesheetsPage";
 
-function useUnapprovedTimesheetsTask(): PendingTask {
+const sidebarItem = { label: "Timesheets", path: "/timesheets", icon: ClockIcon };
+
+export function useUnapprovedTimesheetsTask(): PendingTask {
   const { data: weeks = [] } = api.useQuery("get", "/api/timesheets/unapproved-weeks");
   const [oldestWeek] = weeks;
   const count = sumBy(weeks, (week) => week.workerCount);
   return {
+    sidebarItem,
     count,
     title: `${formatCount(count, "timesheet")} to approve`,
     path: oldestWeek && `/timesheets?date=${oldestWeek.weekStartDate}`,
@@ -19,10 +22,5 @@ function useUnapprovedTimesheetsTask(): PendingTask {
 
 export const timesheetsFeature: ConsoleFeature = {
   routes: [{ path: "/timesheets", Component: TimesheetsPage }],
-  sidebarItem: {
-    label: "Timesheets",
-    path: "/timesheets",
-    icon: ClockIcon,
-    useTask: useUnapprovedTimesheetsTask,
-  },
+  sidebarItem,
 };

@@ -3,18 +3,19 @@ import type { Icon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
 
 import { Caption } from "./Caption";
+import { getToneProps, type Tone } from "./colors";
 import { PersonAvatar } from "./PersonAvatar";
 import classes from "./RowGroup.module.css";
 
 interface RowGroupProps {
   /** The list's accessible name. */
   label: string;
-  className?: string;
   children: ReactNode;
 }
 
 interface RowProps {
   icon?: Icon;
+  iconTone?: Tone;
   /** Shows initials in place of an icon. */
   personName?: string;
   title: ReactNode;
@@ -24,19 +25,26 @@ interface RowProps {
 }
 
 /** A card of `Row` elements. */
-export function RowGroup({ label, className, children }: RowGroupProps): ReactNode {
+export function RowGroup({ label, children }: RowGroupProps): ReactNode {
   return (
-    <Card component="ul" aria-label={label} p={0} m={0} className={className}>
+    <Card component="ul" aria-label={label} p={0} m={0}>
       {children}
     </Card>
   );
 }
 
-export function Row({ icon: RowIcon, personName, title, subtitle, children }: RowProps): ReactNode {
+export function Row({
+  icon: RowIcon,
+  iconTone,
+  personName,
+  title,
+  subtitle,
+  children,
+}: RowProps): ReactNode {
   return (
     <li className={classes.row}>
       {RowIcon && (
-        <Center className={classes.icon}>
+        <Center className={classes.icon} {...(iconTone && getToneProps(iconTone))}>
           <RowIcon size={22} />
         </Center>
       )}

@@ -22,6 +22,11 @@
   src: url("../../../../assets/fonts/AtkinsonHyperlegibleNext-ExtraBold.ttf");
 }
 
+:root {
+  --sidebar-width: 14.5rem;
+  --page-margin: clamp(1rem, 2.35vw, 2rem);
+}
+
 body {
   background: var(--color-background);
   font-variant-numeric: tabular-nums;

@@ -6,10 +6,12 @@ import type { ConsoleFeature, PendingTask } from "../feature";
 import { VehiclePage } from "./VehiclePage";
 import { VehiclesPage } from "./VehiclesPage";
 
-function useUnknownVehiclesTask(): PendingTask {
+const sidebarItem = { label: "Vehicles", path: "/vehicles", icon: VanIcon };
+
+export function useUnknownVehiclesTask(): PendingTask {
   const { data: vehicles = [] } = api.useQuery("get", "/api/vehicles");
   const count = vehicles.filter((vehicle) => vehicle.isPlaceholder).length;
-  return { count, title: `${formatCount(count, "unknown vehicle")} to identify` };
+  return { sidebarItem, count, title: `${formatCount(count, "unknown vehicle")} to identify` };
 }
 
 export const vehiclesFeature: ConsoleFeature = {
@@ -17,10 +19,5 @@ export const vehiclesFeature: ConsoleFeature = {
     { path: "/vehicles", Component: VehiclesPage },
     { path: "/vehicles/:id", Component: VehiclePage },
   ],
-  sidebarItem: {
-    label: "Vehicles",
-    path: "/vehicles",
-    icon: VanIcon,
-    useTask: useUnknownVehiclesTask,
-  },
+  sidebarItem,
 };

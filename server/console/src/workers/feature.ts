@@ -6,9 +6,11 @@ import { useBankAccountChanges } from "./useBankAccountChanges";
 import { WorkerPage } from "./WorkerPage";
 import { WorkersPage } from "./WorkersPage";
 
-function useBankAccountChangesTask(): PendingTask {
+const sidebarItem = { label: "Workers", path: "/workers", icon: UsersIcon };
+
+export function useBankAccountChangesTask(): PendingTask {
   const count = useBankAccountChanges().length;
-  return { count, title: `${formatCount(count, "changed bank account")} to check` };
+  return { sidebarItem, count, title: `${formatCount(count, "changed bank account")} to check` };
 }
 
 export const workersFeature: ConsoleFeature = {
@@ -16,10 +18,5 @@ export const workersFeature: ConsoleFeature = {
     { path: "/workers", Component: WorkersPage },
     { path: "/workers/:id", Component: WorkerPage },
   ],
-  sidebarItem: {
-    label: "Workers",
-    path: "/workers",
-    icon: UsersIcon,
-    useTask: useBankAccountChangesTask,
-  },
+  sidebarItem,
 };
