@@ -19,5 +19,6 @@ export const shiftEntity: EntityDefinition<Shift> = {
     note: z.string(),
     state: z.enum(["running", "onBreak", "completed"]),
     locked: z.boolean(),
+    officeChange: z.object({ action: z.enum(["added", "edited"]), reason: z.string() }).optional(),
   }),
 };

@@ -4,16 +4,14 @@ import { WORKER_SOURCE } from "../history/service";
 import { resolveJob } from "../jobs/service";
 import { type EntityDefinition, RejectionError } from "../sync/entityDefinition";
 import { type Shift, type ShiftPayload, shiftPayloadSchema, shiftSchema } from "./schemas";
-import { deleteShift, findShift, saveShift, SHIFT_ENTITY_KEY, toShift } from "./shiftStore";
+import { findShiftRecord } from "./shiftRecord";
+import { deleteShift, findShift, saveShift, SHIFT_ENTITY_KEY } from "./shiftStore";
 import type { ShiftRow } from "./tables";
 
 export const shiftEntity: EntityDefinition<Shift, ShiftPayload> = {
   ...SHIFT_ENTITY_KEY,
   recordSchema: shiftSchema,
-  findRecord({ database }, shiftId) {
-    const row = findShift(database, shiftId);
-    return row && toShift(row);
-  },
+  findRecord: ({ database }, shiftId) => findShiftRecord(database, shiftId),
   writer: {
     payloadSchema: shiftPayloadSchema,
     getLockMessage: (shift) =>

@@ -22,13 +22,24 @@ export const shiftPayloadSchema = z.object({
 
 export type ShiftPayload = z.infer<typeof shiftPayloadSchema>;
 
-export const shiftSchema = z
-  .object({
-    id: z.string(),
-    workerId: z.string(),
-    ...shiftPayloadSchema.shape,
-    state: z.enum(["running", "onBreak", "completed"]),
-    locked: z.boolean(),
+const shiftFieldsSchema = z.object({
+  id: z.string(),
+  workerId: z.string(),
+  ...shiftPayloadSchema.shape,
+  state: z.enum(["running", "onBreak", "completed"]),
+  locked: z.boolean(),
+});
+
+export const officeChangeSchema = z.object({
+  action: z.enum(["added", "edited"]),
+  reason: z.string(),
+});
+
+export const shiftSchema = shiftFieldsSchema
+  .extend({
+    officeChange: officeChangeSchema
+      .optional()
+      .describe("Present when the office was the last to add or edit the shift."),
   })
   .meta({ id: "Shift" });
 
@@ -105,7 +116,7 @@ export type ShiftHistoryEntry = z.infer<typeof shiftHistoryEntrySchema>;
 
 const timesheetShiftSchema = z
   .object({
-    ...shiftSchema.shape,
+    ...shiftFieldsSchema.shape,
     receivedAt: instantSchema,
     jobNumber: z.string(),
     customerName: z.string(),
@@ -144,7 +155,7 @@ export type UnapprovedWeek = z.infer<typeof unapprovedWeekSchema>;
 
 export const runningShiftSchema = z
   .object({
-    ...shiftSchema.shape,
+    ...shiftFieldsSchema.shape,
     workerName: z.string(),
     jobNumber: z.string(),
     customerName: z.string(),
