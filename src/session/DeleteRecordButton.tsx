@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { BaseRecord, EntityDefinition } from "../sync/entityDefinition";
 import { Button } from "../ui/Button";
 import { usePrompt } from "../ui/PromptProvider";
+import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useSession } from "./contexts";
 
@@ -26,9 +27,11 @@ export function DeleteRecordButton<TRecord extends BaseRecord>({
   const { records } = useSession();
   const runAction = useAction();
   const showPrompt = usePrompt();
+  const showToast = useToast();
 
   async function deleteRecord(): Promise<void> {
     if (await runAction(() => records.deleteRecord(entity, recordId))) {
+      showToast({ message: `Deleted the ${noun}` });
       onDeleted();
     }
   }

@@ -2,6 +2,7 @@ import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClock
 import type { ReactNode } from "react";
 
 import { Button, type ButtonVariant } from "../ui/Button";
+import { useToast } from "../ui/Toast";
 import { useSession } from "./contexts";
 import { useSyncStatus } from "./useSyncStatus";
 
@@ -16,13 +17,22 @@ export function SyncNowButton({
 }: SyncNowButtonProps): ReactNode {
   const { sync } = useSession();
   const { isSyncing } = useSyncStatus();
+  const showToast = useToast();
+
+  async function syncNow(): Promise<void> {
+    await sync.retrySync();
+    if (sync.recordLoop.status.getValue().failure === null) {
+      showToast({ message: "Sync finished" });
+    }
+  }
+
   return (
     <Button
       label={label}
       variant={variant}
       icon={ArrowsClockwiseIcon}
       isBusy={isSyncing}
-      onPress={() => sync.retrySync()}
+      onPress={syncNow}
     />
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { useRuntime } from "../session/contexts";
 import { useObservable } from "../session/useObservable";
+import { useToast } from "../ui/Toast";
 import { FailureScreen } from "./FailureScreen";
 import { useStackOptions } from "./useStackOptions";
 
@@ -10,6 +11,10 @@ export function RootLayout(): ReactNode {
   const runtime = useRuntime();
   const { status } = useObservable(runtime.state);
   const stackOptions = useStackOptions();
+  const showToast = useToast();
+
+  // A toast's Undo writes to the session that showed it.
+  useEffect(() => runtime.state.subscribe(() => showToast(null)), [runtime, showToast]);
 
   useEffect(() => {
     if (status !== "loading") {

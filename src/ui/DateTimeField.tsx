@@ -21,6 +21,8 @@ interface DateTimeFieldProps extends FieldProps {
   value: Date;
   /** Shown in place of the value, for a field that is still empty. */
   placeholder?: string;
+  /** An error shared with other fields, whose text the caller shows once beneath them. */
+  groupError?: string;
   onChange: (value: Date) => void;
 }
 
@@ -51,12 +53,14 @@ export function DateTimeField({
   mode,
   value,
   placeholder,
+  groupError,
   onChange,
   ...fieldProps
 }: DateTimeFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const formatValue = mode === "time" ? formatTime : formatShortDate;
   const text = placeholder ?? formatValue(value.toISOString());
+  const error = fieldProps.error ?? groupError;
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -72,8 +76,9 @@ export function DateTimeField({
     <Field {...fieldProps}>
       <ScalePressable
         accessibilityLabel={`${fieldProps.label}, ${text}`}
+        accessibilityHint={error ?? fieldProps.hint}
         onPress={openPicker}
-        style={[layout.tightRow, useFieldBoxStyle(fieldProps.error), styles.box]}
+        style={[layout.tightRow, useFieldBoxStyle(error), styles.box]}
       >
         <Text color={placeholder ? "muted" : "text"} style={layout.fill}>
           {text}

@@ -1,4 +1,13 @@
-import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { Button, type ButtonVariant } from "./Button";
 import { Dialog } from "./Dialog";
@@ -25,6 +34,15 @@ const PromptContext = createContext<ShowPrompt | null>(null);
 export function PromptProvider({ children }: { children: ReactNode }): ReactNode {
   const [prompt, setPrompt] = useState<Prompt | null>(null);
   const closePrompt = useCallback(() => setPrompt(null), []);
+
+  // A screen reader reads the dialog as it opens, but not a prompt that replaces one inside it.
+  const wasOpen = useRef(false);
+  useEffect(() => {
+    if (prompt && wasOpen.current) {
+      AccessibilityInfo.announceForAccessibility(`${prompt.title} ${prompt.message}`);
+    }
+    wasOpen.current = prompt !== null;
+  }, [prompt]);
 
   function runAction(action: PromptAction): void {
     closePrompt();

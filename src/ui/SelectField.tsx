@@ -30,6 +30,7 @@ interface SelectProps<TValue extends string> {
 }
 
 interface SelectControlProps<TValue extends string> extends SelectProps<TValue> {
+  accessibilityHint?: string;
   textVariant: TextProps["variant"];
   style: StyleProp<ViewStyle>;
 }
@@ -40,6 +41,7 @@ function SelectControl<TValue extends string>({
   value,
   onChange,
   placeholder = "Choose",
+  accessibilityHint = "Opens a list to choose from",
   textVariant,
   style,
 }: SelectControlProps<TValue>): ReactNode {
@@ -65,7 +67,7 @@ function SelectControl<TValue extends string>({
       <ScalePressable
         aria-expanded={menuKind !== null}
         accessibilityLabel={`${label}, ${text}`}
-        accessibilityHint="Opens a list to choose from"
+        accessibilityHint={accessibilityHint}
         onPress={openMenu}
         style={[layout.tightRow, style]}
       >
@@ -93,7 +95,12 @@ export function SelectField<TValue extends string>({
   const boxStyle = useFieldBoxStyle(error);
   return (
     <Field label={selectProps.label} error={error} hint={hint}>
-      <SelectControl {...selectProps} textVariant="body" style={[boxStyle, styles.box]} />
+      <SelectControl
+        {...selectProps}
+        accessibilityHint={error ?? hint}
+        textVariant="body"
+        style={[boxStyle, styles.box]}
+      />
     </Field>
   );
 }

@@ -30,6 +30,7 @@ export function TextField({
       <View style={[styles.box, useFieldBoxStyle(error, isFocused)]}>
         <TextInput
           accessibilityLabel={label}
+          accessibilityHint={error ?? hint}
           returnKeyType={props.multiline ? "default" : "done"}
           onFocus={(event) => {
             setIsFocused(true);

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { useServices } from "../device/ServicesContext";
@@ -13,7 +13,6 @@ import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "./fontScale";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";
-import { useAnnouncement } from "./useAnnouncement";
 
 interface Toast {
   message: string;
@@ -29,12 +28,16 @@ const ACTION_DURATION_MS = 10_000;
 const ToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<SetToast | null>(null);
 
+function describeToast({ message, action }: Toast): string {
+  return action ? `${message}, ${action.label} available` : message;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { clock } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
-  useAnnouncement(toast?.message);
   useEffect(() => {
     if (toast) {
+      AccessibilityInfo.announceForAccessibility(describeToast(toast));
       const durationMs = toast.action || toast.isError ? ACTION_DURATION_MS : NOTICE_DURATION_MS;
       return clock.setTimer(() => setToast(null), durationMs);
     }
