@@ -31,15 +31,15 @@ function Backdrop(): ReactNode {
   const colors = useColors();
   // Android blurs only a view that is named as its target, so there the bar is opaque.
   if (Platform.OS === "android") {
-    return <View style={[styles.backdrop, { backgroundColor: colors.surface }]} />;
+    return <View style={[styles.backdrop, { backgroundColor: colors.tabBar }]} />;
   }
   // Some builds of iOS 26 have the design but not the API, and crash on a GlassView.
   if (isLiquidGlassAvailable() && isGlassEffectAPIAvailable()) {
-    return <GlassView tintColor={colors.glass} style={styles.backdrop} />;
+    return <GlassView tintColor={colors.tabBarGlass} style={styles.backdrop} />;
   }
   return (
     <BlurView intensity={60} style={styles.backdrop}>
-      <View style={[layout.fill, { backgroundColor: colors.glass }]} />
+      <View style={[layout.fill, { backgroundColor: colors.tabBarGlass }]} />
     </BlurView>
   );
 }
@@ -52,6 +52,7 @@ function describeTabPosition(index: number): string | undefined {
 export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
   const colors = useColors();
   const bottom = useTabBarOffset();
+  const boxShadow = `0 6px 24px ${colors.tabBarShadow}`;
   const tabWidth =
     (useWindowDimensions().width - 2 * (PAGE_MARGIN + BORDER_WIDTH + PADDING)) / TABS.length;
   const indicatorStyle = useAnimatedStyle(() => ({
@@ -59,12 +60,15 @@ export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
   }));
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, borderColor: colors.border }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { bottom, boxShadow, borderColor: colors.tabBarBorder }]}
+    >
       <Backdrop />
       <Animated.View
         style={[
           styles.indicator,
-          { width: tabWidth, backgroundColor: colors.raised },
+          { width: tabWidth, backgroundColor: colors.tabIndicator },
           indicatorStyle,
         ]}
       />
@@ -105,7 +109,6 @@ const styles = StyleSheet.create({
     padding: PADDING,
     borderRadius: RADIUS.full,
     borderWidth: BORDER_WIDTH,
-    boxShadow: "0 8px 24px rgba(0, 0, 0, 0.16)",
   },
   backdrop: { ...StyleSheet.absoluteFill, borderRadius: TAB_BAR_HEIGHT / 2, overflow: "hidden" },
   indicator: {

@@ -21,7 +21,11 @@ const LIGHT_COLORS = {
   dangerSurface: "#FDE3E0",
   info: "#0B5CAD",
   infoSurface: "#DCECFE",
-  glass: "rgba(255, 255, 255, 0.86)",
+  tabBar: "#FFFFFF",
+  tabBarGlass: "rgba(255, 255, 255, 0.86)",
+  tabBarBorder: "#DBDEE6",
+  tabBarShadow: "rgba(0, 0, 0, 0.16)",
+  tabIndicator: "#E4E7ED",
   scrim: "rgba(0, 0, 0, 0.6)",
 };
 
@@ -48,7 +52,11 @@ const DARK_COLORS: Colors = {
   dangerSurface: "#3B2020",
   info: "#86C8FF",
   infoSurface: "#182C3F",
-  glass: "rgba(26, 30, 37, 0.86)",
+  tabBar: "#2A303B",
+  tabBarGlass: "rgba(42, 48, 59, 0.92)",
+  tabBarBorder: "#465060",
+  tabBarShadow: "rgba(0, 0, 0, 0.7)",
+  tabIndicator: "#3C4453",
   scrim: "rgba(0, 0, 0, 0.7)",
 };
 
