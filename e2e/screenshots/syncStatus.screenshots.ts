@@ -1,8 +1,41 @@
 import { requireData } from "../../dev/consoleClient";
 import { PROXY_PATH_PREFIX } from "../../dev/proxyProtocol";
+import { FORMAT_VERSION } from "../../src/storage/formatVersion";
 import { callPreviewControl, pairPhone, pressButton, pressRow, test } from "../fixtures";
 import { capturePhone } from "./capture";
 import { addOfficeShift, addWorker, pairWorker } from "./officeRecords";
+
+async function revokePhone(phonePage, consoleClient) {
+  const [{ id }] = await requireData(consoleClient.GET("/api/phones"));
+  await consoleClient.DELETE("/api/phones/{id}", { params: { path: { id } } });
+  await callPreviewControl(phonePage, "enterForeground");
+  await phonePage.getByText("This phone is no longer paired").waitFor();
+}
+
+/** Runs in the page, whose files are in IndexedDB. */
+function writeFormatVersion(version) {
+  return new Promise((resolve) => {
+    indexedDB.open("files").onsuccess = ({ target }) => {
+      const transaction = target.result.transaction("values", "readwrite");
+      transaction.objectStore("values").put(String(version), "format-version");
+      transaction.oncomplete = () => resolve();
+    };
+  });
+}
+
+test("data from a newer Utebook", async ({ phonePage }) => {
+  await phonePage.getByRole("heading", { name: "Utebook" }).waitFor();
+  await phonePage.evaluate(writeFormatVersion, FORMAT_VERSION + 1);
+  await phonePage.reload();
+  await phonePage.getByText("Update Utebook").waitFor();
+  await capturePhone(phonePage, "update-required");
+});
+
+test("a revoked phone with no unsent work", async ({ phonePage, consoleClient }) => {
+  await pairPhone(phonePage, consoleClient);
+  await revokePhone(phonePage, consoleClient);
+  await capturePhone(phonePage, "time-revoked-all-sent");
+});
 
 test("sample mode", async ({ phonePage }) => {
   await pressButton(phonePage, "Try with sample data");
@@ -58,10 +91,7 @@ test("a change that is pending, then rejected, then on a revoked phone", async (
   await capturePhone(phonePage, "day-rejected");
   await pressButton(phonePage, "Back");
 
-  const [{ id }] = await requireData(consoleClient.GET("/api/phones"));
-  await consoleClient.DELETE("/api/phones/{id}", { params: { path: { id } } });
-  await callPreviewControl(phonePage, "enterForeground");
-  await phonePage.getByText("This phone is no longer paired").waitFor();
+  await revokePhone(phonePage, consoleClient);
   await capturePhone(phonePage, "time-revoked");
   await pressButton(phonePage, "Not now");
   await phonePage.getByLabel("Sync status").click();

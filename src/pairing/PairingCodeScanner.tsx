@@ -18,6 +18,9 @@ interface PairingCodeScannerProps {
   onSubmit: (code: PairingCode) => void;
 }
 
+const START_FAILURE_MESSAGE =
+  "The camera didn’t start. Close other apps that use it, or paste the code instead.";
+
 export function PairingCodeScanner({ hasCamera, onSubmit }: PairingCodeScannerProps): ReactNode {
   const { camera } = useServices();
   const [error, setError] = useState<string | null>(null);
@@ -34,7 +37,13 @@ export function PairingCodeScanner({ hasCamera, onSubmit }: PairingCodeScannerPr
   return (
     <ScrollBody>
       <View style={[layout.center, styles.viewfinder, { backgroundColor: useColors().surface }]}>
-        {hasCamera && <camera.View codeFormats={["qr"]} onCodeScanned={handleScan} />}
+        {hasCamera && (
+          <camera.View
+            codeFormats={["qr"]}
+            onCodeScanned={handleScan}
+            onStartFailure={() => setError(START_FAILURE_MESSAGE)}
+          />
+        )}
         <ScanFrame aspectRatio={1} color={error ? "warning" : "accent"} />
       </View>
       <View style={styles.instructions}>

@@ -5,6 +5,8 @@ import { useEffect, useRef, useState } from "react";
 
 import { useRuntime } from "../session/contexts";
 import { getNamespaceName } from "../session/pairingStore";
+import { findPairedSession } from "../session/runtime";
+import { getUnsentCounts } from "../session/unsentCounts";
 import { usePrompt } from "../ui/PromptProvider";
 import { type PairingFailure, toPairingFailure } from "./pairingFailures";
 
@@ -60,12 +62,15 @@ export function usePairingFlow(): PairingFlow {
     }
   }
 
-  /** The outbox belongs to one computer and worker, so a `code` for another cannot send it. */
-  function countItemsInOtherNamespace(code: PairingCode): number {
-    const state = runtime.state.getValue();
-    const isOtherNamespace =
-      state.status === "active" && state.session.namespace.name !== getNamespaceName(code);
-    return isOtherNamespace ? state.session.records.outboxItems.getValue().length : 0;
+  /** Unsent work belongs to one computer and worker, so a `code` for another cannot send it. */
+  function countUnsentInOtherNamespace(code: PairingCode): number {
+    const session = findPairedSession(runtime.state.getValue());
+    if (!session || session.namespace.name === getNamespaceName(code)) {
+      return 0;
+    }
+    const { records, uploadQueue } = session;
+    return getUnsentCounts(records.outboxItems.getValue(), uploadQueue.uploads.getValue())
+      .unsentCount;
   }
 
   function submitCode(code: PairingCode): void {
@@ -73,7 +78,7 @@ export function usePairingFlow(): PairingFlow {
     if (abortControllerRef.current?.signal.aborted === false) {
       return;
     }
-    const unsentCount = countItemsInOtherNamespace(code);
+    const unsentCount = countUnsentInOtherNamespace(code);
     if (unsentCount === 0) {
       system.playHaptic("success");
       void startPairing(code);

@@ -1,13 +1,25 @@
+import { randomUUID } from "node:crypto";
+
 import { act, screen } from "@testing-library/react-native";
 import { formatPairingCode } from "@utebook/domain/pairingCode";
+import { router } from "expo-router";
 import { AccessibilityInfo } from "react-native";
 
+import { createSamplePdf } from "../../dev/samplePdf";
 import { createErrorReply } from "../fakeServer";
-import { pressButton, scanCode, setPhoneOffline } from "../screens/interactions";
+import {
+  openTab,
+  pressButton,
+  scanCode,
+  setPhoneOffline,
+  setPhoneTime,
+} from "../screens/interactions";
 import {
   renderApp,
+  renderPairedApp,
   renderSampleApp,
   restartApp,
+  runSync,
   startScreenPhone,
   startScreenServer,
 } from "../screens/renderApp";
@@ -44,6 +56,19 @@ describe("sample mode", () => {
 
     expect(await screen.findByRole("button", { name: "Try with sample data" })).toBeVisible();
     expect(await phone.services.storage.getAllKeys()).toEqual([]);
+  });
+
+  it("withdraws an Undo on Exit", async () => {
+    const { phone } = await renderSampleApp();
+    await pressButton("Clock on");
+    await setPhoneTime(phone, "09:00");
+    await pressButton("Clock off");
+    await screen.findByRole("button", { name: "Undo" });
+
+    await pressButton("Exit");
+
+    await screen.findByRole("button", { name: "Try with sample data" });
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
   });
 
   it("drops the evaluator's changes on Reset", async () => {
@@ -113,6 +138,31 @@ describe("pairing", () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringContaining("That isn’t a Utebook code"),
     );
+  });
+
+  it("says so when the camera does not start", async () => {
+    const { phone } = await renderPairing();
+    await screen.findByLabelText("Camera view");
+
+    await act(async () =>
+      screen.UNSAFE_getByType(phone.services.camera.View).props.onStartFailure(),
+    );
+
+    expect(screen.getByText(/The camera didn’t start/)).toBeVisible();
+  });
+
+  it("asks before pairing as another worker while a file is unsent", async () => {
+    const { phone, server } = await renderPairedApp();
+    server.routes["POST /captures"] = () => createErrorReply(500, "internal");
+    phone.device.supplyDocument(createSamplePdf(1_024));
+    await openTab("Capture");
+    await pressButton("Pick PDF");
+    await runSync(phone);
+    await act(async () => router.navigate("/pair"));
+
+    await scanCode(phone, formatPairingCode({ ...server.pairingCode, workerId: randomUUID() }));
+
+    expect(screen.getByText("1 change not sent yet")).toBeVisible();
   });
 
   it.each([
