@@ -1,6 +1,7 @@
 import { addDays } from "@utebook/domain/localDate";
 
 import { toInstant } from "../../test/factories";
+import { createErrorReply } from "../../test/fakeServer";
 import { createReading, createTrip, HILUX, TRANSIT } from "../../test/vehicleFactories";
 import { callPreviewControl, openTab, pressButton, pressRow } from "../fixtures";
 import { capturePhone, setPhoneTime } from "./capture";
@@ -100,6 +101,21 @@ test("a reading with a photo that is pending, then rejected", async ({ phonePage
   await capturePhone(phonePage, "odometer-rejected");
 });
 
+test("a photo that the office rejects", async ({ phonePage, server }) => {
+  server.routes["PUT /photos/:id"] = () =>
+    createErrorReply(415, "unsupportedFile", "That file isn’t a photo that the office can open.");
+  await pairWithRecords(phonePage, server, { vehicle: [HILUX] });
+  await openTab(phonePage, "Vehicle");
+  await pressButton(phonePage, "Log odometer");
+  await phonePage.getByLabel("Odometer (km)").fill("199105");
+  await supplyDrawnPhoto(phonePage, ODOMETER_SHAPES);
+  await phonePage.getByText("Add a photo").click();
+  await phonePage.getByText("Add a photo").waitFor({ state: "detached" });
+  await pressButton(phonePage, "Save reading");
+  await pressButton(phonePage, "Review");
+  await capturePhone(phonePage, "sync-rejected-upload");
+});
+
 test("long text and hundreds of trips", async ({ phonePage, server }) => {
   const dates = Array.from({ length: 300 }, (_, index) => addDays("2027-01-12", -index));
   const trips = dates.map((date, index) =>
@@ -118,6 +134,9 @@ test("long text and hundreds of trips", async ({ phonePage, server }) => {
   });
   await openTab(phonePage, "Vehicle");
   await capturePhone(phonePage, "vehicle-many-trips");
+  await pressButton(phonePage, "Confirm all");
+  await capturePhone(phonePage, "trips-confirm-all");
+  await pressButton(phonePage, "Check each one");
   await pressRow(phonePage, "Log book");
   await capturePhone(phonePage, "log-book-many");
   await pressButton(phonePage, "Back");

@@ -6,10 +6,10 @@ import { FieldError } from "../ui/Field";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { TEXT_VARIANTS, useColors } from "../ui/theme";
-import type { ReadingDraft } from "./readingDraft";
+import type { ReadingDraft, ReadingFields } from "./readingDraft";
 
 interface OdometerInputProps {
-  control: Control<ReadingDraft>;
+  control: Control<ReadingDraft, unknown, ReadingFields>;
   autoFocus: boolean;
   onChange: () => void;
   onBlur: () => void;
@@ -32,6 +32,7 @@ export function OdometerInput({
         <TextInput
           ref={field.ref}
           accessibilityLabel="Odometer (km)"
+          accessibilityHint={error}
           value={field.value}
           onChangeText={(text) => {
             field.onChange(text);

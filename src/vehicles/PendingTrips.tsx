@@ -10,6 +10,7 @@ import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
 import { useTapGuard } from "../ui/useTapGuard";
+import { ConfirmAllButton } from "./ConfirmAllButton";
 import { ConfirmTripSheet } from "./ConfirmTripSheet";
 import { PendingTripCard } from "./PendingTripCard";
 import { listPendingTrips } from "./pendingTripList";
@@ -64,6 +65,9 @@ export function PendingTrips({ selectedVehicleId, hasUsualVehicle }: PendingTrip
       {trips.length > 0 && <SectionLabel title="Trips to confirm" detail={String(trips.length)} />}
       {trips.length === 0 && selectedVehicleId !== undefined && (
         <NoPendingTrips hasUsualVehicle={hasUsualVehicle} />
+      )}
+      {selectedVehicleId !== undefined && (
+        <ConfirmAllButton pendingTrips={trips} vehicleId={selectedVehicleId} />
       )}
       {trips.slice(0, visibleCount).map((trip) => (
         <PendingTripCard

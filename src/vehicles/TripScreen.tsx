@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { tripEntity } from "../entities/vehicles";
+import { useDiscardCount } from "../session/useDiscardCount";
 import { useRecordMap } from "../session/useRecords";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { useRetainedValue } from "../ui/useRetainedValue";
@@ -10,5 +11,6 @@ import { TripForm } from "./TripForm";
 export function TripScreen(): ReactNode {
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
   const trip = useRetainedValue(useRecordMap(tripEntity).get(tripId));
-  return trip ? <TripForm trip={trip} /> : <MissingRecordScreen noun="Trip" />;
+  const discardCount = useDiscardCount(trip);
+  return trip ? <TripForm key={discardCount} trip={trip} /> : <MissingRecordScreen noun="Trip" />;
 }

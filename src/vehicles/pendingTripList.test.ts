@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 
 import { CAFE_JOB } from "../../test/factories";
-import { createTrip } from "../../test/vehicleFactories";
-import { listPendingTrips } from "./pendingTripList";
+import { createTrip, HILUX, TRANSIT } from "../../test/vehicleFactories";
+import { canConfirmInBulk, listPendingTrips } from "./pendingTripList";
 
 describe("listPendingTrips", () => {
   it("lists the latest day first, in driving order", () => {
@@ -21,5 +21,20 @@ describe("listPendingTrips", () => {
     const trips = listPendingTrips([createTrip({ decision: "business", km: 18.2 }), returnTrip]);
 
     expect(trips).toMatchObject([{ km: 18.2 }]);
+  });
+});
+
+describe("canConfirmInBulk", () => {
+  it("accepts a complete trip from the depot", () => {
+    expect(canConfirmInBulk(createTrip(), HILUX.id)).toBe(true);
+  });
+
+  it.each([
+    { km: null },
+    { purpose: "" },
+    { fromLocationId: "home:worker" },
+    { vehicleId: TRANSIT.id },
+  ])("excludes a trip with %o", (overrides) => {
+    expect(canConfirmInBulk(createTrip(overrides), HILUX.id)).toBe(false);
   });
 });

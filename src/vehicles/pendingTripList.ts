@@ -1,8 +1,9 @@
 import { compareStrings } from "@utebook/domain/collections";
-import { getRouteKey } from "@utebook/domain/tripLegs";
+import { getRouteKey, isHomeRoute } from "@utebook/domain/tripLegs";
 import { isTripConfirmed, sortTrips } from "@utebook/domain/trips";
 
 import type { Trip } from "../entities/vehicles";
+import { createTripDraft, tripDraftSchema } from "./tripDraft";
 
 /**
  * Returns the undecided trips, latest day first. One with no distance takes that of the worker's
@@ -19,4 +20,16 @@ export function listPendingTrips<TTrip extends Trip>(trips: readonly TTrip[]): T
     .filter((trip) => trip.decision === "pending")
     .map((trip) => ({ ...trip, km: trip.km ?? kmByRoute.get(getRouteKey(trip)) ?? null }))
     .sort((left, right) => compareStrings(right.date, left.date));
+}
+
+/**
+ * True when `trip` can be confirmed as business in `vehicleId` as it stands. A drive to or from
+ * home is usually private, so the worker decides each one.
+ */
+export function canConfirmInBulk(trip: Trip, vehicleId: string): boolean {
+  return (
+    trip.vehicleId === vehicleId &&
+    !isHomeRoute(trip) &&
+    tripDraftSchema.safeParse(createTripDraft(trip)).success
+  );
 }

@@ -16,6 +16,8 @@ export interface ReadingDraft {
   note: string;
 }
 
+export type ReadingFields = Pick<OdometerReading, keyof ReadingDraft>;
+
 /** A reading without the values that the form supplies. */
 export type NewReading = Omit<OdometerReading, keyof ReadingDraft>;
 
@@ -54,13 +56,13 @@ export function describePreviousReading(
 
 export function createReadingSchema(
   previous: ReadingValue | undefined,
-): z.ZodType<ReadingDraft, ReadingDraft> {
+): z.ZodType<ReadingFields, ReadingDraft> {
   return z
     .object({
-      km: z.string().refine((text) => parseOdometer(text) !== null, ODOMETER_MESSAGE),
+      km: z.string().transform(parseOdometer).pipe(z.number(ODOMETER_MESSAGE)),
       note: createTextSchema(MAX_NOTE_LENGTH),
     })
-    .refine(({ km, note }) => note !== "" || !isLowerDraft(km, previous), {
+    .refine(({ km, note }) => note !== "" || !isLowerReading({ km }, previous), {
       path: ["note"],
       message: "Add a note to save a lower reading.",
     });

@@ -18,13 +18,13 @@ import {
   createReadingSchema,
   findPreviousReading,
   type NewReading,
-  parseOdometer,
   type ReadingDraft,
+  type ReadingFields,
 } from "./readingDraft";
 import { useReadings } from "./useVehicleRecords";
 
 interface ReadingFormState {
-  form: UseFormReturn<ReadingDraft>;
+  form: UseFormReturn<ReadingDraft, unknown, ReadingFields>;
   photo: PhotoDraft;
   previousReading: LocalReading | undefined;
   getFormHref: () => string;
@@ -84,8 +84,8 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     });
   }
 
-  async function submitDraft(draft: ReadingDraft): Promise<void> {
-    const editedReading = { ...reading, km: Number(parseOdometer(draft.km)), note: draft.note };
+  async function submitReading(fields: ReadingFields): Promise<void> {
+    const editedReading = { ...reading, ...fields };
     if (previousReading && isImplausibleJump(editedReading, previousReading)) {
       confirmJump(editedReading, previousReading);
     } else {
@@ -93,6 +93,6 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     }
   }
 
-  const submitForm = form.handleSubmit(submitDraft, playErrorHaptic);
+  const submitForm = form.handleSubmit(submitReading, playErrorHaptic);
   return { form, photo, previousReading, getFormHref, submitForm, closeScreen };
 }

@@ -1,49 +1,65 @@
+import { formatCount } from "@utebook/domain/textFormats";
 import { isTripSuggested } from "@utebook/domain/trips";
 
 import { type Trip, tripEntity } from "../entities/vehicles";
 import { useSession } from "../session/contexts";
-import { useToast } from "../ui/Toast";
-import { useAction } from "../ui/useAction";
+import { useUndoableAction } from "../ui/useUndoableAction";
 
 /** Each action offers Undo, and resolves to whether it was saved. */
 interface TripActions {
   saveTrip: (trip: Trip, message: string) => Promise<boolean>;
+  confirmBusinessTrips: (trips: Trip[]) => Promise<boolean>;
   /** Deletes an added trip. A suggested one is kept as rejected, so that it is not suggested again. */
   removeTrip: (trip: Trip) => Promise<boolean>;
 }
 
 export function useTripActions(): TripActions {
   const { records } = useSession();
-  const runAction = useAction();
-  const showToast = useToast();
+  const runUndoableAction = useUndoableAction();
 
-  function writeTrip(tripId: string, trip: Trip | undefined): Promise<boolean> {
-    return runAction(() =>
-      trip ? records.saveRecord(tripEntity, trip) : records.deleteRecord(tripEntity, tripId),
-    );
+  /** Returns a function that puts `trips` back as they are stored now, and deletes any new one. */
+  function createUndo(trips: Trip[]): () => Promise<void> {
+    const storedTrips = records.getView(tripEntity).getValue();
+    return async () => {
+      for (const { id } of trips) {
+        const storedTrip = storedTrips.get(id);
+        if (storedTrip) {
+          await records.saveRecord(tripEntity, storedTrip);
+        } else {
+          await records.deleteRecord(tripEntity, id);
+        }
+      }
+    };
   }
 
-  async function changeTrip(
-    tripId: string,
-    trip: Trip | undefined,
-    message: string,
-  ): Promise<boolean> {
-    const previousTrip = records.findRecord(tripEntity, tripId);
-    const isSaved = await writeTrip(tripId, trip);
-    if (isSaved) {
-      showToast({
-        message,
-        action: { label: "Undo", onPress: () => writeTrip(tripId, previousTrip) },
-      });
+  async function writeTrips(trips: Trip[]): Promise<void> {
+    for (const trip of trips) {
+      await records.saveRecord(tripEntity, trip);
     }
-    return isSaved;
+  }
+
+  function saveTrips(trips: Trip[], message: string): Promise<boolean> {
+    return runUndoableAction({ message, run: () => writeTrips(trips), undo: createUndo(trips) });
+  }
+
+  function deleteTrip(trip: Trip): Promise<boolean> {
+    return runUndoableAction({
+      message: "Trip deleted",
+      run: () => records.deleteRecord(tripEntity, trip.id),
+      undo: createUndo([trip]),
+    });
   }
 
   return {
-    saveTrip: (trip, message) => changeTrip(trip.id, trip, message),
+    saveTrip: (trip, message) => saveTrips([trip], message),
+    confirmBusinessTrips: (trips) =>
+      saveTrips(
+        trips.map((trip) => ({ ...trip, decision: "business" })),
+        `${formatCount(trips.length, "trip")} confirmed`,
+      ),
     removeTrip: (trip) =>
       isTripSuggested(trip)
-        ? changeTrip(trip.id, { ...trip, decision: "rejected" }, "Trip rejected")
-        : changeTrip(trip.id, undefined, "Trip deleted"),
+        ? saveTrips([{ ...trip, decision: "rejected" }], "Trip rejected")
+        : deleteTrip(trip),
   };
 }

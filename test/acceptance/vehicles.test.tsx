@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { readingEntity, tripEntity } from "../../src/entities/vehicles";
 import { createRunningShift, toInstant, WORKER } from "../factories";
@@ -9,6 +10,7 @@ import {
   pressRadio,
   pressText,
   selectOption,
+  setPhoneTime,
 } from "../screens/interactions";
 import { renderPairedApp, renderSampleApp, restartApp } from "../screens/renderApp";
 import { createReading, createTrip, HILUX, TRANSIT } from "../vehicleFactories";
@@ -53,7 +55,7 @@ describe("the odometer", () => {
     expect(listReadings(phone)[1]).toMatchObject({ km: 8460, note: "Instrument cluster replaced" });
   });
 
-  it("asks before saving 1999105 after 198900, and lets it be corrected to 199105", async () => {
+  it("asks before saving 1999105 after 198900", async () => {
     const { phone } = await renderVehicleTab();
     await pressButton("Log odometer");
 
@@ -61,8 +63,14 @@ describe("the odometer", () => {
 
     expect(await screen.findByText("Is 1,999,105 km right?")).toBeVisible();
     expect(listReadings(phone)).toHaveLength(1);
+  });
 
+  it("corrects a saved 1999105 to 199105", async () => {
+    const { phone } = await renderVehicleTab();
+    await pressButton("Log odometer");
+    await saveOdometer("1999105");
     await pressButton("Save anyway");
+
     await pressButton("Edit last reading");
     await saveOdometer("199105");
 
@@ -89,6 +97,17 @@ describe("the odometer", () => {
 });
 
 describe("trips", () => {
+  async function renderAfterConfirmAll() {
+    const homeTrip = createTrip({ legIndex: 2, toLocationId: `home:${WORKER.id}` });
+    const app = await renderVehicleTab({
+      trip: [createTrip(), createTrip({ legIndex: 1 }), homeTrip],
+    });
+    await pressButton("Confirm all");
+    await pressButton("Confirm 2 trips");
+    await screen.findByText("2 trips confirmed");
+    return app;
+  }
+
   it("confirms a suggested trip in three taps", async () => {
     const { phone } = await renderPairedApp({
       records: { vehicle: [HILUX], trip: [createTrip()] },
@@ -100,6 +119,30 @@ describe("trips", () => {
 
     await screen.findByText("Trip confirmed");
     expect(listTrips(phone)).toMatchObject([{ decision: "business", km: 11.4 }]);
+  });
+
+  it("confirms every complete trip at once", async () => {
+    const { phone } = await renderAfterConfirmAll();
+
+    expect(listTrips(phone).map((trip) => trip.decision)).toEqual([
+      "business",
+      "business",
+      "pending",
+    ]);
+  });
+
+  it("undoes Confirm all", async () => {
+    const { phone } = await renderAfterConfirmAll();
+
+    await pressButton("Undo");
+
+    await waitFor(() =>
+      expect(listTrips(phone).map((trip) => trip.decision)).toEqual([
+        "pending",
+        "pending",
+        "pending",
+      ]),
+    );
   });
 
   it("counts a confirmed trip towards business use", async () => {
@@ -135,6 +178,22 @@ describe("trips", () => {
 
     expect(await screen.findByText("Trips to confirm")).toBeVisible();
     expect(listTrips(phone)).toMatchObject([{ decision: "pending" }]);
+  });
+
+  it("announces each rejection and its Undo", async () => {
+    const { phone } = await renderVehicleTab({
+      trip: [createTrip(), createTrip({ fromLabel: "Altona" })],
+    });
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressButton(/^Reject Depot/);
+    await setPhoneTime(phone, "10:00:02");
+    await pressButton(/^Reject Altona/);
+
+    expect(announce.mock.calls).toEqual([
+      ["Trip rejected, Undo available"],
+      ["Trip rejected, Undo available"],
+    ]);
   });
 
   it("adds a trip that was not suggested", async () => {
