@@ -1,6 +1,12 @@
 import { callPreviewControl, openTab, pressButton, test } from "../fixtures";
 import { capturePhone, setPhoneTime } from "./capture";
 
+async function pickFinish(phonePage, time) {
+  await phonePage.getByRole("button", { name: /^Finish/ }).click();
+  await phonePage.getByRole("dialog").locator("input").fill(time);
+  await pressButton(phonePage, "Done");
+}
+
 test.beforeEach(async ({ phonePage }) => {
   await setPhoneTime(phonePage, "07:00");
   await pressButton(phonePage, "Try with sample data");
@@ -37,6 +43,32 @@ test("a forgotten break", async ({ phonePage }) => {
   await setPhoneTime(phonePage, "15:30");
   await callPreviewControl(phonePage, "enterForeground");
   await capturePhone(phonePage, "time-forgotten-break");
+});
+
+test("a shift added for today, then an overlapping clock-on", async ({ phonePage }) => {
+  await setPhoneTime(phonePage, "15:10");
+  await phonePage.getByLabel("Thu 14").click();
+  await pressButton(phonePage, "Add a shift");
+  await pickFinish(phonePage, "03:30");
+  await capturePhone(phonePage, "shift-future-finish");
+  await pickFinish(phonePage, "15:30");
+  await pressButton(phonePage, "Save shift");
+  await phonePage.getByText("07:00 – 15:30").waitFor();
+  await pressButton(phonePage, "Back");
+  await pressButton(phonePage, "Clock on");
+  await capturePhone(phonePage, "time-overlap");
+  await phonePage.getByLabel("Thu 14").click();
+  await capturePhone(phonePage, "day-overlap");
+});
+
+test("a shift that runs into a new week", async ({ phonePage }) => {
+  await phonePage.getByText("Clock on").waitFor();
+  await setPhoneTime(phonePage, "22:00", 17);
+  await pressButton(phonePage, "Clock on");
+  await phonePage.getByText("Start break").waitFor();
+  await setPhoneTime(phonePage, "01:00", 18);
+  await callPreviewControl(phonePage, "enterForeground");
+  await capturePhone(phonePage, "time-overnight");
 });
 
 test("choosing a job", async ({ phonePage }) => {

@@ -3,7 +3,7 @@ import moment from "moment";
 import type { LocalNotification } from "../device/notifications";
 import type { Shift } from "../entities/shift";
 import type { ReminderKind } from "../session/reminderControls";
-import { findOpenBreak, findOpenShift, listShiftsSinceClockOn } from "../timesheets/openShift";
+import { findOpenBreak, findOpenShift, getClockOnTime } from "../timesheets/openShift";
 import { formatTime } from "../ui/dateFormats";
 
 export const LONG_SHIFT_HOURS = 10;
@@ -21,10 +21,9 @@ type Reminder = Omit<LocalNotification, "id">;
 
 export function getWorkStatus(shifts: readonly Shift[], hasUnsentWork: boolean): WorkStatus {
   const openShift = findOpenShift(shifts);
-  const firstShift = openShift && listShiftsSinceClockOn(openShift, shifts).at(-1);
   const openBreak = openShift && findOpenBreak(openShift);
   return {
-    clockedOnAt: firstShift?.startAt ?? null,
+    clockedOnAt: openShift ? getClockOnTime(openShift, shifts) : null,
     breakStartAt: openBreak?.startAt ?? null,
     hasUnsentWork,
   };

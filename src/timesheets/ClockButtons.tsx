@@ -11,7 +11,7 @@ import { useRecords } from "../session/useRecords";
 import type { LabelledAction } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import type { IconComponent } from "../ui/Icon";
-import { isShiftForgotten, listShiftsSinceClockOn } from "./openShift";
+import { getClockOnTime, isShiftForgotten, listShiftsSinceClockOn } from "./openShift";
 import type { ClockControls } from "./useClock";
 
 interface ClockButtonsProps {
@@ -35,13 +35,14 @@ function getButtonActions(
     return { primary: { label: "Clock on", icon: PlayIcon, onPress: onClockOn } };
   }
   const clockOff = { label: "Clock off", onPress: () => controls.clockOff(openShift) };
-  if (isShiftForgotten(openShift, now)) {
+  if (isShiftForgotten(openShift, allShifts, now)) {
+    const sinceClockOn = { startAt: getClockOnTime(openShift, allShifts), endAt: null };
     return {
       primary: {
         label: "Enter finish time",
         onPress: () => router.navigate(`/shift/${openShift.id}`),
       },
-      secondary: isShiftOverdue(openShift, now) ? undefined : { ...clockOff, label: "End now" },
+      secondary: isShiftOverdue(sinceClockOn, now) ? undefined : { ...clockOff, label: "End now" },
     };
   }
   if (openShift.state === "onBreak") {

@@ -4,9 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useCurrentTime } from "../device/useCurrentTime";
 import type { Job } from "../entities/job";
+import { shiftEntity } from "../entities/shift";
 import { formatJobSubtitle } from "../jobs/jobLabels";
 import { JobNotListedButton } from "../jobs/JobNotListedButton";
 import { JobPickerSheet } from "../jobs/JobPickerSheet";
+import { useRecords } from "../session/useRecords";
 import { SummaryCard } from "../ui/Card";
 import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "../ui/fontScale";
 import { Icon } from "../ui/Icon";
@@ -33,12 +35,7 @@ function JobButton({ job, onPress }: { job: Job | undefined; onPress: () => void
       style={styles.jobButton}
     >
       <View style={layout.tightRow}>
-        <Text
-          variant="rowTitle"
-          numberOfLines={1}
-
-          style={layout.shrink}
-        >
+        <Text variant="rowTitle" numberOfLines={1} style={layout.shrink}>
           {job?.customerName ?? "Choose a job"}
         </Text>
         <Icon icon={CaretDownIcon} size={15} weight="bold" />
@@ -53,6 +50,7 @@ function JobButton({ job, onPress }: { job: Job | undefined; onPress: () => void
 export function ClockCard(): ReactNode {
   const now = useCurrentTime();
   const controls = useClock();
+  const allShifts = useRecords(shiftEntity);
   const openShift = useOpenShift();
   const recentJobIds = useRecentJobIds();
   const { job, chooseJob } = useClockJob(openShift, recentJobIds);
@@ -74,7 +72,9 @@ export function ClockCard(): ReactNode {
       <SummaryCard style={styles.card}>
         <View style={[layout.row, styles.status]}>
           <JobButton job={job} onPress={() => setPickerPurpose("choose")} />
-          {openShift && !isShiftForgotten(openShift, now) && <ShiftTimer shift={openShift} />}
+          {openShift && !isShiftForgotten(openShift, allShifts, now) && (
+            <ShiftTimer shift={openShift} />
+          )}
         </View>
         {openShift && <ClockWarning openShift={openShift} now={now} controls={controls} />}
         <ClockButtons

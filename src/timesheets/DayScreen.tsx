@@ -2,7 +2,7 @@ import { getLocalDate } from "@utebook/domain/localDate";
 import { router } from "expo-router";
 import { CalendarBlankIcon } from "phosphor-react-native/src/icons/CalendarBlank";
 import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 
 import { useCurrentTime } from "../device/useCurrentTime";
 import { shiftEntity } from "../entities/shift";
@@ -15,6 +15,7 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
 import { type DaySummary, summarizeDay } from "./daySummary";
 import { DaySummaryCard } from "./DaySummaryCard";
+import { OverlapWarning } from "./OverlapWarning";
 import { ShiftCard } from "./ShiftCard";
 import { useDateParameter } from "./useDateParameter";
 
@@ -24,7 +25,10 @@ function WorkedDay({ day, now }: { day: DaySummary; now: string }): ReactNode {
       <DaySummaryCard day={day} now={now} />
       <SectionLabel title="Shifts" />
       {day.shifts.map((shift, shiftIndex) => (
-        <ShiftCard key={shift.id} shift={shift} shiftIndex={shiftIndex} now={now} />
+        <Fragment key={shift.id}>
+          <OverlapWarning shift={shift} />
+          <ShiftCard shift={shift} shiftIndex={shiftIndex} now={now} />
+        </Fragment>
       ))}
     </>
   );

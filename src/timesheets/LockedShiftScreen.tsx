@@ -16,6 +16,7 @@ import { NoteSection } from "../ui/NoteSection";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
 import { StatTile } from "../ui/StatTile";
+import { OfficeChangeBanner } from "./OfficeChangeBanner";
 import { formatShiftEnd } from "./shiftLabels";
 import { ShiftSummary } from "./ShiftSummary";
 
@@ -30,6 +31,7 @@ export function LockedShiftScreen({ shift }: { shift: LocalShift }): ReactNode {
           icon={LockSimpleIcon}
         />
         <RejectionBanner rejection={shift.rejection} />
+        <OfficeChangeBanner shift={shift} />
         <ShiftSummary shift={shift} now={now} />
         <Columns minWidth={88}>
           <StatTile label="Start" value={formatTime(shift.startAt)} />

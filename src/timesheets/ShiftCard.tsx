@@ -19,6 +19,7 @@ import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
 import { isShiftOvernight } from "./daySummary";
 import { TimelineKey } from "./DayTimeline";
+import { OfficeChangeBanner } from "./OfficeChangeBanner";
 import { formatShiftTimes } from "./shiftLabels";
 
 interface ShiftCardProps {
@@ -68,6 +69,7 @@ export function ShiftCard({ shift, shiftIndex, now }: ShiftCardProps): ReactNode
               ))}
             </View>
           )}
+          <OfficeChangeBanner shift={shift} />
           {shift.rejection && (
             <Text variant="label" color="warning">
               {shift.rejection.message}

@@ -6,8 +6,10 @@ import { useCurrentTime } from "../device/useCurrentTime";
 import { type LocalShift, type Shift, shiftEntity } from "../entities/shift";
 import { formatJobTitle } from "../jobs/jobLabels";
 import { useJobLookup, useOpenJobs } from "../jobs/useJobs";
+import { useSession } from "../session/contexts";
 import { DeleteRecordButton } from "../session/DeleteRecordButton";
 import { RejectionBanner } from "../session/RejectionBanner";
+import type { RecordStore } from "../sync/recordStore";
 import { Button } from "../ui/Button";
 import { FormTextField } from "../ui/FormTextField";
 import { StackHeader } from "../ui/Header";
@@ -15,6 +17,7 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { type Option, SelectField } from "../ui/SelectField";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { BreakField } from "./BreakField";
+import { OfficeChangeBanner } from "./OfficeChangeBanner";
 import { ShiftSummary } from "./ShiftSummary";
 import { ShiftTimeFields } from "./ShiftTimeFields";
 import { UndoClockOffButton } from "./UndoClockOffButton";
@@ -28,13 +31,15 @@ function useJobOptions(shiftJobId: string): Option<string>[] {
   return [...jobIds].map((jobId) => ({ label: formatJobTitle(getJob(jobId)), value: jobId }));
 }
 
-/** Only the office removes a synced shift, unless it is a mistaken clock-on with no time in it. */
-function canDeleteShift(shift: LocalShift, now: string): boolean {
-  return shift.syncState !== "synced" || getIntervalMinutes(shift, now) === 0;
+/** Only the office removes a shift that it has, unless it is a mistaken clock-on with no time in it. */
+function canDeleteShift(shift: Shift, records: RecordStore, now: string): boolean {
+  const officeShift = records.findOfficeRecord({ entity: shiftEntity.name, entityId: shift.id });
+  return officeShift === null || getIntervalMinutes(shift, now) === 0;
 }
 
 /** Edits a stored shift, or adds one that has not been saved yet. */
 export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
+  const { records } = useSession();
   const now = useCurrentTime();
   const jobOptions = useJobOptions(shift.jobId);
   const { form, editedShift, setTimes, saveShift, closeScreen } = useShiftForm(shift);
@@ -57,7 +62,7 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
             isBusy={form.formState.isSubmitting}
             onPress={saveShift}
           />
-          {storedShift && canDeleteShift(storedShift, now) && (
+          {storedShift && canDeleteShift(storedShift, records, now) && (
             <DeleteRecordButton
               entity={shiftEntity}
               recordId={shift.id}
@@ -71,6 +76,7 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
     >
       <ScrollBody>
         {storedShift && <RejectionBanner rejection={storedShift.rejection} />}
+        {storedShift && <OfficeChangeBanner shift={storedShift} />}
         <ShiftSummary shift={editedShift} now={now} />
         <ShiftTimeFields
           shift={editedShift}

@@ -1,16 +1,17 @@
 import type { Interval } from "@utebook/domain/hours";
 import { setEndTime, setStartTime } from "@utebook/domain/pickedTimes";
-import moment from "moment";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { Shift } from "../entities/shift";
+import { type Shift, shiftEntity } from "../entities/shift";
+import { useRecords } from "../session/useRecords";
 import { Columns } from "../ui/Columns";
 import { formatTime } from "../ui/dateFormats";
 import { DateTimeField } from "../ui/DateTimeField";
 import { FieldError } from "../ui/Field";
 import { isShiftOvernight } from "./daySummary";
 import { isShiftForgotten } from "./openShift";
+import { proposeForgottenEnd } from "./proposedTimes";
 
 interface ShiftTimeFieldsProps {
   shift: Shift;
@@ -19,14 +20,11 @@ interface ShiftTimeFieldsProps {
   onChange: (times: Interval) => void;
 }
 
-const DEFAULT_SHIFT_HOURS = 8.5;
-
 export function ShiftTimeFields({ shift, now, error, onChange }: ShiftTimeFieldsProps): ReactNode {
   const { workDate, startAt, endAt } = shift;
-  const isForgotten = isShiftForgotten(shift, now);
-  const proposedEndAt = isForgotten
-    ? moment(startAt).add(DEFAULT_SHIFT_HOURS, "hours").toISOString()
-    : now;
+  const allShifts = useRecords(shiftEntity);
+  const isForgotten = isShiftForgotten(shift, allShifts, now);
+  const proposedEndAt = isForgotten ? proposeForgottenEnd(shift, allShifts, now) : now;
   const openPlaceholder = isForgotten ? "Choose" : "Still on";
   return (
     <View style={{ gap: 4 }}>
@@ -35,6 +33,7 @@ export function ShiftTimeFields({ shift, now, error, onChange }: ShiftTimeFields
           label="Start"
           mode="time"
           value={new Date(startAt)}
+          groupError={error}
           onChange={(time) =>
             onChange(setStartTime(shift, workDate, formatTime(time.toISOString())))
           }
@@ -44,6 +43,7 @@ export function ShiftTimeFields({ shift, now, error, onChange }: ShiftTimeFields
           mode="time"
           value={new Date(endAt ?? proposedEndAt)}
           placeholder={endAt === null ? openPlaceholder : undefined}
+          groupError={error}
           onChange={(time) => onChange(setEndTime(shift, workDate, formatTime(time.toISOString())))}
         />
       </Columns>

@@ -9,7 +9,7 @@ import {
   listWeekDates,
 } from "@utebook/domain/localDate";
 import { formatCents, getPayCents } from "@utebook/domain/money";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useCurrentTime } from "../device/useCurrentTime";
@@ -23,6 +23,7 @@ import { Text } from "../ui/Text";
 import { PAGE_MARGIN } from "../ui/theme";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { summarizeDay } from "./daySummary";
+import { getCurrentWorkDate } from "./openShift";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTable } from "./WeekTable";
 
@@ -38,11 +39,17 @@ export function WeekCard({ weekOffset, onChangeWeekOffset }: WeekCardProps): Rea
   const { payRateCents, weekStartsOn } = useWorker();
 
   const today = getLocalDate(new Date(now));
-  const weekStartDate = addDays(getWeekStartDate(today, weekStartsOn), weekOffset * DAYS_PER_WEEK);
+  const currentWeekStartDate = getWeekStartDate(getCurrentWorkDate(shifts, now), weekStartsOn);
+  const weekStartDate = addDays(currentWeekStartDate, weekOffset * DAYS_PER_WEEK);
   const days = listWeekDates(weekStartDate).map((date) => summarizeDay(shifts, date, now));
   const weekCentihours = sumBy(days, (day) => day.centihours);
   const title = formatDateRange(weekStartDate, getWeekEndDate(weekStartDate));
-  useAnnouncement(weekOffset === 0 ? null : title);
+
+  const [hasChangedWeek, setHasChangedWeek] = useState(false);
+  if (weekOffset !== 0 && !hasChangedWeek) {
+    setHasChangedWeek(true);
+  }
+  useAnnouncement(hasChangedWeek ? title : null);
 
   return (
     <Card isFlush>

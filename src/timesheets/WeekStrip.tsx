@@ -35,7 +35,7 @@ export function WeekStrip({ days, today, onChangeWeek }: WeekStripProps): ReactN
             key={weekdayName}
             accessibilityLabel={formatLongDate(date)}
             onPress={() => router.navigate(`/day/${date}`)}
-            style={[layout.fill, layout.center]}
+            style={[layout.center, styles.day]}
           >
             <DayRing
               initial={weekdayName.charAt(0)}
@@ -56,5 +56,7 @@ export function WeekStrip({ days, today, onChangeWeek }: WeekStripProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", paddingVertical: 6, marginHorizontal: -4 },
+  strip: { flexDirection: "row", alignItems: "center", marginHorizontal: -4 },
+  // Nine full-width targets do not fit a phone, so each ring is a shortcut to its row below.
+  day: { flex: 1, height: 56 },
 });

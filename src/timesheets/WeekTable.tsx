@@ -7,7 +7,6 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { formatTime } from "../ui/dateFormats";
-import { Divider } from "../ui/Divider";
 import { useScaledWidth } from "../ui/fontScale";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
@@ -90,7 +89,11 @@ function DayRow({ day, now }: { day: DaySummary; now: string }): ReactNode {
       role="button"
       accessibilityLabel={labelParts.filter(Boolean).join(", ")}
       onPress={() => router.navigate(`/day/${day.date}`)}
-      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.raised }]}
+      style={({ pressed }) => [
+        styles.row,
+        { borderColor: colors.border },
+        pressed && { backgroundColor: colors.raised },
+      ]}
     >
       <TableLine
         heading={
@@ -131,7 +134,6 @@ export function WeekTable({ title, days, now }: WeekTableProps): ReactNode {
       />
       {days.map((day) => (
         <Animated.View key={day.date} entering={FadeIn}>
-          <Divider />
           <DayRow day={day} now={now} />
         </Animated.View>
       ))}
@@ -140,7 +142,7 @@ export function WeekTable({ title, days, now }: WeekTableProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE - 1, justifyContent: "center" },
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", borderTopWidth: 1 },
   line: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 5 },
   heading: { width: "31%" },
   cells: { flexDirection: "row", alignItems: "center" },

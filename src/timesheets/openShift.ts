@@ -1,6 +1,8 @@
 import { sumBy } from "@utebook/domain/arithmetic";
 import { compareStrings } from "@utebook/domain/collections";
 import { getIntervalMinutes, type Interval } from "@utebook/domain/hours";
+import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
+import { isShiftOverdue } from "@utebook/domain/shiftRules";
 
 import type { Shift } from "../entities/shift";
 
@@ -24,6 +26,19 @@ export function listShiftsSinceClockOn(shift: Shift, allShifts: readonly Shift[]
   return previousShift ? [shift, ...listShiftsSinceClockOn(previousShift, allShifts)] : [shift];
 }
 
+/** Returns when the worker clocked on, which after a job switch is before `shift` started. */
+export function getClockOnTime(shift: Shift, allShifts: readonly Shift[]): string {
+  return (listShiftsSinceClockOn(shift, allShifts).at(-1) ?? shift).startAt;
+}
+
+/** Returns the day that time worked now counts towards: after midnight, the running shift's. */
+export function getCurrentWorkDate(shifts: readonly Shift[], now: string): LocalDate {
+  const openShift = findOpenShift(shifts);
+  return openShift && !isShiftOverdue(openShift, now)
+    ? openShift.workDate
+    : getLocalDate(new Date(now));
+}
+
 export function findOpenBreak(shift: Shift): Interval | undefined {
   return shift.breaks.find((shiftBreak) => shiftBreak.endAt === null);
 }
@@ -34,9 +49,10 @@ export function isBreakForgotten(shift: Shift, now: string): boolean {
   return openBreak !== undefined && getIntervalMinutes(openBreak, now) > FORGOTTEN_BREAK_MINUTES;
 }
 
-/** True when an open shift has run for so long that the worker probably forgot to clock off. */
-export function isShiftForgotten(shift: Shift, now: string): boolean {
-  return shift.endAt === null && getIntervalMinutes(shift, now) > FORGOTTEN_SHIFT_MINUTES;
+/** True when the worker has been clocked on for so long that they probably forgot to clock off. */
+export function isShiftForgotten(shift: Shift, allShifts: readonly Shift[], now: string): boolean {
+  const sinceClockOn = { startAt: getClockOnTime(shift, allShifts), endAt: null };
+  return shift.endAt === null && getIntervalMinutes(sinceClockOn, now) > FORGOTTEN_SHIFT_MINUTES;
 }
 
 /** Returns the length of the current break while on one, otherwise the time worked so far. */
@@ -55,5 +71,5 @@ export function canReopenShift(shift: Shift, allShifts: readonly Shift[], now: s
   const isLatestShift = allShifts.every(
     (other) => other.endAt !== null && other.startAt <= shift.startAt,
   );
-  return isLatestShift && !isShiftForgotten({ ...shift, endAt: null }, now);
+  return isLatestShift && !isShiftForgotten({ ...shift, endAt: null }, allShifts, now);
 }

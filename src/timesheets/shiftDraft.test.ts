@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 
 import { createInterval, createRunningShift, createShift, toInstant } from "../../test/factories";
 import { applyDraft, createDraft } from "./shiftDraft";
-import { findDraftErrors } from "./shiftDraftErrors";
+import { createDraftSchema } from "./shiftDraftSchema";
 
 const NOW = toInstant("18:00");
 
@@ -20,7 +20,9 @@ function findErrors(shift, changes, context = {}) {
     now: NOW,
     ...context,
   };
-  return findDraftErrors({ ...createDraft(shift), ...changes }, fullContext);
+  const draft = { ...createDraft(shift), ...changes };
+  const issues = createDraftSchema(() => fullContext).safeParse(draft).error?.issues ?? [];
+  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
 }
 
 describe("picking times", () => {
@@ -80,7 +82,7 @@ describe("applyDraft", () => {
   });
 });
 
-describe("findDraftErrors", () => {
+describe("createDraftSchema", () => {
   const morningShift = createShift({ endAt: toInstant("12:32:40"), breaks: [] });
   const findAfternoonError = (startTime) =>
     findErrors(
@@ -103,8 +105,29 @@ describe("findDraftErrors", () => {
     [{ endAt: toInstant("08:00") }, "The finish must be after the start."],
     [{ endAt: toInstant("08:01", "2027-01-12") }, "A shift can’t be longer than 24 hours."],
     [createInterval("19:00", "20:00"), "The start can’t be in the future."],
+    [
+      { endAt: toInstant("03:30", "2027-01-12") },
+      "The finish, Tue 12 Jan, 03:30, is in the future.",
+    ],
   ])("refuses the times %o", (changes, expectedMessage) => {
     expect(findErrors(createShift(), changes).endAt).toBe(expectedMessage);
+  });
+
+  it("accepts a finish of 15:30 at 15:10", () => {
+    const changes = { endAt: toInstant("15:30") };
+
+    expect(findErrors(createRunningShift(), changes, { now: toInstant("15:10") })).toEqual({});
+  });
+
+  it("accepts a note on a shift whose finish was already in the future", () => {
+    expect(findErrors(createShift(), { note: "Edited" }, { now: toInstant("09:00") })).toEqual({});
+  });
+
+  it("reports a missing job together with wrong times", () => {
+    expect(findErrors(createShift(), { jobId: "", endAt: toInstant("08:00") })).toEqual({
+      jobId: "Choose a job.",
+      endAt: "The finish must be after the start.",
+    });
   });
 
   it("requires a finish once a shift has run for 26 hours", () => {

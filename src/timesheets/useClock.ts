@@ -13,7 +13,7 @@ import { usePrompt } from "../ui/PromptProvider";
 import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useTapGuard } from "../ui/useTapGuard";
-import { isShiftForgotten, listShiftsSinceClockOn } from "./openShift";
+import { getClockOnTime, isShiftForgotten, listShiftsSinceClockOn } from "./openShift";
 import { TimeClock } from "./timeClock";
 import { useOpenShift } from "./useShifts";
 
@@ -39,6 +39,7 @@ export function useClock(): ClockControls {
   const runAction = useAction();
   const showPrompt = usePrompt();
   const showToast = useToast();
+  const listShifts = (): Shift[] => session.records.listRecords(shiftEntity);
 
   /** `announcement` is for an action that shows no toast, which would be announced. */
   function runClockAction(action: () => Promise<void>, announcement?: string): Promise<void> {
@@ -54,10 +55,11 @@ export function useClock(): ClockControls {
   }
 
   function askForFinishTime(shift: Shift): void {
-    const startText = formatRecentInstant(shift.startAt, services.clock.getCurrentTime());
+    const clockOnAt = getClockOnTime(shift, listShifts());
+    const clockOnText = formatRecentInstant(clockOnAt, services.clock.getCurrentTime());
     showPrompt({
       title: "Forgot to clock off?",
-      message: `You’ve been clocked on since ${startText}. Enter when that shift finished first.`,
+      message: `You’ve been clocked on since ${clockOnText}. Enter when that shift finished first.`,
       actions: [
         { label: "Enter finish time", onPress: () => router.navigate(`/shift/${shift.id}`) },
         { label: "Not now", variant: "plain" },
@@ -68,7 +70,7 @@ export function useClock(): ClockControls {
   async function startWorkOn(job: Job): Promise<void> {
     if (!openShift) {
       await runClockAction(() => timeClock.clockOn(job.id), `Clocked on to ${job.customerName}`);
-    } else if (isShiftForgotten(openShift, services.clock.getCurrentTime())) {
+    } else if (isShiftForgotten(openShift, listShifts(), services.clock.getCurrentTime())) {
       askForFinishTime(openShift);
     } else if (getJob(openShift.jobId).id !== job.id) {
       await runClockAction(async () => {
@@ -99,13 +101,15 @@ export function useClock(): ClockControls {
   }
 
   async function restoreShift(shift: Shift): Promise<void> {
-    await runAction(() => timeClock.saveOpenShift(shift));
+    if (await runAction(() => timeClock.saveOpenShift(shift))) {
+      AccessibilityInfo.announceForAccessibility("Clock-off undone");
+    }
   }
 
   function clockOff(shift: Shift): Promise<void> {
     return runClockAction(async () => {
       await timeClock.clockOff();
-      const shifts = listShiftsSinceClockOn(shift, session.records.listRecords(shiftEntity));
+      const shifts = listShiftsSinceClockOn(shift, listShifts());
       const centihours = sumShiftCentihours(shifts, services.clock.getCurrentTime());
       showToast({
         message: `Clocked off · ${formatHours(centihours)}`,

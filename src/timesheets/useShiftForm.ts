@@ -1,7 +1,9 @@
+import { zodResolver } from "@hookform/resolvers/zod";
 import type { Interval } from "@utebook/domain/hours";
-import { type ResolverResult, useForm, type UseFormReturn } from "react-hook-form";
+import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useServices } from "../device/ServicesContext";
+import { useErrorHaptic } from "../device/useErrorHaptic";
 import { type Shift, shiftEntity } from "../entities/shift";
 import { useJobLookup } from "../jobs/useJobs";
 import { useSession } from "../session/contexts";
@@ -10,7 +12,7 @@ import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
 import { useUnsavedChangesGuard } from "../ui/useUnsavedChangesGuard";
 import { applyDraft, createDraft, type ShiftDraft } from "./shiftDraft";
-import { findDraftErrors } from "./shiftDraftErrors";
+import { createDraftSchema } from "./shiftDraftSchema";
 
 interface ShiftFormState {
   form: UseFormReturn<ShiftDraft>;
@@ -22,31 +24,23 @@ interface ShiftFormState {
 }
 
 export function useShiftForm(shift: Shift): ShiftFormState {
-  const { clock, system } = useServices();
+  const { clock } = useServices();
   const { records } = useSession();
   const saveRecord = useFormSaver(shiftEntity, shift.id);
   const getJob = useJobLookup();
+  const playErrorHaptic = useErrorHaptic();
   const runAction = useAction();
   const showToast = useToast();
 
-  function validateDraft(draft: ShiftDraft): ResolverResult<ShiftDraft> {
-    const messages = findDraftErrors(draft, {
-      shift,
-      allShifts: records.listRecords(shiftEntity),
-      getCustomerName: (jobId) => getJob(jobId).customerName,
-      now: clock.getCurrentTime(),
-    });
-    const errors = Object.entries(messages)
-      .filter(([, message]) => message !== undefined)
-      .map(([fieldName, message]) => [fieldName, { type: "validate", message }]);
-    return errors.length > 0
-      ? { values: {}, errors: Object.fromEntries(errors) }
-      : { values: draft, errors: {} };
-  }
-
+  const schema = createDraftSchema(() => ({
+    shift,
+    allShifts: records.listRecords(shiftEntity),
+    getCustomerName: (jobId) => getJob(jobId).customerName,
+    now: clock.getCurrentTime(),
+  }));
   const form = useForm({
     defaultValues: createDraft(shift),
-    resolver: validateDraft,
+    resolver: zodResolver(schema),
     mode: "onTouched",
   });
   const closeScreen = useUnsavedChangesGuard(form.formState.isDirty);
@@ -68,7 +62,7 @@ export function useShiftForm(shift: Shift): ShiftFormState {
     form,
     editedShift: applyDraft(shift, form.watch(), clock.getCurrentTime()),
     setTimes,
-    saveShift: form.handleSubmit(saveDraft, () => system.playHaptic("error")),
+    saveShift: form.handleSubmit(saveDraft, playErrorHaptic),
     closeScreen,
   };
 }

@@ -33,19 +33,27 @@ const renderClockedOff = () => renderPairedApp({ records: { shift: [FRIDAY_SHIFT
 const renderClockedOn = (now = toInstant("10:00")) =>
   renderPairedApp({ records: { shift: [createRunningShift()] }, now });
 
-/** Renders 16:30 on a day that had its break before a job switch at 14:00. */
-function renderAfterJobSwitch() {
+/** Renders a day that had its break before a job switch at 14:00. */
+function renderAfterJobSwitch(now = toInstant("16:30")) {
   const shifts = [
     createShift({ endAt: toInstant("14:00") }),
     createRunningShift({ jobId: DENTAL_JOB.id, startAt: toInstant("14:00") }),
   ];
-  return renderPairedApp({ records: { shift: shifts }, now: toInstant("16:30") });
+  return renderPairedApp({ records: { shift: shifts }, now });
 }
 
 function listMondayShifts(phone) {
   return phone.session.records
     .listRecords(shiftEntity)
     .filter((shift) => shift.workDate === "2027-01-11");
+}
+
+async function clockOnToUnlistedJob() {
+  await pressButton("Change job, Harbour View Cafe");
+  await pressButton("Job not listed");
+  await enterText("Customer", "Mrs Patel");
+  await enterText("Suburb", "Altona");
+  await pressButton("Clock on to this job");
 }
 
 describe("the clock", () => {
@@ -103,6 +111,13 @@ describe("the clock", () => {
     await pressButton("Clock on");
 
     expect(listMondayShifts(phone)).toMatchObject([{ jobId: CAFE_JOB.id, state: "running" }]);
+  });
+
+  it("announces a clock-on", async () => {
+    await renderClockedOff();
+
+    await pressButton("Clock on");
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       "Clocked on to Harbour View Cafe",
     );
@@ -188,8 +203,23 @@ describe("the clock", () => {
     expect(screen.getByText("1:30:00")).toBeVisible();
   });
 
-  it("offers no clock-off after 26 hours", async () => {
-    await renderClockedOn(toInstant("10:00", "2027-01-12"));
+  it("ends an overlapped shift at the clock-on in one tap", async () => {
+    const { phone } = await renderPairedApp({
+      records: { shift: [createShift()] },
+      now: toInstant("16:10"),
+    });
+    await pressButton("Clock on");
+
+    await pressButton("End it at 16:10");
+
+    expect(listMondayShifts(phone)).toMatchObject([
+      createInterval("08:00", "16:10"),
+      createInterval("16:10", null),
+    ]);
+  });
+
+  it("offers no clock-off 26 hours after the clock-on, despite a job switch", async () => {
+    await renderAfterJobSwitch(toInstant("10:00", "2027-01-12"));
 
     expect(screen.getByText("Forgot to clock off? On since yesterday, 08:00.")).toBeVisible();
     expect(screen.queryByRole("button", { name: /Clock off|End now/ })).toBeNull();
@@ -205,16 +235,19 @@ describe("the clock", () => {
     expect(await screen.findByLabelText(/^Mon 11, start 08:00, finish 16:00/)).toBeVisible();
   });
 
-  it("starts work on a job that is not listed, and sends the job before its shift", async () => {
-    const { server } = await renderClockedOff();
+  it("starts work on a job that is not listed", async () => {
+    await renderClockedOff();
 
-    await pressButton("Change job, Harbour View Cafe");
-    await pressButton("Job not listed");
-    await enterText("Customer", "Mrs Patel");
-    await enterText("Suburb", "Altona");
-    await pressButton("Clock on to this job");
+    await clockOnToUnlistedJob();
 
     expect(await screen.findByText("New job · Altona")).toBeVisible();
+  });
+
+  it("sends an unlisted job before its shift", async () => {
+    const { server } = await renderClockedOff();
+
+    await clockOnToUnlistedJob();
+
     await waitFor(() =>
       expect(server.receivedItems.map((item) => item.entity)).toEqual(["job", "shift"]),
     );

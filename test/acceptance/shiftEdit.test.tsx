@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
+import { shiftEntity } from "../../src/entities/shift";
 import { CAFE_JOB, createShift, toInstant } from "../factories";
 import {
   enterText,
@@ -11,7 +12,7 @@ import {
   selectOption,
   setPhoneOffline,
 } from "../screens/interactions";
-import { renderPairedApp } from "../screens/renderApp";
+import { renderPairedApp, runSync } from "../screens/renderApp";
 
 async function renderMonday(...shifts) {
   const app = await renderPairedApp({ records: { shift: shifts }, now: toInstant("18:00") });
@@ -23,6 +24,12 @@ async function renderShift(overrides = {}) {
   const app = await renderMonday(createShift(overrides));
   await pressText("08:00 – 16:30");
   return app;
+}
+
+async function saveFinishAndReopen(time) {
+  await pickDateTime("Finish", toInstant(time));
+  await pressButton("Save shift");
+  await pressText(`08:00 – ${time}`);
 }
 
 describe("editing shifts", () => {
@@ -47,6 +54,7 @@ describe("editing shifts", () => {
     await pressButton("Save shift");
 
     expect(screen.getByText("The break must fit inside the shift.")).toBeVisible();
+    expect(screen.getByHintText("The break must fit inside the shift.")).toHaveDisplayValue("600");
   });
 
   it("asks before leaving with changes", async () => {
@@ -58,8 +66,11 @@ describe("editing shifts", () => {
     expect(screen.getByText("Discard your changes?")).toBeVisible();
   });
 
-  it("offers no delete for a synced shift", async () => {
-    await renderShift();
+  it("offers no delete for a synced shift that has an unsent edit", async () => {
+    const { phone } = await renderShift();
+    await setPhoneOffline(phone, true);
+
+    await saveFinishAndReopen("17:00");
 
     expect(screen.queryByRole("button", { name: "Delete shift" })).toBeNull();
   });
@@ -98,16 +109,35 @@ describe("editing shifts", () => {
   });
 
   it("deletes an unsynced shift after confirmation", async () => {
-    const { phone } = await renderShift();
+    const { phone } = await renderMonday();
     await setPhoneOffline(phone, true);
-    await pickDateTime("Finish", toInstant("17:00"));
-    await pressButton("Save shift");
-    await pressText("08:00 – 17:00");
+    await act(() => phone.session.records.saveRecord(shiftEntity, createShift()));
+    await pressText("08:00 – 16:30");
 
     await pressButton("Delete shift");
     await pressButton("Delete");
 
     expect(await screen.findByText("No shifts")).toBeVisible();
+  });
+
+  it("shows the office's version in the open form once a rejected edit is discarded", async () => {
+    const { phone, server } = await renderShift();
+    server.refuseItems({ reason: "conflict", message: "This was also changed at the office." });
+    await saveFinishAndReopen("17:00");
+    await runSync(phone);
+
+    await pressButton("Review");
+    await pressButton("Discard mine");
+    await pressButton("Discard my change");
+    await pressButton("Back");
+
+    expect(await screen.findByRole("button", { name: "Finish, 16:30" })).toBeVisible();
+  });
+
+  it("gives the office's reason for a correction", async () => {
+    await renderMonday(createShift({ officeChange: { action: "edited", reason: "Rained off" } }));
+
+    expect(await screen.findByText("Changed by office: Rained off")).toBeVisible();
   });
 
   it("shows a locked shift with no way to change it", async () => {

@@ -1,3 +1,4 @@
+import { getEpochMinute } from "@utebook/domain/hours";
 import { MAX_NOTE_LENGTH } from "@utebook/domain/limits";
 import {
   areIntervalsOverlapping,
@@ -5,10 +6,11 @@ import {
   isShiftOverdue,
   SHIFT_VIOLATION_MESSAGES,
 } from "@utebook/domain/shiftRules";
-import { formatInteger } from "@utebook/domain/textFormats";
+import { z } from "zod";
 
 import type { Shift } from "../entities/shift";
-import { formatShortDate } from "../ui/dateFormats";
+import { formatInstant, formatShortDate } from "../ui/dateFormats";
+import { createTextSchema } from "../ui/textSchema";
 import { applyDraft, parseBreakMinutes, type ShiftDraft } from "./shiftDraft";
 import { formatShiftTimes } from "./shiftLabels";
 
@@ -18,6 +20,19 @@ interface DraftContext {
   allShifts: readonly Shift[];
   getCustomerName: (jobId: string) => string;
   now: string;
+}
+
+// A worker can fill in the day's finish shortly before leaving.
+const MAX_FUTURE_END_MINUTES = 60;
+
+/** A finish that the form has not changed is accepted, because the office can set one ahead. */
+function findFutureEndError({ endAt }: Shift, { shift, now }: DraftContext): string | undefined {
+  if (endAt === null || endAt === shift.endAt) {
+    return undefined;
+  }
+  return getEpochMinute(endAt) - getEpochMinute(now) > MAX_FUTURE_END_MINUTES
+    ? `The finish, ${formatInstant(endAt)}, is in the future.`
+    : undefined;
 }
 
 function findOverlapError(
@@ -42,7 +57,10 @@ function findTimesError(shift: Shift, context: DraftContext): string | undefined
     return "Enter the time you finished.";
   }
   const violation = findShiftViolation({ ...shift, breaks: [] });
-  return violation ? SHIFT_VIOLATION_MESSAGES[violation] : findOverlapError(shift, context);
+  if (violation) {
+    return SHIFT_VIOLATION_MESSAGES[violation];
+  }
+  return findFutureEndError(shift, context) ?? findOverlapError(shift, context);
 }
 
 function findBreakError(shift: Shift, draft: ShiftDraft): string | undefined {
@@ -57,17 +75,28 @@ function findBreakError(shift: Shift, draft: ShiftDraft): string | undefined {
     : SHIFT_VIOLATION_MESSAGES.breakOutsideShift;
 }
 
-/** Returns the worker's message for each invalid field. `endAt` holds the one for both times. */
-export function findDraftErrors(
-  draft: ShiftDraft,
-  context: DraftContext,
-): Partial<Record<keyof ShiftDraft, string>> {
-  const shift = applyDraft(context.shift, draft, context.now);
-  const noteError = `Keep the note to ${formatInteger(MAX_NOTE_LENGTH)} characters.`;
-  return {
-    endAt: findTimesError(shift, context),
-    breakMinutes: findBreakError(shift, draft),
-    jobId: shift.jobId === "" ? "Choose a job." : undefined,
-    note: shift.note.length > MAX_NOTE_LENGTH ? noteError : undefined,
-  };
+const fieldsSchema = z.object({
+  startAt: z.string(),
+  endAt: z.string().nullable(),
+  breakMinutes: z.string().nullable(),
+  jobId: z.string().min(1, "Choose a job."),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+});
+
+/** `getContext` is called at each validation. `endAt` holds the error for both times. */
+export function createDraftSchema(
+  getContext: () => DraftContext,
+): z.ZodType<ShiftDraft, ShiftDraft> {
+  return fieldsSchema.superRefine((draft, refinement) => {
+    const context = getContext();
+    const shift = applyDraft(context.shift, draft, context.now);
+    const timesError = findTimesError(shift, context);
+    if (timesError) {
+      refinement.addIssue({ code: "custom", path: ["endAt"], message: timesError });
+    }
+    const breakError = findBreakError(shift, draft);
+    if (breakError) {
+      refinement.addIssue({ code: "custom", path: ["breakMinutes"], message: breakError });
+    }
+  });
 }
