@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { PinnedResponse } from "../device/transport";
-import { parseJson } from "../storage/valueStore";
+import { parseJson } from "../storage/parseJson";
 import { OfficeError } from "./officeError";
 import type {
   ApiSchemas,

@@ -7,7 +7,7 @@ import { hasOfficeErrorCode } from "../api/officeError";
 import { getEpochMs, waitForDelay } from "../device/clock";
 import type { DeviceServices } from "../device/services";
 import { mergeAddresses, type Pairing } from "../session/pairingStore";
-import { parseJson } from "../storage/valueStore";
+import { parseJson } from "../storage/parseJson";
 
 type PairingServices = Pick<
   DeviceServices,

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { FileStore } from "../device/persistence";
 import { REMINDER_KINDS, type ReminderSettings } from "../session/reminderControls";
-import { parseJson } from "../storage/valueStore";
+import { parseJson } from "../storage/parseJson";
 
 // Outside every namespace: like the permission, these belong to the phone and not to a pairing.
 const SETTINGS_PATH = "reminder-settings.json";

@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { SocketAddress } from "../api/findAddress";
 import type { SecureStore } from "../device/persistence";
 import { Observable } from "../storage/observable";
-import { parseJson } from "../storage/valueStore";
+import { parseJson } from "../storage/parseJson";
 
 const pairingSchema = z.object({
   computerId: z.string(),

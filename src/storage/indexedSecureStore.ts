@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { SecureStore } from "../device/persistence";
-import { parseJson } from "./valueStore";
+import { parseJson } from "./parseJson";
 
 const INDEX_KEY = "index";
 

@@ -1,20 +1,9 @@
 import type { z } from "zod";
 
 import type { KeyValueStorage } from "../device/persistence";
+import { parseJson } from "./parseJson";
 
 const INVALID_KEY_PREFIX = "invalid:";
-
-/** Returns undefined when `text` is not JSON that matches `schema`. */
-export function parseJson<TValue>(text: string, schema: z.ZodType<TValue>): TValue | undefined {
-  try {
-    return schema.safeParse(JSON.parse(text)).data;
-  } catch (error) {
-    if (error instanceof SyntaxError) {
-      return undefined;
-    }
-    throw error;
-  }
-}
 
 interface ValueStoreOptions<TValue> {
   storage: KeyValueStorage;

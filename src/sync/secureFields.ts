@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { SecureStore } from "../device/persistence";
 import { IndexedSecureStore } from "../storage/indexedSecureStore";
-import { parseJson } from "../storage/valueStore";
+import { parseJson } from "../storage/parseJson";
 import type { BaseRecord } from "./entityDefinition";
 
 const secureValuesSchema = z.record(z.string(), z.unknown());
