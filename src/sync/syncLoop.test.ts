@@ -33,9 +33,10 @@ it.each([
 });
 
 it("runs one more pass for all the requests that arrive during a pass", async () => {
-  const runPass = vi
-    .fn()
-    .mockImplementationOnce(() => void [loop.requestPass(), loop.requestPass()]);
+  const runPass = vi.fn().mockImplementationOnce(() => {
+    void loop.requestPass();
+    void loop.requestPass();
+  });
   const { loop } = createLoop(runPass);
 
   await loop.requestPass();

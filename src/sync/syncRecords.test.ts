@@ -14,6 +14,13 @@ async function saveAndSync(phone, ...shifts) {
   await phone.runSync();
 }
 
+/** Answers the next pull with `restored`. Returns the mock of that route. */
+function reportRestoreOnce(server) {
+  return vi
+    .spyOn(server.routes, "GET /sync/pull")
+    .mockReturnValueOnce(createErrorReply(409, "restored"));
+}
+
 describe("pushing the outbox", () => {
   it("sends one item per record, in the order of first saves", async () => {
     const { phone, server } = await startPairedPhone();
@@ -64,7 +71,7 @@ describe("pushing the outbox", () => {
       const query = new URLSearchParams({ cursor: JSON.parse(request.body).cursor });
       return { body: { ...applyItems(request).body, page: listChanges({ query }).body } };
     };
-    const handlePull = (server.routes["GET /sync/pull"] = vi.fn(listChanges));
+    const handlePull = vi.spyOn(server.routes, "GET /sync/pull");
 
     await saveAndSync(phone, createShift({ note: "Worker" }));
 
@@ -195,11 +202,7 @@ describe("pulling changes", () => {
   it("sends confirmed records again to an office that restored a backup", async () => {
     const { phone, server } = await startPairedPhone();
     await saveAndSync(phone, createShift({ note: "Tuesday" }));
-    const listChanges = server.routes["GET /sync/pull"];
-    server.routes["GET /sync/pull"] = () => {
-      server.routes["GET /sync/pull"] = listChanges;
-      return createErrorReply(409, "restored");
-    };
+    reportRestoreOnce(server);
     server.receivedItems.length = 0;
 
     await phone.runSync();
@@ -211,9 +214,7 @@ describe("pulling changes", () => {
 
   it("holds a position that no office knows after an interrupted recovery", async () => {
     const { phone, server } = await startPairedPhone();
-    server.routes["GET /sync/pull"] = vi
-      .fn(() => createErrorReply(500, "internalError"))
-      .mockReturnValueOnce(createErrorReply(409, "restored"));
+    reportRestoreOnce(server).mockReturnValue(createErrorReply(500, "internalError"));
 
     await phone.runSync();
 
@@ -224,10 +225,7 @@ describe("pulling changes", () => {
 
   it("shows no refusal after a restore for a record that the worker never saved", async () => {
     const { phone, server } = await startPairedPhone();
-    const listChanges = server.routes["GET /sync/pull"];
-    server.routes["GET /sync/pull"] = vi
-      .fn(listChanges)
-      .mockReturnValueOnce(createErrorReply(409, "restored"));
+    reportRestoreOnce(server);
     server.refuseItems({ reason: "forbidden", message: "Forbidden." });
 
     await phone.runSync();
