@@ -7,18 +7,18 @@ export const COMPUTER_NAME = "Front office iMac";
 export function createSyncScript() {
   const changes: ApiSchemas["RecordChange"][] = [];
   const receivedItems = [];
-  let refusal = null;
+  let currentRejection = null;
 
   function publishRecord(entity, record, changeIds = []) {
     changes.push({ entity, entityId: record.id, changeIds, isWritable: true, record });
   }
 
   function applyItem({ entity, entityId, changeIds, payload }): ApiSchemas["SyncResult"] {
-    if (refusal) {
+    if (currentRejection) {
       const change = changes.findLast((candidate) => candidate.entityId === entityId) ?? null;
       return {
-        status: refusal.reason === "locked" ? "locked" : "rejected",
-        rejection: refusal,
+        status: currentRejection.reason === "locked" ? "locked" : "rejected",
+        rejection: currentRejection,
         change,
       };
     }
@@ -51,7 +51,7 @@ export function createSyncScript() {
 
   /** Answers every later item with `rejection`, or accepts again for null. */
   function refuseItems(rejection: ApiSchemas["Rejection"] | null) {
-    refusal = rejection;
+    currentRejection = rejection;
   }
 
   publishRecord("worker", WORKER);

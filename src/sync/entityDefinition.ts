@@ -32,7 +32,7 @@ export type SyncState = "pending" | "synced" | "rejected";
 /** A record as screens see it: the office's copy, or the worker's unsent change in its place. */
 export type LocalRecord<TRecord extends BaseRecord = BaseRecord> = TRecord & {
   syncState: SyncState;
-  /** Why the office refused the last change. After a lock, `syncState` is `synced` beside it. */
+  /** Why the office rejected the last change. After a lock, `syncState` is `synced` beside it. */
   rejection: Rejection | null;
 };
 

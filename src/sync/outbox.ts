@@ -19,7 +19,7 @@ export interface OutboxItem extends SyncItem {
   payload: BaseRecord | null;
   /** Items are sent in ascending order. A later save of the record keeps its order. */
   order: number;
-  /** Set once the office refuses the item. It is then not sent until the worker acts. */
+  /** Set once the office rejects the item. It is then not sent until the worker acts. */
   rejection: Rejection | null;
 }
 

@@ -10,7 +10,7 @@ async function applyResults(
   results: SyncResult[],
 ): Promise<void> {
   const acceptedItems: OutboxItem[] = [];
-  const refusedItems: OutboxItem[] = [];
+  const rejectedItems: OutboxItem[] = [];
   for (const [index, { status, rejection }] of results.entries()) {
     const item = sentItems[index];
     // An item that the worker replaced while it was in flight stays queued.
@@ -20,15 +20,15 @@ async function applyResults(
     if (status === "accepted") {
       acceptedItems.push(item);
     } else {
-      refusedItems.push({ ...item, rejection });
+      rejectedItems.push({ ...item, rejection });
     }
   }
-  await replica.outbox.saveItems(refusedItems);
+  await replica.outbox.saveItems(rejectedItems);
   await replica.outbox.removeItems(acceptedItems);
 }
 
 /**
- * Sends every outbox item that the office has not refused, in order. Returns the cursor that the
+ * Sends every outbox item that the office has not rejected, in order. Returns the cursor that the
  * stored records have reached, which the caller stores.
  */
 export async function pushOutbox(replica: Replica, client: OfficeClient): Promise<number> {

@@ -96,7 +96,7 @@ export class RecordStore {
     return this.queueItem(entity, id, "delete", () => this.getRecord(entity, id));
   }
 
-  /** Sends a refused item again, as a change made on top of the office's copy. */
+  /** Sends a rejected item again, as a change made on top of the office's copy. */
   resendItem(reference: RecordReference): Promise<void> {
     return this.replica.runWrite([reference], async () => {
       const item = this.replica.outbox.findItem(reference);
@@ -143,9 +143,9 @@ export class RecordStore {
   /** Returns the change ids of the version that screens show: the outbox item's or the office's. */
   private getShownChangeIds(reference: RecordReference): string[] {
     const item = this.replica.outbox.findItem(reference);
-    const isRefusedDelete = item?.op === "delete" && item.rejection !== null;
+    const isRejectedDelete = item?.op === "delete" && item.rejection !== null;
     const shownVersion =
-      item && isItemShown(item) && !isRefusedDelete ? item : this.replica.findConfirmed(reference);
+      item && isItemShown(item) && !isRejectedDelete ? item : this.replica.findConfirmed(reference);
     return shownVersion?.changeIds ?? [];
   }
 

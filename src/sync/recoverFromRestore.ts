@@ -29,7 +29,7 @@ async function resendOwnRecords(replica: Replica, client: OfficeClient): Promise
   for (const items of splitIntoBatches(listOwnRecords(replica))) {
     const response = await client.pushItems(position, items);
     position = response.position;
-    // A refused record becomes an outbox item before the office's copy can replace it.
+    // A rejected record becomes an outbox item before the office's copy can replace it.
     await replica.runWrite(items, () =>
       replica.outbox.saveItems(
         items

@@ -33,7 +33,7 @@ function toLocalRecord(
     return officeRecord && { syncState: "synced", rejection, ...officeRecord };
   }
   if (item.op === "delete") {
-    // A refused delete puts the record back, so that its row can show the reason.
+    // A rejected delete puts the record back, so that its row can show the reason.
     return rejection && officeRecord && { ...officeRecord, syncState: "rejected", rejection };
   }
   return (

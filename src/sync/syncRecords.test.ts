@@ -119,7 +119,7 @@ describe("pushing the outbox", () => {
     ]);
   });
 
-  it("bases an edit after a refused delete on the office's copy, which the row shows", async () => {
+  it("bases an edit after a rejected delete on the office's copy, which the row shows", async () => {
     const { phone, server } = await startPairedPhone();
     const shift = createShift();
     await saveAndSync(phone, shift);
@@ -223,7 +223,7 @@ describe("pulling changes", () => {
     );
   });
 
-  it("shows no refusal after a restore for a record that the worker never saved", async () => {
+  it("shows no rejection after a restore for a record that the worker never saved", async () => {
     const { phone, server } = await startPairedPhone();
     reportRestoreOnce(server);
     server.refuseItems({ reason: "forbidden", message: "Forbidden." });

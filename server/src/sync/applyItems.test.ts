@@ -131,7 +131,7 @@ describe("POST /sync", () => {
     });
   });
 
-  it("refuses a change to a provisional job that another worker added", async () => {
+  it("rejects a change to a provisional job that another worker added", async () => {
     const { office, phone } = await createPairedOffice();
     const otherWorker = await addWorker(office, { displayName: "Jo Tran" });
     const otherPhone = await pairPhone(office, otherWorker.id);

@@ -19,7 +19,7 @@ export interface EntityWriter<TRecord, TPayload> {
    * The first worker to send it then becomes its owner.
    */
   isPlaceholder?(record: TRecord): boolean;
-  /** Throws `RejectionError` to refuse the payload. */
+  /** Throws `RejectionError` to reject the payload. */
   saveRecord(context: OfficeContext, target: WriteTarget, payload: TPayload): void;
   deleteRecord?(context: OfficeContext, target: WriteTarget): void;
 }
@@ -40,7 +40,7 @@ export interface EntityDefinition<TRecord = unknown, TPayload = unknown> extends
   writer?: EntityWriter<TRecord, TPayload>;
 }
 
-/** Refuses one outbox item. `message` is shown to the worker. */
+/** Rejects one outbox item. `message` is shown to the worker. */
 export class RejectionError extends Error {
   constructor(
     readonly reason: string,
