@@ -41,6 +41,7 @@ function createItemSchema(entity: EntityDefinition): z.ZodType<OutboxItem> {
 export class Outbox {
   private readonly store: ValueStore<OutboxItem>;
   private readonly secureFieldStore: SecureFieldStore;
+  /** In ascending `order`: a new item is appended, and a replaced one keeps its index. */
   private items = new Map<string, OutboxItem>();
 
   constructor(
@@ -53,7 +54,8 @@ export class Outbox {
   }
 
   async loadItems(): Promise<void> {
-    this.items = await this.store.readAllValues();
+    const entries = [...(await this.store.readAllValues())];
+    this.items = new Map(entries.sort(([, left], [, right]) => left.order - right.order));
     await this.deleteUnusedSecureValues();
   }
 
@@ -62,7 +64,7 @@ export class Outbox {
   }
 
   listItems(): OutboxItem[] {
-    return [...this.items.values()].sort((left, right) => left.order - right.order);
+    return [...this.items.values()];
   }
 
   /** Returns `item` as the office receives it, with its secure fields. */

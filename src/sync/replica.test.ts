@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { createShift } from "../../test/factories";
 import { startPairedPhone } from "../../test/pairedPhone";
@@ -27,6 +27,20 @@ describe("the phone's stored records", () => {
     expect(phone.session.records.listRecords(shiftEntity)).toMatchObject([
       { note: "Unsent", syncState: "pending" },
     ]);
+  });
+
+  it("keep the outbox's order when storage lists its keys in another", async () => {
+    const { phone } = await startPairedPhone();
+    const { storage } = phone.services;
+    phone.device.setOffline(true);
+    await phone.session.records.saveRecord(shiftEntity, createShift({ note: "First" }));
+    await phone.session.records.saveRecord(shiftEntity, createShift({ note: "Second" }));
+    vi.spyOn(storage, "getAllKeys").mockResolvedValue((await storage.getAllKeys()).toReversed());
+
+    await phone.restartApp();
+
+    const items = phone.session.records.outboxItems.getValue();
+    expect(items.map((item) => item.payload.note)).toEqual(["First", "Second"]);
   });
 
   it("move a value that fails to parse to an invalid: key", async () => {

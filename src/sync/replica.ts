@@ -37,7 +37,7 @@ function toLocalRecord(
     return rejection && officeRecord && { ...officeRecord, syncState: "rejected", rejection };
   }
   return (
-    item.payload && { ...item.payload, syncState: rejection ? "rejected" : "pending", rejection }
+    item.payload && { syncState: rejection ? "rejected" : "pending", rejection, ...item.payload }
   );
 }
 
