@@ -1,7 +1,13 @@
 import { once } from "node:events";
-import { type IncomingMessage, request as requestHttp } from "node:http";
+import {
+  Agent,
+  type ClientRequestArgs,
+  type IncomingMessage,
+  request as requestHttp,
+} from "node:http";
 import { buffer } from "node:stream/consumers";
-import { connect, createSecureContext } from "node:tls";
+import { connect, createSecureContext, type TLSSocket } from "node:tls";
+import { callbackify } from "node:util";
 import { gunzipSync } from "node:zlib";
 
 import {
@@ -17,43 +23,64 @@ type RequestTarget = Omit<PinnedRequest, "body">;
 const LOOPBACK_PATTERN = /^127(\.\d+){3}$/;
 // Node would otherwise build one for every connection.
 const secureContext = createSecureContext();
+const agentsByFingerprint = new Map<string, Agent>();
 
-async function sendPinnedRequest(target: RequestTarget, body: Buffer): Promise<PinnedResponse> {
-  const { hostname, host, port, pathname, search } = new URL(target.url);
-  if (!LOOPBACK_PATTERN.test(hostname)) {
-    throw new TransportError("unreachable", `url must be on loopback, received ${target.url}`);
-  }
+/** Connects and verifies the pin without sending any request byte. */
+async function openPinnedSocket(
+  { host, port, timeout = 0 }: ClientRequestArgs,
+  certFingerprint: string,
+): Promise<TLSSocket> {
   // The fingerprint check below replaces chain validation.
   const socket = connect({
-    host: hostname,
+    host: String(host),
     port: Number(port),
     secureContext,
     rejectUnauthorized: false,
   });
   socket.setNoDelay();
-  socket.setTimeout(target.timeoutMs, () =>
-    socket.destroy(new TransportError("timeout", `No activity for ${target.timeoutMs} ms`)),
+  socket.setTimeout(timeout, () =>
+    socket.destroy(new TransportError("timeout", `No activity for ${socket.timeout} ms`)),
   );
+  await once(socket, "secureConnect");
+  const fingerprint = socket.getPeerCertificate().fingerprint256.replaceAll(":", "").toLowerCase();
+  if (fingerprint !== certFingerprint) {
+    socket.destroy();
+    throw new TransportError("certificateMismatch", `${host}:${port} presented ${fingerprint}`);
+  }
+  return socket;
+}
+
+/** Reuses connections as the phone's native clients do: in one pool for each pin. */
+function getAgent(certFingerprint: string): Agent {
+  let agent = agentsByFingerprint.get(certFingerprint);
+  if (!agent) {
+    agent = Object.assign(new Agent({ keepAlive: true }), {
+      createConnection: callbackify((options: ClientRequestArgs) =>
+        openPinnedSocket(options, certFingerprint),
+      ),
+    });
+    agentsByFingerprint.set(certFingerprint, agent);
+  }
+  return agent;
+}
+
+async function sendPinnedRequest(target: RequestTarget, body: Buffer): Promise<PinnedResponse> {
+  const { hostname, port, pathname, search } = new URL(target.url);
+  if (!LOOPBACK_PATTERN.test(hostname)) {
+    throw new TransportError("unreachable", `url must be on loopback, received ${target.url}`);
+  }
+  const options = {
+    agent: getAgent(target.certFingerprint),
+    hostname,
+    port,
+    method: target.method,
+    path: pathname + search,
+    headers: { ...target.headers, "accept-encoding": "gzip", "content-length": body.length },
+    timeout: target.timeoutMs,
+  };
   try {
-    await once(socket, "secureConnect");
-    const fingerprint = socket
-      .getPeerCertificate()
-      .fingerprint256.replaceAll(":", "")
-      .toLowerCase();
-    if (fingerprint !== target.certFingerprint) {
-      throw new TransportError("certificateMismatch", `${host} presented ${fingerprint}`);
-    }
     const response = await new Promise<IncomingMessage>((resolve, reject) => {
-      const headers = {
-        ...target.headers,
-        host,
-        "accept-encoding": "gzip",
-        "content-length": body.length,
-      };
-      const options = { method: target.method, path: pathname + search, headers };
-      requestHttp({ ...options, createConnection: () => socket }, resolve)
-        .on("error", reject)
-        .end(body);
+      requestHttp(options, resolve).on("error", reject).end(body);
     });
     const bytes = await buffer(response);
     const isCompressed = response.headers["content-encoding"] === "gzip";
@@ -65,8 +92,6 @@ async function sendPinnedRequest(target: RequestTarget, body: Buffer): Promise<P
     throw error instanceof TransportError
       ? error
       : new TransportError("unreachable", String(error));
-  } finally {
-    socket.destroy();
   }
 }
 

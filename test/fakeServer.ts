@@ -54,7 +54,8 @@ export async function startFakeServer() {
     if (fault === "lostResponse") {
       response.destroy();
     } else {
-      response.writeHead(status).end(JSON.stringify(body));
+      // Each request then needs a new connection, which is where two of the faults apply.
+      response.writeHead(status, { connection: "close" }).end(JSON.stringify(body));
     }
   });
   server.on("connection", (socket) => fault === "unreachable" && socket.destroy());
