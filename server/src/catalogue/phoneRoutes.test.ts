@@ -1,3 +1,5 @@
+import { gunzipSync } from "node:zlib";
+
 import { splitLines } from "@utebook/domain/catalogueShards";
 import { describe, expect, it } from "vitest";
 
@@ -46,6 +48,26 @@ describe("GET /catalogue", () => {
     const page = await pullCatalogue(phone, `since=${revision}&target=lost`);
 
     expect(page.isSnapshot).toBe(true);
+  });
+
+  it("answers a repeated request with the change made since the first", async () => {
+    const { office, phone } = await createSeededOffice();
+    await pullCatalogue(phone);
+
+    addManualCatalogueItem(office.context, ELBOW);
+
+    expect((await pullCatalogue(phone)).lines).toContain(ELBOW_LINE);
+  });
+
+  it("labels even an empty page as gzip for a phone that accepts it", async () => {
+    const { phone, revision } = await createSeededOffice();
+
+    const response = await phone.request("GET", `/catalogue?since=${revision}`, undefined, {
+      "accept-encoding": "gzip",
+    });
+
+    expect(response.headers["content-encoding"]).toBe("gzip");
+    expect(JSON.parse(gunzipSync(response.rawPayload))).toMatchObject({ revision, shards: [] });
   });
 
   it("keeps one manual item per barcode", async () => {

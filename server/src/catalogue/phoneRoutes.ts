@@ -1,8 +1,10 @@
 import { SHARD_COUNT } from "@utebook/domain/catalogueShards";
+import type { FastifyReply, FastifyRequest } from "fastify";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
 import type { OfficeApp } from "../http/configureApp";
+import { PageCache } from "./pageCache";
 import {
   type CatalogueCursor,
   catalogueCursorSchema,
@@ -47,9 +49,19 @@ function getCataloguePage(database: Database, cursor: CatalogueCursor): Catalogu
 }
 
 export function registerCataloguePhoneRoutes(app: OfficeApp, { database }: OfficeContext): void {
+  const pageCache = new PageCache();
   app.get(
     "/catalogue",
-    { schema: { querystring: catalogueCursorSchema, response: { 200: cataloguePageSchema } } },
-    (request) => getCataloguePage(database, request.query),
+    {
+      schema: { querystring: catalogueCursorSchema, response: { 200: cataloguePageSchema } },
+      // Sends a gzipped body of any size as it is, or inflates it for a client without gzip.
+      compress: { threshold: 0, inflateIfDeflated: true },
+    },
+    async (request: FastifyRequest<{ Querystring: CatalogueCursor }>, reply: FastifyReply) => {
+      const cursor = request.query;
+      const key = JSON.stringify([listRevisionIds(database).at(-1), cursor]);
+      const body = await pageCache.getBody(key, () => getCataloguePage(database, cursor));
+      return reply.type("application/json; charset=utf-8").send(body);
+    },
   );
 }
