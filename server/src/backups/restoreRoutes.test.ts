@@ -8,6 +8,7 @@ import {
   createBackup,
   listBackups,
   listObjectPaths,
+  reopenOffice,
   requestRestore,
   restoreBackup,
 } from "../../test/backups";
@@ -140,10 +141,10 @@ describe("a restore on the same computer", () => {
     const backup = await createBackup(office);
     await changePassword(office);
 
-    const { requestConsole } = await restoreBackup(office, backup);
+    await requestRestore(office, backup);
+    const { requestConsole } = await reopenOffice(office, NEW_PASSWORD);
 
-    const response = await requestConsole("POST", "/api/session", { password: NEW_PASSWORD });
-    expect(response.statusCode).toBe(204);
+    expect((await requestConsole("GET", "/api/session")).json().status).toBe("restoreUnconfirmed");
   });
 
   it("keeps a later revocation", async () => {

@@ -28,6 +28,10 @@ export function PasswordModal({ onClose }: { onClose: () => void }): ReactNode {
       onSubmit={savePassword}
       onClose={onClose}
     >
+      <Notice tone="info" icon={KeyIcon}>
+        Keep your old password: earlier backups still need it. A backup with the new one starts
+        within a minute.
+      </Notice>
       <PasswordInput
         label="Current password"
         autoComplete="current-password"
@@ -45,10 +49,6 @@ export function PasswordModal({ onClose }: { onClose: () => void }): ReactNode {
         autoComplete="new-password"
         {...form.getInputProps("confirmation")}
       />
-      <Notice tone="info" icon={KeyIcon}>
-        Keep your old password: earlier backups still need it. A backup with the new one starts
-        within a minute.
-      </Notice>
     </FormModal>
   );
 }

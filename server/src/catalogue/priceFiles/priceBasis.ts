@@ -38,8 +38,9 @@ export function parsePriceBasis(perText: string, unitText: string): PriceBasis |
   }
   const unit = parseUnit(unitText);
   const perUnit = parseUnit(text);
-  // `DOZ` in both cells is a price for one dozen, not for 12 dozen.
-  if (perUnit === "each" || (perUnit === unit && /\D/.test(unit))) {
+  // `DOZ` in both cells is a price for one dozen, not for 12 dozen. A bare number is no unit.
+  const isUnitRepeated = perUnit === unit && !/^\d+$/.test(unit);
+  if (perUnit === "each" || isUnitRepeated) {
     return { unit, unitsPerPrice: 1 };
   }
   const quantity = parseQuantity(text);
