@@ -24,3 +24,19 @@ test("importing a price file", async ({ consolePage: page }) => {
   await page.getByText("This list has 4 items").waitFor();
   await captureConsole(page, "price-file-report");
 });
+
+test("a failed import", async ({ consolePage: page }) => {
+  await openPage(page, "Catalogues");
+  await uploadPriceFile(page, "Altona Gas and Water", PRICE_FILE);
+  // The preview refuses a column without prices, so the request is changed after it.
+  await page.route("**/api/price-files/*/import", (route) => {
+    const { mapping } = route.request().postDataJSON();
+    const columns = { ...mapping.columns, price: "UOM" };
+    return route.continue({ postData: { mapping: { ...mapping, columns } } });
+  });
+  await pressButton(page, "Import 4 items");
+  await page.getByText("Nothing was changed").waitFor();
+  await captureConsole(page, "price-file-failed");
+  await openPage(page, "Catalogues");
+  await captureConsole(page, "catalogues-failed");
+});

@@ -59,3 +59,16 @@ test("settings", async ({ consolePage: page }) => {
   await pressButton(page, "Change password");
   await captureConsole(page, "settings-password");
 });
+
+test("toasts beside a page’s controls", async ({ consolePage: page }) => {
+  await openPage(page, "Settings");
+  await pressButton(page, "Save settings");
+  await page.getByText("Saved your settings.").waitFor();
+  await captureConsole(page, "toast-settings");
+  await page.reload();
+  await openPage(page, "Bills");
+  await page.getByRole("link", { name: "Stony Creek Hardware" }).click();
+  await pressButton(page, "Save draft");
+  await page.getByText("Saved the draft.").waitFor();
+  await captureConsole(page, "toast-bill");
+});

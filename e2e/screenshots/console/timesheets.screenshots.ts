@@ -24,6 +24,11 @@ test("reviewing a week", async ({ page }) => {
   await pressButton(page, "Approve Jo Tran");
   await captureConsole(page, "timesheets");
   await capturePrintLayout(page, "timesheets");
+  await page.getByRole("button", { name: "Jo Tran, Mon" }).press("ArrowRight");
+  await captureConsole(page, "timesheets-keyboard");
+  await pressButton(page, "Unlock Jo Tran");
+  await captureConsole(page, "timesheets-unlock");
+  await pressDialogButton(page, "Cancel");
   await pressButton(page, "Approve Lee Okafor");
   await captureConsole(page, "timesheets-approve-flagged");
   await pressDialogButton(page, "Cancel");
