@@ -53,3 +53,7 @@ export async function addDraftBill({ office, phone }, fields = {}, captureOverri
 export function approveBill(office, bill, changes = {}) {
   return office.requestConsole("POST", `/api/bills/${bill.id}/approve`, { ...bill, ...changes });
 }
+
+export function saveDraftBill(office, bill, changes) {
+  return office.requestConsole("PUT", `/api/bills/${bill.id}`, { ...bill, ...changes });
+}

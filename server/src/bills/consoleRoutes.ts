@@ -15,9 +15,11 @@ import {
   billSearchResultSchema,
   billSearchSchema,
   duplicateQuerySchema,
+  supplierSchema,
 } from "./schemas";
 import { approveBill, discardBill, reopenBill, saveDraftBill } from "./service";
 import { toBill } from "./store";
+import { findSupplier } from "./suppliers";
 import { createBillExport, streamBillExport } from "./xeroExport";
 
 export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void {
@@ -84,6 +86,18 @@ export function registerBillRoutes(app: OfficeApp, context: OfficeContext): void
     reopenBill(context, params.id);
     return getBillReview(database, params.id);
   });
+
+  app.get(
+    "/bill-suppliers/:abn",
+    {
+      schema: {
+        description: "Finds the values last approved for an ABN.",
+        params: z.object({ abn: z.string() }),
+        response: { 200: z.object({ supplier: supplierSchema.nullable() }) },
+      },
+    },
+    ({ params }) => ({ supplier: findSupplier(database, params.abn) ?? null }),
+  );
 
   app.post(
     "/bill-exports",

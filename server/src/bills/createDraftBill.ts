@@ -1,14 +1,12 @@
-import { eq } from "drizzle-orm";
-
 import { updateCapture } from "../captures/store";
 import type { CaptureRow } from "../captures/tables";
 import type { OfficeContext } from "../context";
 import { runInTransaction } from "../database/database";
 import type { DocketFields } from "../extraction/docket/parseDocket";
 import { listOpenInvoiceableJobs } from "../jobs/store";
-import { getSettings } from "../settings/service";
 import { toMatchKey } from "./duplicates";
-import { bills, billSuppliers } from "./tables";
+import { findSupplier, getSupplierDefaults } from "./suppliers";
+import { bills } from "./tables";
 
 function removeSign(cents: number | null = null): number | null {
   return cents && Math.abs(cents);
@@ -22,7 +20,8 @@ export function createDraftBill(
 ): void {
   const abn = fields.abn ?? "";
   const invoiceNumber = fields.invoiceNumber ?? "";
-  const supplier = database.select().from(billSuppliers).where(eq(billSuppliers.abn, abn)).get();
+  const isCredit = fields.isCredit ?? false;
+  const isNewSupplier = findSupplier(database, abn) === undefined;
   const jobId =
     listOpenInvoiceableJobs(database).find((job) => job.number === fields.jobNumber)?.id ??
     capture.jobId;
@@ -33,21 +32,22 @@ export function createDraftBill(
       .values({
         id: capture.id,
         status: "draft",
-        supplierName: supplier?.supplierName ?? fields.supplierName ?? "",
-        abn,
+        ...getSupplierDefaults(database, { abn, supplierName: fields.supplierName ?? "" }),
         invoiceNumber,
         invoiceKey: toMatchKey(invoiceNumber),
         invoiceDate: fields.invoiceDate,
         subtotalCents: removeSign(fields.subtotalCents),
         gstCents: removeSign(fields.gstCents),
         totalCents: removeSign(fields.totalCents),
-        isCredit: (fields.totalCents ?? 0) < 0,
-        terms: supplier?.terms ?? "onReceipt",
-        accountCode: supplier?.accountCode ?? getSettings(database).xeroPurchasesAccountCode,
+        isCredit,
         isChargedToCustomer: false,
         doubtfulFields: [
-          ...(fields.doubtfulFields ?? []).filter((name) => !supplier || name !== "supplierName"),
+          ...(fields.doubtfulFields ?? []).filter(
+            (name) => isNewSupplier || name !== "supplierName",
+          ),
           ...(hasJobConflict ? ["jobId"] : []),
+          // One misread word or dash can make a purchase look like a credit.
+          ...(isCredit ? ["isCredit"] : []),
         ],
         createdAt: getCurrentTime(),
       })

@@ -31,6 +31,7 @@ export const billFieldsSchema = z.object({
   gstCents: createAmountSchema("Enter an amount.").nullable(),
   totalCents: createAmountSchema("Enter an amount.").nullable(),
   isCredit: z.boolean(),
+  isPaidByWorker: z.boolean(),
   terms: z.enum(PAYMENT_TERMS),
   accountCode: createTextSchema(10),
   isChargedToCustomer: z.boolean(),
@@ -75,7 +76,6 @@ export const billSchema = z
     doubtfulFields: z.array(z.string()),
     jobNumber: z.string().nullable(),
     workerName: z.string(),
-    isPaidByWorker: z.boolean(),
     capturedAt: instantSchema,
     pageUrls: z.array(z.string()),
     pdfUrl: z.string().nullable(),
@@ -111,6 +111,12 @@ export const billSearchResultSchema = z
   .meta({ id: "BillSearchResult" });
 
 export type BillSearchResult = z.infer<typeof billSearchResultSchema>;
+
+export const supplierSchema = billSchema.pick({
+  supplierName: true,
+  terms: true,
+  accountCode: true,
+});
 
 export const duplicateQuerySchema = z.object({
   supplierName: z.string().default(""),

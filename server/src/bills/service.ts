@@ -1,18 +1,17 @@
 import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
 
-import { updateCapture } from "../captures/store";
+import { getCapture, getCaptureReference, updateCapture } from "../captures/store";
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { defineUpsert } from "../database/statements";
 import { createFieldError, RequestError } from "../http/errors";
 import { getCanonicalJob } from "../jobs/store";
 import { addOfficeMaterialLine, removeOfficeMaterialLine } from "../materials/service";
+import { publishEdit } from "../sync/recordVersions";
 import { toMatchKey } from "./duplicates";
 import type { ApprovedFields, BillFields } from "./schemas";
 import { getBill, getSignedCents, toBill, updateBill } from "./store";
-import { type BillRow, billSuppliers } from "./tables";
-
-const upsertSupplier = defineUpsert(billSuppliers, [billSuppliers.abn]);
+import { saveSupplierDefaults } from "./suppliers";
+import type { BillRow } from "./tables";
 
 function getDraftBill(database: Database, billId: string): BillRow {
   const bill = getBill(database, billId);
@@ -31,11 +30,16 @@ export function saveDraftBill(database: Database, billId: string, fields: BillFi
   const oldValues: Record<string, unknown> = bill;
   const newValues: Record<string, unknown> = fields;
   const doubtfulFields = bill.doubtfulFields.filter((name) => oldValues[name] === newValues[name]);
-  const { jobId, ...columns } = fields;
+  const { jobId, isPaidByWorker, ...columns } = fields;
   runInTransaction(database, () => {
     updateCapture(database, billId, {
       jobId: jobId && getCanonicalJob(database, jobId).id,
+      isPaidByWorker,
     });
+    // Every edit from the phone carries this field, so an older one would undo the change.
+    if (isPaidByWorker !== bill.isPaidByWorker) {
+      publishEdit(database, getCaptureReference(getCapture(database, billId)));
+    }
     updateBill(database, billId, {
       ...columns,
       invoiceKey: toMatchKey(fields.invoiceNumber),
@@ -70,7 +74,7 @@ export function approveBill(context: OfficeContext, billId: string, fields: Appr
       materialLineId: fields.isChargedToCustomer ? chargeToCustomer(context, fields) : null,
     });
     if (fields.abn !== "") {
-      upsertSupplier(database, fields);
+      saveSupplierDefaults(database, fields);
     }
   });
 }

@@ -45,10 +45,12 @@ export const bills = sqliteTable(
 
 export type BillRow = typeof bills.$inferSelect;
 
-/** The values last approved for an ABN, which are the defaults of that supplier's later drafts. */
+/** The values last approved for an ABN, which are the defaults of that supplier's drafts. */
 export const billSuppliers = sqliteTable("bill_suppliers", {
   abn: text().primaryKey(),
   supplierName: text().notNull(),
   terms: text().$type<PaymentTerms>().notNull(),
   accountCode: text().notNull(),
 });
+
+export type BillSupplierRow = typeof billSuppliers.$inferSelect;

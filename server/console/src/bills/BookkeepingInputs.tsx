@@ -23,10 +23,12 @@ const TERMS_OPTIONS = PAYMENT_TERMS.map((value) => ({ value, label: TERMS_LABELS
 /** The owner's choices about a bill, as opposed to what its docket says. */
 export function BookkeepingInputs({
   form,
+  workerName,
 }: {
   form: UseFormReturnType<BillFormValues>;
+  workerName: string;
 }): ReactNode {
-  const { jobId, isChargedToCustomer } = form.values;
+  const { jobId, isChargedToCustomer, isPaidByWorker } = form.values;
   return (
     <>
       {jobId !== null && (
@@ -50,8 +52,9 @@ export function BookkeepingInputs({
         <TextInput label="Xero account code" {...form.getInputProps("accountCode")} />
       </SimpleGrid>
       <Checkbox
-        label="This is a credit note or refund"
-        {...form.getInputProps("isCredit", { type: "checkbox" })}
+        label={`${workerName} paid for this`}
+        description={isPaidByWorker && "It goes to Xero as owed to them, not to the supplier."}
+        {...form.getInputProps("isPaidByWorker", { type: "checkbox" })}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { Anchor, Button, Stack } from "@mantine/core";
-import { ChecksIcon, WrenchIcon } from "@phosphor-icons/react";
+import { ChecksIcon, WalletIcon, WrenchIcon } from "@phosphor-icons/react";
 import { getDueDate } from "@utebook/domain/billRules";
 import type { ReactNode } from "react";
 import { Link } from "react-router";
@@ -16,7 +16,6 @@ import { BillDetails } from "./BillDetails";
 import { formatBillSource, TERMS_LABELS } from "./billLabels";
 import { BillLayout } from "./BillLayout";
 import { BillStatusChip } from "./BillStatusChip";
-import { ReimbursementNotice } from "./ReimbursementNotice";
 
 /** An approved or discarded bill. */
 export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
@@ -71,7 +70,12 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
               .
             </Notice>
           )}
-          <ReimbursementNotice bill={bill} />
+          {bill.isPaidByWorker && (
+            <Notice tone="info" icon={WalletIcon}>
+              {bill.workerName} paid for this, so it goes to Xero as owed to them, not to the
+              supplier.
+            </Notice>
+          )}
           {bill.exportedAt !== null && (
             <Notice tone="success" icon={ChecksIcon}>
               Exported {formatRelativeTime(bill.exportedAt)}.{" "}

@@ -1,4 +1,4 @@
-import { SimpleGrid, TextInput } from "@mantine/core";
+import { Checkbox, SimpleGrid, TextInput } from "@mantine/core";
 import type { UseFormReturnType } from "@mantine/form";
 import { CheckCircleIcon } from "@phosphor-icons/react";
 import { isValidAbn } from "@utebook/domain/abn";
@@ -12,10 +12,12 @@ import type { BillFormValues } from "./billFormValues";
 import classes from "./DocketInputs.module.css";
 
 type BillForm = UseFormReturnType<BillFormValues>;
-type FieldProps = ReturnType<BillForm["getInputProps"]> & {
+type FieldProps = ReturnType<BillForm["getInputProps"]> & WarningProps;
+
+interface WarningProps {
   className?: string;
   description?: string;
-};
+}
 
 /** The fields that are printed on a docket. A doubtful one is marked until it is edited. */
 export function DocketInputs({
@@ -25,12 +27,13 @@ export function DocketInputs({
   form: BillForm;
   doubtfulFields: string[];
 }): ReactNode {
-  function getFieldProps(name: keyof BillFormValues, warning = "Check this one"): FieldProps {
+  function getWarningProps(name: keyof BillFormValues, warning: string): WarningProps {
     const isDoubtful = doubtfulFields.includes(name) && !form.isDirty(name);
-    return {
-      ...form.getInputProps(name),
-      ...(isDoubtful && { className: classes.doubtful, description: warning }),
-    };
+    return isDoubtful ? { className: classes.doubtful, description: warning } : {};
+  }
+
+  function getFieldProps(name: keyof BillFormValues, warning = "Check this one"): FieldProps {
+    return { ...form.getInputProps(name), ...getWarningProps(name, warning) };
   }
 
   function fillEmptySubtotal(): void {
@@ -77,6 +80,11 @@ export function DocketInputs({
           onBlur={fillEmptySubtotal}
         />
       </SimpleGrid>
+      <Checkbox
+        label="This is a credit note or refund"
+        {...form.getInputProps("isCredit", { type: "checkbox" })}
+        {...getWarningProps("isCredit", "Check that the supplier owes you this amount")}
+      />
     </>
   );
 }

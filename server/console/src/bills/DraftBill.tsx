@@ -17,7 +17,6 @@ import { BillLayout } from "./BillLayout";
 import { BookkeepingInputs } from "./BookkeepingInputs";
 import { DocketInputs } from "./DocketInputs";
 import { DuplicateModal } from "./DuplicateModal";
-import { ReimbursementNotice } from "./ReimbursementNotice";
 import { useDraftBill } from "./useDraftBill";
 import { useDuplicateBill } from "./useDuplicateBill";
 
@@ -53,7 +52,7 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
     <>
       <PageHeader
         parentPath="/bills"
-        title="Draft bill"
+        title={form.values.isCredit ? "Draft credit" : "Draft bill"}
         subtitle={formatBillSource(bill)}
         status={
           <StatusChip
@@ -84,8 +83,7 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
               This looks like the same purchase as a bill from {duplicate.workerName}.
             </Notice>
           )}
-          <ReimbursementNotice bill={bill} />
-          <BookkeepingInputs form={form} />
+          <BookkeepingInputs form={form} workerName={bill.workerName} />
         </Form>
       </BillLayout>
       <UnsavedChangesGuard hasChanges={() => form.isDirty()} />

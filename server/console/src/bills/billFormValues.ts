@@ -18,6 +18,7 @@ export function createBillFormValues(bill: Schemas["Bill"]): BillFormValues {
     gstCents: bill.gstCents,
     totalCents: bill.totalCents,
     isCredit: bill.isCredit,
+    isPaidByWorker: bill.isPaidByWorker,
     terms: bill.terms,
     accountCode: bill.accountCode,
     isChargedToCustomer: bill.isChargedToCustomer,

@@ -1,12 +1,12 @@
-import { useForm, type UseFormReturnType } from "@mantine/form";
-import { useDidUpdate } from "@mantine/hooks";
+import type { UseFormReturnType } from "@mantine/form";
 import { useNavigate } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { mapFormErrors } from "../ui/formErrors";
 import { showError, showSuccess } from "../ui/notifications";
-import { type BillFormValues, createBillFormValues } from "./billFormValues";
+import type { BillFormValues } from "./billFormValues";
+import { useBillForm } from "./useBillForm";
 
 interface DraftBillState {
   form: UseFormReturnType<BillFormValues>;
@@ -21,15 +21,8 @@ export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): Draf
   const saveMutation = api.useMutation("put", "/api/bills/{id}");
   const approveMutation = api.useMutation("post", "/api/bills/{id}/approve");
   const discardMutation = api.useMutation("post", "/api/bills/{id}/discard");
-  const form = useForm({ initialValues: createBillFormValues(bill) });
+  const form = useBillForm(bill);
   const params = { path: { id: bill.id } };
-  // The worker can change the job from the phone while this page is open.
-  useDidUpdate(() => {
-    if (!form.isDirty("jobId")) {
-      form.setInitialValues({ ...form.getInitialValues(), jobId: bill.jobId });
-      form.setFieldValue("jobId", bill.jobId);
-    }
-  }, [bill.jobId]);
 
   async function saveDraft(values: BillFormValues): Promise<void> {
     await saveMutation.mutateAsync({

@@ -69,9 +69,6 @@ describe("total", () => {
     ["only item prices", ["Tape  3.90", "Valve  42.00"]],
     ["only cash", ["Cash  50.00"]],
     ["two equally supported totals", ["Total  18.00", "Total  78.00"]],
-    ["a negative total", ["Total  -$42.90"]],
-    ["an EFTPOS refund", ["REFUND  $42.90", "TOTAL AUD  $42.90"]],
-    ["a credit note", ["ADJUSTMENT NOTE", "GST  3.90", "Total  42.90"]],
   ])("is null for %s", (_, lines) => {
     expect(parseLines(...lines).totalCents).toBeNull();
   });
@@ -82,6 +79,27 @@ describe("total", () => {
 
   it("is certain when the subtotal and GST add up to it", () => {
     expect(parseLines("Subtotal  39.00", "GST  3.90", "Total  42.90").doubtfulFields).toEqual([]);
+  });
+});
+
+describe("a credit", () => {
+  it.each([
+    ["a negative total", ["Total  -$42.90"]],
+    ["an EFTPOS refund", ["REFUND  $42.90", "TOTAL AUD  $42.90"]],
+    ["its title", ["ADJUSTMENT NOTE", "Total  42.90"]],
+  ])("is recognised by %s", (_, lines) => {
+    expect(parseLines(...lines)).toMatchObject({ isCredit: true, totalCents: -4290 });
+  });
+
+  it("has a negative subtotal and GST", () => {
+    expect(parseLines("CREDIT NOTE", "GST  3.90", "Total  42.90")).toMatchObject({
+      subtotalCents: -3900,
+      gstCents: -390,
+    });
+  });
+
+  it("is not inferred from a negative discount", () => {
+    expect(parseLines("Discount  -5.00", "Total  42.90").isCredit).toBe(false);
   });
 });
 

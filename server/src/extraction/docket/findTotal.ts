@@ -76,7 +76,8 @@ function isRoundedTotal(cents: number, amounts: readonly Amount[]): boolean {
   );
 }
 
-function isRefund(cents: number, amounts: readonly Amount[]): boolean {
+/** Whether the total `cents` is printed as negative or labelled as a refund. */
+export function isRefund(cents: number, amounts: readonly Amount[]): boolean {
   return filterByKind(amounts, "finalTotal", "total", "refund").some(
     (amount) => amount.cents === cents && (amount.isNegative || amount.kind === "refund"),
   );
@@ -90,7 +91,7 @@ function findSurchargedTotal(cents: number, amounts: readonly Amount[]): number 
   );
 }
 
-/** Returns null for a refund, and when no amount is better supported than the others. */
+/** Returns the total without its sign, or null when no amount is better supported than the others. */
 export function findTotal(amounts: readonly Amount[]): Reading<number> | null {
   const candidates = filterByKind(
     amounts,
@@ -106,7 +107,7 @@ export function findTotal(amounts: readonly Amount[]): Reading<number> | null {
       score: scoreLabels(occurrences) + scoreArithmetic(cents, amounts),
     })),
   );
-  if (!best || best.score < MIN_SCORE || isRefund(best.cents, amounts)) {
+  if (!best || best.score < MIN_SCORE) {
     return null;
   }
   const margin =

@@ -9,8 +9,9 @@ import { findInvoiceDate } from "./findInvoiceDate";
 import { findInvoiceNumber } from "./findInvoiceNumber";
 import { findJobNumber } from "./findJobNumber";
 import { findSupplierName } from "./findSupplierName";
-import { findTotal } from "./findTotal";
+import { findTotal, isRefund } from "./findTotal";
 import { listAmounts } from "./listAmounts";
+import type { Reading } from "./reading";
 
 const CREDIT_NOTE_TITLE_PATTERN = /^(?:tax )?(?:credit|adjustment) ?note$/i;
 
@@ -37,6 +38,8 @@ export interface DocketFields {
   subtotalCents: number | null;
   gstCents: number | null;
   totalCents: number | null;
+  /** True for a credit note or a refund. Its amounts are negative, however they are printed. */
+  isCredit: boolean;
   /** The non-null fields whose evidence is weak. */
   doubtfulFields: DocketFieldName[];
   /** An element of `DocketOptions.jobNumbers`. */
@@ -50,6 +53,11 @@ export interface DocketOptions {
   ownBusiness?: { name: string; abn: string | null };
 }
 
+function getSignedCents(reading: Reading<number> | null, isCredit: boolean): number | null {
+  const cents = reading?.value ?? null;
+  return cents && isCredit ? -cents : cents;
+}
+
 export function parseDocket(
   rows: readonly TextRow[],
   { jobNumbers = [], ownBusiness }: DocketOptions = {},
@@ -58,9 +66,10 @@ export function parseDocket(
   const supplierCells = excludeCustomerCells(cells, ownBusiness?.name ?? "");
   const supplierName = findSupplierName(supplierCells);
   const amounts = listAmounts(rows);
-  // A credit note prints positive amounts, but they are not a cost.
-  const isCreditNote = cells.some(({ text }) => CREDIT_NOTE_TITLE_PATTERN.test(text));
-  const total = isCreditNote ? null : findTotal(amounts);
+  const total = findTotal(amounts);
+  const isCredit =
+    cells.some(({ text }) => CREDIT_NOTE_TITLE_PATTERN.test(text)) ||
+    (total !== null && isRefund(total.value, amounts));
   const gst = total && findGst(amounts, total.value);
   const readings = {
     supplierName,
@@ -78,9 +87,10 @@ export function parseDocket(
     abn: readings.abn?.value ?? null,
     invoiceNumber: readings.invoiceNumber?.value ?? null,
     invoiceDate: readings.invoiceDate?.value ?? null,
-    subtotalCents: readings.subtotalCents?.value ?? null,
-    gstCents: readings.gstCents?.value ?? null,
-    totalCents: readings.totalCents?.value ?? null,
+    subtotalCents: getSignedCents(readings.subtotalCents, isCredit),
+    gstCents: getSignedCents(readings.gstCents, isCredit),
+    totalCents: getSignedCents(readings.totalCents, isCredit),
+    isCredit,
     doubtfulFields: DOCKET_FIELD_NAMES.filter((fieldName) => readings[fieldName]?.isDoubtful),
     jobNumber: findJobNumber(cells, jobNumbers),
   };
