@@ -7,12 +7,14 @@ import { idParamsSchema, noContentSchema } from "../http/schemas";
 import { listWorkers } from "../workers/service";
 import { listBalances, setBalances } from "./balances";
 import { decideLeaveRequest } from "./decideRequest";
+import { getLeaveOverlap } from "./overlaps";
 import { listClosedRequests, listUndecidedRequests } from "./requestStore";
 import {
   balanceChangesSchema,
   leaveBalancesSchema,
   leaveDecisionSchema,
   leaveRequestSchema,
+  undecidedRequestSchema,
 } from "./schemas";
 
 export function registerLeaveRoutes(app: OfficeApp, context: OfficeContext): void {
@@ -39,8 +41,12 @@ export function registerLeaveRoutes(app: OfficeApp, context: OfficeContext): voi
 
   app.get(
     "/leave/requests/undecided",
-    { schema: { response: { 200: z.array(leaveRequestSchema) } } },
-    () => listUndecidedRequests(database),
+    { schema: { response: { 200: z.array(undecidedRequestSchema) } } },
+    () =>
+      listUndecidedRequests(database).map((request) => ({
+        ...request,
+        ...getLeaveOverlap(database, request),
+      })),
   );
 
   app.get(

@@ -1,4 +1,5 @@
 import { formatLeaveHours, type LeaveStatus } from "@utebook/domain/leave";
+import dayjs from "dayjs";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
@@ -6,6 +7,7 @@ import { OFFICE_SOURCE } from "../history/service";
 import { RequestError, requireRow } from "../http/errors";
 import { publishState } from "../sync/recordVersions";
 import { adjustBalance, findBalance } from "./balances";
+import { getLeaveOverlap } from "./overlaps";
 import { findLeaveRequest, LEAVE_REQUEST_ENTITY_KEY, saveLeaveRequest } from "./requestStore";
 import type { LeaveDecision } from "./schemas";
 import type { LeaveRequestRow } from "./tables";
@@ -33,6 +35,15 @@ function requireCashOutBalance(database: Database, request: LeaveRequestRow): vo
   }
 }
 
+function requireSharedDaysWithinLimit(database: Database, request: LeaveRequestRow): void {
+  const { overLimitDay } = getLeaveOverlap(database, request);
+  if (overLimitDay) {
+    const dateText = dayjs(overLimitDay.date).format("ddd D MMM");
+    const message = `With leave that you’ve already approved, this would pay ${formatLeaveHours(overLimitDay.centihours)} for ${dateText}.`;
+    throw new RequestError(409, { code: "leaveOverlapping", message });
+  }
+}
+
 /**
  * Approval reduces the balance and cancellation restores it. Repeating a decision has no effect.
  * A decision locks the request, so a withdrawal that arrives after it is answered with `locked`.
@@ -51,6 +62,7 @@ export function decideLeaveRequest(
     requireStatus(request, decision.status === "cancelled" ? "approved" : "sent");
     if (decision.status === "approved") {
       requireCashOutBalance(database, request);
+      requireSharedDaysWithinLimit(database, request);
       adjustBalance(context, request, -request.centihours);
     } else if (decision.status === "cancelled") {
       adjustBalance(context, request, request.centihours);

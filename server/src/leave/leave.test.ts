@@ -27,6 +27,7 @@ async function createLeaveOffice() {
     balances: [{ workerId: worker.id, type: "annual", centihours: 10_000 }],
   });
   return {
+    office,
     phone,
     decideRequest: (item, status, reply = "") =>
       office.requestConsole("PUT", `/api/leave/requests/${item.entityId}/decision`, {
@@ -127,6 +128,59 @@ describe("a decision", () => {
     const response = await decideRequest(cashOutItem, "approved");
 
     expect(response.json().code).toBe("aboveBalance");
+  });
+});
+
+describe("a request for a day that has approved leave", () => {
+  const WEDNESDAY = { type: "personal", fromDate: "2027-03-24", toDate: "2027-03-24" };
+
+  async function createOverlappingRequests(approvedFields, centihours) {
+    const fixture = await createOfficeWithRequest(approvedFields);
+    await fixture.decideRequest(fixture.item, "approved");
+    const secondItem = createLeaveItem({ ...WEDNESDAY, centihours });
+    await fixture.phone.pushItems(secondItem);
+    return { ...fixture, secondItem };
+  }
+
+  it("is listed with that leave and the day's combined hours", async () => {
+    const { office, item } = await createOverlappingRequests({}, 760);
+
+    const response = await office.requestConsole("GET", "/api/leave/requests/undecided");
+
+    expect(response.json()).toMatchObject([
+      {
+        overlappingRequests: [{ id: item.entityId }],
+        overLimitDay: { date: "2027-03-24", centihours: 1520 },
+      },
+    ]);
+  });
+
+  it("cannot be approved when the day would be paid twice", async () => {
+    const { secondItem, decideRequest } = await createOverlappingRequests({}, 760);
+
+    const response = await decideRequest(secondItem, "approved");
+
+    expect(response.json().message).toContain("this would pay 15.2 h for Wed 24 Mar");
+  });
+
+  it("can be approved when both are part days", async () => {
+    const { secondItem, decideRequest } = await createOverlappingRequests(
+      { ...WEDNESDAY, centihours: 400 },
+      400,
+    );
+
+    const response = await decideRequest(secondItem, "approved");
+
+    expect(response.json().status).toBe("approved");
+  });
+
+  it("can be approved once that leave is cancelled", async () => {
+    const { item, secondItem, decideRequest } = await createOverlappingRequests({}, 760);
+    await decideRequest(item, "cancelled");
+
+    const response = await decideRequest(secondItem, "approved");
+
+    expect(response.json().status).toBe("approved");
   });
 });
 

@@ -39,6 +39,16 @@ export const leaveRequestSchema = z
 
 export type LeaveRequest = z.infer<typeof leaveRequestSchema>;
 
+export const undecidedRequestSchema = leaveRequestSchema
+  .extend({
+    overlappingRequests: z.array(leaveRequestSchema).describe("Approved leave on the same days."),
+    overLimitDay: z
+      .object({ date: localDateSchema, centihours: z.int() })
+      .nullable()
+      .describe("A shared day whose combined hours prevent approval."),
+  })
+  .meta({ id: "UndecidedLeaveRequest" });
+
 export const leaveBalanceSchema = z
   .object({ type: leaveTypeSchema, centihours: z.number(), asOf: localDateSchema })
   .meta({ id: "LeaveBalance" });

@@ -13,10 +13,11 @@ import { PersonAvatar } from "../ui/PersonAvatar";
 import { useWorkerName } from "../workers/useWorkerName";
 import type { DraftDecision } from "./DecisionModal";
 import { describeRequest } from "./describeRequest";
+import { OverlapNotices } from "./OverlapNotices";
 import { useBalanceLookup } from "./useBalanceLookup";
 
 interface RequestCardProps {
-  request: Schemas["LeaveRequest"];
+  request: Schemas["UndecidedLeaveRequest"];
   onDecide: (decision: DraftDecision) => void;
 }
 
@@ -27,7 +28,8 @@ export function RequestCard({ request, onDecide }: RequestCardProps): ReactNode 
   const remainingCentihours = (balance?.centihours ?? 0) - request.centihours;
   const advice = request.kind === "cashOut" && getCashOutAdvice(request.type, remainingCentihours);
   const isOverBalance = balance !== undefined && remainingCentihours < 0;
-  const hasWarning = isOverBalance || (advice && advice.isWarning);
+  const hasWarning =
+    isOverBalance || request.overlappingRequests.length > 0 || (advice && advice.isWarning);
   const description = describeRequest(request);
   return (
     <Card component="section" aria-label={`${workerName}, ${description}`} p="lg">
@@ -53,12 +55,19 @@ export function RequestCard({ request, onDecide }: RequestCardProps): ReactNode 
           </Button>
           <Button
             variant={hasWarning ? "default" : "filled"}
+            disabled={request.overLimitDay !== null}
             onClick={() => onDecide({ request, status: "approved" })}
           >
             Approve
           </Button>
         </Group>
         {request.note && <Text>“{request.note}”</Text>}
+        <OverlapNotices
+          request={request}
+          onCancel={(approvedRequest) =>
+            onDecide({ request: approvedRequest, status: "cancelled" })
+          }
+        />
         {isOverBalance && (
           <Notice tone="warning" icon={WarningIcon}>
             This is {formatLeaveHours(-remainingCentihours)} more than the balance.
