@@ -1,9 +1,11 @@
-import { Text } from "@mantine/core";
+import { Anchor, Text } from "@mantine/core";
 import { CheckCircleIcon, InfoIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatHours } from "@utebook/domain/hours";
 import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
+import { Link } from "react-router";
 
+import { api } from "../api/client";
 import type { Schemas } from "../api/types";
 import { formatDate } from "../ui/formats";
 import { Notice } from "../ui/Notice";
@@ -11,6 +13,23 @@ import { Row, RowGroup } from "../ui/RowGroup";
 import { Section } from "../ui/Section";
 import { CATEGORY_LABELS } from "./categoryLabels";
 import { WorkerTotalsTable } from "./WorkerTotalsTable";
+
+/** Links to the oldest ended week that has an unapproved shift, or else to this week. */
+function UnapprovedShiftsNotice({ shiftCount }: { shiftCount: number }): ReactNode {
+  const oldestWeek = api.useQuery("get", "/api/timesheets/unapproved-weeks").data?.[0];
+  return (
+    <Notice tone="warning" icon={WarningIcon}>
+      This leaves out {formatCount(shiftCount, "shift")} that you haven’t approved. Whatever you
+      approve later goes into the next export.{" "}
+      <Anchor
+        component={Link}
+        to={oldestWeek ? `/timesheets?date=${oldestWeek.weekStartDate}` : "/timesheets"}
+      >
+        Review shifts
+      </Anchor>
+    </Notice>
+  );
+}
 
 export function ExportPreview({
   preview,
@@ -20,12 +39,7 @@ export function ExportPreview({
   const { workerTotals, corrections, unapprovedShiftCount } = preview;
   return (
     <>
-      {unapprovedShiftCount > 0 && (
-        <Notice tone="warning" icon={WarningIcon}>
-          This leaves out {formatCount(unapprovedShiftCount, "shift")} that you haven’t approved.
-          Whatever you approve later goes into the next export.
-        </Notice>
-      )}
+      {unapprovedShiftCount > 0 && <UnapprovedShiftsNotice shiftCount={unapprovedShiftCount} />}
       {workerTotals.length > 0 ? (
         <WorkerTotalsTable totals={workerTotals} />
       ) : (

@@ -1,23 +1,32 @@
-import { Button, Card, Group } from "@mantine/core";
+import { Button, Card, Group, SegmentedControl } from "@mantine/core";
 import { keepPreviousData } from "@tanstack/react-query";
-import type { LocalDate } from "@utebook/domain/localDate";
+import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
 import { type ReactNode, useState } from "react";
 import { z } from "zod/mini";
 
 import { api } from "../api/client";
+import { confirmAction } from "../ui/confirmAction";
 import { DateInput } from "../ui/DateInput";
+import { formatDate } from "../ui/formats";
 import { showError, showSuccess } from "../ui/notifications";
 import { QueryBoundary } from "../ui/QueryBoundary";
 import { Section } from "../ui/Section";
+import { useCurrentTime } from "../ui/useCurrentTime";
 import { ExportPreview } from "./ExportPreview";
+import { getPeriodEndDates } from "./payPeriod";
 
 interface NextExportProps {
-  initialToDate: LocalDate;
+  weekEndDate: LocalDate;
   onCreated: () => void;
 }
 
-export function NextExport({ initialToDate, onCreated }: NextExportProps): ReactNode {
-  const [toDate, setToDate] = useState(initialToDate);
+export function NextExport({ weekEndDate, onCreated }: NextExportProps): ReactNode {
+  const today = getLocalDate(useCurrentTime());
+  const { lastWeekEndDate, thisWeekEndDate, defaultEndDate } = getPeriodEndDates(
+    weekEndDate,
+    today,
+  );
+  const [toDate, setToDate] = useState(defaultEndDate);
   const isDateValid = z.iso.date().safeParse(toDate).success;
   const previewQuery = api.useQuery(
     "get",
@@ -34,10 +43,25 @@ export function NextExport({ initialToDate, onCreated }: NextExportProps): React
   });
   const hasLines = (previewQuery.data?.workerTotals.length ?? 0) > 0;
 
+  function submitExport(): void {
+    createExport.mutate({ body: { toDate } });
+  }
+
+  function confirmFutureExport(): void {
+    confirmAction({
+      title: `Export up to ${formatDate(toDate)}?`,
+      message:
+        "That date is still to come. All approved leave up to then goes into this pay, and an export can’t be undone.",
+      confirmLabel: "Create export",
+      tone: "warning",
+      onConfirm: submitExport,
+    });
+  }
+
   return (
     <Section title="Next export">
       <Card>
-        <Group justify="space-between">
+        <Group gap="sm" align="flex-end">
           <DateInput
             label="Pay period ends"
             w="13rem"
@@ -45,10 +69,20 @@ export function NextExport({ initialToDate, onCreated }: NextExportProps): React
             error={isDateValid ? null : "Enter a date."}
             onChange={setToDate}
           />
+          <SegmentedControl
+            aria-label="Week that the pay period ends in"
+            data={[
+              { value: lastWeekEndDate, label: "Last week" },
+              { value: thisWeekEndDate, label: "This week" },
+            ]}
+            value={toDate}
+            onChange={setToDate}
+          />
           <Button
             disabled={!hasLines || previewQuery.isPlaceholderData}
             loading={createExport.isPending}
-            onClick={() => createExport.mutate({ body: { toDate } })}
+            ml="auto"
+            onClick={toDate > today ? confirmFutureExport : submitExport}
           >
             Create export
           </Button>

@@ -25,7 +25,7 @@ export function PayrollExportPage(): ReactNode {
           Payroll names
         </Button>
       </PageHeader>
-      <NextExport initialToDate={date} onCreated={() => setPage(1)} />
+      <NextExport weekEndDate={date} onCreated={() => setPage(1)} />
       <ExportList page={page} onPageChange={setPage} />
       {isEditingNames && settings && (
         <PayrollNamesModal settings={settings} onClose={namesModal.close} />
