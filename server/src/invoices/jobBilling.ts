@@ -1,4 +1,3 @@
-import { groupBy } from "@utebook/domain/collections";
 import { getShiftCentihours } from "@utebook/domain/hours";
 import type { InvoiceLine } from "@utebook/domain/invoice";
 
@@ -11,18 +10,22 @@ import { getLastSyncTimes } from "../phones/service";
 import { getPhotoUrl } from "../photos/store";
 import type { Settings } from "../settings/schemas";
 import { getSettings } from "../settings/service";
-import { getShiftFlags } from "../timesheets/shiftFlags";
 import type { ShiftRow } from "../timesheets/tables";
 import { getWorker, listWorkers } from "../workers/service";
 import type { BillingItem, JobBilling } from "./billingSchemas";
 import { listExtraLines } from "./extraLines";
 import { listDisplayedShifts } from "./jobShifts";
+import { listLabourFlags } from "./labourFlags";
 import { createExtraLine, createLabourLine, createMarkedUpLine } from "./lines";
 import { listJobInvoices } from "./store";
 import type { InvoiceRow } from "./tables";
 import { isWaived } from "./waivers";
 
-type PricedJob = Omit<JobBilling, "job" | "settings" | "workerSyncs">;
+type PricedShift = ShiftRow & Omit<JobBilling["labour"][number], "flags">;
+
+interface PricedJob extends Omit<JobBilling, "job" | "settings" | "workerSyncs" | "labour"> {
+  labour: PricedShift[];
+}
 
 interface BillingScope {
   database: Database;
@@ -57,21 +60,12 @@ function createItem(
   );
 }
 
-function listLabourItems(scope: BillingScope, rows: ShiftRow[], now: string): JobBilling["labour"] {
-  const rowsByWorkerId = groupBy(rows, (row) => row.workerId);
+function listLabourItems(scope: BillingScope, rows: ShiftRow[], now: string): PricedShift[] {
   return rows.map((row) => {
-    const nearbyShifts = rowsByWorkerId.get(row.workerId) ?? [];
     const shift = {
       ...row,
       workerName: getWorker(scope.database, row.workerId).displayName,
       centihours: row.endAt === null ? 0 : getShiftCentihours(row, now),
-      flags: getShiftFlags({
-        shift: row,
-        job: scope.job,
-        nearbyShifts,
-        isWeekApproved: false,
-        now,
-      }),
     };
     const line = createLabourLine(shift, scope.settings.chargeOutRateCents ?? 0);
     return { ...shift, ...createItem(scope, line, row.endAt === null ? "running" : "ready") };
@@ -132,7 +126,11 @@ export function getJobBilling(context: OfficeContext, jobId: string): JobBilling
     ...pricedJob.labour.map((item) => item.workerId),
     ...pricedJob.materials.map((item) => item.material.addedByWorkerId),
   ]);
-  return { job: toJob(job), settings, workerSyncs, ...pricedJob };
+  const labour = pricedJob.labour.map((item) => ({
+    ...item,
+    flags: item.status === "ready" ? listLabourFlags(context, item) : [],
+  }));
+  return { ...pricedJob, job: toJob(job), settings, workerSyncs, labour };
 }
 
 /** Returns the lines that can be invoiced now, in printed order. */

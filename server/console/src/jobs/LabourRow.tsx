@@ -1,11 +1,13 @@
+import { Button, Menu } from "@mantine/core";
 import { TimerIcon, WarningIcon } from "@phosphor-icons/react";
 import { formatLineCalculation, formatLineQuantity } from "@utebook/domain/invoice";
 import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
+import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
+import { getToneProps } from "../ui/colors";
 import { formatDate } from "../ui/formats";
-import { StatusChip } from "../ui/StatusChip";
 import { BillingRow } from "./BillingRow";
 import type { LineSelection } from "./useLineSelection";
 
@@ -13,6 +15,35 @@ interface LabourRowProps {
   item: Schemas["LabourItem"];
   selection: LineSelection;
   hasRate: boolean;
+}
+
+function getTimesheetPath({ workDate }: Schemas["LabourItem"]): string {
+  return `/timesheets?date=${workDate}`;
+}
+
+/** Names what needs checking on a shift, if anything, and links to its timesheet. */
+function ShiftStatusLink({ item }: { item: Schemas["LabourItem"] }): ReactNode {
+  const isRunning = item.status === "running";
+  const StatusIcon = isRunning ? TimerIcon : WarningIcon;
+  const label = joinDetails(
+    isRunning && "Clocked on",
+    item.flags.includes("long") && "Unusually long",
+    item.flags.includes("overlapping") && "Overlaps",
+  );
+  return (
+    label !== "" && (
+      <Button
+        component={Link}
+        to={getTimesheetPath(item)}
+        size="sm"
+        px="sm"
+        leftSection={<StatusIcon size={16} weight="bold" />}
+        {...getToneProps(isRunning ? "info" : "warning")}
+      >
+        {label}
+      </Button>
+    )
+  );
 }
 
 export function LabourRow({ item, selection, hasRate }: LabourRowProps): ReactNode {
@@ -28,14 +59,13 @@ export function LabourRow({ item, selection, hasRate }: LabourRowProps): ReactNo
       title={`${item.workerName}, ${formatDate(item.workDate)}`}
       subtitle={joinDetails(isRunning ? "Not clocked off at the last sync" : hoursText, item.note)}
       isAmountKnown={hasRate}
+      menuItems={
+        <Menu.Item component={Link} to={getTimesheetPath(item)}>
+          Open timesheet
+        </Menu.Item>
+      }
     >
-      {isRunning && <StatusChip tone="info" icon={TimerIcon} label="Clocked on" />}
-      {item.status === "ready" && item.flags.includes("long") && (
-        <StatusChip tone="warning" icon={WarningIcon} label="Unusually long" />
-      )}
-      {item.status === "ready" && item.flags.includes("overlapping") && (
-        <StatusChip tone="warning" icon={WarningIcon} label="Overlaps" />
-      )}
+      <ShiftStatusLink item={item} />
     </BillingRow>
   );
 }
