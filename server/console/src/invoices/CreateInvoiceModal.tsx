@@ -12,6 +12,7 @@ import type { Schemas } from "../api/types";
 import { DateInput } from "../ui/DateInput";
 import { FormModal } from "../ui/FormModal";
 import { Notice } from "../ui/Notice";
+import { getBuyer, getDefaultBuyer, isSameBuyer } from "./buyers";
 import { ReviewedLines } from "./ReviewedLines";
 
 interface CreateInvoiceModalProps {
@@ -36,8 +37,7 @@ export function CreateInvoiceModal({
   const [reviewedLines, setReviewedLines] = useState(lines);
   const form = useForm({
     initialValues: {
-      buyerName: lastInvoice?.buyerName ?? job.customerName,
-      buyerAddress: lastInvoice?.buyerAddress ?? `${job.siteAddress}\n${job.siteSuburb}`.trim(),
+      ...getDefaultBuyer(billing),
       reference: "",
       issueDate: getLocalDate(new Date()),
     },
@@ -76,6 +76,18 @@ export function CreateInvoiceModal({
       )}
       <TextInput label="Bill to" data-autofocus {...form.getInputProps("buyerName")} />
       <Textarea label="Billing address" rows={2} {...form.getInputProps("buyerAddress")} />
+      {lastInvoice && !isSameBuyer(lastInvoice, getDefaultBuyer(billing)) && (
+        <Notice tone="neutral" icon={InfoIcon}>
+          Void invoice {lastInvoice.number} was to {lastInvoice.buyerName}.{" "}
+          <Anchor
+            component="button"
+            type="button"
+            onClick={() => form.setValues(getBuyer(lastInvoice))}
+          >
+            Use its name and address
+          </Anchor>
+        </Notice>
+      )}
       <SimpleGrid cols={2}>
         <DateInput label="Invoice date" {...form.getInputProps("issueDate")} />
         <TextInput label="Their reference (optional)" {...form.getInputProps("reference")} />
