@@ -8,7 +8,7 @@ import { RequestError } from "../http/errors";
 import { idParamsSchema } from "../http/schemas";
 import { listUnexportedInvoices, recordInvoiceExport } from "./exportHistory";
 import {
-  invoicePeriodSchema,
+  exportFilterSchema,
   invoiceSchema,
   invoiceSearchResultSchema,
   newInvoiceSchema,
@@ -69,7 +69,7 @@ export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): v
     {
       schema: {
         description: "Downloads a Xero sales CSV of the period’s invoices that are not void.",
-        querystring: invoicePeriodSchema,
+        querystring: exportFilterSchema,
       },
     },
     async ({ query }, reply) => {
@@ -86,7 +86,7 @@ export function registerInvoiceRoutes(app: OfficeApp, context: OfficeContext): v
   app.get(
     "/invoices/export/count",
     {
-      schema: { querystring: invoicePeriodSchema, response: { 200: z.object({ count: z.int() }) } },
+      schema: { querystring: exportFilterSchema, response: { 200: z.object({ count: z.int() }) } },
     },
     (request) => ({ count: countExportableInvoices(database, request.query) }),
   );

@@ -1,3 +1,4 @@
+import Papa from "papaparse";
 import { expect, it } from "vitest";
 
 import {
@@ -43,3 +44,22 @@ it("does not list a void invoice", async () => {
 
   expect(await listUnexportedInvoices(office)).toEqual([]);
 });
+
+it.each([
+  ["omits", true, ["1002"]],
+  ["repeats", false, ["1001", "1002"]],
+])(
+  "%s the day's exported invoice when shouldOmitExported is %s",
+  async (_, shouldOmitExported, expectedNumbers) => {
+    const { office, job } = await createInvoicingOffice();
+    const url = `/api/invoices/export?fromDate=2027-01-15&toDate=2027-01-15&shouldOmitExported=${shouldOmitExported}`;
+    await issueInvoice(office, job.id, "2027-01-15");
+    await office.requestConsole("GET", url);
+    await issueInvoice(office, job.id, "2027-01-15");
+
+    const { body } = await office.requestConsole("GET", url);
+
+    const rows = Papa.parse(body.trim(), { header: true }).data;
+    expect(rows.map((row) => row["*InvoiceNumber"])).toEqual(expectedNumbers);
+  },
+);

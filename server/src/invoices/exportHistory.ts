@@ -9,6 +9,11 @@ import { historyEntries } from "../history/tables";
 import { type InvoiceRow, invoices } from "./tables";
 
 const EXPORT_ACTION = "invoiceExported";
+const EXPORTED_NUMBERS = sql`(
+  select value from ${historyEntries}, json_each(${historyEntries.snapshot}, '$.numbers')
+  where ${historyEntries.action} = ${EXPORT_ACTION})`;
+
+export const IS_UNEXPORTED = notInArray(invoices.number, EXPORTED_NUMBERS);
 
 /** Appends one history entry, which lists every invoice in the file. */
 export function recordInvoiceExport(
@@ -28,13 +33,10 @@ export function recordInvoiceExport(
 export function listUnexportedInvoices(
   database: Database,
 ): Pick<InvoiceRow, "number" | "issueDate">[] {
-  const exportedNumbers = sql`(
-    select value from ${historyEntries}, json_each(${historyEntries.snapshot}, '$.numbers')
-    where ${historyEntries.action} = ${EXPORT_ACTION})`;
   return database
     .select({ number: invoices.number, issueDate: invoices.issueDate })
     .from(invoices)
-    .where(and(isNull(invoices.voidedAt), notInArray(invoices.number, exportedNumbers)))
+    .where(and(isNull(invoices.voidedAt), IS_UNEXPORTED))
     .orderBy(invoices.issueDate, invoices.number)
     .all();
 }

@@ -80,9 +80,13 @@ export const invoiceSchema = z
   })
   .meta({ id: "Invoice" });
 
-export const invoicePeriodSchema = z.object({ fromDate: localDateSchema, toDate: localDateSchema });
+export const exportFilterSchema = z.object({
+  fromDate: localDateSchema,
+  toDate: localDateSchema,
+  shouldOmitExported: z.stringbool().optional(),
+});
 
-export type InvoicePeriod = z.infer<typeof invoicePeriodSchema>;
+export type ExportFilter = z.infer<typeof exportFilterSchema>;
 
 export const invoiceSearchResultSchema = pageInfoSchema.extend({
   invoices: z.array(invoiceSummarySchema),

@@ -5,7 +5,8 @@ import { getPageInfo } from "../database/pagination";
 import { countRows, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
 import { defineFind, defineStatement } from "../database/statements";
 import { requireRow } from "../http/errors";
-import type { InvoicePeriod, InvoiceSearchResult } from "./schemas";
+import { IS_UNEXPORTED } from "./exportHistory";
+import type { ExportFilter, InvoiceSearchResult } from "./schemas";
 import { type InvoiceRow, invoices } from "./tables";
 
 const SEARCHABLE_COLUMNS = [
@@ -26,8 +27,16 @@ const getJobInvoicesStatement = defineStatement((database) =>
     .prepare(),
 );
 
-function matchExportableInvoices({ fromDate, toDate }: InvoicePeriod): SQL | undefined {
-  return and(isNull(invoices.voidedAt), between(invoices.issueDate, fromDate, toDate));
+function matchExportableInvoices({
+  fromDate,
+  toDate,
+  shouldOmitExported,
+}: ExportFilter): SQL | undefined {
+  return and(
+    isNull(invoices.voidedAt),
+    between(invoices.issueDate, fromDate, toDate),
+    shouldOmitExported ? IS_UNEXPORTED : undefined,
+  );
 }
 
 export function getInvoice(database: Database, invoiceId: string): InvoiceRow {
@@ -64,19 +73,19 @@ export function searchInvoices(database: Database, search: SearchQuery): Invoice
   return { ...pageInfo, invoices: rows };
 }
 
-export function countExportableInvoices(database: Database, period: InvoicePeriod): number {
-  return countRows(database, invoices, matchExportableInvoices(period));
+export function countExportableInvoices(database: Database, filter: ExportFilter): number {
+  return countRows(database, invoices, matchExportableInvoices(filter));
 }
 
-/** Returns the invoices issued in `period`, both dates inclusive, that are not void. */
+/** Returns the invoices that match `filter` and are not void. Both dates are inclusive. */
 export function listExportableInvoices(
   database: Database,
-  period: InvoicePeriod,
+  filter: ExportFilter,
 ): Pick<InvoiceRow, "id" | "number">[] {
   return database
     .select({ id: invoices.id, number: invoices.number })
     .from(invoices)
-    .where(matchExportableInvoices(period))
+    .where(matchExportableInvoices(filter))
     .orderBy(invoices.number)
     .all();
 }

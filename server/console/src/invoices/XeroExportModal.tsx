@@ -1,4 +1,4 @@
-import { Button, Modal, SimpleGrid, Stack, Text } from "@mantine/core";
+import { Button, Checkbox, Modal, SimpleGrid, Stack, Text } from "@mantine/core";
 import { useInputState } from "@mantine/hooks";
 import { CheckCircleIcon, DownloadSimpleIcon, WarningIcon } from "@phosphor-icons/react";
 import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
@@ -10,7 +10,7 @@ import { DateInput } from "../ui/DateInput";
 import { DialogFooter } from "../ui/DialogFooter";
 import { Notice } from "../ui/Notice";
 import { QueryBoundary } from "../ui/QueryBoundary";
-import { getDefaultPeriod, listPeriodWarnings } from "./exportPeriod";
+import { getDefaultPeriod, getPeriodCounts } from "./exportPeriod";
 
 interface ExportFieldsProps {
   unexportedDates: LocalDate[];
@@ -21,14 +21,22 @@ function ExportFields({ unexportedDates, onDownload }: ExportFieldsProps): React
   const defaultPeriod = getDefaultPeriod(unexportedDates, getLocalDate(new Date()));
   const [fromDate, setFromDate] = useInputState(defaultPeriod.fromDate);
   const [toDate, setToDate] = useInputState(defaultPeriod.toDate);
+  const [shouldIncludeExported, setShouldIncludeExported] = useInputState(false);
   const period = { fromDate, toDate };
   const { data, error } = api.useQuery("get", "/api/invoices/export/count", {
     params: { query: period },
   });
-  const warnings = data ? listPeriodWarnings(period, data.count, unexportedDates) : [];
+  const invoiceCount = data?.count ?? 0;
+  const { unexportedCount, exportedCount, omittedCount } = getPeriodCounts(
+    period,
+    invoiceCount,
+    unexportedDates,
+  );
+  const downloadCount = shouldIncludeExported ? invoiceCount : unexportedCount;
 
   function downloadFile(): void {
-    window.location.assign(`/api/invoices/export?${new URLSearchParams(period)}`);
+    const query = { ...period, shouldOmitExported: String(!shouldIncludeExported) };
+    window.location.assign(`/api/invoices/export?${new URLSearchParams(query)}`);
     onDownload();
   }
 
@@ -42,24 +50,32 @@ function ExportFields({ unexportedDates, onDownload }: ExportFieldsProps): React
         <DateInput label="From" value={fromDate} onChange={setFromDate} />
         <DateInput label="To" value={toDate} onChange={setToDate} />
       </SimpleGrid>
-      {warnings.map((warning) => (
-        <Notice key={warning} tone="warning" icon={WarningIcon} role="alert">
-          {warning}
+      {omittedCount > 0 ? (
+        <Notice tone="warning" icon={WarningIcon} role="alert">
+          These dates leave out {formatCount(omittedCount, "invoice")} that you haven’t exported.
         </Notice>
-      ))}
-      {data && data.count > 0 && warnings.length === 0 && (
+      ) : (
         <Notice tone="success" icon={CheckCircleIcon}>
-          These dates cover every invoice that you haven’t exported.
+          {unexportedCount > 0
+            ? "These dates cover every invoice that you haven’t exported."
+            : "No invoices are waiting to be exported."}
         </Notice>
+      )}
+      {exportedCount > 0 && (
+        <Checkbox
+          label={`Include ${formatCount(exportedCount, "invoice")} that you’ve already exported`}
+          checked={shouldIncludeExported}
+          onChange={setShouldIncludeExported}
+        />
       )}
       <DialogFooter>
         <Text role="status" size="sm" c="dimmed" flex={1}>
-          {error?.message ?? (data && `${formatCount(data.count, "invoice")} in these dates`)}
+          {error?.message ?? `${formatCount(downloadCount, "invoice")} in this file`}
         </Text>
         <Button
           autoFocus
           data-autofocus
-          disabled={error !== null || data?.count === 0}
+          disabled={error !== null || downloadCount === 0}
           leftSection={<DownloadSimpleIcon weight="bold" />}
           onClick={downloadFile}
         >

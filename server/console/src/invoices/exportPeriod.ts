@@ -1,10 +1,18 @@
 import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
-import { formatCount } from "@utebook/domain/textFormats";
 import dayjs from "dayjs";
 
 interface ExportPeriod {
   fromDate: LocalDate;
   toDate: LocalDate;
+}
+
+interface PeriodCounts {
+  /** Invoices in the period that are in no earlier file. */
+  unexportedCount: number;
+  /** Invoices in the period that are in an earlier file. */
+  exportedCount: number;
+  /** Invoices outside the period that are in no earlier file. */
+  omittedCount: number;
 }
 
 /** Spans `unexportedDates`, which are in ascending order, or this month when there are none. */
@@ -15,19 +23,18 @@ export function getDefaultPeriod(unexportedDates: LocalDate[], today: LocalDate)
   };
 }
 
-/** Reports what an export of `period`, which holds `invoiceCount` invoices, omits or repeats. */
-export function listPeriodWarnings(
+/** `invoiceCount` is the number of invoices in the period, exported or not. */
+export function getPeriodCounts(
   { fromDate, toDate }: ExportPeriod,
   invoiceCount: number,
   unexportedDates: LocalDate[],
-): string[] {
-  const includedCount = unexportedDates.filter((date) => date >= fromDate && date <= toDate).length;
-  const omittedCount = unexportedDates.length - includedCount;
-  const repeatedCount = invoiceCount - includedCount;
-  return [
-    omittedCount > 0 &&
-      `These dates leave out ${formatCount(omittedCount, "invoice")} that you haven’t exported.`,
-    repeatedCount > 0 &&
-      `These dates include ${formatCount(repeatedCount, "invoice")} that you’ve already exported.`,
-  ].filter((warning) => warning !== false);
+): PeriodCounts {
+  const unexportedCount = unexportedDates.filter(
+    (date) => date >= fromDate && date <= toDate,
+  ).length;
+  return {
+    unexportedCount,
+    exportedCount: invoiceCount - unexportedCount,
+    omittedCount: unexportedDates.length - unexportedCount,
+  };
 }
