@@ -1,8 +1,9 @@
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import { createEditItem } from "../../test/syncItems";
 import { createInvoicingOffice, createMaterialItem, requestInvoice } from "../../test/testInvoices";
 import { listManualItems } from "../catalogue/manualItems";
+import { addOfficeMaterialLine } from "./service";
 
 async function createUnpricedLine() {
   const { office, job, phone } = await createInvoicingOffice();
@@ -78,4 +79,28 @@ it("refuses to change an invoiced line", async () => {
   const response = await priceLine({ unitPriceCents: 1 });
 
   expect(response.json().code).toBe("lineInvoiced");
+});
+
+describe("a supplier's credit", () => {
+  async function repriceCredit(unitPriceCents) {
+    const { office, job } = await createInvoicingOffice();
+    const line = addOfficeMaterialLine(office.context, {
+      jobId: job.id,
+      description: "Returned valve",
+      unitPriceCents: -3900,
+      supplierName: "Bayside Trade",
+    });
+    const pricing = { ...line, unitPriceCents, shouldAddToCatalogue: false };
+    return office.requestConsole("PUT", `/api/material-lines/${line.id}/price`, pricing);
+  }
+
+  it("stays negative when its amount changes", async () => {
+    expect((await repriceCredit(2500)).json().unitPriceCents).toBe(-2500);
+  });
+
+  it("cannot become 0", async () => {
+    expect((await repriceCredit(0)).json().fieldErrors).toEqual({
+      unitPriceCents: "Enter a credit above $0.",
+    });
+  });
 });

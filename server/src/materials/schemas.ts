@@ -59,7 +59,7 @@ export type MaterialLine = z.infer<typeof materialLineSchema>;
 export const materialPricingSchema = materialLinePayloadSchema
   .pick({ description: true, unit: true, unitsPerPrice: true })
   .extend({
-    unitPriceCents: priceCentsSchema,
+    unitPriceCents: priceCentsSchema.describe("Without its sign: a credit stays a credit."),
     qty: quantitySchema.optional().describe("Omit to keep the worker’s latest quantity."),
     shouldAddToCatalogue: z.boolean(),
   });

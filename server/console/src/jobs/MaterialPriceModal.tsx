@@ -24,20 +24,32 @@ interface PriceFormValues {
   shouldAddToCatalogue: boolean;
 }
 
+const COST_TEXTS = {
+  title: "Edit material",
+  priceLabel: "Cost price (ex GST)",
+  missingPriceMessage: "Enter what it cost you.",
+};
+const CREDIT_TEXTS = {
+  title: "Edit credit",
+  priceLabel: "Credit (ex GST)",
+  missingPriceMessage: "Enter what the supplier credited.",
+};
+
 export function MaterialPriceModal({ item, onClose }: MaterialPriceModalProps): ReactNode {
   const { id, barcode, description, qty, unit, unitPriceCents, unitsPerPrice } = item.material;
   const supplierText = joinDetails(item.material.supplierName, item.material.sku);
+  const texts = (unitPriceCents ?? 0) < 0 ? CREDIT_TEXTS : COST_TEXTS;
   const updatePrice = api.useMutation("put", "/api/material-lines/{id}/price");
   const form = useForm<PriceFormValues>({
     initialValues: {
       description,
       qty,
       unit,
-      unitPriceCents,
+      unitPriceCents: unitPriceCents && Math.abs(unitPriceCents),
       unitsPerPrice,
       shouldAddToCatalogue: false,
     },
-    validate: { unitPriceCents: (cents) => (cents === null ? "Enter what it cost you." : null) },
+    validate: { unitPriceCents: (cents) => (cents === null ? texts.missingPriceMessage : null) },
   });
 
   function savePrice(values: PriceFormValues): Promise<unknown> {
@@ -52,7 +64,7 @@ export function MaterialPriceModal({ item, onClose }: MaterialPriceModalProps): 
 
   return (
     <FormModal
-      title={unitPriceCents === null ? "Set a price" : "Edit material"}
+      title={unitPriceCents === null ? "Set a price" : texts.title}
       submitLabel="Save"
       form={form}
       onSubmit={savePrice}
@@ -75,7 +87,7 @@ export function MaterialPriceModal({ item, onClose }: MaterialPriceModalProps): 
         <QuantityInput {...form.getInputProps("qty")} />
         <TextInput label="Unit" {...form.getInputProps("unit")} />
         <MoneyInput
-          label="Cost price (ex GST)"
+          label={texts.priceLabel}
           description="Your markup is added to this."
           data-autofocus
           {...form.getInputProps("unitPriceCents")}
