@@ -2,6 +2,7 @@ import { Group, Image, Table } from "@mantine/core";
 import { CopyIcon } from "@phosphor-icons/react";
 import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
+import { useLocation } from "react-router";
 
 import type { Schemas } from "../api/types";
 import { Caption } from "../ui/Caption";
@@ -15,6 +16,7 @@ import { BillStatusChip } from "./BillStatusChip";
 type ListedBill = Schemas["BillSearchResult"]["bills"][number];
 
 function BillRow({ bill }: { bill: ListedBill }): ReactNode {
+  const { search: listSearch } = useLocation();
   return (
     <LinkRow>
       <Table.Th scope="row">
@@ -30,7 +32,7 @@ function BillRow({ bill }: { bill: ListedBill }): ReactNode {
             flex="none"
           />
           <div>
-            <RowAnchor to={`/bills/${bill.id}`}>
+            <RowAnchor to={`/bills/${bill.id}${listSearch}`}>
               {bill.supplierName || "Supplier not read"}
             </RowAnchor>
             <Caption>

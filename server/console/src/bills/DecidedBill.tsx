@@ -2,7 +2,7 @@ import { Anchor, Button, Stack } from "@mantine/core";
 import { ChecksIcon, WalletIcon, WrenchIcon } from "@phosphor-icons/react";
 import { getDueDate } from "@utebook/domain/billRules";
 import type { ReactNode } from "react";
-import { Link } from "react-router";
+import { Link, useLocation } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
@@ -19,6 +19,7 @@ import { BillStatusChip } from "./BillStatusChip";
 
 /** An approved or discarded bill. */
 export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
+  const listSearch = useLocation().search || `?status=${bill.status}`;
   const reopenBill = api.useMutation("post", "/api/bills/{id}/reopen", { onError: showError });
   const isOnJob = bill.status === "approved" && bill.jobId !== null;
 
@@ -40,7 +41,7 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
   return (
     <>
       <PageHeader
-        parentPath={`/bills?status=${bill.status}`}
+        parentPath={`/bills${listSearch}`}
         title={bill.supplierName || "Bill"}
         subtitle={formatBillSource(bill)}
         status={<BillStatusChip bill={bill} />}

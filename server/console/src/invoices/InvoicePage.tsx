@@ -2,7 +2,7 @@ import { Box, Button } from "@mantine/core";
 import { DownloadSimpleIcon, PrinterIcon } from "@phosphor-icons/react";
 import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
-import { Link, useParams } from "react-router";
+import { Link, useLocation, useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
@@ -14,6 +14,7 @@ import { InvoiceDocument } from "./InvoiceDocument";
 import { InvoiceStatusChip } from "./InvoiceStatusChip";
 
 function InvoiceContent({ invoice }: { invoice: Schemas["Invoice"] }): ReactNode {
+  const { search: listSearch } = useLocation();
   const voidInvoice = api.useMutation("post", "/api/invoices/{id}/void", { onError: showError });
 
   function confirmVoid(): void {
@@ -31,7 +32,7 @@ function InvoiceContent({ invoice }: { invoice: Schemas["Invoice"] }): ReactNode
     <>
       <Box data-print="hidden" maw="56rem">
         <PageHeader
-          parentPath="/invoices"
+          parentPath={`/invoices${listSearch}`}
           title={`Invoice ${invoice.number}`}
           subtitle={joinDetails(invoice.buyerName, invoice.jobNumber)}
           status={<InvoiceStatusChip invoice={invoice} />}

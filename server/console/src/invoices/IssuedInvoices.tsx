@@ -2,6 +2,7 @@ import { Button, Table, Text } from "@mantine/core";
 import { FileTextIcon, MagnifyingGlassIcon } from "@phosphor-icons/react";
 import { keepPreviousData } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { useLocation } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
@@ -40,10 +41,14 @@ function NoInvoicesState(): ReactNode {
 }
 
 function InvoiceRow({ invoice }: { invoice: Schemas["InvoiceSummary"] }): ReactNode {
+  const { search: listSearch } = useLocation();
   return (
     <LinkRow>
       <Table.Th scope="row">
-        <RowAnchor to={`/invoices/${invoice.id}`} aria-label={`Invoice ${invoice.number}`}>
+        <RowAnchor
+          to={`/invoices/${invoice.id}${listSearch}`}
+          aria-label={`Invoice ${invoice.number}`}
+        >
           {invoice.number}
         </RowAnchor>
       </Table.Th>

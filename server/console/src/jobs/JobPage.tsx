@@ -1,7 +1,7 @@
 import { WarningIcon } from "@phosphor-icons/react";
 import { joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
-import { Navigate, useParams } from "react-router";
+import { Navigate, useLocation, useParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
@@ -16,13 +16,14 @@ import { ProvisionalJobActions } from "./ProvisionalJobActions";
 
 function JobContent({ billing }: { billing: Schemas["JobBilling"] }): ReactNode {
   const { job } = billing;
+  const listSearch = useLocation().search || `?status=${job.status}`;
   if (job.mergedIntoJobId !== null) {
     return <Navigate to={`/jobs/${job.mergedIntoJobId}`} replace />;
   }
   return (
     <>
       <PageHeader
-        parentPath={`/jobs?status=${job.status}`}
+        parentPath={`/jobs${listSearch}`}
         title={job.customerName}
         subtitle={joinDetails(job.number, job.siteSuburb, job.description)}
         status={<JobStatusChip job={job} />}

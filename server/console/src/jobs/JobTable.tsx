@@ -1,6 +1,7 @@
 import { Group, Table, VisuallyHidden } from "@mantine/core";
 import { ProhibitIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
+import { useLocation } from "react-router";
 
 import type { Schemas } from "../api/types";
 import { Caption } from "../ui/Caption";
@@ -12,11 +13,12 @@ import { JobStatusChip } from "./JobStatusChip";
 import { ProvisionalJobActions } from "./ProvisionalJobActions";
 
 function JobRow({ job }: { job: Schemas["Job"] }): ReactNode {
+  const { search: listSearch } = useLocation();
   return (
     <LinkRow isFlagged={job.isProvisional}>
       <Table.Td c="dimmed">{job.isProvisional ? <JobStatusChip job={job} /> : job.number}</Table.Td>
       <Table.Th scope="row">
-        <RowAnchor to={`/jobs/${job.id}`}>{job.customerName}</RowAnchor>
+        <RowAnchor to={`/jobs/${job.id}${listSearch}`}>{job.customerName}</RowAnchor>
         <Caption>{job.isProvisional ? <JobAuthor job={job} /> : job.description}</Caption>
       </Table.Th>
       <Table.Td data-wrap="anywhere">{job.siteSuburb}</Table.Td>
