@@ -7,8 +7,10 @@ import {
   requestInvoice,
   voidInvoice,
 } from "../../test/testInvoices";
+import { addJob } from "../../test/testOffice";
 
-async function issueInvoice(office, jobId, issueDate) {
+async function issueInvoice(office, issueDate) {
+  const { id: jobId } = await addJob(office);
   await addExtraLine(office, jobId);
   return (await requestInvoice(office, jobId, { issueDate })).json();
 }
@@ -18,9 +20,9 @@ async function listUnexportedInvoices(office) {
 }
 
 it("lists the invoice that an exported period left out", async () => {
-  const { office, job } = await createInvoicingOffice();
-  await issueInvoice(office, job.id, "2026-12-30");
-  await issueInvoice(office, job.id, "2027-01-15");
+  const { office } = await createInvoicingOffice();
+  await issueInvoice(office, "2026-12-30");
+  await issueInvoice(office, "2027-01-15");
 
   await office.requestConsole("GET", "/api/invoices/export?fromDate=2027-01-01&toDate=2027-01-31");
 
@@ -28,8 +30,8 @@ it("lists the invoice that an exported period left out", async () => {
 });
 
 it("does not list an invoice that was exported alone", async () => {
-  const { office, job } = await createInvoicingOffice();
-  const invoice = await issueInvoice(office, job.id, "2027-01-15");
+  const { office } = await createInvoicingOffice();
+  const invoice = await issueInvoice(office, "2027-01-15");
 
   await office.requestConsole("GET", `/api/invoices/${invoice.id}/export`);
 
@@ -37,8 +39,8 @@ it("does not list an invoice that was exported alone", async () => {
 });
 
 it("does not list a void invoice", async () => {
-  const { office, job } = await createInvoicingOffice();
-  const invoice = await issueInvoice(office, job.id, "2027-01-15");
+  const { office } = await createInvoicingOffice();
+  const invoice = await issueInvoice(office, "2027-01-15");
 
   await voidInvoice(office, invoice.id);
 
@@ -51,11 +53,11 @@ it.each([
 ])(
   "%s the day's exported invoice when shouldOmitExported is %s",
   async (_, shouldOmitExported, expectedNumbers) => {
-    const { office, job } = await createInvoicingOffice();
+    const { office } = await createInvoicingOffice();
     const url = `/api/invoices/export?fromDate=2027-01-15&toDate=2027-01-15&shouldOmitExported=${shouldOmitExported}`;
-    await issueInvoice(office, job.id, "2027-01-15");
+    await issueInvoice(office, "2027-01-15");
     await office.requestConsole("GET", url);
-    await issueInvoice(office, job.id, "2027-01-15");
+    await issueInvoice(office, "2027-01-15");
 
     const { body } = await office.requestConsole("GET", url);
 
