@@ -1,7 +1,42 @@
+import { parsePairingCode } from "@utebook/domain/pairingCode";
+import { formatDocketLines, SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
+
+import { requestPairingCode } from "../../../dev/consoleClient";
+import { createPdf, drawLines } from "../../../server/test/createPdf";
+import { createItem } from "../../../server/test/syncItems";
+import { pairApiClient } from "../../../test/phoneApiClient";
 import { openPage, pressDialogButton } from "../../console/navigation";
 import { createPhoneClient } from "../../console/phoneClient";
 import { pressButton, test } from "../../fixtures";
 import { captureConsole } from "./capture";
+
+/** Sends the sample docket, titled as a credit note, as a PDF from Sam Carter's phone. */
+async function uploadCreditNote(consoleClient) {
+  const lines = formatDocketLines(SAMPLE_DOCKET).map((line) =>
+    line.replace("TAX INVOICE", "CREDIT NOTE"),
+  );
+  const pdf = createPdf([{ operations: drawLines(lines, 105, 110, { font: "mono", size: 20 }) }]);
+  const file = {
+    fileName: "credit.pdf",
+    mimeType: "application/pdf",
+    uri: `data:application/pdf;base64,${pdf.toString("base64")}`,
+  };
+  const item = createItem("capture", {
+    kind: "docket",
+    mime: file.mimeType,
+    fileCount: 1,
+    documentName: file.fileName,
+    capturedAt: new Date().toISOString(),
+    jobId: null,
+    isPaidByWorker: false,
+    jobChangeCount: 0,
+    retryCount: 0,
+  });
+  const { code } = parsePairingCode(await requestPairingCode(consoleClient, "Sam Carter"));
+  const phone = await pairApiClient(code);
+  await phone.pushItems([item]);
+  await phone.uploadCapture({ id: item.entityId }, [file]);
+}
 
 test("checking bills", async ({ consolePage: page }) => {
   await openPage(page, "Bills");
@@ -27,6 +62,24 @@ test("approved bills", async ({ consolePage: page }) => {
   await pressDialogButton(page, "Download CSV");
   await page.getByRole("link", { name: "Kororoit Equipment Hire" }).click();
   await captureConsole(page, "bill-approved");
+});
+
+test("a credit note", async ({ consolePage: page, consoleClient }) => {
+  await uploadCreditNote(consoleClient);
+  await openPage(page, "Bills");
+  await page.getByRole("link", { name: SAMPLE_DOCKET.supplierName }).click();
+  await page.getByRole("heading", { name: "Draft credit" }).waitFor();
+  await captureConsole(page, "bill-credit");
+  await page.getByText("Charge to customer").click();
+  await pressButton(page, "Approve");
+  await page.getByRole("heading", { name: "Draft bill" }).waitFor();
+  await openPage(page, "Jobs");
+  await page.getByRole("link", { name: "Harbour View Cafe" }).click();
+  await page.getByRole("button", { name: "Options for Credit from" }).waitFor();
+  await captureConsole(page, "job-credit");
+  await page.getByRole("button", { name: "Options for Credit from" }).click();
+  await page.getByRole("menuitem", { name: "Edit" }).click();
+  await captureConsole(page, "job-credit-edit");
 });
 
 test("contacts", async ({ consolePage: page, consoleClient }) => {

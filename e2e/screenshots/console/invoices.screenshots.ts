@@ -30,18 +30,28 @@ test("a job and its invoice", async ({ consolePage: page }) => {
   await pressButton(page, "Cancel");
   await pressButton(page, "Create invoice");
   await captureConsole(page, "invoice-review");
+  await page.getByLabel("Bill to").fill("Harbour View Hospitality Pty Ltd");
   await confirmInvoice(page);
   await captureConsole(page, "invoice");
   await capturePrintLayout(page, "invoice");
   await pressButton(page, "Void");
   await pressDialogButton(page, "Void invoice");
   await captureConsole(page, "invoice-void");
+  await page.getByRole("link", { name: "Open job" }).click();
+  await pressButton(page, "Create invoice");
+  await captureConsole(page, "invoice-reissue");
+  await confirmInvoice(page);
+  await page.getByRole("link", { name: "Xero CSV" }).click();
   await openPage(page, "Invoices");
   await captureConsole(page, "invoices-ready");
   await page.getByText("Issued").click();
   await captureConsole(page, "invoices-issued");
   await pressButton(page, "Export to Xero");
   await captureConsole(page, "invoices-export");
+  await pressDialogButton(page, "Download CSV");
+  await pressButton(page, "Export to Xero");
+  await page.getByLabel("already exported").waitFor();
+  await captureConsole(page, "invoices-export-again");
 });
 
 test("a long invoice", async ({ consolePage: page, consoleClient }) => {
@@ -63,6 +73,13 @@ test("a long invoice", async ({ consolePage: page, consoleClient }) => {
   await capturePrintLayout(page, "invoice-long");
 });
 
+test("flagged hours", async ({ consolePage: page, consoleClient }) => {
+  await pushShift(consoleClient, { endAt: "2024-03-04T11:30:00.000Z" });
+  await pushShift(consoleClient, { jobId: await pushProvisionalJob(consoleClient) });
+  await openJob(page, "Harbour View Cafe");
+  await captureConsole(page, "job-flagged");
+});
+
 test("a provisional job", async ({ consolePage: page, consoleClient }) => {
   await pushShift(consoleClient, { jobId: await pushProvisionalJob(consoleClient) });
   await openPage(page, "Jobs");
@@ -72,4 +89,6 @@ test("a provisional job", async ({ consolePage: page, consoleClient }) => {
   await captureConsole(page, "job-provisional");
   await pressButton(page, "Merge Mrs Patel");
   await captureConsole(page, "job-merge");
+  await page.getByRole("textbox", { name: "Merge into" }).click();
+  await captureConsole(page, "job-merge-options");
 });

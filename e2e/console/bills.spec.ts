@@ -1,0 +1,17 @@
+import { SAMPLE_HIRE_DOCKET } from "@utebook/domain/sampleDocuments";
+
+import { expect, test } from "../fixtures";
+import { openPage } from "./navigation";
+
+test("fills only the unedited fields with the values approved for a typed ABN", async ({
+  consolePage: page,
+}) => {
+  await openPage(page, "Bills");
+  await page.getByRole("link", { name: "Stony Creek Hardware" }).click();
+  await page.getByLabel("Xero account code").fill("453");
+
+  await page.getByLabel("ABN").fill(SAMPLE_HIRE_DOCKET.abn);
+
+  await expect(page.getByLabel("Terms")).toHaveValue("endOfNextMonth");
+  await expect(page.getByLabel("Xero account code")).toHaveValue("453");
+});

@@ -1,0 +1,27 @@
+import { addDays, getLocalDate } from "@utebook/domain/localDate";
+
+import { requireData } from "../../../dev/consoleClient";
+import { pushShift, WORK_DATE } from "../../console/phoneClient";
+import { pressButton, test } from "../../fixtures";
+import { captureConsole } from "./capture";
+
+test("exporting a week that ends tomorrow", async ({
+  consolePage: page,
+  consoleClient,
+  server,
+}) => {
+  await pushShift(consoleClient);
+  const timesheets = await requireData(
+    consoleClient.GET("/api/timesheets", { params: { query: { date: WORK_DATE } } }),
+  );
+  const shifts = timesheets.flatMap((timesheet) => timesheet.shifts);
+  await consoleClient.POST("/api/shifts/approve", { body: { shifts } });
+  const tomorrow = addDays(getLocalDate(new Date()), 1);
+  await page.goto(`${server.consoleUrl}/timesheets/export?date=${tomorrow}`);
+  await page.getByRole("table").waitFor();
+  await captureConsole(page, "payroll-last-week");
+  await page.getByText("This week").click();
+  await captureConsole(page, "payroll-this-week");
+  await pressButton(page, "Create export");
+  await captureConsole(page, "payroll-future-date");
+});
