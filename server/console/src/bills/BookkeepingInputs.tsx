@@ -12,12 +12,8 @@ import { PAYMENT_TERMS } from "@utebook/domain/billRules";
 import type { ReactNode } from "react";
 
 import type { BillFormValues } from "./billFormValues";
-import { TERMS_LABELS } from "./billLabels";
+import { getBillTexts, TERMS_LABELS } from "./billLabels";
 
-const CHARGE_OPTIONS = [
-  { value: "onJob", label: "Already on the job" },
-  { value: "charge", label: "Charge to customer" },
-];
 const TERMS_OPTIONS = PAYMENT_TERMS.map((value) => ({ value, label: TERMS_LABELS[value] }));
 
 /** The owner's choices about a bill, as opposed to what its docket says. */
@@ -29,6 +25,7 @@ export function BookkeepingInputs({
   workerName: string;
 }): ReactNode {
   const { jobId, isChargedToCustomer, isPaidByWorker } = form.values;
+  const texts = getBillTexts(form.values);
   return (
     <>
       {jobId !== null && (
@@ -36,14 +33,15 @@ export function BookkeepingInputs({
           <SegmentedControl
             aria-label="Cost on the job"
             fullWidth
-            data={CHARGE_OPTIONS}
+            data={[
+              { value: "onJob", label: texts.unchargedLabel },
+              { value: "charge", label: texts.chargedLabel },
+            ]}
             value={isChargedToCustomer ? "charge" : "onJob"}
             onChange={(value) => form.setFieldValue("isChargedToCustomer", value === "charge")}
           />
           <Text size="sm" c="dimmed" ta="center">
-            {isChargedToCustomer
-              ? "Adds the amount ex GST to the job’s materials, as one line."
-              : "The parts were scanned onto the job, so nothing more is added."}
+            {isChargedToCustomer ? texts.chargedEffect : texts.unchargedEffect}
           </Text>
         </Stack>
       )}
@@ -52,8 +50,8 @@ export function BookkeepingInputs({
         <TextInput label="Xero account code" {...form.getInputProps("accountCode")} />
       </SimpleGrid>
       <Checkbox
-        label={`${workerName} paid for this`}
-        description={isPaidByWorker && "It goes to Xero as owed to them, not to the supplier."}
+        label={`${workerName} ${texts.workerPayment}`}
+        description={isPaidByWorker && `It goes to Xero as ${texts.workerDebt}.`}
         {...form.getInputProps("isPaidByWorker", { type: "checkbox" })}
       />
     </>

@@ -13,7 +13,7 @@ import { Notice } from "../ui/Notice";
 import { showError } from "../ui/notifications";
 import { PageHeader } from "../ui/PageHeader";
 import { BillDetails } from "./BillDetails";
-import { formatBillSource, TERMS_LABELS } from "./billLabels";
+import { formatBillSource, getBillTexts, TERMS_LABELS } from "./billLabels";
 import { BillLayout } from "./BillLayout";
 import { BillStatusChip } from "./BillStatusChip";
 
@@ -21,6 +21,7 @@ import { BillStatusChip } from "./BillStatusChip";
 export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
   const listSearch = useLocation().search || `?status=${bill.status}`;
   const reopenBill = api.useMutation("post", "/api/bills/{id}/reopen", { onError: showError });
+  const texts = getBillTexts(bill);
   const isOnJob = bill.status === "approved" && bill.jobId !== null;
 
   function confirmReopen(): void {
@@ -62,9 +63,7 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
           </BillDetails>
           {isOnJob && (
             <Notice tone="neutral" icon={WrenchIcon}>
-              {bill.isChargedToCustomer
-                ? "Charged to the customer on"
-                : "Its parts were already on"}{" "}
+              {bill.isChargedToCustomer ? texts.chargedResult : texts.unchargedResult}{" "}
               <Anchor component={Link} to={`/jobs/${bill.jobId}`}>
                 job {bill.jobNumber}
               </Anchor>
@@ -73,8 +72,7 @@ export function DecidedBill({ bill }: { bill: Schemas["Bill"] }): ReactNode {
           )}
           {bill.isPaidByWorker && (
             <Notice tone="info" icon={WalletIcon}>
-              {bill.workerName} paid for this, so it goes to Xero as owed to them, not to the
-              supplier.
+              {bill.workerName} {texts.workerPayment}, so it goes to Xero as {texts.workerDebt}.
             </Notice>
           )}
           {bill.exportedAt !== null && (

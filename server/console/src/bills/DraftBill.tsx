@@ -12,7 +12,7 @@ import { PageHeader } from "../ui/PageHeader";
 import { StatusChip } from "../ui/StatusChip";
 import { UnsavedChangesGuard } from "../ui/UnsavedChangesGuard";
 import { AmountsNotice } from "./AmountsNotice";
-import { formatBillSource } from "./billLabels";
+import { formatBillSource, getBillTexts } from "./billLabels";
 import { BillLayout } from "./BillLayout";
 import { BookkeepingInputs } from "./BookkeepingInputs";
 import { DocketInputs } from "./DocketInputs";
@@ -52,7 +52,7 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
     <>
       <PageHeader
         parentPath="/bills"
-        title={form.values.isCredit ? "Draft credit" : "Draft bill"}
+        title={`Draft ${getBillTexts(form.values).noun}`}
         subtitle={formatBillSource(bill)}
         status={
           <StatusChip

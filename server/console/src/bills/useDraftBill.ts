@@ -6,6 +6,7 @@ import type { Schemas } from "../api/types";
 import { mapFormErrors } from "../ui/formErrors";
 import { showError, showSuccess } from "../ui/notifications";
 import type { BillFormValues } from "./billFormValues";
+import { getBillTexts } from "./billLabels";
 import { useBillForm } from "./useBillForm";
 
 interface DraftBillState {
@@ -59,7 +60,7 @@ export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): Draf
     };
     return finishDecision(
       approveMutation.mutateAsync({ params, body }),
-      `Approved the bill from ${values.supplierName}.`,
+      `Approved the ${getBillTexts(values).noun} from ${values.supplierName}.`,
     );
   }
 
