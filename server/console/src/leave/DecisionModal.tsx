@@ -61,6 +61,7 @@ export function DecisionModal({
     <FormModal
       title={title}
       submitLabel={submitLabel}
+      isDestructive={status === "cancelled"}
       form={form}
       onSubmit={submitDecision}
       onClose={onClose}
