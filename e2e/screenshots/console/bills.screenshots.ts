@@ -70,7 +70,7 @@ test("a credit note", async ({ consolePage: page, consoleClient }) => {
   await page.getByRole("link", { name: SAMPLE_DOCKET.supplierName }).click();
   await page.getByRole("heading", { name: "Draft credit" }).waitFor();
   await captureConsole(page, "bill-credit");
-  await page.getByText("Charge to customer").click();
+  await page.getByText("Credit the customer").click();
   await pressButton(page, "Approve");
   await page.getByRole("heading", { name: "Draft bill" }).waitFor();
   await openPage(page, "Jobs");
@@ -80,6 +80,12 @@ test("a credit note", async ({ consolePage: page, consoleClient }) => {
   await page.getByRole("button", { name: "Options for Credit from" }).click();
   await page.getByRole("menuitem", { name: "Edit" }).click();
   await captureConsole(page, "job-credit-edit");
+  await pressDialogButton(page, "Save");
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
+  await openPage(page, "Bills");
+  await page.getByRole("radiogroup").getByText("Approved").click();
+  await page.getByRole("link", { name: SAMPLE_DOCKET.supplierName }).click();
+  await captureConsole(page, "bill-credit-approved");
 });
 
 test("contacts", async ({ consolePage: page, consoleClient }) => {

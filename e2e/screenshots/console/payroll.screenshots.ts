@@ -5,7 +5,7 @@ import { pushShift, WORK_DATE } from "../../console/phoneClient";
 import { pressButton, test } from "../../fixtures";
 import { captureConsole } from "./capture";
 
-test("exporting a week that ends tomorrow", async ({
+test("exporting a week that has not ended", async ({
   consolePage: page,
   consoleClient,
   server,
@@ -16,12 +16,17 @@ test("exporting a week that ends tomorrow", async ({
   );
   const shifts = timesheets.flatMap((timesheet) => timesheet.shifts);
   await consoleClient.POST("/api/shifts/approve", { body: { shifts } });
-  const tomorrow = addDays(getLocalDate(new Date()), 1);
-  await page.goto(`${server.consoleUrl}/timesheets/export?date=${tomorrow}`);
+  const weekEndDate = addDays(getLocalDate(new Date()), 2);
+  await page.goto(`${server.consoleUrl}/timesheets/export?date=${weekEndDate}`);
   await page.getByRole("table").waitFor();
   await captureConsole(page, "payroll-last-week");
   await page.getByText("This week").click();
   await captureConsole(page, "payroll-this-week");
   await pressButton(page, "Create export");
   await captureConsole(page, "payroll-future-date");
+  await pressButton(page, "Cancel");
+  await page.getByLabel("Pay period ends").clear();
+  await page.keyboard.press("Tab");
+  await page.getByText("Enter a date").waitFor();
+  await captureConsole(page, "payroll-no-date");
 });

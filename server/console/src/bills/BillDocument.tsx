@@ -13,7 +13,7 @@ import type { Schemas } from "../api/types";
 import { StatusChip } from "../ui/StatusChip";
 import classes from "./BillDocument.module.css";
 
-const TOOL_PROPS = { variant: "inverse", size: "sm" } as const;
+const TOOL_PROPS = { variant: "inverse", size: "sm", px: "sm" } as const;
 
 export function BillDocument({
   bill,
@@ -26,7 +26,7 @@ export function BillDocument({
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
   return (
     <Box className={classes.frame} h={height} mih="22rem">
-      <Group p="sm" justify="center" gap={8}>
+      <Group px={4} py="sm" justify="center" gap={6}>
         {bill.pageUrls.length > 1 && (
           <StatusChip
             tone="neutral"

@@ -19,7 +19,7 @@ export function OverlapNotices({ request, onCancel }: OverlapNoticesProps): Reac
     <>
       {overlappingRequests.map((approvedRequest) => (
         <Notice key={approvedRequest.id} tone="warning" icon={CopyIcon}>
-          This overlaps leave that you’ve approved: {describeRequest(approvedRequest)}.{" "}
+          Overlaps approved leave: {describeRequest(approvedRequest)}.{" "}
           <Anchor component="button" onClick={() => onCancel(approvedRequest)}>
             Cancel that leave
           </Anchor>

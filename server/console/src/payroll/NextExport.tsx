@@ -15,6 +15,9 @@ import { useCurrentTime } from "../ui/useCurrentTime";
 import { ExportPreview } from "./ExportPreview";
 import { getPeriodEndDates } from "./payPeriod";
 
+// Aligns the other controls with the date field, which can have an error below it.
+const INPUT_LABEL_HEIGHT = 27;
+
 interface NextExportProps {
   weekEndDate: LocalDate;
   onCreated: () => void;
@@ -61,7 +64,7 @@ export function NextExport({ weekEndDate, onCreated }: NextExportProps): ReactNo
   return (
     <Section title="Next export">
       <Card>
-        <Group gap="sm" align="flex-end">
+        <Group gap="sm" align="flex-start">
           <DateInput
             label="Pay period ends"
             w="13rem"
@@ -71,6 +74,7 @@ export function NextExport({ weekEndDate, onCreated }: NextExportProps): ReactNo
           />
           <SegmentedControl
             aria-label="Week that the pay period ends in"
+            mt={INPUT_LABEL_HEIGHT}
             data={[
               { value: lastWeekEndDate, label: "Last week" },
               { value: thisWeekEndDate, label: "This week" },
@@ -82,6 +86,7 @@ export function NextExport({ weekEndDate, onCreated }: NextExportProps): ReactNo
             disabled={!hasLines || previewQuery.isPlaceholderData}
             loading={createExport.isPending}
             ml="auto"
+            mt={INPUT_LABEL_HEIGHT}
             onClick={toDate > today ? confirmFutureExport : submitExport}
           >
             Create export
