@@ -14,6 +14,7 @@ import { StatusChip } from "../ui/StatusChip";
 import classes from "./BillDocument.module.css";
 
 const TOOL_PROPS = { variant: "inverse", size: "sm", px: "sm" } as const;
+const TOOL_ICON_PROPS = { size: 16, weight: "bold" } as const;
 
 export function BillDocument({
   bill,
@@ -36,14 +37,20 @@ export function BillDocument({
         )}
         <Button
           {...TOOL_PROPS}
-          leftSection={isZoomed ? <MagnifyingGlassMinusIcon /> : <MagnifyingGlassPlusIcon />}
+          leftSection={
+            isZoomed ? (
+              <MagnifyingGlassMinusIcon {...TOOL_ICON_PROPS} />
+            ) : (
+              <MagnifyingGlassPlusIcon {...TOOL_ICON_PROPS} />
+            )
+          }
           onClick={() => setIsZoomed(!isZoomed)}
         >
           {isZoomed ? "Zoom out" : "Zoom in"}
         </Button>
         <Button
           {...TOOL_PROPS}
-          leftSection={<ArrowClockwiseIcon />}
+          leftSection={<ArrowClockwiseIcon {...TOOL_ICON_PROPS} />}
           onClick={() => setQuarterTurnCount(quarterTurnCount + 1)}
         >
           Rotate
@@ -54,7 +61,7 @@ export function BillDocument({
             component="a"
             href={bill.pdfUrl}
             download
-            leftSection={<DownloadSimpleIcon />}
+            leftSection={<DownloadSimpleIcon {...TOOL_ICON_PROPS} />}
           >
             PDF
           </Button>

@@ -73,7 +73,7 @@ export function NextExport({ weekEndDate, onCreated }: NextExportProps): ReactNo
             onChange={setToDate}
           />
           <SegmentedControl
-            aria-label="Week that the pay period ends in"
+            aria-label="Week to export"
             mt={INPUT_LABEL_HEIGHT}
             data={[
               { value: lastWeekEndDate, label: "Last week" },
