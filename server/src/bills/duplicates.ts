@@ -4,7 +4,7 @@ import type { Database } from "../database/database";
 import { defineStatement } from "../database/statements";
 import { type BillRow, bills } from "./tables";
 
-type BillIdentity = Pick<BillRow, "id" | "supplierName" | "abn" | "invoiceNumber"> &
+type BillIdentity = Pick<BillRow, "id" | "supplierName" | "abn" | "invoiceNumber" | "isCredit"> &
   Partial<Pick<BillRow, "invoiceDate" | "totalCents">>;
 
 const getCandidatesStatement = defineStatement((database) =>
@@ -37,7 +37,10 @@ function isSameSupplier(bill: BillIdentity, other: BillRow): boolean {
   );
 }
 
-/** Finds another bill, not discarded, with the same supplier and either its number or its date and total. */
+/**
+ * Finds another bill, not discarded, with the same supplier and either its number or its date and
+ * total. A credit never duplicates the purchase that it refunds.
+ */
 export function findDuplicateBill(database: Database, bill: BillIdentity): BillRow | undefined {
   // A null parameter matches no row, so an empty value never makes a duplicate.
   const candidates = getCandidatesStatement(database).all({
@@ -46,6 +49,10 @@ export function findDuplicateBill(database: Database, bill: BillIdentity): BillR
     totalCents: bill.totalCents || null,
   });
   return candidates.find(
-    (other) => other.id !== bill.id && other.status !== "discarded" && isSameSupplier(bill, other),
+    (other) =>
+      other.id !== bill.id &&
+      other.status !== "discarded" &&
+      other.isCredit === bill.isCredit &&
+      isSameSupplier(bill, other),
   );
 }

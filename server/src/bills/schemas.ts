@@ -124,4 +124,5 @@ export const duplicateQuerySchema = z.object({
   invoiceNumber: z.string().default(""),
   invoiceDate: z.string().optional(),
   totalCents: z.coerce.number().optional(),
+  isCredit: z.stringbool(),
 });

@@ -146,6 +146,7 @@ describe("the duplicate warning", () => {
     ["the same number in another spelling", { invoiceNumber: "inv 88213", totalCents: 1 }, true],
     ["the same date and total", { invoiceNumber: null }, true],
     ["the same name and no ABN", { abn: null, supplierName: "BAYSIDE PLUMBING SUPPLIES" }, true],
+    ["a full refund of the purchase", { isCredit: true, totalCents: -18893 }, false],
     ["another supplier's ABN", { abn: "21999000417" }, false],
     ["another number and total", { invoiceNumber: "INV-88214", totalCents: 1 }, false],
     [

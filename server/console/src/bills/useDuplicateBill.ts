@@ -7,7 +7,7 @@ import type { BillFormValues } from "./billFormValues";
 /** Returns another bill that matches the values as they are typed. */
 export function useDuplicateBill(
   billId: string,
-  { supplierName, abn, invoiceNumber, invoiceDate, totalCents }: BillFormValues,
+  { supplierName, abn, invoiceNumber, invoiceDate, totalCents, isCredit }: BillFormValues,
 ): Schemas["Bill"] | null {
   const query = {
     supplierName,
@@ -15,6 +15,7 @@ export function useDuplicateBill(
     invoiceNumber,
     invoiceDate,
     totalCents: totalCents ?? undefined,
+    isCredit: String(isCredit),
   };
   const { data } = api.useQuery(
     "get",
