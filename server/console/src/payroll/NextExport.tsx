@@ -16,7 +16,7 @@ import { ExportPreview } from "./ExportPreview";
 import { getPeriodEndDates } from "./payPeriod";
 
 // Aligns the other controls with the date field, which can have an error below it.
-const INPUT_LABEL_HEIGHT = 27;
+const INPUT_LABEL_HEIGHT = 25;
 
 interface NextExportProps {
   weekEndDate: LocalDate;
