@@ -152,8 +152,10 @@ export const OWNER_STEPS = {
     const row = await selectRecord(simulation, index, isUndecided);
     if (row) {
       const decision = { status: isAlternative ? "declined" : "approved", reply: "" };
-      await requestConsole(simulation, "PUT", `/leave/requests/${row.entityId}/decision`, decision);
-      getLocks(simulation, "leaveRequest", row.entityId).add("decision");
+      const path = `/leave/requests/${row.entityId}/decision`;
+      if (await requestConsole(simulation, "PUT", path, decision, ["leaveOverlapping"])) {
+        getLocks(simulation, "leaveRequest", row.entityId).add("decision");
+      }
     }
   },
 
