@@ -54,8 +54,8 @@ export function registerCataloguePhoneRoutes(app: OfficeApp, { database }: Offic
     "/catalogue",
     {
       schema: { querystring: catalogueCursorSchema, response: { 200: cataloguePageSchema } },
-      // Sends a gzipped body of any size as it is, or inflates it for a client without gzip.
-      compress: { threshold: 0, inflateIfDeflated: true },
+      // Sends a gzipped body of any size in one write, or inflates it for a client without gzip.
+      compress: { threshold: 0, syncThreshold: Infinity, inflateIfDeflated: true },
     },
     async (request: FastifyRequest<{ Querystring: CatalogueCursor }>, reply: FastifyReply) => {
       const cursor = request.query;
