@@ -116,7 +116,7 @@ test("uploads to a full office computer", async ({ phonePage, server }) => {
   await scanSampleCard(phonePage);
   await phonePage.getByText("The card didn’t send").waitFor();
   await capturePhone(phonePage, "card-upload-failed");
-  await pressButton(phonePage, "Later");
+  await pressButton(phonePage, "Back");
   await pressButton(phonePage, "Pick PDF");
   await pressButton(phonePage, "Details");
   await capturePhone(phonePage, "docket-upload-failed");

@@ -33,7 +33,7 @@ interface CameraScreenProps {
 
 const HINTS = {
   docket: "Lay it flat and fit the whole page in.",
-  card: "Centre the card, as close as it stays sharp.",
+  card: "Centre the card and check that it’s sharp.",
 };
 
 export function CameraScreen({ kind, title, onPhoto, onCancel }: CameraScreenProps): ReactNode {

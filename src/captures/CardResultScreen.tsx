@@ -19,7 +19,8 @@ import { useCaptureActions } from "./useCaptureActions";
 export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode {
   const recordFailure = useObservable(useSession().sync.recordLoop.status).failure;
   const isDelayed = Boolean(recordFailure ?? entry.upload?.failure);
-  const { confirmDiscard } = useCaptureActions(entry);
+  const failureMessage = findUploadFailureMessage(entry);
+  const { retryCapture, confirmDiscard } = useCaptureActions(entry);
   const [isTyping, setIsTyping] = useState(false);
   if (isTyping || !isAwaitingOffice(entry)) {
     return <ContactFormScreen entry={entry} />;
@@ -32,7 +33,11 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
   );
   const footer = (
     <Columns minWidth={80}>
-      <Button label="Later" variant="secondary" onPress={navigateBack} />
+      {failureMessage === null ? (
+        <Button label="Later" variant="secondary" onPress={navigateBack} />
+      ) : (
+        <Button label="Retry" variant="secondary" onPress={retryCapture} />
+      )}
       <Button
         label="Type it now"
         variant={isDelayed ? "primary" : "secondary"}
@@ -44,7 +49,7 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
     <Screen header={header} footer={footer}>
       <ScrollBody>
         <CardPhoto capture={entry.capture} />
-        <CardStatus isDelayed={isDelayed} failureMessage={findUploadFailureMessage(entry)} />
+        <CardStatus isDelayed={isDelayed} failureMessage={failureMessage} />
       </ScrollBody>
     </Screen>
   );

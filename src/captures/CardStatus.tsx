@@ -4,9 +4,9 @@ import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { SyncNowButton } from "../session/SyncNowButton";
 import { EmptyState } from "../ui/EmptyState";
 import { useColors } from "../ui/theme";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface CardStatusProps {
   /** True when the last attempt to send the card's record or its photo failed. */
@@ -17,6 +17,7 @@ interface CardStatusProps {
 /** Says why a card has no result yet. */
 export function CardStatus({ isDelayed, failureMessage }: CardStatusProps): ReactNode {
   const colors = useColors();
+  useAnnouncement(failureMessage);
   if (failureMessage !== null) {
     return (
       <EmptyState
@@ -24,9 +25,7 @@ export function CardStatus({ isDelayed, failureMessage }: CardStatusProps): Reac
         tone="warning"
         title="The card didn’t send"
         message={failureMessage}
-      >
-        <SyncNowButton label="Retry" />
-      </EmptyState>
+      />
     );
   }
   if (isDelayed) {

@@ -15,7 +15,7 @@ import { Row, RowGroup } from "../ui/Row";
 import { Screen, ScrollBody } from "../ui/Screen";
 import { SectionLabel } from "../ui/SectionLabel";
 import { CapturePhoto } from "./CapturePhoto";
-import { type CaptureEntry, getCaptureState } from "./captureState";
+import { type CaptureEntry, findUploadFailureMessage, getCaptureState } from "./captureState";
 import { DocketOptionButtons } from "./DocketOptionButtons";
 import { DocketSummary } from "./DocketSummary";
 import { SampleResultBanner } from "./SampleResultBanner";
@@ -68,9 +68,10 @@ export function DocketScreen({ entry }: { entry: CaptureEntry }): ReactNode {
   const { setOptions, retryCapture, confirmDiscard } = useCaptureActions(entry);
   const { capture } = entry;
   const state = getCaptureState(entry);
+  const canRetry = state === "failed" || findUploadFailureMessage(entry) !== null;
   const footer = (state === "failed" || state === "queued") && (
     <>
-      {state === "failed" && <Button label="Retry" size="large" onPress={retryCapture} />}
+      {canRetry && <Button label="Retry" size="large" onPress={retryCapture} />}
       <Button label="Discard" variant="destructive" onPress={confirmDiscard} />
     </>
   );

@@ -24,7 +24,7 @@ export function useCaptureActions(
   async function repeatFailedStep(): Promise<void> {
     if (capture.rejection) {
       await records.resendItem({ entity: captureEntity.name, entityId: capture.id });
-    } else if (upload?.rejection) {
+    } else if (upload?.rejection || upload?.failure) {
       uploadQueue.retryUpload(upload);
     } else {
       await records.updateRecord(captureEntity, capture.id, (record) => ({

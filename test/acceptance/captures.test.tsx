@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { EMPTY_CONTACT } from "@utebook/domain/contactRules";
 import { SAMPLE_CARD, SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
 import { AccessibilityInfo } from "react-native";
@@ -246,6 +246,18 @@ describe("a business card", () => {
 
     expect(await screen.findByText("The card didn’t send")).toBeVisible();
     expect(screen.getByText("The disk is full.")).toBeVisible();
+  });
+
+  it("is uploaded again on Retry", async () => {
+    const { phone, server } = await renderCaptureTab();
+    server.routes["POST /captures"] = () => createErrorReply(507, "diskFull");
+    await scanCard();
+    await act(() => phone.session.sync.waitUntilIdle());
+    server.routes["POST /captures"] = jest.fn(() => ({ body: {} }));
+
+    await pressButton("Retry");
+
+    await waitFor(() => expect(server.routes["POST /captures"]).toHaveBeenCalledTimes(1));
   });
 
   it("opens an empty form when it cannot be read", async () => {
