@@ -102,7 +102,10 @@ export function ShiftFormModal({
         {describeHours(form.values, shift) ?? "Enter the times to see the hours."}
       </Notice>
       <Textarea label="Note (optional)" autosize maxRows={4} {...form.getInputProps("note")} />
-      <ReasonInput {...form.getInputProps("reason")} />
+      <ReasonInput
+        description="Shown on the worker’s phone, and kept in the shift’s history."
+        {...form.getInputProps("reason")}
+      />
       {shift?.isApproved && (
         <Notice tone="info" icon={LockKeyIcon}>
           The shift stays approved. If it has gone to payroll, the next export carries the
