@@ -10,6 +10,7 @@ async function pickFinish(phonePage, time) {
 test.beforeEach(async ({ phonePage }) => {
   await setPhoneTime(phonePage, "07:00");
   await pressButton(phonePage, "Try with sample data");
+  await phonePage.getByText("Clock on").waitFor();
 });
 
 test("the clock", async ({ phonePage }) => {
@@ -62,7 +63,6 @@ test("a shift added for today, then an overlapping clock-on", async ({ phonePage
 });
 
 test("a shift that runs into a new week", async ({ phonePage }) => {
-  await phonePage.getByText("Clock on").waitFor();
   await setPhoneTime(phonePage, "22:00", 17);
   await pressButton(phonePage, "Clock on");
   await phonePage.getByText("Start break").waitFor();

@@ -8,7 +8,6 @@ import { useRecords } from "../session/useRecords";
 import { Banner } from "../ui/Banner";
 import { formatTime } from "../ui/dateFormats";
 import { useUndoableAction } from "../ui/useUndoableAction";
-import { formatShiftEnd } from "./shiftLabels";
 import { canTrimShift, findOverlappedShift, trimShift } from "./shiftOverlap";
 
 /** Warns that `shift` starts inside an earlier one. Clocking on never checks for that. */
@@ -33,7 +32,7 @@ export function OverlapWarning({ shift }: { shift: Shift }): ReactNode {
   const editAction = { label: "Fix times", onPress: () => router.navigate(`/shift/${shift.id}`) };
   return (
     <Banner
-      message={`Overlaps your shift that ends at ${formatShiftEnd(earlierShift)}.`}
+      message="Overlaps an earlier shift"
       icon={WarningIcon}
       tone="warning"
       actions={[canTrimShift(earlierShift, shift) ? trimAction : editAction]}

@@ -57,6 +57,6 @@ export function WeekStrip({ days, today, onChangeWeek }: WeekStripProps): ReactN
 
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", alignItems: "center", marginHorizontal: -4 },
-  // Nine full-width targets do not fit a phone, so each ring is a shortcut to its row below.
+  // Nine 44 point targets do not fit across a phone. Each ring is a shortcut to its row below.
   day: { flex: 1, height: 56 },
 });

@@ -19,8 +19,8 @@ import { formatShiftEnd } from "./shiftLabels";
 const COLUMNS = [
   { name: "Start", flex: 6 },
   { name: "Finish", flex: 7 },
-  { name: "Break", flex: 6 },
-  { name: "Hours", flex: 6.5 },
+  { name: "Break", flex: 6.5 },
+  { name: "Hours", flex: 7 },
 ] as const;
 
 type CellTexts = Record<(typeof COLUMNS)[number]["name"], string>;
@@ -144,6 +144,6 @@ export function WeekTable({ title, days, now }: WeekTableProps): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", borderTopWidth: 1 },
   line: { paddingHorizontal: PAGE_MARGIN, paddingVertical: 5 },
-  heading: { width: "31%" },
+  heading: { width: "30%" },
   cells: { flexDirection: "row", alignItems: "center" },
 });

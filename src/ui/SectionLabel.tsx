@@ -1,17 +1,22 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { LabelledAction } from "./Banner";
+import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
+import { GAP, MIN_TOUCH_SIZE } from "./theme";
 
 interface SectionLabelProps {
   title: string;
   /** A count or short note at the end of the line. */
   detail?: string;
+  /** A text button at the end of the line, which moves `detail` next to the title. */
+  action?: LabelledAction;
 }
 
-export function SectionLabel({ title, detail }: SectionLabelProps): ReactNode {
+export function SectionLabel({ title, detail, action }: SectionLabelProps): ReactNode {
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, action && styles.labelWithAction]}>
       <Text role="heading" variant="section" color="muted">
         {title}
       </Text>
@@ -20,6 +25,17 @@ export function SectionLabel({ title, detail }: SectionLabelProps): ReactNode {
           {detail}
         </Text>
       ) : null}
+      {action && (
+        <ScalePressable
+          accessibilityLabel={action.label}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
+          <Text variant="strong" color="accentText">
+            {action.label}
+          </Text>
+        </ScalePressable>
+      )}
     </View>
   );
 }
@@ -34,4 +50,12 @@ const styles = StyleSheet.create({
     marginTop: 4,
     marginBottom: -4,
   },
+  // The button's touch target fills the gaps above and below the line.
+  labelWithAction: {
+    alignItems: "center",
+    justifyContent: "flex-start",
+    marginTop: -8,
+    marginBottom: -GAP,
+  },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", marginLeft: "auto" },
 });

@@ -3,21 +3,21 @@ import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { PathIcon } from "phosphor-react-native/src/icons/Path";
 import { type ReactNode, useMemo, useState } from "react";
 
-import { type Trip, tripEntity } from "../entities/vehicles";
+import { type Trip, tripEntity, type Vehicle } from "../entities/vehicles";
 import { useRecords } from "../session/useRecords";
 import { Button } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
 import { Row, RowGroup } from "../ui/Row";
 import { SectionLabel } from "../ui/SectionLabel";
 import { useTapGuard } from "../ui/useTapGuard";
-import { ConfirmAllButton } from "./ConfirmAllButton";
 import { ConfirmTripSheet } from "./ConfirmTripSheet";
 import { PendingTripCard } from "./PendingTripCard";
 import { listPendingTrips } from "./pendingTripList";
+import { useConfirmAllAction } from "./useConfirmAllAction";
 import { useTripActions } from "./useTripActions";
 
 interface PendingTripsProps {
-  selectedVehicleId: string | undefined;
+  selectedVehicle: Vehicle | undefined;
   hasUsualVehicle: boolean;
 }
 
@@ -45,10 +45,11 @@ function NoPendingTrips({ hasUsualVehicle }: { hasUsualVehicle: boolean }): Reac
   );
 }
 
-export function PendingTrips({ selectedVehicleId, hasUsualVehicle }: PendingTripsProps): ReactNode {
+export function PendingTrips({ selectedVehicle, hasUsualVehicle }: PendingTripsProps): ReactNode {
   const allTrips = useRecords(tripEntity);
   const trips = useMemo(() => listPendingTrips(allTrips), [allTrips]);
   const { removeTrip } = useTripActions();
+  const confirmAllAction = useConfirmAllAction(trips, selectedVehicle);
   // The next card moves under the finger, so a double tap would otherwise reject two trips.
   const guardTap = useTapGuard();
   const [visibleCount, setVisibleCount] = useState(INITIAL_TRIP_COUNT);
@@ -62,18 +63,21 @@ export function PendingTrips({ selectedVehicleId, hasUsualVehicle }: PendingTrip
 
   return (
     <>
-      {trips.length > 0 && <SectionLabel title="Trips to confirm" detail={String(trips.length)} />}
-      {trips.length === 0 && selectedVehicleId !== undefined && (
-        <NoPendingTrips hasUsualVehicle={hasUsualVehicle} />
+      {trips.length > 0 && (
+        <SectionLabel
+          title="Trips to confirm"
+          detail={String(trips.length)}
+          action={confirmAllAction}
+        />
       )}
-      {selectedVehicleId !== undefined && (
-        <ConfirmAllButton pendingTrips={trips} vehicleId={selectedVehicleId} />
+      {trips.length === 0 && selectedVehicle && (
+        <NoPendingTrips hasUsualVehicle={hasUsualVehicle} />
       )}
       {trips.slice(0, visibleCount).map((trip) => (
         <PendingTripCard
           key={trip.id}
           trip={trip}
-          isVehicleShown={trip.vehicleId !== selectedVehicleId}
+          isVehicleShown={trip.vehicleId !== selectedVehicle?.id}
           onConfirm={() => setSheet({ trip, isOpen: true })}
           onReject={() => guardTap(() => removeTrip(trip))}
         />

@@ -44,7 +44,7 @@ function VehicleContent(): ReactNode {
       {options.length === 0 && <NoVehicles />}
       {options.length > 0 && !vehicle && <VehicleList options={options} onSelect={chooseVehicle} />}
       {vehicle && <VehicleCard options={options} vehicleId={vehicle.id} onChange={chooseVehicle} />}
-      <PendingTrips selectedVehicleId={vehicle?.id} hasUsualVehicle={Boolean(usualVehicleId)} />
+      <PendingTrips selectedVehicle={vehicle} hasUsualVehicle={Boolean(usualVehicleId)} />
       {vehicle && (
         <RowGroup>
           <LogBookRow vehicle={vehicle} />

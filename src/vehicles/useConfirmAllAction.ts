@@ -1,35 +1,31 @@
 import { formatKm } from "@utebook/domain/odometer";
 import { formatCount, joinDetails } from "@utebook/domain/textFormats";
 import { sumTripKm } from "@utebook/domain/trips";
-import { CheckIcon } from "phosphor-react-native/src/icons/Check";
-import type { ReactNode } from "react";
 
-import type { Trip } from "../entities/vehicles";
-import { Button } from "../ui/Button";
+import type { Trip, Vehicle } from "../entities/vehicles";
+import type { LabelledAction } from "../ui/Banner";
 import { formatDateRange } from "../ui/dateFormats";
 import { usePrompt } from "../ui/PromptProvider";
 import { canConfirmInBulk } from "./pendingTripList";
 import { useTripActions } from "./useTripActions";
-import { useVehicle } from "./useVehicleRecords";
-
-interface ConfirmAllButtonProps {
-  /** Latest day first. */
-  pendingTrips: Trip[];
-  vehicleId: string;
-}
 
 const EXCLUSION_NOTE = "Trips to or from home, with no km or in another vehicle stay in the list.";
 
-/** Asks first, because it also confirms trips that the list has not shown. */
-export function ConfirmAllButton({ pendingTrips, vehicleId }: ConfirmAllButtonProps): ReactNode {
-  const vehicle = useVehicle(vehicleId);
+/**
+ * Returns undefined unless it would confirm two of `pendingTrips`, given latest day first. The
+ * action asks first, because it also confirms trips that the list has not shown.
+ */
+export function useConfirmAllAction(
+  pendingTrips: Trip[],
+  vehicle: Vehicle | undefined,
+): LabelledAction | undefined {
   const { confirmBusinessTrips } = useTripActions();
   const showPrompt = usePrompt();
-  const trips = pendingTrips.filter((trip) => canConfirmInBulk(trip, vehicleId));
+  const trips = pendingTrips.filter((trip) => vehicle && canConfirmInBulk(trip, vehicle.id));
   const [latestTrip, ...earlierTrips] = trips;
   const earliestTrip = earlierTrips.at(-1);
   if (!latestTrip || !earliestTrip) {
-    return null;
+    return undefined;
   }
 
   const countText = formatCount(trips.length, "trip");
@@ -50,13 +46,5 @@ export function ConfirmAllButton({ pendingTrips, vehicleId }: ConfirmAllButtonPr
     });
   }
 
-  return (
-    <Button
-      label="Confirm all"
-      variant="secondary"
-      size="compact"
-      icon={CheckIcon}
-      onPress={askToConfirm}
-    />
-  );
+  return { label: "Confirm all", onPress: askToConfirm };
 }
