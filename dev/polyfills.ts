@@ -8,3 +8,13 @@ Object.assign(AccessibilityInfo, {
   isScreenReaderEnabled: async () => false,
   sendAccessibilityEvent: () => {},
 });
+
+// react-native-web makes every Modal a dialog, which needs a name. The dropdown library passes its
+// Modal no props, so that dialog takes the name of its list.
+document.addEventListener("focusin", () => {
+  const dialog = document.querySelector("[aria-modal]:not([aria-label])");
+  const listLabel = dialog?.querySelector("[role=radiogroup]")?.ariaLabel;
+  if (dialog && listLabel) {
+    dialog.ariaLabel = listLabel;
+  }
+});
