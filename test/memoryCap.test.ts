@@ -78,7 +78,11 @@ afterAll(() => server.stop());
 
 describe(`a server with a ${HEAP_CAP_MEGABYTES} MB heap names the limit for`, () => {
   it.each([
-    ["a workbook that expands hugely", () => createWorkbook(" ".repeat(170 * MEGABYTE)), "MB or"],
+    [
+      "a workbook that expands hugely",
+      () => createWorkbook(" ".repeat(170 * MEGABYTE)),
+      "limit of 18 MB",
+    ],
     [
       "a workbook with a distant cell",
       () => createWorkbook('<row r="1048576"><c t="n" r="XFD1048576"><v>1</v></c></row>'),
@@ -126,7 +130,7 @@ describe(`a server with a ${HEAP_CAP_MEGABYTES} MB heap names the limit for`, ()
 
   it.each([
     ["an oversized sync", () => [createItem("job", "x".repeat(2 * MEGABYTE))], "limit of 2 MB"],
-    ["600,000 empty items", () => Array(600_000).fill({}), "at most"],
+    ["600,000 empty items", () => Array(600_000).fill({}), "at most 500 items"],
     [
       "600,000 empty breaks",
       () => [
