@@ -2,6 +2,7 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
 
 import { useSession } from "../session/contexts";
+import { useDiscardCount } from "../session/useDiscardCount";
 import { useObservable } from "../session/useObservable";
 import { Button } from "../ui/Button";
 import { Columns } from "../ui/Columns";
@@ -22,8 +23,9 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
   const failureMessage = findUploadFailureMessage(entry);
   const { retryCapture, confirmDiscard } = useCaptureActions(entry);
   const [isTyping, setIsTyping] = useState(false);
+  const discardCount = useDiscardCount(entry.contact);
   if (isTyping || !isAwaitingOffice(entry)) {
-    return <ContactFormScreen entry={entry} />;
+    return <ContactFormScreen key={discardCount} entry={entry} />;
   }
 
   const header = (

@@ -7,6 +7,7 @@ import { useErrorHaptic } from "../device/useErrorHaptic";
 import { type LocalMaterialLine, materialLineEntity } from "../entities/materials";
 import { useSession } from "../session/contexts";
 import { RejectionBanner } from "../session/RejectionBanner";
+import { useDiscardCount } from "../session/useDiscardCount";
 import { useFormSaver } from "../session/useFormSaver";
 import { useRecordMap } from "../session/useRecords";
 import { Banner } from "../ui/Banner";
@@ -110,5 +111,10 @@ function LineEditor({ line }: { line: LocalMaterialLine }): ReactNode {
 export function LineScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
   const line = useRetainedValue(useRecordMap(materialLineEntity).get(lineId));
-  return line ? <LineEditor key={line.id} line={line} /> : <MissingRecordScreen noun="Material" />;
+  const discardCount = useDiscardCount(line);
+  return line ? (
+    <LineEditor key={`${line.id} ${discardCount}`} line={line} />
+  ) : (
+    <MissingRecordScreen noun="Material" />
+  );
 }

@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 
 import { useServices } from "../device/ServicesContext";
 import { type BankAccount, bankAccountEntity } from "../entities/profile";
+import { useDiscardCount } from "../session/useDiscardCount";
 import { Columns } from "../ui/Columns";
 import { FormTextField } from "../ui/FormTextField";
 import { createBankAccountSchema, findRecordWithNumber } from "./detailForms";
@@ -14,7 +15,7 @@ import { ExplanationCard } from "./ExplanationCard";
 import { SECRET_INPUT_PROPS } from "./secretInput";
 import { useDetails } from "./useDetails";
 
-export function BankAccountScreen(): ReactNode {
+function BankAccountForm(): ReactNode {
   const { random } = useServices();
   const account = useDetails(bankAccountEntity);
   const maskedAccount = findRecordWithNumber(account);
@@ -79,4 +80,9 @@ export function BankAccountScreen(): ReactNode {
       </ExplanationCard>
     </DetailsForm>
   );
+}
+
+export function BankAccountScreen(): ReactNode {
+  const discardCount = useDiscardCount(useDetails(bankAccountEntity));
+  return <BankAccountForm key={discardCount} />;
 }

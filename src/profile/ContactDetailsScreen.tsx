@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 
 import { contactDetailsEntity } from "../entities/profile";
+import { useDiscardCount } from "../session/useDiscardCount";
 import { Columns } from "../ui/Columns";
 import { FormTextField } from "../ui/FormTextField";
 import { SelectField } from "../ui/SelectField";
@@ -14,7 +15,7 @@ import { useDetails } from "./useDetails";
 
 const STATE_OPTIONS = AUSTRALIAN_STATES.map((state) => ({ label: state, value: state }));
 
-export function ContactDetailsScreen(): ReactNode {
+function ContactDetailsForm(): ReactNode {
   const form = useForm({
     defaultValues: getContactFormValues(useDetails(contactDetailsEntity)),
     resolver: zodResolver(contactSchema),
@@ -79,4 +80,9 @@ export function ContactDetailsScreen(): ReactNode {
       </Columns>
     </DetailsForm>
   );
+}
+
+export function ContactDetailsScreen(): ReactNode {
+  const discardCount = useDiscardCount(useDetails(contactDetailsEntity));
+  return <ContactDetailsForm key={discardCount} />;
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import { superFundEntity } from "../entities/profile";
+import { useDiscardCount } from "../session/useDiscardCount";
 import { FormTextField } from "../ui/FormTextField";
 import { superFundSchema } from "./detailForms";
 import { DetailsForm } from "./DetailsForm";
@@ -16,7 +17,7 @@ const CODE_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
-export function SuperFundScreen(): ReactNode {
+function SuperFundForm(): ReactNode {
   const fund = useDetails(superFundEntity);
   const form = useForm({
     defaultValues: { superUsi: fund?.superUsi ?? "", superMemberNo: fund?.superMemberNo ?? "" },
@@ -49,4 +50,9 @@ export function SuperFundScreen(): ReactNode {
       </ExplanationCard>
     </DetailsForm>
   );
+}
+
+export function SuperFundScreen(): ReactNode {
+  const discardCount = useDiscardCount(useDetails(superFundEntity));
+  return <SuperFundForm key={discardCount} />;
 }

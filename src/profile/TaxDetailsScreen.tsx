@@ -8,6 +8,7 @@ import { useForm, useWatch } from "react-hook-form";
 
 import { useServices } from "../device/ServicesContext";
 import { type TaxDetails, taxDetailsEntity } from "../entities/profile";
+import { useDiscardCount } from "../session/useDiscardCount";
 import { FormTextField } from "../ui/FormTextField";
 import { IconButton } from "../ui/IconButton";
 import { createTaxSchema, findRecordWithNumber } from "./detailForms";
@@ -16,7 +17,7 @@ import { ExplanationCard } from "./ExplanationCard";
 import { SECRET_INPUT_PROPS } from "./secretInput";
 import { useDetails } from "./useDetails";
 
-export function TaxDetailsScreen(): ReactNode {
+function TaxDetailsForm(): ReactNode {
   const { random } = useServices();
   const maskedDetails = findRecordWithNumber(useDetails(taxDetailsEntity));
   const [isHidden, setIsHidden] = useState(false);
@@ -69,4 +70,9 @@ export function TaxDetailsScreen(): ReactNode {
       </ExplanationCard>
     </DetailsForm>
   );
+}
+
+export function TaxDetailsScreen(): ReactNode {
+  const discardCount = useDiscardCount(useDetails(taxDetailsEntity));
+  return <TaxDetailsForm key={discardCount} />;
 }

@@ -110,6 +110,23 @@ describe("a job's materials", () => {
     expect(server.receivedItems[0].changeIds).not.toContain("office-change");
   });
 
+  it("shows the office's quantity in the open form once a rejected edit is discarded", async () => {
+    const { phone, server } = await renderJob({ materialLine: [TAPE_LINE] });
+    server.refuseItems({ reason: "conflict", message: "This was also changed at the office." });
+    await pressText("Thread tape");
+    await enterText("Quantity", "5");
+    await pressButton("Save");
+    await runSync(phone);
+    await pressText("Thread tape");
+
+    await pressButton("Review");
+    await pressButton("Discard mine");
+    await pressButton("Discard my change");
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Quantity")).toHaveDisplayValue("2");
+  });
+
   it("calls the customer", async () => {
     const { phone } = await renderJob({ job: [{ ...CAFE_JOB, customerPhone: "(03) 5550 0142" }] });
 
