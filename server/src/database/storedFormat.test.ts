@@ -36,6 +36,15 @@ describe("a database at format version 1", () => {
     ).toEqual(rowCounts);
   });
 
+  it("shares none of its history's reasons with workers", () => {
+    const connection = openDatabase(path.join(copyFixture(), "utebook.sqlite")).$client;
+    onTestFinished(() => connection.close());
+
+    const query = connection.prepare("select distinct is_reason_shared from history_entries");
+
+    expect(query.pluck().all()).toEqual([0]);
+  });
+
   it("decrypts a stored TFN", async () => {
     const { office, worker } = await signInToFixture();
 

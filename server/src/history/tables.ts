@@ -10,6 +10,8 @@ export const historyEntries = sqliteTable(
     actor: text({ enum: ["worker", "office"] }).notNull(),
     action: text().notNull(),
     reason: text().notNull(),
+    /** True when the owner was told, while typing `reason`, that the worker would see it. */
+    isReasonShared: integer({ mode: "boolean" }).notNull().default(false),
     /** The record after the action, or its last state when the action deleted it. */
     snapshot: text({ mode: "json" }).notNull(),
     recordedAt: text().notNull(),

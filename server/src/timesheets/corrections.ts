@@ -76,7 +76,7 @@ function saveOfficeShift(context: OfficeContext, shift: ShiftRow, reason: string
   validateTimes(shift, context.getCurrentTime());
   requireNoNewOverlap(database, shift, findShift(database, shift.id));
   runInTransaction(database, () => {
-    saveShift(context, shift, { actor: "office", reason });
+    saveShift(context, shift, { actor: "office", reason, isReasonShared: true });
     publishEdit(database, getShiftReference(shift));
   });
 }

@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { createOfficeWithShift } from "../../test/officeShifts";
 import { createEditItem } from "../../test/syncItems";
 import { approveWeek } from "../../test/testOffice";
+import { historyEntries } from "../history/tables";
 
 describe("a shift's officeChange", () => {
   it("gives the reason for a shift that the office added", async () => {
@@ -29,6 +30,16 @@ describe("a shift's officeChange", () => {
     const { office, phone } = await createOfficeWithShift();
 
     await approveWeek(office);
+
+    const [shift] = await phone.pullRecords("shift");
+    expect(shift).not.toHaveProperty("officeChange");
+  });
+
+  it("is absent for a reason that was recorded only for the history", async () => {
+    const { office, correctShift, phone } = await createOfficeWithShift();
+    await correctShift({ endTime: "15:30" });
+
+    office.context.database.update(historyEntries).set({ isReasonShared: false }).run();
 
     const [shift] = await phone.pullRecords("shift");
     expect(shift).not.toHaveProperty("officeChange");

@@ -27,7 +27,7 @@ const getShiftRecordStatement = defineStatement((database) => {
     .from(shifts)
     .leftJoin(
       historyEntries,
-      and(eq(historyEntries.id, lastEditId), eq(historyEntries.actor, "office")),
+      and(eq(historyEntries.id, lastEditId), eq(historyEntries.isReasonShared, true)),
     )
     .where(eq(shifts.id, sql.placeholder("shiftId")))
     .prepare();

@@ -1,0 +1,1 @@
+ALTER TABLE `history_entries` ADD `is_reason_shared` integer DEFAULT false NOT NULL;
