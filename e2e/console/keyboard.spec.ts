@@ -108,6 +108,7 @@ test.describe("in a month-first locale", () => {
     await test.step("Escape closes only the calendar", async () => {
       await page.keyboard.press("Enter");
       await expect(getDayButton("11 March 2027")).toBeFocused();
+      await pressButton(page, "Next month");
       await page.keyboard.press("Escape");
       await expect(calendarButton).toBeFocused();
       await expect(page.getByRole("button", { name: "Save" })).toBeVisible();
