@@ -1,15 +1,14 @@
 import { Card, Progress, SimpleGrid, Stack, Text } from "@mantine/core";
-import { CheckCircleIcon, WarningCircleIcon } from "@phosphor-icons/react";
+import { CheckCircleIcon } from "@phosphor-icons/react";
 import { formatCount, formatInteger, joinDetails } from "@utebook/domain/textFormats";
 import type { ReactNode } from "react";
 
 import type { Schemas } from "../api/types";
-import { EmptyState } from "../ui/EmptyState";
 import { formatRelativeTime } from "../ui/formats";
 import { Notice } from "../ui/Notice";
 import { PageHeader } from "../ui/PageHeader";
 import { StatTile } from "../ui/StatTile";
-import { DiscardButton } from "./DiscardButton";
+import { FailedImport } from "./FailedImport";
 import { ImportStatusChip } from "./ImportStatusChip";
 import { WarningTable } from "./WarningTable";
 
@@ -57,16 +56,7 @@ export function ResultStep({ priceFile }: { priceFile: Schemas["PriceFileImport"
       />
       {status === "queued" && <ImportProgress fraction={priceFile.progress} />}
       {report && <ImportReport report={report} />}
-      {errorMessage && (
-        <EmptyState
-          icon={WarningCircleIcon}
-          tone="danger"
-          title="Nothing was changed"
-          message={errorMessage}
-        >
-          <DiscardButton importId={priceFile.id} />
-        </EmptyState>
-      )}
+      {errorMessage && <FailedImport priceFile={priceFile} errorMessage={errorMessage} />}
     </>
   );
 }

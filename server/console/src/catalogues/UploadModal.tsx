@@ -11,6 +11,7 @@ import { FormModal } from "../ui/FormModal";
 interface UploadModalProps {
   supplierName: string;
   knownNames: string[];
+  onUploaded?: () => void;
   onClose: () => void;
 }
 
@@ -30,7 +31,12 @@ function getFileError(file: File | null): string | null {
     : null;
 }
 
-export function UploadModal({ supplierName, knownNames, onClose }: UploadModalProps): ReactNode {
+export function UploadModal({
+  supplierName,
+  knownNames,
+  onUploaded,
+  onClose,
+}: UploadModalProps): ReactNode {
   const navigate = useNavigate();
   const uploadFile = api.useMutation("post", "/api/price-files");
   const form = useForm<UploadValues>({
@@ -43,6 +49,7 @@ export function UploadModal({ supplierName, knownNames, onClose }: UploadModalPr
     body.append("file", file ?? "");
     const { id } = await uploadFile.mutateAsync({ params: { query }, body });
     await navigate(`/catalogues/${id}`);
+    onUploaded?.();
   }
 
   return (
