@@ -29,7 +29,10 @@ test("every sidebar page, empty", async ({ page, server }) => {
 });
 
 test("the other pages, empty", async ({ page, server }) => {
+  await page.route("**/api/backups/status", (route) => route.fulfill({ json: { problem: null } }));
   await setUpOffice(page, server);
+  await page.getByText("Nothing is waiting").waitFor();
+  await captureConsole(page, "today-no-tasks");
   await openPage(page, "Timesheets");
   await page.getByRole("link", { name: "Export" }).click();
   await captureConsole(page, "payroll-empty");

@@ -1,6 +1,6 @@
 import { Card, NativeSelect, Stack, Text, Title } from "@mantine/core";
 import type { ReactNode } from "react";
-import { useSearchParams } from "react-router";
+import { useLocation, useSearchParams } from "react-router";
 
 import { api } from "../api/client";
 import type { Schemas } from "../api/types";
@@ -12,6 +12,8 @@ import { PairingCodeRequest } from "./PairingCodeRequest";
 export function PairingCard({ phones }: { phones: Schemas["Phone"][] }): ReactNode {
   const workersQuery = api.useQuery("get", "/api/workers");
   const [searchParams, setSearchParams] = useSearchParams();
+  // Each navigation requests a new code, including one to the worker who is already selected.
+  const { key: navigationKey } = useLocation();
 
   function selectWorker(workerId: string | null): void {
     // Without flushSync, the select would show the previous worker until the deferred render.
@@ -42,7 +44,7 @@ export function PairingCard({ phones }: { phones: Schemas["Phone"][] }): ReactNo
         </NativeSelect>
         {selectedWorker ? (
           <PairingCodeRequest
-            key={selectedWorker.id}
+            key={navigationKey}
             workerId={selectedWorker.id}
             phones={phones}
             onDone={() => selectWorker(null)}

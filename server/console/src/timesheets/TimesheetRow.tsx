@@ -17,6 +17,9 @@ export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] })
     <Table.Tr>
       <Table.Th scope="row" py={10} pr={0}>
         {timesheet.workerName}
+        <Text size="xs" fw={400} hiddenFrom="lg">
+          {formatCents(timesheet.payCents)} base pay
+        </Text>
         <Text size="xs" c="dimmed">
           {formatLastSync(lastSyncAt, now)}
         </Text>
@@ -25,7 +28,7 @@ export function TimesheetRow({ timesheet }: { timesheet: Schemas["Timesheet"] })
         <DayCell key={date} timesheet={timesheet} date={date} />
       ))}
       <TotalCell timesheet={timesheet} />
-      <Table.Td px={8} ta="right" data-optional>
+      <Table.Td px={8} ta="right" visibleFrom="lg">
         {formatCents(timesheet.payCents)}
       </Table.Td>
       <Table.Td py={8} pl={0}>

@@ -22,9 +22,9 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
     <TableCard label={`Hours for ${weekLabel}`}>
       <Table.Thead>
         <Table.Tr>
-          <Table.Th miw={104}>Worker</Table.Th>
+          <Table.Th className={classes.workerColumn}>Worker</Table.Th>
           {listWeekDates(weekStartDate).map((date) => (
-            <Table.Th key={date} w={{ base: "7%", lg: "7.5%" }} px={8} ta="right">
+            <Table.Th key={date} className={classes.dayColumn} px={8} ta="right">
               {dayjs(date).format("ddd")}{" "}
               <Box component="span" display={{ base: "block", lg: "inline" }}>
                 {dayjs(date).date()}
@@ -34,7 +34,7 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
           <Table.Th px={8} ta="right">
             Total
           </Table.Th>
-          <Table.Th px={8} ta="right" data-optional>
+          <Table.Th px={8} ta="right" visibleFrom="lg">
             Base pay
           </Table.Th>
           <Table.Th pl={0} ta="right">

@@ -39,10 +39,6 @@
 @media screen and (width < 48em) {
   .table {
     font-size: var(--mantine-font-size-sm);
-
-    [data-optional] {
-      display: none;
-    }
   }
 }
 

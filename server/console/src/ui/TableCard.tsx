@@ -5,10 +5,7 @@ import classes from "./TableCard.module.css";
 
 interface TableCardProps {
   label: string;
-  /**
-   * Table sections. A cell can set `data-wrap` to `never`, or to `anywhere` for typed text. A narrow
-   * window hides the cells that set `data-optional`.
-   */
+  /** Table sections. A cell can set `data-wrap` to `never`, or to `anywhere` for typed text. */
   children: ReactNode;
 }
 

@@ -56,7 +56,7 @@ export function LogBookView({ vehicle }: { vehicle: Schemas["Vehicle"] }): React
             <DateInput
               key={name}
               label={label}
-              w="11rem"
+              w="10rem"
               value={period[name]}
               onChange={(date) => updatePeriod({ [name]: date })}
             />

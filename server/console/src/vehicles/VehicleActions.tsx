@@ -58,7 +58,7 @@ export function VehicleActions({ vehicle, size }: VehicleActionsProps): ReactNod
           <Button size={size} variant="subtle" onClick={mergeModal.open}>
             Merge
           </Button>
-          <Button size={size} onClick={editModal.open}>
+          <Button size={size} variant="default" onClick={editModal.open}>
             Add details
           </Button>
         </>
