@@ -7,6 +7,7 @@ import { isShiftOverdue } from "@utebook/domain/shiftRules";
 import type { Shift } from "../entities/shift";
 
 const FORGOTTEN_SHIFT_MINUTES = 14 * 60;
+const RECENT_ACTION_MINUTES = 4 * 60;
 const FORGOTTEN_BREAK_MINUTES = 90;
 
 export function sortShifts<TShift extends Shift>(shifts: readonly TShift[]): TShift[] {
@@ -49,10 +50,22 @@ export function isBreakForgotten(shift: Shift, now: string): boolean {
   return openBreak !== undefined && getIntervalMinutes(openBreak, now) > FORGOTTEN_BREAK_MINUTES;
 }
 
-/** True when the worker has been clocked on for so long that they probably forgot to clock off. */
+/** Returns when the worker last switched job, or started or ended a break. */
+function getLastActionTime(shift: Shift): string {
+  const lastBreak = shift.breaks.at(-1);
+  return lastBreak?.endAt ?? lastBreak?.startAt ?? shift.startAt;
+}
+
+/**
+ * True when the worker has been clocked on for so long that they probably forgot to clock off. The
+ * jobs before a switch count only once the worker has stopped using the clock.
+ */
 export function isShiftForgotten(shift: Shift, allShifts: readonly Shift[], now: string): boolean {
-  const sinceClockOn = { startAt: getClockOnTime(shift, allShifts), endAt: null };
-  return shift.endAt === null && getIntervalMinutes(sinceClockOn, now) > FORGOTTEN_SHIFT_MINUTES;
+  const getMinutesSince = (startAt: string): number =>
+    getIntervalMinutes({ startAt, endAt: null }, now);
+  const hasRecentAction = getMinutesSince(getLastActionTime(shift)) <= RECENT_ACTION_MINUTES;
+  const startAt = hasRecentAction ? shift.startAt : getClockOnTime(shift, allShifts);
+  return shift.endAt === null && getMinutesSince(startAt) > FORGOTTEN_SHIFT_MINUTES;
 }
 
 /** Returns the length of the current break while on one, otherwise the time worked so far. */
