@@ -36,5 +36,5 @@ export function ClockWarning({ openShift, now, controls }: ClockWarningProps): R
       <Banner message="Forgot to resume?" icon={WarningIcon} tone="warning" actions={actions} />
     );
   }
-  return <OverlapWarning shift={openShift} />;
+  return <OverlapWarning shift={openShift} now={now} />;
 }

@@ -26,7 +26,7 @@ function WorkedDay({ day, now }: { day: DaySummary; now: string }): ReactNode {
       <SectionLabel title="Shifts" />
       {day.shifts.map((shift, shiftIndex) => (
         <Fragment key={shift.id}>
-          <OverlapWarning shift={shift} />
+          <OverlapWarning shift={shift} now={now} />
           <ShiftCard shift={shift} shiftIndex={shiftIndex} now={now} />
         </Fragment>
       ))}

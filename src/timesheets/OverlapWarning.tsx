@@ -11,7 +11,7 @@ import { useUndoableAction } from "../ui/useUndoableAction";
 import { canTrimShift, findOverlappedShift, trimShift } from "./shiftOverlap";
 
 /** Warns that `shift` starts inside an earlier one. Clocking on never checks for that. */
-export function OverlapWarning({ shift }: { shift: Shift }): ReactNode {
+export function OverlapWarning({ shift, now }: { shift: Shift; now: string }): ReactNode {
   const { records } = useSession();
   const runUndoableAction = useUndoableAction();
   const earlierShift = findOverlappedShift(shift, useRecords(shiftEntity));
@@ -30,12 +30,13 @@ export function OverlapWarning({ shift }: { shift: Shift }): ReactNode {
       }),
   };
   const editAction = { label: "Fix times", onPress: () => router.navigate(`/shift/${shift.id}`) };
+  const canTrim = canTrimShift(earlierShift, shift, now);
   return (
     <Banner
-      message="Overlaps an earlier shift"
+      message={canTrim ? "Overlaps an earlier shift" : "Overlaps another shift"}
       icon={WarningIcon}
       tone="warning"
-      actions={[canTrimShift(earlierShift, shift) ? trimAction : editAction]}
+      actions={[canTrim ? trimAction : editAction]}
     />
   );
 }

@@ -23,7 +23,7 @@ interface DraftContext {
 }
 
 // A worker can fill in the day's finish shortly before leaving.
-const MAX_FUTURE_END_MINUTES = 60;
+export const MAX_FUTURE_END_MINUTES = 60;
 
 /** A finish that the form has not changed is accepted, because the office can set one ahead. */
 function findFutureEndError({ endAt }: Shift, { shift, now }: DraftContext): string | undefined {

@@ -12,6 +12,12 @@ describe("findOverlappedShift", () => {
     expect(findOverlappedShift(shift, [DAY_SHIFT, shift])).toBe(DAY_SHIFT);
   });
 
+  it("finds a duplicate with the same start", () => {
+    const duplicate = createShift();
+
+    expect(findOverlappedShift(duplicate, [duplicate, DAY_SHIFT])).toBe(DAY_SHIFT);
+  });
+
   it("ignores a shift that ends in the minute of the clock-on", () => {
     const shift = createRunningShift({ startAt: toInstant("16:30") });
 
@@ -23,17 +29,28 @@ describe("findOverlappedShift", () => {
 
 describe("canTrimShift", () => {
   it.each([
-    [null, true],
-    ["16:30", true],
-    ["10:00", false],
-  ])("for a later shift from 09:00 to %s is %s", (endTime, expected) => {
-    expect(canTrimShift(DAY_SHIFT, createShift(createInterval("09:00", endTime)))).toBe(expected);
+    ["09:00", "16:30", true],
+    ["09:00", "10:00", false],
+    ["08:00", "16:30", false],
+  ])("for a later shift from %s to %s is %s", (startTime, endTime, expected) => {
+    const laterShift = createShift(createInterval(startTime, endTime));
+
+    expect(canTrimShift(DAY_SHIFT, laterShift, toInstant("17:00"))).toBe(expected);
+  });
+
+  it.each([
+    ["16:10", true],
+    ["08:05", false],
+  ])("just after a clock-on at %s is %s", (startTime, expected) => {
+    const startAt = toInstant(startTime);
+
+    expect(canTrimShift(DAY_SHIFT, createRunningShift({ startAt }), startAt)).toBe(expected);
   });
 
   it("is false for a locked shift", () => {
     const laterShift = createRunningShift({ startAt: toInstant("16:10") });
 
-    expect(canTrimShift(createShift({ locked: true }), laterShift)).toBe(false);
+    expect(canTrimShift(createShift({ locked: true }), laterShift, laterShift.startAt)).toBe(false);
   });
 });
 
