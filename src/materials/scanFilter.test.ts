@@ -61,6 +61,13 @@ describe("a code outside the preview", () => {
     expect(filter.recordDetection("A", 5_100)).toBe(true);
   });
 
+  it("does not defer an unknown code that is visible", () => {
+    const filter = createFilterWithMatch();
+    filter.recordHiddenDetection("A", 1_500);
+
+    expect(filter.recordNoMatch("B", 2_500)).toBe(true);
+  });
+
   it("does not count again when it drifts out and back", () => {
     const filter = createFilterWithMatch();
     filter.recordHiddenDetection("A", 1_500);
@@ -75,6 +82,13 @@ describe("a code seen during a pause", () => {
     filter.recordPausedDetection("B", 5_000);
 
     expect(filter.recordDetection("B", 5_100)).toBe(true);
+  });
+
+  it("does not count when its product was added by search", () => {
+    const filter = createFilterWithMatch();
+    filter.recordManualAddition("B", 5_000);
+
+    expect(filter.recordDetection("B", 5_100)).toBe(false);
   });
 
   it("does not count when it is the one being edited", () => {

@@ -36,12 +36,10 @@ export function useScanner(jobId: string): Scanner {
   const [unknownBarcode, setUnknownBarcode] = useState<string | null>(null);
   const photographedBarcode = useRef<string | null>(null);
 
-  // The photographed product is often still in view on return, which must not count as a scan.
   useFocusEffect(
     useCallback(() => {
       if (photographedBarcode.current !== null) {
-        scanFilter.recordDetection(photographedBarcode.current, getEpochMs(clock));
-        scanFilter.recordMatch(photographedBarcode.current);
+        scanFilter.recordManualAddition(photographedBarcode.current, getEpochMs(clock));
       }
     }, [clock, scanFilter]),
   );
@@ -77,6 +75,13 @@ export function useScanner(jobId: string): Scanner {
     });
   }
 
+  function addItem(item: CatalogueItem): void {
+    if (item.barcode !== null) {
+      scanFilter.recordManualAddition(item.barcode, getEpochMs(clock));
+    }
+    void runAction(async () => showAddedLine(await jobMaterials.addItem(item)));
+  }
+
   function handleCode({ text, format, isVisible }: ScannedCode, isPaused: boolean): void {
     const barcode = normalizeBarcode(text, format);
     if (barcode === null) {
@@ -97,7 +102,7 @@ export function useScanner(jobId: string): Scanner {
     unknownBarcode,
     handleCode,
     addBarcode,
-    addItem: (item) => void runAction(() => jobMaterials.addItem(item).then(showAddedLine)),
+    addItem,
     startPhotoLine,
     clearUnknownBarcode: () => setUnknownBarcode(null),
   };
