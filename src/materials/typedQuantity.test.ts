@@ -13,5 +13,9 @@ it.each([
   ["1,000,000", null],
   [",", null],
 ])("parseTypedQuantity reads %s as %s", (text, expected) => {
-  expect(parseTypedQuantity(text)).toBe(expected);
+  expect(parseTypedQuantity(text, "en-AU")).toBe(expected);
+});
+
+it("parseTypedQuantity reads 2,375 as a decimal where the keypad has a decimal comma", () => {
+  expect(parseTypedQuantity("2,375", "de-DE")).toBe(2.375);
 });

@@ -11,7 +11,10 @@ const lineFormSchema = z.object({
     1,
     "Say what it is, so that the office can price it.",
   ),
-  qty: z.string().transform(parseTypedQuantity).pipe(z.number()),
+  qty: z
+    .string()
+    .transform((text) => parseTypedQuantity(text))
+    .pipe(z.number()),
 });
 
 export type LineFormValues = z.input<typeof lineFormSchema>;
