@@ -6,6 +6,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 // react-native-web always reports a screen reader, and cannot send it events.
 Object.assign(AccessibilityInfo, {
   isScreenReaderEnabled: async () => false,
+  announceForAccessibilityWithOptions: () => {},
   sendAccessibilityEvent: () => {},
 });
 

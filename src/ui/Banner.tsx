@@ -1,13 +1,12 @@
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useRef } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { Icon, type IconComponent } from "./Icon";
 import { layout } from "./layout";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
 import { MIN_TOUCH_SIZE, RADIUS, type Tone, TONE_COLORS, useColors } from "./theme";
-import { useAnnouncement } from "./useAnnouncement";
 
 export interface LabelledAction {
   label: string;
@@ -56,10 +55,18 @@ export function SilentBanner({
   );
 }
 
-/** Screen readers announce a warning or danger banner while its screen has focus. */
+/** Screen readers announce a warning or danger message once, when its screen has focus. */
 export function Banner(props: BannerProps): ReactNode {
-  const isAlert = props.tone === "warning" || props.tone === "danger";
-  useAnnouncement(useIsFocused() && isAlert ? props.message : null);
+  const { message, tone } = props;
+  const shouldAnnounce = useIsFocused() && (tone === "warning" || tone === "danger");
+  const announcedMessage = useRef<string>(null);
+  useEffect(() => {
+    if (shouldAnnounce && announcedMessage.current !== message) {
+      announcedMessage.current = message;
+      // On iOS it would otherwise interrupt the confirmation of the save that caused it.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message, shouldAnnounce]);
   return <SilentBanner {...props} />;
 }
 

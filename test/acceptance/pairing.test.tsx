@@ -135,8 +135,9 @@ describe("pairing", () => {
     await scanCode(phone, "WIFI:S:Office;;");
 
     expect(screen.getByText(/That isn’t a Utebook code/)).toBeVisible();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       expect.stringContaining("That isn’t a Utebook code"),
+      { queue: true },
     );
   });
 

@@ -55,6 +55,18 @@ describe("the odometer", () => {
     expect(listReadings(phone)[1]).toMatchObject({ km: 8460, note: "Instrument cluster replaced" });
   });
 
+  it("announces the warning about a lower reading", async () => {
+    await renderVehicleTab();
+    await pressButton("Log odometer");
+
+    await saveOdometer("8460");
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      "New vehicle/odometer replaced?",
+      { queue: true },
+    );
+  });
+
   it("asks before saving 1999105 after 198900", async () => {
     const { phone } = await renderVehicleTab();
     await pressButton("Log odometer");
