@@ -15,13 +15,14 @@ export function SyncNowButton({
   label = "Sync now",
   variant = "secondary",
 }: SyncNowButtonProps): ReactNode {
-  const { sync } = useSession();
+  const { sync, uploadQueue } = useSession();
   const { isSyncing } = useSyncStatus();
   const showToast = useToast();
 
   async function syncNow(): Promise<void> {
     await sync.retrySync();
-    if (sync.recordLoop.status.getValue().failure === null) {
+    const failure = sync.recordLoop.status.getValue().failure ?? uploadQueue.failure.getValue();
+    if (failure === null) {
       showToast({ message: "Sync finished" });
     }
   }
