@@ -1,7 +1,7 @@
 import { getServiceName } from "@utebook/domain/discovery";
 import { isIpv4Address } from "@utebook/domain/pairingCode";
 
-import { getEpochMs, waitForDelay } from "../device/clock";
+import { getEpochMs, waitWithTimeout } from "../device/clock";
 import type { DeviceServices } from "../device/services";
 import { type HttpsTransport, TransportError } from "../device/transport";
 import { OfficeError } from "./officeError";
@@ -80,10 +80,11 @@ export async function findAddress(
 ): Promise<SocketAddress> {
   const deadlineMs = getEpochMs(services.clock) + timeoutMs;
   const knownResult = probeAddresses(services.transport, location, timeoutMs);
-  const earlyAddress = await Promise.race([
+  const earlyAddress = await waitWithTimeout(
+    services.clock,
     knownResult.catch(() => null),
-    waitForDelay(services.clock, DISCOVERY_DELAY_MS),
-  ]);
+    DISCOVERY_DELAY_MS,
+  );
   if (earlyAddress) {
     return earlyAddress;
   }

@@ -22,3 +22,15 @@ export function getEpochMs(clock: Clock): number {
 export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
   return new Promise((resolve) => clock.setTimer(resolve, delayMs));
 }
+
+/** Returns the result of `promise`, or null once `timeoutMs` has passed. */
+export function waitWithTimeout<TResult>(
+  clock: Clock,
+  promise: Promise<TResult>,
+  timeoutMs: number,
+): Promise<TResult | null> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.setTimer(() => resolve(null), timeoutMs);
+    promise.finally(cancelTimer).then(resolve, reject);
+  });
+}
