@@ -26,6 +26,7 @@ describe("searchCatalogue", () => {
     ["a size typed with a space", "valve 20 mm", ["BV20-L"]],
     ["part of a SKU", "bv20", ["BV20-L"]],
     ["punctuation as plain text", '(1/2")', ["CT1"]],
+    ["an inch mark typed as a curly quote", "1/2”", ["CT1"]],
     ["a typed barcode", "9312345000012", ["BV15-L"]],
     ["nothing by its price", "777", []],
     ["nothing for blank text", " ", []],

@@ -14,13 +14,16 @@ export interface SearchableShard {
 
 export const MAX_RESULT_COUNT = 100;
 
-/** `İ` is the only character whose lower case is longer than itself. */
-function foldCase(text: string): string {
-  return text.replaceAll("İ", "I").toLowerCase();
+/**
+ * Returns `text` in lower case, with the straight quotes that an iPhone's keyboard does not type.
+ * `İ` is the only character whose lower case is longer than itself.
+ */
+function normalizeText(text: string): string {
+  return text.replaceAll("İ", "I").replace(/[‘’]/g, "'").replace(/[“”]/g, '"').toLowerCase();
 }
 
 export function toSearchableShard(text: string): SearchableShard {
-  return { text, lowerCaseText: foldCase(text) };
+  return { text, lowerCaseText: normalizeText(text) };
 }
 
 /** Splits `15mm` into two terms, because price lists write it with and without a space. */
@@ -69,7 +72,7 @@ function findLines(shards: SearchableShard[], anchor: string, terms: string[]): 
 
 /** Returns the items whose SKU or barcode is `query`, then those that contain all its words. */
 export function searchCatalogue(shards: SearchableShard[], query: string): SupplierItem[] {
-  const lowerCaseQuery = foldCase(query.trim());
+  const lowerCaseQuery = normalizeText(query.trim());
   // Items are spread over the shards by a hash, so any one shard is a fair sample.
   const terms = sortByRarity(listTerms(lowerCaseQuery), shards[0]?.lowerCaseText ?? "");
   const [rarestTerm] = terms;
@@ -88,6 +91,8 @@ export function searchCatalogue(shards: SearchableShard[], query: string): Suppl
   const otherItems = findLines(shards, rarestTerm, terms)
     .filter((line) => !exactLines.has(line))
     .map(decodeItem)
-    .sort((left, right) => compareStrings(foldCase(left.description), foldCase(right.description)));
+    .sort((left, right) =>
+      compareStrings(normalizeText(left.description), normalizeText(right.description)),
+    );
   return [...exactLines].map(decodeItem).concat(otherItems).slice(0, MAX_RESULT_COUNT);
 }
