@@ -23,7 +23,6 @@ type RequestTarget = Omit<PinnedRequest, "body">;
 const LOOPBACK_PATTERN = /^127(\.\d+){3}$/;
 // Node would otherwise build one for every connection.
 const secureContext = createSecureContext();
-const agentsByFingerprint = new Map<string, Agent>();
 
 /** Connects and verifies the pin without sending any request byte. */
 async function openPinnedSocket(
@@ -50,27 +49,25 @@ async function openPinnedSocket(
   return socket;
 }
 
-/** Reuses connections as the phone's native clients do: in one pool for each pin. */
-function getAgent(certFingerprint: string): Agent {
-  let agent = agentsByFingerprint.get(certFingerprint);
-  if (!agent) {
-    agent = Object.assign(new Agent({ keepAlive: true }), {
-      createConnection: callbackify((options: ClientRequestArgs) =>
-        openPinnedSocket(options, certFingerprint),
-      ),
-    });
-    agentsByFingerprint.set(certFingerprint, agent);
-  }
-  return agent;
+function createPinnedAgent(certFingerprint: string): Agent {
+  return Object.assign(new Agent({ keepAlive: true }), {
+    createConnection: callbackify((options: ClientRequestArgs) =>
+      openPinnedSocket(options, certFingerprint),
+    ),
+  });
 }
 
-async function sendPinnedRequest(target: RequestTarget, body: Buffer): Promise<PinnedResponse> {
+async function sendPinnedRequest(
+  agent: Agent,
+  target: RequestTarget,
+  body: Buffer,
+): Promise<PinnedResponse> {
   const { hostname, port, pathname, search } = new URL(target.url);
   if (!LOOPBACK_PATTERN.test(hostname)) {
     throw new TransportError("unreachable", `url must be on loopback, received ${target.url}`);
   }
   const options = {
-    agent: getAgent(target.certFingerprint),
+    agent,
     hostname,
     port,
     method: target.method,
@@ -114,21 +111,36 @@ function encodeMultipart({ fields, files }: PinnedUpload): Response {
   return new Response(formData);
 }
 
-/** The pinned transport in Node, for tests and the preview's proxy. It reaches loopback only. */
-export const nodeTransport: HttpsTransport = {
-  sendRequest: (request) => sendPinnedRequest(request, Buffer.from(request.body ?? "")),
+function createNodeTransport(): HttpsTransport {
+  // The phone's native clients also reuse connections, in one pool for each pin.
+  const agentsByFingerprint = new Map<string, Agent>();
 
-  async uploadFiles(upload, onProgress) {
-    const multipart = encodeMultipart(upload);
-    const headers = {
-      ...upload.headers,
-      "content-type": multipart.headers.get("content-type") ?? "",
-    };
-    const response = await sendPinnedRequest(
-      { ...upload, headers },
-      Buffer.from(await multipart.arrayBuffer()),
-    );
-    onProgress(1);
-    return response;
-  },
-};
+  function getAgent({ certFingerprint }: RequestTarget): Agent {
+    const agent = agentsByFingerprint.get(certFingerprint) ?? createPinnedAgent(certFingerprint);
+    agentsByFingerprint.set(certFingerprint, agent);
+    return agent;
+  }
+
+  return {
+    sendRequest: (request) =>
+      sendPinnedRequest(getAgent(request), request, Buffer.from(request.body ?? "")),
+
+    async uploadFiles(upload, onProgress) {
+      const multipart = encodeMultipart(upload);
+      const headers = {
+        ...upload.headers,
+        "content-type": multipart.headers.get("content-type") ?? "",
+      };
+      const response = await sendPinnedRequest(
+        getAgent(upload),
+        { ...upload, headers },
+        Buffer.from(await multipart.arrayBuffer()),
+      );
+      onProgress(1);
+      return response;
+    },
+  };
+}
+
+/** The pinned transport in Node, for tests and the preview's proxy. It reaches loopback only. */
+export const nodeTransport = createNodeTransport();
