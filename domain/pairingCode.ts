@@ -17,6 +17,7 @@ type PairingCodeResult = { code: PairingCode } | { error: PairingCodeError };
 
 const CODE_PREFIX = "utebook://pair?";
 const CODE_VERSION = "1";
+/** Keeps a stored pairing under the secure store's 2,048 bytes. */
 export const MAX_ADDRESS_COUNT = 16;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const HEX_256_BIT_PATTERN = /^[0-9a-f]{64}$/;

@@ -50,12 +50,12 @@ export function createSyncScript() {
   };
 
   /** Answers every later item with `rejection`, or accepts again for null. */
-  function refuseItems(rejection: ApiSchemas["Rejection"] | null) {
+  function rejectItems(rejection: ApiSchemas["Rejection"] | null) {
     currentRejection = rejection;
   }
 
   publishRecord("worker", WORKER);
   publishRecord("job", CAFE_JOB);
   publishRecord("job", DENTAL_JOB);
-  return { routes, receivedItems, publishRecord, refuseItems };
+  return { routes, receivedItems, publishRecord, rejectItems };
 }

@@ -110,7 +110,7 @@ test("a line that is pending, then rejected", async ({ phonePage, server }) => {
   await pressButton(phonePage, "Increase quantity");
   await pressButton(phonePage, "Save");
   await capturePhone(phonePage, "job-detail-pending");
-  server.refuseItems(CONFLICT);
+  server.rejectItems(CONFLICT);
   server.publishRecord("job", { ...CAFE_JOB, status: "closed" });
   await callPreviewControl(phonePage, "setOffline", false);
   await phonePage.getByText("The office has closed this job.").waitFor();

@@ -63,7 +63,7 @@ test("details that are rejected, then fail to save", async ({ phonePage, server 
   await pairWithRecords(phonePage, server, {
     bankAccount: [createBankAccount({ accountNumber: undefined })],
   });
-  server.refuseItems(CONFLICT);
+  server.rejectItems(CONFLICT);
   await openTab(phonePage, "Me");
   await pressRow(phonePage, "Bank account");
   await phonePage.getByLabel("Account name").fill("Sam Carter");
@@ -99,7 +99,7 @@ test("a withdrawal that arrives after the decision", async ({ phonePage, server 
   await capturePhone(phonePage, "leave-request-pending");
   const decision = { status: "declined", reply: LONG_REPLY, decidedAt: toInstant("09:00") };
   server.publishRecord("leaveRequest", { ...request, ...decision });
-  server.refuseItems({
+  server.rejectItems({
     reason: "locked",
     message: "The office has already answered this request.",
   });

@@ -94,7 +94,7 @@ test("a reading with a photo that is pending, then rejected", async ({ phonePage
   await capturePhone(phonePage, "odometer-photo");
   await pressButton(phonePage, "Save reading");
   await capturePhone(phonePage, "vehicle-offline");
-  server.refuseItems(CONFLICT);
+  server.rejectItems(CONFLICT);
   await callPreviewControl(phonePage, "setOffline", false);
   await pressButton(phonePage, "Edit last reading");
   await phonePage.getByText(CONFLICT.message).waitFor();

@@ -115,7 +115,7 @@ describe("the unsent work reminder", () => {
     ["refuses", { reason: "conflict", message: "Refused." }],
   ])("is cancelled when the office %s the work", async (_outcome, rejection) => {
     const { phone, server } = await startPhoneWithUnsentShift();
-    server.refuseItems(rejection);
+    server.rejectItems(rejection);
 
     phone.device.setOffline(false);
     await phone.runSync();

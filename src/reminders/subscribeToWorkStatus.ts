@@ -12,7 +12,7 @@ export function subscribeToWorkStatus(
 
   function reportChange(): void {
     const entries = [...records.outboxItems.getValue(), ...uploadQueue.uploads.getValue()];
-    // Refused work has reached the office, so going to its Wi-Fi would not help.
+    // Rejected work has reached the office, so going to its Wi-Fi would not help.
     const hasUnsentWork = entries.some(({ rejection }) => !rejection);
     const status = getWorkStatus(records.listRecords(shiftEntity), hasUnsentWork);
     if (JSON.stringify(status) !== reportedJson) {

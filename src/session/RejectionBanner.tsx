@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import type { Rejection } from "../api/types";
 import { Banner } from "../ui/Banner";
 
-/** Says why the office refused a record's last change, and leads to where it can be resolved. */
+/** Says why the office rejected a record's last change, and leads to where it can be resolved. */
 export function RejectionBanner({ rejection }: { rejection: Rejection | null }): ReactNode {
   const actions = [{ label: "Review", onPress: () => router.navigate("/sync") }];
   return (

@@ -23,7 +23,6 @@ const pairingSchema = z.object({
 export type Pairing = z.infer<typeof pairingSchema>;
 
 const PAIRING_KEY = "pairing";
-// Keeps the pairing under the secure store's 2,048 bytes.
 
 /** Returns the addresses in order, without duplicates. The last are dropped beyond the limit. */
 export function mergeAddresses(...addressLists: string[][]): string[] {

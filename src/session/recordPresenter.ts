@@ -8,7 +8,7 @@ export interface RecordSummary {
   icon: IconComponent;
   title: string;
   subtitle: string;
-  /** The worker's remaining values, shown when the office refuses the change. */
+  /** The worker's remaining values, shown when the office rejects the change. */
   details?: string;
   /** The screen on which the worker can correct the record. */
   href?: Href;

@@ -90,7 +90,7 @@ describe("a secure field", () => {
 
   it("is sent again when a conflict is resent", async () => {
     const { phone, server, syncOnline } = await startPhoneWithUnsentAccount();
-    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    server.rejectItems({ reason: "conflict", message: "Conflict." });
     await syncOnline();
 
     await phone.session.records.resendItem(REFERENCE);

@@ -81,9 +81,9 @@ describe("pushing the outbox", () => {
 
   it("keeps a rejected item without blocking later ones", async () => {
     const { phone, server } = await startPairedPhone();
-    server.refuseItems({ reason: "invalid", message: "Refused." });
+    server.rejectItems({ reason: "invalid", message: "Refused." });
     await saveAndSync(phone, createShift());
-    server.refuseItems(null);
+    server.rejectItems(null);
 
     await saveAndSync(phone, createShift());
 
@@ -94,7 +94,7 @@ describe("pushing the outbox", () => {
     const { phone, server } = await startPairedPhone();
     const shift = createShift({ note: "Office" });
     server.publishRecord("shift", { ...shift, locked: true });
-    server.refuseItems({ reason: "locked", message: "Locked." });
+    server.rejectItems({ reason: "locked", message: "Locked." });
 
     await saveAndSync(phone, { ...shift, note: "Worker" });
 
@@ -107,7 +107,7 @@ describe("pushing the outbox", () => {
     const { phone, server } = await startPairedPhone();
     const shift = createShift();
     server.publishRecord("shift", shift, ["office-edit"]);
-    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    server.rejectItems({ reason: "conflict", message: "Conflict." });
     await saveAndSync(phone, shift);
 
     await phone.session.records.resendItem({ entity: "shift", entityId: shift.id });
@@ -124,7 +124,7 @@ describe("pushing the outbox", () => {
     const shift = createShift();
     await saveAndSync(phone, shift);
     server.publishRecord("shift", shift, ["office-edit"]);
-    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    server.rejectItems({ reason: "conflict", message: "Conflict." });
     await phone.session.records.deleteRecord(shiftEntity, shift.id);
     await phone.runSync();
 
@@ -153,7 +153,7 @@ describe("saving a form", () => {
     const { phone, server } = await startPairedPhone();
     const shift = createShift();
     server.publishRecord("shift", shift, ["office-edit"]);
-    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    server.rejectItems({ reason: "conflict", message: "Conflict." });
     await saveAndSync(phone, shift);
     const saveRecord = phone.session.records.createFormSaver(shiftEntity, shift.id);
     await phone.session.records.resendItem({ entity: "shift", entityId: shift.id });
@@ -226,7 +226,7 @@ describe("pulling changes", () => {
   it("shows no rejection after a restore for a record that the worker never saved", async () => {
     const { phone, server } = await startPairedPhone();
     reportRestoreOnce(server);
-    server.refuseItems({ reason: "forbidden", message: "Forbidden." });
+    server.rejectItems({ reason: "forbidden", message: "Forbidden." });
 
     await phone.runSync();
 

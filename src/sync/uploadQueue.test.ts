@@ -148,7 +148,7 @@ describe("the upload queue", () => {
     const { phone, server, photoId } = await startPhoneWithPhoto(() => DISK_FULL_REPLY);
     const photo = { id: photoId, takenAt: toInstant("08:00"), uploadedAt: null };
     server.publishRecord("photo", { ...photo, uploadedAt: toInstant("08:01") });
-    server.refuseItems({ reason: "conflict", message: "Conflict." });
+    server.rejectItems({ reason: "conflict", message: "Conflict." });
 
     await phone.session.records.saveRecord(photoEntity, photo);
     await phone.runSync();

@@ -27,7 +27,7 @@ describe("a job's materials", () => {
   it("reloads a removed line with a notice when the office has invoiced it", async () => {
     const { phone, server } = await renderJob({ materialLine: [TAPE_LINE] });
     server.publishRecord("materialLine", { ...TAPE_LINE, status: "invoiced" });
-    server.refuseItems({ reason: "locked", message: "The office invoiced this line." });
+    server.rejectItems({ reason: "locked", message: "The office invoiced this line." });
 
     await pressText("Thread tape");
     await pressButton("Remove from job");
@@ -112,7 +112,7 @@ describe("a job's materials", () => {
 
   it("shows the office's quantity in the open form once a rejected edit is discarded", async () => {
     const { phone, server } = await renderJob({ materialLine: [TAPE_LINE] });
-    server.refuseItems({ reason: "conflict", message: "This was also changed at the office." });
+    server.rejectItems({ reason: "conflict", message: "This was also changed at the office." });
     await pressText("Thread tape");
     await enterText("Quantity", "5");
     await pressButton("Save");

@@ -85,7 +85,7 @@ describe("personal details", () => {
 
   it("requires the account number once the office reports that it lacks it", async () => {
     const { phone, server } = await renderMe({ bankAccount: [MASKED_ACCOUNT] });
-    server.refuseItems({ reason: "numberRequired", message: "Enter it again." });
+    server.rejectItems({ reason: "numberRequired", message: "Enter it again." });
     await saveDetails("Bank account", { "Account name": "Sam Carter" });
     await runSync(phone);
 

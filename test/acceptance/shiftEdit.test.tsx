@@ -122,7 +122,7 @@ describe("editing shifts", () => {
 
   it("shows the office's version in the open form once a rejected edit is discarded", async () => {
     const { phone, server } = await renderShift();
-    server.refuseItems({ reason: "conflict", message: "This was also changed at the office." });
+    server.rejectItems({ reason: "conflict", message: "This was also changed at the office." });
     await saveFinishAndReopen("17:00");
     await runSync(phone);
 

@@ -72,7 +72,7 @@ describe("sync status", () => {
   it.each(["locked", "shiftTooLong"])(
     "keeps the worker's values after a rejection as %s",
     async (reason) => {
-      await renderAfterClockOff((server) => server.refuseItems({ reason, message: "Refused." }));
+      await renderAfterClockOff((server) => server.rejectItems({ reason, message: "Refused." }));
 
       await pressButton("Review");
 
@@ -83,10 +83,10 @@ describe("sync status", () => {
 
   it("resolves a conflict with Keep mine", async () => {
     const { server } = await renderAfterClockOff((server) =>
-      server.refuseItems({ reason: "conflict", message: "Refused." }),
+      server.rejectItems({ reason: "conflict", message: "Refused." }),
     );
     await pressButton("Review");
-    server.refuseItems(null);
+    server.rejectItems(null);
 
     await pressButton("Keep mine");
     await pressButton("Back");
