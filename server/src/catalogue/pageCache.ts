@@ -7,12 +7,12 @@ import type { CataloguePage } from "./schemas";
 
 // The largest catalogue has about 50 pages, each about 300 KB when compressed.
 const MAX_PAGE_COUNT = 64;
-// Twice the phones' poll interval, so every connected phone has asked by then.
+// Twice the phones' poll interval, so every connected phone has requested its pages by then.
 const IDLE_TIMEOUT_MS = 120_000;
 
 const compressText = promisify(gzip);
 
-/** Recently served pages as gzipped JSON, because every phone asks for the same ones. */
+/** Recently served pages as gzipped JSON, because every phone requests the same ones. */
 export class PageCache {
   private readonly bodies = new LruMap<Promise<Buffer>>(MAX_PAGE_COUNT);
   private readonly idleTimer = setTimeout(() => this.bodies.clear(), IDLE_TIMEOUT_MS).unref();

@@ -107,7 +107,7 @@ describe("invalid rows", () => {
     });
   });
 
-  it("skips a row with an unknown Per word and reports it", async () => {
+  it("skips a row with an ambiguous Per word and reports it", async () => {
     const { warnings } = await parseContent("Description,Price,Per\nClip,12.00,DOZ\nNail,9.00,MIL");
 
     expect(warnings).toEqual([

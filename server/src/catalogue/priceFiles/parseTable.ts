@@ -94,7 +94,7 @@ export function requireItems(parsed: ParsedTable): ParsedTable {
   }
   if (parsed.items.length === 0) {
     const [warning] = parsed.warnings;
-    const example = warning ? ` Row ${warning.rowNumber}: ${warning.message}` : "";
+    const example = warning ? ` ${warning.message} See row ${warning.rowNumber}.` : "";
     throw new PriceFileError(`That file has no items with a price.${example}`);
   }
   return parsed;

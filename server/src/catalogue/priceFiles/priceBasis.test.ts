@@ -13,14 +13,18 @@ describe("parsePriceBasis", () => {
     ["DOZ", "DOZ", 1, "doz"],
     ["Pallet", "PALLET", 1, "pallet"],
     ["Roll", "", 1, "roll"],
+    ["PAIL", "", 1, "pail"],
+    ["BOX", "EA", 1, "box"],
+    ["C", "C", 100, "each"],
+    ["100M", "100M", 100, "m"],
   ])("reads %j beside the unit %j as %i %s", (perText, unitText, unitsPerPrice, unit) => {
     expect(parsePriceBasis(perText, unitText)).toEqual({ unit, unitsPerPrice });
   });
 
   it.each([
     ["whether M means a metre or a thousand", "M", "M"],
-    ["the meaning of an unknown word", "MIL", ""],
-    ["how many items a box holds", "BOX", "EA"],
+    ["whether MIL means a millilitre or a thousand", "MIL", ""],
+    ["the quantity in a phrase", "box of 50", "EA"],
   ])("does not guess %s", (_description, perText, unitText) => {
     expect(parsePriceBasis(perText, unitText)).toBeNull();
   });

@@ -5,14 +5,15 @@ import { MAX_UNITS_PER_PRICE } from "./prices";
 
 type PriceBasis = Pick<PriceListItem, "unit" | "unitsPerPrice">;
 
+const DOZEN_PATTERN = /^(?:dz|doz|dozen)$/;
 const QUANTITY_PATTERNS: [quantity: number, pattern: RegExp][] = [
   [10, /^ten$/],
-  [12, /^(?:dz|doz|dozen)$/],
+  [12, DOZEN_PATTERN],
   [100, /^(?:c|hun|hund|hundred)$/],
   [1_000, /^(?:k|thou|thousand)$/],
 ];
-const SALE_UNIT_PATTERN =
-  /^(?:m|m2|sqm|kg|l|ltr|litre|len|lgth|length|pack|bag|box|ctn|carton|coil|drum|kit|pair|reel|roll|set|sheet|tin|tube)$/;
+// `M` and `MIL` mean a thousand to some suppliers, and a metre or a millilitre to others.
+const AMBIGUOUS_PATTERN = /^(?:m|mil)$/;
 
 function parseQuantity(text: string): number | null {
   const digits = /^(\d+|\d{1,3},\d{3})(?:[.,]0{1,2})? ?[a-z]*$/.exec(text)?.[1];
@@ -21,6 +22,11 @@ function parseQuantity(text: string): number | null {
   }
   const quantity = Number(digits.replace(",", ""));
   return quantity >= 1 && quantity <= MAX_UNITS_PER_PRICE ? quantity : null;
+}
+
+/** Returns `m` for `100m`, and `each` for a quantity that has no suffix. */
+function parseUnitSuffix(quantityText: string): string {
+  return parseUnit(/\d ?([a-z]+)$/.exec(quantityText)?.[1] ?? "");
 }
 
 /**
@@ -32,22 +38,19 @@ export function parsePriceBasis(perText: string, unitText: string): PriceBasis |
     .normalize("NFKC")
     .toLowerCase()
     .replace(/^(?:per |\/) ?|\.$/g, "");
-  // It means a metre to some suppliers and a thousand to others.
-  if (text === "m") {
+  if (AMBIGUOUS_PATTERN.test(text)) {
     return null;
   }
   const unit = parseUnit(unitText);
   const perUnit = parseUnit(text);
-  // `DOZ` in both cells is a price for one dozen, not for 12 dozen. A bare number is no unit.
-  const isUnitRepeated = perUnit === unit && !/^\d+$/.test(unit);
-  if (perUnit === "each" || isUnitRepeated) {
+  // `DOZ` in both cells is a price for one dozen, not for 12 dozen.
+  if (perUnit === "each" || (DOZEN_PATTERN.test(perUnit) && DOZEN_PATTERN.test(unit))) {
     return { unit, unitsPerPrice: 1 };
   }
   const quantity = parseQuantity(text);
   if (quantity !== null) {
-    return { unit, unitsPerPrice: quantity };
+    return { unit: unit === perUnit ? parseUnitSuffix(text) : unit, unitsPerPrice: quantity };
   }
-  return unitText === "" && SALE_UNIT_PATTERN.test(perUnit)
-    ? { unit: perUnit, unitsPerPrice: 1 }
-    : null;
+  // Any other word is what the price buys one of, whatever the unit cell says.
+  return /^[a-z]+\d?$/.test(perUnit) ? { unit: perUnit, unitsPerPrice: 1 } : null;
 }

@@ -18,6 +18,7 @@ describe("prices", () => {
   it.each([
     ["0.0425", 425, 100],
     ["1.235", 1235, 10],
+    ["1.2345", 12_345, 100],
     ["0.01234", 1234, 1_000],
   ])("keeps %s exactly, as %i cents per %i", (text, unitPriceCents, unitsPerPrice) => {
     expect(toPrice(parseMicros(text, "."), 1, false)).toEqual({ unitPriceCents, unitsPerPrice });
@@ -25,8 +26,7 @@ describe("prices", () => {
 
   it.each([
     ["9.090909090909092", 909, 1],
-    ["9.0909", 909, 1],
-    ["1234.5455", 123_455, 1],
+    ["1234.545454545", 123_455, 1],
     ["0.090909091", 909, 100],
   ])("rounds %s to %i cents per %i", (text, unitPriceCents, unitsPerPrice) => {
     expect(toPrice(parseMicros(text, "."), 1, false)).toEqual({ unitPriceCents, unitsPerPrice });

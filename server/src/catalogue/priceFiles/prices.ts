@@ -40,12 +40,15 @@ export function detectDecimalMark(priceTexts: string[]): DecimalMark {
 
 /**
  * Returns the power of ten by which a price and its quantity are multiplied to give whole cents. A
- * price of up to four significant digits stays exact, and a longer one keeps at least three.
+ * price of up to four decimals or four significant digits stays exact. A longer one is the result
+ * of a formula, and keeps at least three digits.
  */
 function selectScale(micros: number, unitsPerPrice: number): number {
-  const scales = SCALES.filter((scale) => unitsPerPrice * scale <= MAX_UNITS_PER_PRICE);
+  const scales = SCALES.filter(
+    (scale) => unitsPerPrice * scale <= MAX_UNITS_PER_PRICE && micros * scale <= MAX_PRICE_MICROS,
+  );
   const exactScale = scales
-    .filter((scale) => micros * scale < 100 * MICROS_PER_DOLLAR)
+    .filter((scale) => scale <= 100 || micros * scale < 100 * MICROS_PER_DOLLAR)
     .find((scale) => (micros * scale) % MICROS_PER_CENT === 0);
   return exactScale ?? scales.find((scale) => micros * scale >= MICROS_PER_DOLLAR) ?? 1;
 }
