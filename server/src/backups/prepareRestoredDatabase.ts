@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, isNotNull } from "drizzle-orm";
 
 import type { Database } from "../database/database";
 import { findOffice, getOffice } from "../office/service";
@@ -27,34 +27,43 @@ export function markAsRestored(
   updateBackupState(restoredDatabase, { repositoryDirectory: null, lastBackupAt: null });
 }
 
-/** A phone stores its records under its worker's id, which adding the worker again would change. */
-function copyMissingWorkers(currentDatabase: Database, restoredDatabase: Database): void {
+function copyRevocations(currentDatabase: Database, restoredDatabase: Database): void {
+  const revokedPhones = currentDatabase
+    .select()
+    .from(phones)
+    .where(isNotNull(phones.revokedAt))
+    .all();
+  for (const { id, revokedAt } of revokedPhones) {
+    restoredDatabase.update(phones).set({ revokedAt }).where(eq(phones.id, id)).run();
+  }
+}
+
+function copyWorkers(currentDatabase: Database, restoredDatabase: Database): void {
   for (const worker of listWorkers(currentDatabase)) {
-    if (!findWorker(restoredDatabase, worker.id)) {
+    const restoredWorker = findWorker(restoredDatabase, worker.id);
+    if (!restoredWorker) {
+      // A phone stores its records under its worker's id, which adding the worker again would change.
       saveWorker(restoredDatabase, worker);
+    } else if (worker.isArchived && !restoredWorker.isArchived) {
+      saveWorker(restoredDatabase, { ...restoredWorker, isArchived: true });
     }
   }
 }
 
-/** Keeps the pairings and revocations that followed the backup. */
-function copyPhones(currentDatabase: Database, restoredDatabase: Database): void {
+function copyMissingPhones(currentDatabase: Database, restoredDatabase: Database): void {
   for (const phone of currentDatabase.select().from(phones).all()) {
-    const { id, revokedAt } = phone;
     // The restored database has none of a newer phone's work until that phone syncs again.
     restoredDatabase
       .insert(phones)
       .values({ ...phone, lastSyncAt: null })
       .onConflictDoNothing()
       .run();
-    if (revokedAt !== null) {
-      restoredDatabase.update(phones).set({ revokedAt }).where(eq(phones.id, id)).run();
-    }
   }
 }
 
 /**
  * Copies the state that a restore must not revert, if `currentDatabase` is the same business: the
- * password, the backup location, used invoice numbers, newer workers and the state of each phone.
+ * password, the backup location, used invoice numbers, newer or archived workers, and phones.
  */
 export function copyCurrentState(currentDatabase: Database, restoredDatabase: Database): void {
   const currentOffice = findOffice(currentDatabase);
@@ -63,6 +72,8 @@ export function copyCurrentState(currentDatabase: Database, restoredDatabase: Da
   }
   const { passwordHash, backupKey } = currentOffice;
   restoredDatabase.update(office).set({ passwordHash, backupKey }).run();
+  // A damaged table in `currentDatabase` stops the later steps, so access is restricted first.
+  copyRevocations(currentDatabase, restoredDatabase);
   updateBackupState(restoredDatabase, getBackupState(currentDatabase));
 
   const nextInvoiceNumber = Math.max(
@@ -71,6 +82,6 @@ export function copyCurrentState(currentDatabase: Database, restoredDatabase: Da
   );
   updateSettings(restoredDatabase, { nextInvoiceNumber });
 
-  copyMissingWorkers(currentDatabase, restoredDatabase);
-  copyPhones(currentDatabase, restoredDatabase);
+  copyWorkers(currentDatabase, restoredDatabase);
+  copyMissingPhones(currentDatabase, restoredDatabase);
 }

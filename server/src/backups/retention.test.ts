@@ -6,6 +6,7 @@ import { listExpiredBackups } from "./retention";
 function listRetainedTimes(backupCount, interval) {
   const backups = Array.from({ length: backupCount }, (_, index) => ({
     createdAt: dayjs("2027-01-20T17:00").subtract(index, interval).toISOString(),
+    trigger: "daily",
   }));
   const expiredBackups = listExpiredBackups(backups);
   return backups
@@ -23,4 +24,13 @@ it("keeps 14 days and the end of 11 earlier months from years of daily backups",
 
 it("keeps the previous day's last backup after many in one day", () => {
   expect(listRetainedTimes(24, "hour").slice(4)).toEqual(["2027-01-20 13:00", "2027-01-19 23:00"]);
+});
+
+it("keeps the backup before a restore after many automatic ones on its day", () => {
+  const backups = [...Array(6).fill("daily"), "restore"].map((trigger, index) => ({
+    createdAt: dayjs("2027-01-20T17:00").subtract(index, "minute").toISOString(),
+    trigger,
+  }));
+
+  expect(listExpiredBackups(backups).map((backup) => backup.trigger)).toEqual(["daily"]);
 });

@@ -1,6 +1,7 @@
 import { readdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 
+import { groupBy } from "@utebook/domain/collections";
 import dayjs from "dayjs";
 import { z } from "zod";
 
@@ -8,7 +9,7 @@ import { OBJECT_INDEX_FILE_NAME, OBJECTS_DIRECTORY_NAME } from "./format";
 import { type Backup, listBackupDirectories, listBackups, readJsonFile } from "./repository";
 import { runWithTemporaryDirectory } from "./temporaryDirectory";
 
-type DatedBackup = Pick<Backup, "createdAt">;
+type DatedBackup = Pick<Backup, "createdAt" | "trigger">;
 
 const RECENT_BACKUP_COUNT = 5;
 const DAILY_BACKUP_COUNT = 14;
@@ -25,8 +26,10 @@ function listLastOfEachPeriod(backups: DatedBackup[], unit: "day" | "month"): Da
 
 /** `backups` is newest first. Only periods that have a backup count, so a gap expires nothing. */
 export function listExpiredBackups<TBackup extends DatedBackup>(backups: TBackup[]): TBackup[] {
+  // Counted by trigger, so that automatic backups never displace the one that undoes a restore.
+  const triggerGroups = [...groupBy(backups, (backup) => backup.trigger).values()];
   const retainedBackups = new Set([
-    ...backups.slice(0, RECENT_BACKUP_COUNT),
+    ...triggerGroups.flatMap((group) => group.slice(0, RECENT_BACKUP_COUNT)),
     ...listLastOfEachPeriod(backups, "day").slice(0, DAILY_BACKUP_COUNT),
     ...listLastOfEachPeriod(backups, "month").slice(0, MONTHLY_BACKUP_COUNT),
   ]);

@@ -70,3 +70,13 @@ describe("a worker who was added after a backup", () => {
     ]);
   });
 });
+
+it("keeps a worker archived after restoring a backup from before they left", async () => {
+  const { office, worker, phone } = await createPairedOffice();
+  const backup = await createBackup(office);
+  await office.requestConsole("PATCH", `/api/workers/${worker.id}`, { isArchived: true });
+
+  const { restoredPhone } = await restoreAndConfirm(office, backup, phone);
+
+  expect((await restoredPhone.request("GET", "/sync/pull?cursor=0")).statusCode).toBe(401);
+});
