@@ -6,7 +6,7 @@ import type { DocketFields } from "../extraction/docket/parseDocket";
 import { listOpenInvoiceableJobs } from "../jobs/store";
 import { toMatchKey } from "./duplicates";
 import { findSupplier, getSupplierDefaults } from "./suppliers";
-import { bills } from "./tables";
+import { bills, SUPPLIER_FIELD_NAMES } from "./tables";
 
 function removeSign(cents: number | null = null): number | null {
   return cents && Math.abs(cents);
@@ -33,6 +33,7 @@ export function createDraftBill(
         id: capture.id,
         status: "draft",
         ...getSupplierDefaults(database, { abn, supplierName: fields.supplierName ?? "" }),
+        inheritedFields: [...SUPPLIER_FIELD_NAMES],
         invoiceNumber,
         invoiceKey: toMatchKey(invoiceNumber),
         invoiceDate: fields.invoiceDate,

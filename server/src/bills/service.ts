@@ -26,10 +26,11 @@ function getDraftBill(database: Database, billId: string): BillRow {
 
 /** Saves a draft. A doubtful field stays marked until its value changes. */
 export function saveDraftBill(database: Database, billId: string, fields: BillFields): void {
-  const bill = toBill(database, getDraftBill(database, billId));
+  const draft = getDraftBill(database, billId);
+  const bill = toBill(database, draft);
   const oldValues: Record<string, unknown> = bill;
   const newValues: Record<string, unknown> = fields;
-  const doubtfulFields = bill.doubtfulFields.filter((name) => oldValues[name] === newValues[name]);
+  const isUnchanged = (name: string): boolean => oldValues[name] === newValues[name];
   const { jobId, isPaidByWorker, ...columns } = fields;
   runInTransaction(database, () => {
     updateCapture(database, billId, {
@@ -43,7 +44,8 @@ export function saveDraftBill(database: Database, billId: string, fields: BillFi
     updateBill(database, billId, {
       ...columns,
       invoiceKey: toMatchKey(fields.invoiceNumber),
-      doubtfulFields,
+      doubtfulFields: draft.doubtfulFields.filter(isUnchanged),
+      inheritedFields: draft.inheritedFields.filter(isUnchanged),
     });
   });
 }

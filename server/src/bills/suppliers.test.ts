@@ -45,6 +45,16 @@ it("keeps a value that the owner saved on an existing draft", async () => {
   expect(await listDrafts(fixture)).toMatchObject([{ terms: "net30", accountCode: "453" }]);
 });
 
+it("keeps a saved value that was also the supplier's default for a while", async () => {
+  const fixture = await createPairedOffice();
+  await saveDraftBill(fixture.office, (await addDraftBill(fixture)).bill, { accountCode: "453" });
+  await approveBill(fixture.office, (await addDraftBill(fixture)).bill, { accountCode: "453" });
+
+  await approveSupplier(fixture);
+
+  expect(await listDrafts(fixture)).toMatchObject([{ accountCode: "453" }]);
+});
+
 it("does not change a draft with another ABN", async () => {
   const fixture = await createPairedOffice();
   await addDraftBill(fixture, { abn: "21999000417" });

@@ -25,21 +25,16 @@ export function getSupplierDefaults(
   );
 }
 
-/** Stores new defaults for an ABN. Its drafts take each one where they still have the old default. */
+/** Stores new defaults for an ABN. Its drafts take them in their `inheritedFields`. */
 export function saveSupplierDefaults(database: Database, supplier: BillSupplierRow): void {
-  const { abn, supplierName, terms, accountCode } = supplier;
   const drafts = database
     .select()
     .from(bills)
-    .where(and(eq(bills.status, "draft"), eq(bills.abn, abn)))
+    .where(and(eq(bills.status, "draft"), eq(bills.abn, supplier.abn)))
     .all();
   for (const draft of drafts) {
-    const oldDefaults = getSupplierDefaults(database, draft);
     updateBill(database, draft.id, {
-      supplierName:
-        draft.supplierName === oldDefaults.supplierName ? supplierName : draft.supplierName,
-      terms: draft.terms === oldDefaults.terms ? terms : draft.terms,
-      accountCode: draft.accountCode === oldDefaults.accountCode ? accountCode : draft.accountCode,
+      ...Object.fromEntries(draft.inheritedFields.map((name) => [name, supplier[name]])),
       doubtfulFields: draft.doubtfulFields.filter((name) => name !== "supplierName"),
     });
   }

@@ -3,6 +3,10 @@ import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { captures } from "../captures/tables";
 
+export const SUPPLIER_FIELD_NAMES = ["supplierName", "terms", "accountCode"] as const;
+
+type SupplierFieldName = (typeof SUPPLIER_FIELD_NAMES)[number];
+
 /** A bill has the id of its capture, which holds the worker, the job and the pages. */
 export const bills = sqliteTable(
   "bills",
@@ -28,6 +32,8 @@ export const bills = sqliteTable(
     /** The line that approval added to the job. The owner may since have removed it. */
     materialLineId: text(),
     doubtfulFields: text({ mode: "json" }).$type<string[]>().notNull(),
+    /** The fields of a draft that follow its supplier's defaults, until the owner changes them. */
+    inheritedFields: text({ mode: "json" }).$type<SupplierFieldName[]>().notNull().default([]),
     createdAt: text().notNull(),
     /** When the bill was approved or discarded. */
     decidedAt: text(),

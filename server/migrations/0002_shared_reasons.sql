@@ -1,1 +1,0 @@
-ALTER TABLE `history_entries` ADD `is_reason_shared` integer DEFAULT false NOT NULL;
