@@ -27,7 +27,7 @@ function ExportFields({ unexportedDates, onDownload }: ExportFieldsProps): React
     params: { query: period },
   });
   const invoiceCount = data?.count ?? 0;
-  const { unexportedCount, exportedCount, omittedCount } = getPeriodCounts(
+  const { unexportedCount, exportedCount, outsidePeriodCount } = getPeriodCounts(
     period,
     invoiceCount,
     unexportedDates,
@@ -50,9 +50,10 @@ function ExportFields({ unexportedDates, onDownload }: ExportFieldsProps): React
         <DateInput label="From" value={fromDate} onChange={setFromDate} />
         <DateInput label="To" value={toDate} onChange={setToDate} />
       </SimpleGrid>
-      {omittedCount > 0 ? (
+      {outsidePeriodCount > 0 ? (
         <Notice tone="warning" icon={WarningIcon} role="alert">
-          These dates leave out {formatCount(omittedCount, "invoice")} that you haven’t exported.
+          These dates leave out {formatCount(outsidePeriodCount, "invoice")} that you haven’t
+          exported.
         </Notice>
       ) : (
         <Notice tone="success" icon={CheckCircleIcon}>

@@ -19,7 +19,7 @@ it("defaults to this month when every invoice is exported", () => {
 });
 
 it("counts the unexported invoices outside the period", () => {
-  expect(getPeriodCounts(JANUARY, 1, ["2026-12-31", "2027-01-01"]).omittedCount).toBe(1);
+  expect(getPeriodCounts(JANUARY, 1, ["2026-12-31", "2027-01-01"]).outsidePeriodCount).toBe(1);
 });
 
 it("counts the exported invoices inside the period", () => {

@@ -12,7 +12,7 @@ interface PeriodCounts {
   /** Invoices in the period that are in an earlier file. */
   exportedCount: number;
   /** Invoices outside the period that are in no earlier file. */
-  omittedCount: number;
+  outsidePeriodCount: number;
 }
 
 /** Spans `unexportedDates`, which are in ascending order, or this month when there are none. */
@@ -35,6 +35,6 @@ export function getPeriodCounts(
   return {
     unexportedCount,
     exportedCount: invoiceCount - unexportedCount,
-    omittedCount: unexportedDates.length - unexportedCount,
+    outsidePeriodCount: unexportedDates.length - unexportedCount,
   };
 }

@@ -4,7 +4,7 @@ interface ButtonRootProps extends ComponentProps<"button"> {
   "data-loading"?: boolean;
 }
 
-/** Also cancels the submission that Enter in a form's field requests. */
+/** `preventDefault` also cancels the submission that Enter in a form's field requests. */
 function ignoreClick(event: MouseEvent): void {
   event.preventDefault();
 }

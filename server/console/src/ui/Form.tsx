@@ -51,7 +51,7 @@ export function Form<TValues extends object>({
   }
 
   function handleSubmit(event: FormEvent<HTMLFormElement>): void {
-    // Such a field reports an empty value, which would clear an optional date.
+    // A `data-unparsed` field reports an empty value, which would clear an optional date.
     const unparsedField = event.currentTarget.querySelector<HTMLElement>("[data-unparsed]");
     if (unparsedField) {
       event.preventDefault();

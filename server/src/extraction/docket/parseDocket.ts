@@ -53,7 +53,7 @@ export interface DocketOptions {
   ownBusiness?: { name: string; abn: string | null };
 }
 
-function getSignedCents(reading: Reading<number> | null, isCredit: boolean): number | null {
+function getSignedReadingCents(reading: Reading<number> | null, isCredit: boolean): number | null {
   const cents = reading?.value ?? null;
   return cents && isCredit ? -cents : cents;
 }
@@ -87,9 +87,9 @@ export function parseDocket(
     abn: readings.abn?.value ?? null,
     invoiceNumber: readings.invoiceNumber?.value ?? null,
     invoiceDate: readings.invoiceDate?.value ?? null,
-    subtotalCents: getSignedCents(readings.subtotalCents, isCredit),
-    gstCents: getSignedCents(readings.gstCents, isCredit),
-    totalCents: getSignedCents(readings.totalCents, isCredit),
+    subtotalCents: getSignedReadingCents(readings.subtotalCents, isCredit),
+    gstCents: getSignedReadingCents(readings.gstCents, isCredit),
+    totalCents: getSignedReadingCents(readings.totalCents, isCredit),
     isCredit,
     doubtfulFields: DOCKET_FIELD_NAMES.filter((fieldName) => readings[fieldName]?.isDoubtful),
     jobNumber: findJobNumber(cells, jobNumbers),
