@@ -9,6 +9,10 @@ const CHROMIUM_COMMANDS = [
   "google-chrome",
 ];
 
+const ACCESSIBILITY_FILES = "**/accessibility.spec.ts";
+// Without a graphics card, the CPU draws every frame of an animation.
+const REDUCED_MOTION = { contextOptions: { reducedMotion: "reduce" } } as const;
+
 /** Undefined selects the browser that `npx playwright install chromium` downloads. */
 function findChromium(): string | undefined {
   const installedPaths = CHROMIUM_COMMANDS.flatMap(
@@ -25,7 +29,14 @@ export default defineConfig({
   forbidOnly: true,
   reporter: "list",
   projects: [
-    { name: "flows", testDir: "e2e", testMatch: "**/*.spec.ts" },
+    {
+      name: "flows",
+      testDir: "e2e",
+      testMatch: "**/*.spec.ts",
+      testIgnore: ACCESSIBILITY_FILES,
+      use: REDUCED_MOTION,
+    },
+    { name: "accessibility", testDir: "e2e", testMatch: ACCESSIBILITY_FILES, use: REDUCED_MOTION },
     { name: "dev", testDir: "e2e", testMatch: "devCommand.check.ts", timeout: 900_000 },
     {
       name: "screenshots",

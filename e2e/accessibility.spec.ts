@@ -7,8 +7,6 @@ async function expectNoViolations(phonePage, readyText) {
   await expectNoSeriousViolations(phonePage, readyText);
 }
 
-test.use({ contextOptions: { reducedMotion: "reduce" } });
-
 test("the main phone screens pass axe", async ({ phonePage }) => {
   test.slow();
   await setPhoneTime(phonePage, "14:00");

@@ -11,6 +11,9 @@ export const test = baseTest.extend({
   /** Set to false with `test.use` for an office that has not been set up. */
   isSeeded: [true, { option: true }],
 
+  /** The path that `consolePage` opens. */
+  consolePath: ["/", { option: true }],
+
   /** The phone's device pixels per point. */
   phoneScaleFactor: [1, { option: true }],
 
@@ -37,10 +40,10 @@ export const test = baseTest.extend({
   },
 
   /** The console, signed in. */
-  consolePage: async ({ page, server }, provide) => {
+  consolePage: async ({ page, server, consolePath }, provide) => {
     const [name, value] = server.sessionCookie.split("=");
     await page.context().addCookies([{ name, value, url: server.consoleUrl }]);
-    await page.goto(server.consoleUrl);
+    await page.goto(`${server.consoleUrl}${consolePath}`);
     await provide(page);
   },
 

@@ -6,13 +6,13 @@ import concurrently from "concurrently";
 // leave those processes no CPU time.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
-// The browser flows take about as long as the other three suites, which run in turn beside them.
+// Jest takes longest, so the browser flows' builds and the other suites run in turn beside it.
 const { result } = concurrently(
-  ["npm:test:e2e", "npm:test:logic", "npm:test:server", "npm:test:screens"],
+  ["npm:test:screens", "npm:build:e2e", "npm:test:logic", "npm:test:server"],
   { maxProcesses: 2, group: true, timings: true, prefixColors: ["auto"] },
 );
 
-// Each suite has already printed its own failures.
+// Each command has already printed its own failures.
 result.catch(() => {
   process.exitCode = 1;
 });

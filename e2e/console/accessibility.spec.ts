@@ -21,7 +21,6 @@ async function expectNoViolations(page, readyText) {
   );
 }
 
-test.use({ contextOptions: { reducedMotion: "reduce" } });
 test.describe.configure({ timeout: 300_000 });
 
 test("every sidebar page passes axe", async ({ consolePage: page, consoleClient }) => {

@@ -1,12 +1,12 @@
 import { SAMPLE_HIRE_DOCKET } from "@utebook/domain/sampleDocuments";
 
 import { expect, test } from "../fixtures";
-import { openPage } from "./navigation";
+
+test.use({ consolePath: "/bills" });
 
 test("fills only the unedited fields with the values approved for a typed ABN", async ({
   consolePage: page,
 }) => {
-  await openPage(page, "Bills");
   await page.getByRole("link", { name: "Stony Creek Hardware" }).click();
   await page.getByLabel("Xero account code").fill("453");
 

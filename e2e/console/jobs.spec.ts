@@ -2,9 +2,9 @@ import { expect, pressButton, test } from "../fixtures";
 import { openPage, pressDialogButton } from "./navigation";
 import { pushProvisionalJob } from "./phoneClient";
 
-test.beforeEach(({ consolePage }) => openPage(consolePage, "Jobs"));
+test.use({ consolePath: "/jobs" });
 
-test("saves a distance in kilometres", async ({ page }) => {
+test("saves a distance in kilometres", async ({ consolePage: page }) => {
   await page.getByRole("link", { name: "Northcote Dental" }).click();
   await pressButton(page, "Edit");
   await expect(page.getByLabel("Customer")).toBeFocused();
@@ -15,7 +15,11 @@ test("saves a distance in kilometres", async ({ page }) => {
   await expect(page.getByText("12.05 km")).toBeVisible();
 });
 
-test("asks before the browser's Back button discards a changed dialog", async ({ page }) => {
+test("asks before the browser's Back button discards a changed dialog", async ({
+  consolePage: page,
+}) => {
+  await openPage(page, "Workers");
+  await openPage(page, "Jobs");
   await pressButton(page, "New job");
   await page.getByLabel("Customer").fill("Corner Cafe");
 
@@ -25,14 +29,17 @@ test("asks before the browser's Back button discards a changed dialog", async ({
   await expect(page.getByLabel("Customer")).toHaveValue("Corner Cafe");
 });
 
-test("searches as the owner types", async ({ page }) => {
+test("searches as the owner types", async ({ consolePage: page }) => {
   await page.getByLabel("Search jobs").pressSequentially("williamstown cafe");
 
   await expect(page.getByLabel("Search jobs")).toHaveValue("williamstown cafe");
   await expect(page.getByRole("rowheader").getByRole("link")).toHaveText(["Harbour View Cafe"]);
 });
 
-test("shows the jobs after the first 25 on the next page", async ({ page, consoleClient }) => {
+test("shows the jobs after the first 25 on the next page", async ({
+  consolePage: page,
+  consoleClient,
+}) => {
   for (let index = 0; index < 17; index += 1) {
     await consoleClient.POST("/api/jobs", { body: { customerName: `Customer ${index}` } });
   }
@@ -42,7 +49,7 @@ test("shows the jobs after the first 25 on the next page", async ({ page, consol
   await expect(page.getByRole("rowheader")).toHaveCount(2);
 });
 
-test("reopens a closed job", async ({ page }) => {
+test("reopens a closed job", async ({ consolePage: page }) => {
   await page.getByRole("link", { name: "Harbour View Cafe" }).click();
   await pressButton(page, "Close job");
   await pressDialogButton(page, "Close job");
@@ -52,7 +59,7 @@ test("reopens a closed job", async ({ page }) => {
   await expect(page.getByText("Open", { exact: true })).toBeVisible();
 });
 
-test("prices an unpriced material, with the markup added", async ({ page }) => {
+test("prices an unpriced material, with the markup added", async ({ consolePage: page }) => {
   await page.getByRole("link", { name: "Harbour View Cafe" }).click();
   await pressButton(page, "Set a price");
 
@@ -66,11 +73,11 @@ test("prices an unpriced material, with the markup added", async ({ page }) => {
 test.describe("a provisional job", () => {
   test.beforeEach(({ consoleClient }) => pushProvisionalJob(consoleClient));
 
-  test("names the worker who added it", async ({ page }) => {
+  test("names the worker who added it", async ({ consolePage: page }) => {
     await expect(page.getByRole("row", { name: "Mrs Patel" })).toContainText("by Sam Carter");
   });
 
-  test("redirects to the job that it is merged into", async ({ page }) => {
+  test("redirects to the job that it is merged into", async ({ consolePage: page }) => {
     await page.getByRole("link", { name: "Mrs Patel" }).click();
     await page.getByRole("heading", { name: "Mrs Patel" }).waitFor();
 

@@ -7,9 +7,9 @@ async function showPairingCode(page) {
   return page.getByLabel("Pairing code").inputValue();
 }
 
-test.beforeEach(({ consolePage }) => openPage(consolePage, "Phones"));
+test.use({ consolePath: "/phones" });
 
-test("pairs the worker whom a notice names", async ({ page }) => {
+test("pairs the worker whom a notice names", async ({ consolePage: page }) => {
   await openPage(page, "Workers");
   await page.getByRole("link", { name: "Pair Jo Tran’s phone" }).click();
 
@@ -18,7 +18,7 @@ test("pairs the worker whom a notice names", async ({ page }) => {
   await expect(page.getByRole("alert")).toContainText("Jo Tran’s iPhone now syncs");
 });
 
-test("copies the code", async ({ page, context }) => {
+test("copies the code", async ({ consolePage: page, context }) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
   const codeText = await showPairingCode(page);
 
@@ -27,7 +27,7 @@ test("copies the code", async ({ page, context }) => {
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(codeText);
 });
 
-test("offers a new code after the code expires", async ({ page }) => {
+test("offers a new code after the code expires", async ({ consolePage: page }) => {
   await showPairingCode(page);
 
   await page.clock.setFixedTime(Date.now() + 11 * 60_000);
@@ -35,7 +35,7 @@ test("offers a new code after the code expires", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Show a new code" })).toBeVisible();
 });
 
-test("revokes a phone after confirmation", async ({ page, consoleClient }) => {
+test("revokes a phone after confirmation", async ({ consolePage: page, consoleClient }) => {
   await createPhoneClient(consoleClient);
 
   await pressButton(page, "Revoke Sam Carter’s iPhone");

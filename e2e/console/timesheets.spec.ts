@@ -4,11 +4,9 @@ import { expect, pressButton, test } from "../fixtures";
 import { openPage, pressDialogButton } from "./navigation";
 import { pushShift, WORK_DATE } from "./phoneClient";
 
-test.beforeEach(({ consolePage, server }) =>
-  consolePage.goto(`${server.consoleUrl}/timesheets?date=${WORK_DATE}`),
-);
+test.use({ consolePath: `/timesheets?date=${WORK_DATE}` });
 
-test("unlocks a week after confirmation", async ({ page, consoleClient }) => {
+test("unlocks a week after confirmation", async ({ consolePage: page, consoleClient }) => {
   await pushShift(consoleClient);
   await pressButton(page, "Approve Sam Carter");
 
@@ -18,7 +16,7 @@ test("unlocks a week after confirmation", async ({ page, consoleClient }) => {
   await expect(page.getByRole("button", { name: "Approve Sam Carter" })).toBeVisible();
 });
 
-test("asks before approving a flagged shift", async ({ page, consoleClient }) => {
+test("asks before approving a flagged shift", async ({ consolePage: page, consoleClient }) => {
   await pushShift(consoleClient, { endAt: "2024-03-04T11:30:00.000Z" });
 
   await pressButton(page, "Approve Sam Carter");
@@ -28,7 +26,11 @@ test("asks before approving a flagged shift", async ({ page, consoleClient }) =>
   await expect(page.getByRole("row", { name: "Sam Carter" })).toContainText("Locked");
 });
 
-test("notes a phone that last synced over a day ago", async ({ page, consoleClient, server }) => {
+test("notes a phone that last synced over a day ago", async ({
+  consolePage: page,
+  consoleClient,
+  server,
+}) => {
   await pushShift(consoleClient);
   await page.clock.setFixedTime(Date.now() + 25 * 60 * 60_000);
 
@@ -37,13 +39,13 @@ test("notes a phone that last synced over a day ago", async ({ page, consoleClie
   await expect(page.getByText("Sam Carter’s phone last synced")).toContainText("may be incomplete");
 });
 
-test("goes back two weeks on a double click", async ({ page }) => {
+test("goes back two weeks on a double click", async ({ consolePage: page }) => {
   await page.getByRole("button", { name: "Previous week" }).dblclick();
 
   await expect(page).toHaveURL(/\/timesheets\?date=2024-02-19$/);
 });
 
-test("adds a shift to an empty week", async ({ page }) => {
+test("adds a shift to an empty week", async ({ consolePage: page }) => {
   await pressButton(page, "Add shift");
   await page.getByLabel("Worker", { exact: true }).selectOption("Jo Tran");
   await page.getByRole("textbox", { name: "Job" }).fill("J-1042");
@@ -56,7 +58,10 @@ test("adds a shift to an empty week", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Jo Tran, Mon 4 Mar" })).toHaveText("4.00");
 });
 
-test("leads from Today to finishing a shift left running", async ({ page, consoleClient }) => {
+test("leads from Today to finishing a shift left running", async ({
+  consolePage: page,
+  consoleClient,
+}) => {
   await pushShift(consoleClient, { endAt: null });
   await openPage(page, "Today");
 
@@ -70,7 +75,10 @@ test("leads from Today to finishing a shift left running", async ({ page, consol
   await expect(page.getByText("Nothing left to check")).toBeVisible();
 });
 
-test("exports marked overtime in its own category", async ({ page, consoleClient }) => {
+test("exports marked overtime in its own category", async ({
+  consolePage: page,
+  consoleClient,
+}) => {
   await pushShift(consoleClient);
   await page.getByRole("button", { name: "Sam Carter, total" }).click();
   await page.getByLabel("Time and a half").pressSequentially("1.05");
@@ -86,7 +94,10 @@ test("exports marked overtime in its own category", async ({ page, consoleClient
   expect(text).toContain("Overtime (1.5x)\t\t\t\tJ-1042 Harbour View Cafe\t04/03/2024\t1.05");
 });
 
-test("fits the week grid in a window 1024 px wide", async ({ page, consoleClient }) => {
+test("fits the week grid in a window 1024 px wide", async ({
+  consolePage: page,
+  consoleClient,
+}) => {
   await pushShift(consoleClient, { endAt: "2024-03-04T11:30:00.000Z" });
 
   await page.setViewportSize({ width: 1024, height: 1100 });
@@ -94,7 +105,7 @@ test("fits the week grid in a window 1024 px wide", async ({ page, consoleClient
   await expect(page.getByRole("table")).toBeInViewport({ ratio: 1 });
 });
 
-test("keeps the job list inside a window at 200% zoom", async ({ page }) => {
+test("keeps the job list inside a window at 200% zoom", async ({ consolePage: page }) => {
   await page.setViewportSize({ width: 680, height: 450 });
   await pressButton(page, "Add shift");
 

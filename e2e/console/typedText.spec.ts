@@ -62,7 +62,6 @@ test("shows typed markup, quotes and formulas as text, on screen and in print", 
 
   for (const pageName of ["Workers", "Leave", "Contacts", "Jobs", "Invoices"]) {
     await openPage(page, pageName);
-    await page.reload();
     await expectLiteralText(page, page.getByRole("main"));
   }
   await page.goto(`${server.consoleUrl}/jobs/${jobId}`);

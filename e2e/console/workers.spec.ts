@@ -1,9 +1,9 @@
 import { expect, pressButton, test } from "../fixtures";
-import { openPage, pressDialogButton } from "./navigation";
+import { pressDialogButton } from "./navigation";
 
-test.beforeEach(({ consolePage }) => openPage(consolePage, "Workers"));
+test.use({ consolePath: "/workers" });
 
-test("saves a worker’s rate and week start", async ({ page }) => {
+test("saves a worker’s rate and week start", async ({ consolePage: page }) => {
   await pressButton(page, "Edit Sam Carter");
 
   await page.getByLabel("Hourly rate").fill("$45.1");
@@ -13,7 +13,7 @@ test("saves a worker’s rate and week start", async ({ page }) => {
   await expect(page.getByText("$45.10 an hour · week starts Thursday")).toBeVisible();
 });
 
-test("keeps the form’s values when the server does not answer", async ({ page }) => {
+test("keeps the form’s values when the server does not answer", async ({ consolePage: page }) => {
   await pressButton(page, "Add a worker");
   await page.getByLabel("Name").fill("Ash Nguyen");
   await page.getByLabel("Hourly rate").fill("40");
@@ -25,7 +25,7 @@ test("keeps the form’s values when the server does not answer", async ({ page 
   await expect(page.getByLabel("Name")).toHaveValue("Ash Nguyen");
 });
 
-test("asks before discarding a changed form", async ({ page }) => {
+test("asks before discarding a changed form", async ({ consolePage: page }) => {
   await pressButton(page, "Add a worker");
   await page.getByLabel("Name").fill("Ash Nguyen");
 
@@ -34,7 +34,7 @@ test("asks before discarding a changed form", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Keep editing" })).toBeFocused();
 });
 
-test("restores an archived worker", async ({ page }) => {
+test("restores an archived worker", async ({ consolePage: page }) => {
   await pressButton(page, "Archive Sam Carter");
   await pressDialogButton(page, "Archive");
 
