@@ -14,7 +14,7 @@ function hashValues(values) {
 
 const CONFIG_HASH = hashValues(CONFIG_PATHS.map((filePath) => readFileSync(filePath, "utf8")));
 
-// Jest keeps a cache for each preset. This one gives the second preset the first's output.
+// Jest keeps a cache for each preset. This one is shared by the presets in one process.
 const outputsByCacheKey = new Map();
 
 function transformWithEsbuild(source, filePath, platform) {
