@@ -80,3 +80,15 @@ it("keeps a worker archived after restoring a backup from before they left", asy
 
   expect((await restoredPhone.request("GET", "/sync/pull?cursor=0")).statusCode).toBe(401);
 });
+
+it("keeps a phone revoked after restoring over a damaged database", async () => {
+  const { office, phone } = await createPairedOffice();
+  const backup = await createBackup(office);
+  const [{ id }] = (await office.requestConsole("GET", "/api/phones")).json();
+  await office.requestConsole("DELETE", `/api/phones/${id}`);
+  office.context.database.$client.exec("drop table settings");
+
+  const { restoredPhone } = await restoreAndConfirm(office, backup, phone);
+
+  expect((await restoredPhone.pullChanges()).code).toBe("unauthorized");
+});
