@@ -29,8 +29,8 @@ export function LocationCard({ directory, isOnDataDrive, onChange }: LocationCar
           Choose a folder
         </Button>
         <Text c="dimmed">
-          A backup is made every day. The latest 5 are kept, with one a day for 14 days and one a
-          month for a year.
+          A backup is made every day. At least the latest 5 are kept, with one a day for 14 days and
+          one a month for a year.
         </Text>
         <Notice tone="info" icon={LockKeyIcon}>
           A backup opens only with the password you had when it was made. Keep that somewhere safe.
