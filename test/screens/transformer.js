@@ -39,7 +39,7 @@ exports.createTransformer = ({ platform }) => {
     return hashValues([CONFIG_HASH, filePath, source, source.includes("EXPO_OS") && platform]);
   }
 
-  function process(source, filePath, options) {
+  function transformSource(source, filePath, options) {
     const cacheKey = getCacheKey(source, filePath);
     if (!outputsByCacheKey.has(cacheKey)) {
       const output = ESBUILD_PATH_PATTERN.test(filePath)
@@ -50,5 +50,5 @@ exports.createTransformer = ({ platform }) => {
     return outputsByCacheKey.get(cacheKey);
   }
 
-  return { getCacheKey, process };
+  return { getCacheKey, process: transformSource };
 };
