@@ -6,18 +6,19 @@ import type { DatabaseTask, DatabaseTaskResult } from "./databaseTask";
 const TASK_MODULE_URL = new URL("./databaseTask.ts", import.meta.url);
 const TASK_TIMEOUT_MS = 600_000;
 
+// A restore runs three tasks in a row, which share one child.
+const taskProcess = new TaskProcess<DatabaseTask, DatabaseTaskResult>(
+  TASK_MODULE_URL,
+  TASK_TIMEOUT_MS,
+);
+
 /** Copies and checks a database in a child process, because both block the thread that runs them. */
 export async function runDatabaseTask(task: DatabaseTask, signal: AbortSignal): Promise<void> {
   signal.throwIfAborted();
-  const taskProcess = new TaskProcess<DatabaseTask, DatabaseTaskResult>(
-    TASK_MODULE_URL,
-    TASK_TIMEOUT_MS,
-  );
   const stopProcess = (): void => taskProcess.stop();
   signal.addEventListener("abort", stopProcess);
   const { errorCode } = await taskProcess.runTask(task).finally(() => {
     signal.removeEventListener("abort", stopProcess);
-    stopProcess();
     signal.throwIfAborted();
   });
   if (errorCode !== null) {

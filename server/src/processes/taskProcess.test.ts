@@ -27,3 +27,13 @@ it("kills a task that exceeds its timeout", async () => {
 it("finishes a task whose process receives SIGINT", async () => {
   expect(await createEchoProcess(50_000).runTask("SIGINT")).toBe("SIGINT");
 });
+
+it("does not keep the parent alive while the child is idle", async () => {
+  const listChildHandles = () =>
+    process.getActiveResourcesInfo().filter((name) => /^(Process|Pipe)Wrap$/.test(name));
+  const expectedHandles = listChildHandles();
+
+  await createEchoProcess(50_000).runTask("a");
+
+  expect(listChildHandles()).toEqual(expectedHandles);
+});

@@ -66,6 +66,9 @@ export class TaskProcess<TInput, TOutput> {
         execArgv: ["--import", "tsx"],
         serialization: "advanced",
       });
+      // An idle child does not keep the parent alive. A running task's timeout timer does.
+      this.child.unref();
+      this.child.channel?.unref();
       // A lower CPU priority keeps request latency low. `pid` is undefined when the fork failed.
       if (this.child.pid !== undefined) {
         // A higher value is a lower priority, and only root may decrease it.
