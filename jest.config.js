@@ -20,6 +20,8 @@ module.exports = {
     roots: ["<rootDir>/src", "<rootDir>/test"],
     testMatch: ["**/*.test.tsx"],
     transform: { "\\.[jt]sx?$": ["<rootDir>/test/screens/transformer.js", { platform }] },
+    // Reading a global through Jest's sandbox costs about 100 times as much as reading a variable.
+    sandboxInjectedGlobals: ["Array", "Error", "JSON", "Math", "Object", "Reflect"],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/screens/setup.tsx"],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],

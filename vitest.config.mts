@@ -6,6 +6,8 @@ const FILES_WITH_MODULE_MOCKS = "src/device/*.test.ts";
 export default defineConfig({
   test: {
     env: { TZ: "Australia/Sydney" },
+    // A larger young generation needs fewer garbage collections.
+    execArgv: ["--max-semi-space-size=64"],
     maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -11,14 +11,16 @@ import { COMPUTER_NAME, createSyncScript } from "./syncScript";
 
 type Fault = "slow" | "unreachable" | "wrongCertificate" | "unauthorized" | "lostResponse";
 
+// Generating a certificate costs more than most tests, so every fake server shares these two.
+const CERTIFICATES = Promise.all([createCertificate(), createCertificate()]);
+
 export function createErrorReply(status, code, message = code) {
   return { status, body: { code, message } satisfies ApiSchemas["ErrorResponse"] };
 }
 
 /** Starts an HTTPS stand-in for the office on loopback that fails on demand. */
 export async function startFakeServer() {
-  const pinnedCertificate = await createCertificate();
-  const otherCertificate = await createCertificate();
+  const [pinnedCertificate, otherCertificate] = await CERTIFICATES;
   const { routes: syncRoutes, ...syncScript } = createSyncScript();
   const replyNoContent = () => ({ status: 204 });
   /** Handlers by method and path. A key that ends in `/:id` matches any last segment. */

@@ -9,6 +9,9 @@ configure({ asyncUtilTimeout: 10_000 });
 // React's development build captures a stack for each element, and Jest raises the limit to 100.
 Error.stackTraceLimit = 10;
 
+// React reads this clock for each component, and the preset's mock would record every call.
+performance.now = Date.now;
+
 // The sync loops update screens whenever a real response arrives, which no `act` call can wrap.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
