@@ -6,7 +6,7 @@ import path from "node:path";
 import type { LocalDate } from "@utebook/domain/localDate";
 import type { FastifyBaseLogger } from "fastify";
 
-import { BackupActivity } from "./backups/activity";
+import { BackupActivity, createDatabaseProcess } from "./backups/activity";
 import { ImportActivity } from "./catalogue/importActivity";
 import type { Config } from "./config";
 import { type Database, openDatabase } from "./database/database";
@@ -53,7 +53,7 @@ export async function createContext(config: Config): Promise<OfficeContext> {
     database: openDatabase(path.join(config.dataDirectory, DATABASE_FILE_NAME)),
     certificate: await loadCertificate(config.dataDirectory),
     encryptionKey: await loadEncryptionKey(config.dataDirectory),
-    backupActivity: new BackupActivity(),
+    backupActivity: new BackupActivity(createDatabaseProcess()),
     importActivity: new ImportActivity(),
     events: new EventEmitter<OfficeEvents>(),
     logger: createLogger("warn"),

@@ -5,12 +5,15 @@ import path from "node:path";
 import { onTestFinished } from "vitest";
 
 import { buildServer } from "../src/app";
+import { BackupActivity, createDatabaseProcess } from "../src/backups/activity";
 import { readConfig } from "../src/config";
 import { createContext, DATABASE_FILE_NAME } from "../src/context";
 
 export const OWNER_PASSWORD = "correct horse battery";
 
 const TEMPORARY_DIRECTORY_PREFIX = path.join(tmpdir(), "utebook-test-");
+// Starting this child costs more than a test's backup, so a Vitest worker's offices share it.
+const DATABASE_PROCESS = createDatabaseProcess();
 
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(TEMPORARY_DIRECTORY_PREFIX);
@@ -21,7 +24,11 @@ export function createTemporaryDirectory() {
 async function openOffice(dataDirectory, cookies) {
   let currentTime = "2027-01-15T06:00:00.000Z";
   const config = readConfig({ UTEBOOK_DATA_DIRECTORY: dataDirectory, UTEBOOK_HOST: "127.0.0.1" });
-  const context = { ...(await createContext(config)), getCurrentTime: () => currentTime };
+  const context = {
+    ...(await createContext(config)),
+    backupActivity: new BackupActivity(DATABASE_PROCESS),
+    getCurrentTime: () => currentTime,
+  };
   const server = await buildServer(context);
 
   /** Calls the console's API as a browser would, keeping its cookies. */

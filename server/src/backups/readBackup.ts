@@ -5,6 +5,7 @@ import type { Database } from "../database/database";
 import { writePrivateFile } from "../files/privateFiles";
 import { createFieldError, RequestError } from "../http/errors";
 import { deriveBackupKey } from "../office/password";
+import type { BackupActivity } from "./activity";
 import { DamagedFileError, decryptFile } from "./encryptedFiles";
 import { createDamagedBackupError, getErrorCode } from "./errors";
 import {
@@ -47,7 +48,7 @@ export async function decryptBackup(
   backup: Backup,
   password: string,
   databasePath: string,
-  signal: AbortSignal,
+  backupActivity: BackupActivity,
 ): Promise<BackupContents> {
   const backupKey = await deriveBackupKey(password, backup.passwordSalt);
   if (getKeyCheck(backupKey) !== backup.keyCheck) {
@@ -57,7 +58,7 @@ export async function decryptBackup(
   const encryptedDatabasePath = path.join(backup.directory, ENCRYPTED_DATABASE_FILE_NAME);
   try {
     await writePrivateFile(databasePath, decryptFile(backupKey, encryptedDatabasePath));
-    await runDatabaseTask({ databasePath }, signal);
+    await runDatabaseTask(backupActivity, { databasePath });
     return contentsSchema.parse(await json(decryptFile(backupKey, contentsPath)));
   } catch (error) {
     const isDamaged = error instanceof DamagedFileError || getErrorCode(error) === "SQLITE_CORRUPT";

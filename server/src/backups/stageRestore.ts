@@ -45,12 +45,7 @@ export function stageRestore(
 
   async function writeStagedData(): Promise<void> {
     const backup = await readBackup(context.database, directory);
-    const contents = await decryptBackup(
-      backup,
-      password,
-      databasePath,
-      context.backupActivity.stopSignal,
-    );
+    const contents = await decryptBackup(backup, password, databasePath, context.backupActivity);
     const keyBytes = Buffer.from(contents.encryptionKey, "hex");
     await writePrivateFile(path.join(stagingDirectory, KEY_FILE_NAME), keyBytes);
     await writePrivateFile(

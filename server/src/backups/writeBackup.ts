@@ -37,7 +37,7 @@ function writeDatabase(
   return runWithTemporaryDirectory(snapshotDirectory, async () => {
     const databasePath = path.join(snapshotDirectory, "snapshot.sqlite");
     const task = { sourcePath: database.$client.name, databasePath };
-    await runDatabaseTask(task, backupActivity.stopSignal);
+    await runDatabaseTask(backupActivity, task);
     await writePrivateFile(
       path.join(directory, ENCRYPTED_DATABASE_FILE_NAME),
       encryptChunks(backupKey, readChunks(databasePath)),
