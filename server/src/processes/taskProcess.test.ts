@@ -23,7 +23,7 @@ it("gives each of two concurrent tasks its own output", async () => {
 });
 
 it("kills a task that exceeds its timeout", async () => {
-  await expect(createEchoProcess(200).runTask("hang")).rejects.toThrow("exited with");
+  await expect(createEchoProcess(200).runTask("hang")).rejects.toThrow("exceeded timeoutMs 200");
 });
 
 it("finishes a task whose process receives SIGINT", async () => {
@@ -32,6 +32,7 @@ it("finishes a task whose process receives SIGINT", async () => {
 
 it("lets the parent exit while the child is idle", () => {
   const { status } = spawnSync(process.execPath, ["--import", "tsx", "test/runEchoTask.ts"], {
+    // Below `IDLE_TIMEOUT_MS`, after which the parent exits in any case.
     timeout: 50_000,
   });
 

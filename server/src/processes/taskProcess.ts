@@ -28,9 +28,13 @@ export class TaskProcess<TInput, TOutput> {
     return this.mutex.runExclusive(async () => {
       clearTimeout(this.idleTimer);
       const child = this.getChild();
-      const timeoutTimer = setTimeout(() => this.stop(), this.timeoutMs);
+      let timeoutTimer: NodeJS.Timeout | undefined;
       try {
         return await new Promise<TOutput>((resolve, reject) => {
+          timeoutTimer = setTimeout(() => {
+            this.stop();
+            reject(new TaskError(`${this.moduleUrl.href} exceeded timeoutMs ${this.timeoutMs}`));
+          }, this.timeoutMs);
           child.on("message", (message: TaskMessage<TOutput>) => {
             if (message.type === "progress") {
               onProgress?.(message.fraction);
