@@ -24,9 +24,13 @@ function parseQuantity(text: string): number | null {
   return quantity >= 1 && quantity <= MAX_UNITS_PER_PRICE ? quantity : null;
 }
 
-/** Returns `m` for `100m`, and `each` for a quantity that has no suffix. */
-function parseUnitSuffix(quantityText: string): string {
-  return parseUnit(/\d ?([a-z]+)$/.exec(quantityText)?.[1] ?? "");
+/** Returns what `quantityText` counts. Its suffix overrides `unit`: `6m` beside `len` is 6 metres. */
+function getCountedUnit(quantityText: string, unit: string): string {
+  const suffix = /\d ?([a-z]+)$/.exec(quantityText)?.[1];
+  if (suffix !== undefined) {
+    return parseUnit(suffix);
+  }
+  return unit === parseUnit(quantityText) ? "each" : unit;
 }
 
 /**
@@ -49,7 +53,7 @@ export function parsePriceBasis(perText: string, unitText: string): PriceBasis |
   }
   const quantity = parseQuantity(text);
   if (quantity !== null) {
-    return { unit: unit === perUnit ? parseUnitSuffix(text) : unit, unitsPerPrice: quantity };
+    return { unit: getCountedUnit(text, unit), unitsPerPrice: quantity };
   }
   // Any other word is what the price buys one of, whatever the unit cell says.
   return /^[a-z]+\d?$/.test(perUnit) ? { unit: perUnit, unitsPerPrice: 1 } : null;
