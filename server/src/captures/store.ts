@@ -56,7 +56,12 @@ export function deleteCapture(
   capture: CaptureRow,
 ): void {
   database.delete(captures).where(eq(captures.id, capture.id)).run();
-  deleteCaptureFiles(config, capture).catch((error: unknown) => logger.error(error));
+  // The caller's transaction has ended by then, and a rollback brings the capture back.
+  queueMicrotask(() => {
+    if (!findCapture(database, capture.id)) {
+      deleteCaptureFiles(config, capture).catch((error: unknown) => logger.error(error));
+    }
+  });
 }
 
 export function moveJobCaptures(
