@@ -1,9 +1,9 @@
-import { Mutex } from "async-mutex";
 import { desc, eq } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
 import type { StopBackgroundWork } from "../feature";
+import { startQueue } from "../processes/startQueue";
 import { TaskProcess } from "../processes/taskProcess";
 import type { ExtractionResult, ExtractionTask } from "./extractionTask";
 import { extractCapture, saveExtractionResult } from "./processCapture";
@@ -24,14 +24,12 @@ function findNextCapture(database: Database): CaptureRow | undefined {
     .get();
 }
 
-/** Processes sent captures one at a time, starting with those that an earlier run left. */
 export function startExtractionQueue(context: OfficeContext): StopBackgroundWork {
-  const { database, events, logger } = context;
+  const { database, logger } = context;
   const taskProcess = new TaskProcess<ExtractionTask, ExtractionResult>(
     TASK_MODULE_URL,
     TASK_TIMEOUT_MS,
   );
-  const mutex = new Mutex();
   const stopController = new AbortController();
   const { signal } = stopController;
 
@@ -56,26 +54,13 @@ export function startExtractionQueue(context: OfficeContext): StopBackgroundWork
     }
   }
 
-  async function drainQueue(): Promise<void> {
-    while (!signal.aborted) {
-      const capture = findNextCapture(database);
-      if (!capture) {
-        return;
-      }
-      await processCapture(capture);
-    }
-  }
-
-  function requestDrain(): void {
-    mutex.runExclusive(drainQueue).catch((error: unknown) => logger.error(error));
-  }
-
-  events.on("captureSent", requestDrain);
-  requestDrain();
-  return async () => {
-    events.off("captureSent", requestDrain);
-    stopController.abort();
-    taskProcess.stop();
-    await mutex.waitForUnlock();
-  };
+  return startQueue(context, {
+    eventName: "captureSent",
+    findNextItem: () => findNextCapture(database),
+    processItem: processCapture,
+    cancelProcessing() {
+      stopController.abort();
+      taskProcess.stop();
+    },
+  });
 }

@@ -1,7 +1,6 @@
-import { Mutex } from "async-mutex";
-
 import type { OfficeContext } from "../context";
 import type { StopBackgroundWork } from "../feature";
+import { startQueue } from "../processes/startQueue";
 import { deletePriceFile, runPriceFileTask, TASK_FAILURE_MESSAGE } from "./importFiles";
 import { findQueuedImportId, getImport, publishImport, updateImport } from "./imports";
 
@@ -23,30 +22,11 @@ async function runImport(context: OfficeContext, id: string): Promise<void> {
   await deletePriceFile(context, id);
 }
 
-/** Runs queued imports one at a time, starting with those that an earlier run left. */
 export function startImportQueue(context: OfficeContext): StopBackgroundWork {
-  const { database, events, importActivity, logger } = context;
-  const mutex = new Mutex();
-
-  async function drainQueue(): Promise<void> {
-    while (!importActivity.isStopped) {
-      const importId = findQueuedImportId(database);
-      if (importId === undefined) {
-        return;
-      }
-      await runImport(context, importId);
-    }
-  }
-
-  function requestDrain(): void {
-    mutex.runExclusive(drainQueue).catch((error: unknown) => logger.error(error));
-  }
-
-  events.on("importQueued", requestDrain);
-  requestDrain();
-  return async () => {
-    events.off("importQueued", requestDrain);
-    importActivity.stop();
-    await mutex.waitForUnlock();
-  };
+  return startQueue(context, {
+    eventName: "importQueued",
+    findNextItem: () => findQueuedImportId(context.database),
+    processItem: (importId) => runImport(context, importId),
+    cancelProcessing: () => context.importActivity.stop(),
+  });
 }
