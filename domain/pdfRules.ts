@@ -1,5 +1,8 @@
 import { MAX_PDF_BYTES } from "./limits";
 
+/** PDF readers accept the signature anywhere in this many leading bytes. */
+export const PDF_HEADER_BYTE_COUNT = 1_024;
+
 const BYTES_PER_MEGABYTE = 1024 ** 2;
 
 /** Returns why a file cannot be sent as a PDF, or null. `header` is the start of its content. */

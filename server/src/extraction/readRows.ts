@@ -1,13 +1,12 @@
 import { readFile } from "node:fs/promises";
 
+import { PDF_HEADER_BYTE_COUNT } from "@utebook/domain/pdfRules";
+
 import { mapPdfPages } from "./pdf/mapPdfPages";
 import type { PdfPage } from "./pdf/pdfium";
 import { readTextLayer } from "./pdf/readTextLayer";
 import { renderPdfPage } from "./pdf/renderPdfPage";
 import { getRowText, type TextRow } from "./textRows";
-
-// PDF readers accept the signature anywhere in this many leading bytes.
-const PDF_HEADER_BYTE_COUNT = 1_024;
 
 /** The import loads the OCR models, once for the process, so a text PDF does not wait for them. */
 async function readImageRows(bytes: Buffer): Promise<TextRow[]> {

@@ -1,4 +1,9 @@
-import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@utebook/domain/limits";
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PRICE_CENTS,
+  MAX_UNITS_PER_PRICE,
+} from "@utebook/domain/limits";
 import { INVALID_QUANTITY_MESSAGE, isValidQuantity } from "@utebook/domain/quantity";
 import { z } from "zod";
 
@@ -14,7 +19,7 @@ export const quantitySchema = z
 export const priceCentsSchema = z
   .int(PRICE_MESSAGE)
   .min(0, PRICE_MESSAGE)
-  .max(100_000_000, PRICE_MESSAGE);
+  .max(MAX_PRICE_CENTS, PRICE_MESSAGE);
 
 export const materialLinePayloadSchema = z.object({
   jobId: z.uuid(),
@@ -27,7 +32,7 @@ export const materialLinePayloadSchema = z.object({
   unitsPerPrice: z
     .int(UNITS_PER_PRICE_MESSAGE)
     .min(1, UNITS_PER_PRICE_MESSAGE)
-    .max(100_000, UNITS_PER_PRICE_MESSAGE),
+    .max(MAX_UNITS_PER_PRICE, UNITS_PER_PRICE_MESSAGE),
   supplierName: createTextSchema(MAX_NAME_LENGTH),
   sku: createTextSchema(MAX_NAME_LENGTH),
   addedAt: instantSchema,

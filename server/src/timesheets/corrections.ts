@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import { addDays } from "@utebook/domain/localDate";
 import { resolvePickedTimes } from "@utebook/domain/pickedTimes";
 import {
   areIntervalsOverlapping,
@@ -21,7 +20,7 @@ import {
   deleteShift,
   findShift,
   getShiftReference,
-  listWorkerShifts,
+  listOverlappingShifts,
   saveShift,
 } from "./shiftStore";
 import type { ShiftRow } from "./tables";
@@ -53,13 +52,9 @@ function validateTimes(shift: ShiftRow, now: string): void {
 
 /** An overlap that `previousShift` already had is allowed, so that it can be corrected in steps. */
 function requireNoNewOverlap(database: Database, shift: ShiftRow, previousShift?: ShiftRow): void {
-  const overlappingShift = listWorkerShifts(database, {
-    workerId: shift.workerId,
-    fromDate: addDays(shift.workDate, -1),
-    toDate: addDays(shift.workDate, 1),
-  })
-    .filter((other) => other.id !== shift.id && areIntervalsOverlapping(shift, other))
-    .find((other) => !previousShift || !areIntervalsOverlapping(previousShift, other));
+  const overlappingShift = listOverlappingShifts(database, shift).find(
+    (other) => !previousShift || !areIntervalsOverlapping(previousShift, other),
+  );
   if (overlappingShift) {
     const { customerName } = getJob(database, overlappingShift.jobId);
     const startText = dayjs(overlappingShift.startAt).format("ddd D MMM HH:mm");

@@ -1,6 +1,6 @@
-import type { LocalDate } from "@utebook/domain/localDate";
+import { addDays, type LocalDate } from "@utebook/domain/localDate";
 import type { Overtime } from "@utebook/domain/overtime";
-import { getShiftState } from "@utebook/domain/shiftRules";
+import { areIntervalsOverlapping, getShiftState } from "@utebook/domain/shiftRules";
 import { and, between, eq, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
@@ -47,6 +47,15 @@ export function listWorkerShifts(
   filter: { workerId: string; fromDate: LocalDate; toDate: LocalDate },
 ): ShiftRow[] {
   return getWorkerShiftsStatement(database).all(filter);
+}
+
+/** Returns the same worker's other shifts that overlap `shift`, on any job. */
+export function listOverlappingShifts(database: Database, shift: ShiftRow): ShiftRow[] {
+  return listWorkerShifts(database, {
+    workerId: shift.workerId,
+    fromDate: addDays(shift.workDate, -1),
+    toDate: addDays(shift.workDate, 1),
+  }).filter((other) => other.id !== shift.id && areIntervalsOverlapping(shift, other));
 }
 
 export function listJobShifts(database: Database, jobId: string): ShiftRow[] {

@@ -1,7 +1,7 @@
 import type { PriceListItem } from "@utebook/domain/catalogueShards";
+import { MAX_UNITS_PER_PRICE } from "@utebook/domain/limits";
 
 import { parseUnit } from "./cells";
-import { MAX_UNITS_PER_PRICE } from "./prices";
 
 type PriceBasis = Pick<PriceListItem, "unit" | "unitsPerPrice">;
 

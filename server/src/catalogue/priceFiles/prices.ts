@@ -1,14 +1,13 @@
 import { scaleInteger } from "@utebook/domain/arithmetic";
 import type { PriceListItem } from "@utebook/domain/catalogueShards";
+import { MAX_PRICE_CENTS, MAX_UNITS_PER_PRICE } from "@utebook/domain/limits";
 
 export type DecimalMark = "." | ",";
 type Price = Pick<PriceListItem, "unitPriceCents" | "unitsPerPrice">;
 
 const MICROS_PER_DOLLAR = 1_000_000;
 const MICROS_PER_CENT = 10_000;
-// The limits of a material line, which copies the price.
-export const MAX_PRICE_MICROS = 1_000_000 * MICROS_PER_DOLLAR;
-export const MAX_UNITS_PER_PRICE = 100_000;
+export const MAX_PRICE_MICROS = MAX_PRICE_CENTS * MICROS_PER_CENT;
 
 const SCALES = [1, 10, 100, 1_000, 10_000];
 
