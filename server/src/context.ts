@@ -27,7 +27,7 @@ export interface OfficeEvents {
   /** A price file joined the import queue. */
   importQueued: [];
   jobMerged: [{ sourceJobId: string; targetJobId: string }];
-  /** A shift of this worker and day was added, changed or deleted. */
+  /** A shift of this worker and day was added, changed or deleted, or its job changed. */
   workDayChanged: [{ workerId: string; workDate: LocalDate }];
 }
 

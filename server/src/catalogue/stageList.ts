@@ -87,7 +87,10 @@ function deleteOneByOne(
   } while (deletedCount > 0);
 }
 
-/** Deletes replaced lists, expired changes and what an interrupted import left. Never run it during one. */
+/**
+ * Deletes replaced lists, expired changes and what an interrupted import left. Call it before
+ * `stageList`, whose unpublished shards it would delete.
+ */
 export function deleteUnusedShards(database: Database): void {
   const listIds = database
     .select({ id: sql`coalesce(${catalogueSuppliers.listId}, '')` })

@@ -8,7 +8,7 @@ export const payrollExports = sqliteTable("payroll_exports", {
   number: integer().primaryKey(),
   /** The last date whose hours were exported for the first time. */
   toDate: text().notNull(),
-  /** The newest history entry at the time. Only a shift with a later entry can have changed since. */
+  /** The newest history entry at the time. Only shifts and leave with a later entry have changed. */
   lastHistoryEntryId: integer().notNull(),
   createdAt: text().notNull(),
 });
