@@ -19,6 +19,7 @@ describe("parsePriceBasis", () => {
     ["100M", "100M", 100, "m"],
     ["6M", "LEN", 6, "m"],
     ["20KG", "BAG", 20, "kg"],
+    ["100PK", "EA", 100, "each"],
     ["100 EA", "BOX", 100, "each"],
   ])("reads %j beside the unit %j as %i %s", (perText, unitText, unitsPerPrice, unit) => {
     expect(parsePriceBasis(perText, unitText)).toEqual({ unit, unitsPerPrice });

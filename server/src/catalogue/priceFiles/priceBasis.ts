@@ -14,6 +14,7 @@ const QUANTITY_PATTERNS: [quantity: number, pattern: RegExp][] = [
 ];
 // `M` and `MIL` mean a thousand to some suppliers, and a metre or a millilitre to others.
 const AMBIGUOUS_PATTERN = /^(?:m|mil)$/;
+const MEASURE_PATTERN = /^(?:each|mm|m|ft|g|kg|ml|l|ltr?)$/;
 
 function parseQuantity(text: string): number | null {
   const digits = /^(\d+|\d{1,3},\d{3})(?:[.,]0{1,2})? ?[a-z]*$/.exec(text)?.[1];
@@ -24,10 +25,10 @@ function parseQuantity(text: string): number | null {
   return quantity >= 1 && quantity <= MAX_UNITS_PER_PRICE ? quantity : null;
 }
 
-/** Returns what `quantityText` counts. Its suffix overrides `unit`: `6m` beside `len` is 6 metres. */
+/** Returns what `quantityText` counts. A measure overrides `unit`: `6m` beside `len` is 6 metres. */
 function getCountedUnit(quantityText: string, unit: string): string {
   const suffix = /\d ?([a-z]+)$/.exec(quantityText)?.[1];
-  if (suffix !== undefined) {
+  if (suffix !== undefined && MEASURE_PATTERN.test(parseUnit(suffix))) {
     return parseUnit(suffix);
   }
   return unit === parseUnit(quantityText) ? "each" : unit;
