@@ -17,6 +17,7 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { type Option, SelectField } from "../ui/SelectField";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { BreakField } from "./BreakField";
+import { LockedShiftScreen } from "./LockedShiftScreen";
 import { OfficeChangeBanner } from "./OfficeChangeBanner";
 import { ShiftSummary } from "./ShiftSummary";
 import { ShiftTimeFields } from "./ShiftTimeFields";
@@ -47,6 +48,10 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
   const endedBreaks = editedShift.breaks.filter((shiftBreak) => shiftBreak.endAt !== null);
   const endedBreakMinutes = getBreakMinutes({ ...editedShift, breaks: endedBreaks }, now);
 
+  // A lock that arrives during an edit leaves the form open, so that its save is kept as rejected.
+  if (storedShift?.locked && !form.formState.isDirty) {
+    return <LockedShiftScreen shift={storedShift} />;
+  }
   return (
     <Screen
       header={

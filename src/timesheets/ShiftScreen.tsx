@@ -6,7 +6,6 @@ import { useDiscardCount } from "../session/useDiscardCount";
 import { useRecordMap } from "../session/useRecords";
 import { MissingRecordScreen } from "../ui/MissingRecordScreen";
 import { useRetainedValue } from "../ui/useRetainedValue";
-import { LockedShiftScreen } from "./LockedShiftScreen";
 import { ShiftForm } from "./ShiftForm";
 
 export function ShiftScreen(): ReactNode {
@@ -16,9 +15,5 @@ export function ShiftScreen(): ReactNode {
   if (!shift) {
     return <MissingRecordScreen noun="Shift" />;
   }
-  return shift.locked ? (
-    <LockedShiftScreen shift={shift} />
-  ) : (
-    <ShiftForm key={discardCount} shift={shift} />
-  );
+  return <ShiftForm key={discardCount} shift={shift} />;
 }

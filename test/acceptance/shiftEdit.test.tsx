@@ -148,6 +148,17 @@ describe("editing shifts", () => {
     ]);
   });
 
+  it("keeps a typed note when the office locks the shift", async () => {
+    const shift = createShift();
+    const { phone, server } = await renderShift(shift);
+    await enterText("Note", "Replaced the tempering valve");
+
+    server.publishRecord("shift", { ...shift, locked: true });
+    await runSync(phone);
+
+    expect(screen.getByLabelText("Note")).toHaveDisplayValue("Replaced the tempering valve");
+  });
+
   it("reopens the latest shift", async () => {
     await renderShift();
 
