@@ -51,7 +51,7 @@ export function isBreakForgotten(shift: Shift, now: string): boolean {
 }
 
 /** Returns when the worker last switched job, or started or ended a break. */
-function getLastActionTime(shift: Shift): string {
+export function getLastActionTime(shift: Shift): string {
   const lastBreak = shift.breaks.at(-1);
   return lastBreak?.endAt ?? lastBreak?.startAt ?? shift.startAt;
 }

@@ -2,12 +2,12 @@ import type { Interval } from "@utebook/domain/hours";
 import { getLocalDate } from "@utebook/domain/localDate";
 
 import type { Shift } from "../entities/shift";
+import { getLastActionTime } from "./openShift";
 
 /** Returns `now`, or just after the shift's last event if the phone's clock has moved back. */
-function getEventTime(shift: Shift, now: string): string {
-  const lastBreak = shift.breaks.at(-1);
-  const lastEventAt = lastBreak?.endAt ?? lastBreak?.startAt ?? shift.startAt;
-  return new Date(Math.max(Date.parse(now), Date.parse(lastEventAt) + 1)).toISOString();
+export function getEventTime(shift: Shift, now: string): string {
+  const earliestMs = Date.parse(getLastActionTime(shift)) + 1;
+  return new Date(Math.max(Date.parse(now), earliestMs)).toISOString();
 }
 
 export function closeBreaks(breaks: Interval[], endAt: string): Interval[] {

@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { CAFE_JOB, DENTAL_JOB, toInstant } from "../../test/factories";
 import { startPairedPhone } from "../../test/pairedPhone";
 import { shiftEntity } from "../entities/shift";
+import { sortShifts } from "./openShift";
 import { TimeClock } from "./timeClock";
 
 async function clockOnAtEight() {
@@ -35,5 +36,27 @@ describe("TimeClock", () => {
     expect(phone.session.records.listRecords(shiftEntity)).toMatchObject([
       { jobId: DENTAL_JOB.id },
     ]);
+  });
+});
+
+describe("a job switch after the phone's clock has moved back", () => {
+  async function switchJobAtSeven() {
+    const { phone, timeClock } = await clockOnAtEight();
+    phone.clock.setCurrentTime(toInstant("07:00"));
+    await timeClock.switchJob(DENTAL_JOB.id);
+    return sortShifts(phone.session.records.listRecords(shiftEntity));
+  }
+
+  it("leaves the earlier shift on its job", async () => {
+    expect(await switchJobAtSeven()).toMatchObject([
+      { jobId: CAFE_JOB.id },
+      { jobId: DENTAL_JOB.id },
+    ]);
+  });
+
+  it("starts the new shift when the earlier one ends", async () => {
+    const [earlierShift, newShift] = await switchJobAtSeven();
+
+    expect(newShift.startAt).toBe(earlierShift.endAt);
   });
 });

@@ -1,11 +1,11 @@
-import { getIntervalMinutes } from "@utebook/domain/hours";
+import { getEpochMinute } from "@utebook/domain/hours";
 import { isShiftOverdue } from "@utebook/domain/shiftRules";
 
 import type { DeviceServices } from "../device/services";
 import { type Shift, shiftEntity } from "../entities/shift";
 import type { Session } from "../session/session";
 import { findOpenShift } from "./openShift";
-import { completeShift, endBreak, startBreak, startShift } from "./shiftTransitions";
+import { completeShift, endBreak, getEventTime, startBreak, startShift } from "./shiftTransitions";
 
 /** The writes behind the clock. Screens check first; these guards keep a missed check from saving. */
 export class TimeClock {
@@ -38,13 +38,14 @@ export class TimeClock {
   /** Writes the clock-off first, so a crash between the two writes never leaves two open shifts. */
   async switchJob(jobId: string): Promise<void> {
     const now = this.services.clock.getCurrentTime();
+    const openShift = this.getOpenShift();
     // Within its first minute the shift was on the wrong job, and has no time worth keeping apart.
-    if (getIntervalMinutes(this.getOpenShift(), now) === 0) {
+    if (getEpochMinute(now) === getEpochMinute(openShift.startAt)) {
       await this.changeOpenShift((shift) => ({ ...shift, jobId }));
       return;
     }
     await this.changeOpenShift((shift) => completeShift(shift, now));
-    await this.clockOn(jobId, now);
+    await this.clockOn(jobId, getEventTime(openShift, now));
   }
 
   /** Saves `shift` as the one open shift. Undo uses it to put a shift back as it was. */
