@@ -1,11 +1,18 @@
+import { z } from "zod";
+
 import type { KeyValueStorage } from "../device/persistence";
 import type { DeviceServices } from "../device/services";
+import { parseJson } from "./parseJson";
 
 type MirrorServices = Pick<DeviceServices, "storage" | "files" | "logError">;
 
+function isJson(text: string | null): text is string {
+  return text !== null && parseJson(text, z.unknown()) !== undefined;
+}
+
 /**
  * Returns storage that also keeps each key of the store `name` in a file, after restoring the keys
- * that only the files hold: Android deletes AsyncStorage's database when it fails to open it.
+ * that only the files hold whole: Android deletes AsyncStorage's database when it fails to open it.
  */
 export async function openMirroredStorage(
   { storage, files, logError }: MirrorServices,
@@ -23,7 +30,7 @@ export async function openMirroredStorage(
   const copiedKeys = (await files.listFileNames(name)).filter(isMirrored);
   for (const [key, text] of await storage.multiGet([...new Set([...storedKeys, ...copiedKeys])])) {
     const copiedText = await files.readText(getPath(key));
-    if (text === null && copiedText !== null) {
+    if (!isJson(text) && isJson(copiedText)) {
       await storage.multiSet([[key, copiedText]]);
     } else if (text !== null && text !== copiedText) {
       await writeCopy(key, text);

@@ -29,6 +29,19 @@ describe("the phone's stored records", () => {
     ]);
   });
 
+  it("keep unsent work whose AsyncStorage value is corrupt", async () => {
+    const { phone } = await startPairedPhone();
+    const { storage } = phone.services;
+    phone.device.setOffline(true);
+    await phone.session.records.saveRecord(shiftEntity, createShift({ note: "Unsent" }));
+    const outboxKey = (await storage.getAllKeys()).find((key) => key.includes("outbox."));
+
+    await storage.multiSet([[outboxKey, "{corrupt"]]);
+    await phone.restartApp();
+
+    expect(phone.session.records.listRecords(shiftEntity)).toMatchObject([{ note: "Unsent" }]);
+  });
+
   it("keep the outbox's order when storage lists its keys in another", async () => {
     const { phone } = await startPairedPhone();
     const { storage } = phone.services;
