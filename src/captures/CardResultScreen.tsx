@@ -22,9 +22,13 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
   const isDelayed = Boolean(recordFailure ?? entry.upload?.failure);
   const failureMessage = findUploadFailureMessage(entry);
   const { retryCapture, confirmDiscard } = useCaptureActions(entry);
-  const [isTyping, setIsTyping] = useState(false);
+  const [isFormOpen, setIsFormOpen] = useState(false);
   const discardCount = useDiscardCount(entry.contact);
-  if (isTyping || !isAwaitingOffice(entry)) {
+  // The form then stays open, with what is typed in it, even if the card is uploaded again.
+  if (!isFormOpen && !isAwaitingOffice(entry)) {
+    setIsFormOpen(true);
+  }
+  if (isFormOpen) {
     return <ContactFormScreen key={discardCount} entry={entry} />;
   }
 
@@ -43,7 +47,7 @@ export function CardResultScreen({ entry }: { entry: CaptureEntry }): ReactNode 
       <Button
         label="Type it now"
         variant={isDelayed ? "primary" : "secondary"}
-        onPress={() => setIsTyping(true)}
+        onPress={() => setIsFormOpen(true)}
       />
     </Columns>
   );

@@ -36,13 +36,16 @@ export function PhotoLineScreen(): ReactNode {
   >();
   const newLineId = useNewRecordId();
   const { lineId = newLineId, barcode = "", description = "", qty } = parameters;
+  const isReopened = qty !== undefined;
   const services = useServices();
   const session = useSession();
   const job = useRouteJob();
   const jobMaterials = useJobMaterials(job.id);
   const photo = usePhotoDraft();
   const form = useLineForm({ description, qty: qty ?? "1" });
-  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
+  const closeScreen = useUnsavedChangesGuard(
+    isReopened || form.formState.isDirty || photo.uri !== null,
+  );
   const playErrorHaptic = useErrorHaptic();
   const runAction = useAction();
   const showToast = useToast();
@@ -53,7 +56,7 @@ export function PhotoLineScreen(): ReactNode {
   }
 
   const openCameraOnEntry = useEffectEvent(async () => {
-    if (qty === undefined && (await services.camera.getPermission()) === "granted") {
+    if (!isReopened && (await services.camera.getPermission()) === "granted") {
       await photo.takePhoto(getFormHref());
     }
   });

@@ -54,7 +54,10 @@ export function useReadingForm(reading: NewReading | LocalReading): ReadingFormS
     resolver: zodResolver(createReadingSchema(previousReading)),
     mode: "onChange",
   });
-  const closeScreen = useUnsavedChangesGuard(form.formState.isDirty || photo.uri !== null);
+  const hasRestoredText = km !== String(stored.km) || note !== stored.note;
+  const closeScreen = useUnsavedChangesGuard(
+    hasRestoredText || form.formState.isDirty || photo.uri !== null,
+  );
 
   function getFormHref(): string {
     return `${pathname}?${new URLSearchParams({ vehicleId: reading.vehicleId, ...form.getValues() })}`;
