@@ -7,6 +7,7 @@ import { useRuntime } from "../session/contexts";
 import { getNamespaceName } from "../session/pairingStore";
 import { findPairedSession } from "../session/runtime";
 import { getUnsentCounts } from "../session/unsentCounts";
+import { navigateBack } from "../ui/navigation";
 import { usePrompt } from "../ui/PromptProvider";
 import { type PairingFailure, toPairingFailure } from "./pairingFailures";
 
@@ -89,7 +90,7 @@ export function usePairingFlow(): PairingFlow {
       message:
         "This code is for a different computer or worker. Your unsent work stays on this phone, hidden, until you pair the old way again.",
       actions: [
-        { label: "Cancel", onPress: () => router.back() },
+        { label: "Cancel", onPress: navigateBack },
         { label: "Pair anyway", variant: "destructive", onPress: () => startPairing(code) },
       ],
     });

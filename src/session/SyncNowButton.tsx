@@ -21,6 +21,7 @@ export function SyncNowButton({
 
   async function syncNow(): Promise<void> {
     await sync.retrySync();
+    await sync.waitUntilIdle();
     const failure = sync.recordLoop.status.getValue().failure ?? uploadQueue.failure.getValue();
     if (failure === null) {
       showToast({ message: "Sync finished" });

@@ -37,12 +37,13 @@ export function PromptProvider({ children }: { children: ReactNode }): ReactNode
 
   // A screen reader reads the dialog as it opens, but not a prompt that replaces one inside it.
   const wasOpen = useRef(false);
+  const promptText = prompt && `${prompt.title} ${prompt.message}`;
   useEffect(() => {
-    if (prompt && wasOpen.current) {
-      AccessibilityInfo.announceForAccessibility(`${prompt.title} ${prompt.message}`);
+    if (promptText && wasOpen.current) {
+      AccessibilityInfo.announceForAccessibility(promptText);
     }
-    wasOpen.current = prompt !== null;
-  }, [prompt]);
+    wasOpen.current = promptText !== null;
+  }, [promptText]);
 
   function runAction(action: PromptAction): void {
     closePrompt();
