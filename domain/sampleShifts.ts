@@ -67,8 +67,12 @@ const OVERTIME_WEEK: ShiftTemplate[] = [
 /** In the order of `SAMPLE_WORKERS`. */
 const WORKER_WEEKS = [STANDARD_WEEK, EARLY_START_WEEK, PART_TIME_WEEK, OVERTIME_WEEK];
 
-function createShift(template: ShiftTemplate, workDate: LocalDate, rotation: number): SampleShift {
-  const jobIndex = (template.jobOffset + rotation) % STARTED_JOBS.length;
+function createShift(
+  template: ShiftTemplate,
+  workDate: LocalDate,
+  firstJobIndex: number,
+): SampleShift {
+  const jobIndex = (template.jobOffset + firstJobIndex) % STARTED_JOBS.length;
   const job = STARTED_JOBS[jobIndex];
   if (!job) {
     throw new RangeError(`jobIndex must be below ${STARTED_JOBS.length}, received ${jobIndex}`);
@@ -85,9 +89,9 @@ function createShift(template: ShiftTemplate, workDate: LocalDate, rotation: num
 }
 
 /** Returns a shift that ends at `now`, for a Monday on which no templated shift has ended yet. */
-function createEarlyCallOut(now: Date, rotation: number): SampleShift {
+function createEarlyCallOut(now: Date, firstJobIndex: number): SampleShift {
   const template = { weekday: MONDAY, jobOffset: 0, start: "00:00", end: "00:00", hasBreak: false };
-  const shift = createShift(template, getLocalDate(now), rotation);
+  const shift = createShift(template, getLocalDate(now), firstJobIndex);
   const startMs = Math.max(Date.parse(shift.startAt), now.getTime() - EARLY_CALL_OUT_MS);
   return {
     ...shift,

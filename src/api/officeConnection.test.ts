@@ -152,7 +152,7 @@ describe("OfficeConnection", () => {
   it("reports a server that never answers as unreachable", async () => {
     const { phone, server } = await startPairedPhone();
     const { sendRequest } = phone.services.transport;
-    // Real time runs a hundred times as fast as the phone's.
+    // Divides `timeoutMs` by 100, so that the 10 s timeout takes 100 ms.
     phone.services.transport.sendRequest = (request) =>
       sendRequest({ ...request, timeoutMs: request.timeoutMs / 100 });
     server.setFault("slow");

@@ -20,7 +20,8 @@ import { useContactForm } from "./useContactForm";
 
 export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode {
   const isSample = useSession().mode === "sample";
-  const { form, isSaving, saveToBooks, saveToBooksAndPhone, closeScreen } = useContactForm(entry);
+  const { form, isSaving, saveRecordOnly, saveRecordAndPhoneContact, closeScreen } =
+    useContactForm(entry);
   const { confirmDiscard } = useCaptureActions(entry, closeScreen);
   const { capture, contact } = entry;
   const hasReadFields = Object.values(capture.card ?? {}).some((value) => value.length > 0);
@@ -38,9 +39,13 @@ export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode
   const footer =
     contact && !isSaving ? (
       <>
-        <Button label="Save changes" size="large" onPress={saveToBooks} />
+        <Button label="Save changes" size="large" onPress={saveRecordOnly} />
         {!isSample && (
-          <Button label="Add to phone contacts" variant="plain" onPress={saveToBooksAndPhone} />
+          <Button
+            label="Add to phone contacts"
+            variant="plain"
+            onPress={saveRecordAndPhoneContact}
+          />
         )}
       </>
     ) : (
@@ -50,7 +55,12 @@ export function ContactFormScreen({ entry }: { entry: CaptureEntry }): ReactNode
             ? "Saves to the sample books only."
             : "Saves to your contacts and the office books."}
         </Text>
-        <Button label="Save contact" size="large" isBusy={isSaving} onPress={saveToBooksAndPhone} />
+        <Button
+          label="Save contact"
+          size="large"
+          isBusy={isSaving}
+          onPress={saveRecordAndPhoneContact}
+        />
       </>
     );
   return (

@@ -23,8 +23,8 @@ import { useExclusiveAction } from "./useExclusiveAction";
 interface ContactFormState {
   form: UseFormReturn<ContactFormValues>;
   isSaving: boolean;
-  saveToBooks: () => void;
-  saveToBooksAndPhone: () => void;
+  saveRecordOnly: () => void;
+  saveRecordAndPhoneContact: () => void;
   closeScreen: () => void;
 }
 
@@ -74,8 +74,8 @@ export function useContactForm({ capture, contact }: CaptureEntry): ContactFormS
   return {
     form,
     isSaving,
-    saveToBooks: createSubmitHandler(() => showToast({ message: "Saved to the office books." })),
-    saveToBooksAndPhone: createSubmitHandler((fields) =>
+    saveRecordOnly: createSubmitHandler(() => showToast({ message: "Saved to the office books." })),
+    saveRecordAndPhoneContact: createSubmitHandler((fields) =>
       runAction(
         () => addPhoneContact(fields),
         "Saved to the office books only. Your phone didn’t take the contact.",

@@ -1,7 +1,7 @@
 import { SERVICE_TYPE } from "@utebook/domain/discovery";
 import Zeroconf from "react-native-zeroconf";
 
-import { systemClock, waitForDelay } from "./clock";
+import { systemClock, waitWithTimeout } from "./clock";
 import type { DiscoveredService, Discovery } from "./discovery";
 
 // Browsing by type, unlike `resolveService`, never tells a network which office the phone seeks.
@@ -21,10 +21,7 @@ export const zeroconfDiscovery: Discovery = {
   async findService(serviceName, timeoutMs) {
     const zeroconf = new Zeroconf();
     try {
-      return await Promise.race([
-        scanForService(zeroconf, serviceName),
-        waitForDelay(systemClock, timeoutMs).then(() => null),
-      ]);
+      return await waitWithTimeout(systemClock, scanForService(zeroconf, serviceName), timeoutMs);
     } finally {
       zeroconf.stop();
       zeroconf.removeDeviceListeners();

@@ -46,7 +46,7 @@ function NoMaterials(): ReactNode {
 
 export function JobScreen(): ReactNode {
   const now = useCurrentTime();
-  const clock = useClock();
+  const { clockOn } = useClock();
   const job = useRouteJob();
   const getJob = useJobLookup();
   const lines = useJobLines(job.id);
@@ -66,7 +66,7 @@ export function JobScreen(): ReactNode {
           size="compact"
           icon={PlayIcon}
           iconWeight="fill"
-          onPress={() => clock.clockOn(job)}
+          onPress={() => clockOn(job)}
         />
       )}
     </StackHeader>

@@ -1,7 +1,7 @@
 import { type MaterialLine, materialLineEntity } from "../entities/materials";
 import { useSession } from "../session/contexts";
-import { useToast } from "../ui/Toast";
 import { useAction } from "../ui/useAction";
+import { useUndoableAction } from "../ui/useUndoableAction";
 
 /** Each resolves to whether the change was saved, and shows any failure. */
 interface LineActions {
@@ -13,7 +13,7 @@ interface LineActions {
 export function useLineActions(): LineActions {
   const { records } = useSession();
   const runAction = useAction();
-  const showToast = useToast();
+  const runUndoableAction = useUndoableAction();
   return {
     updateLine: (lineId, changes) =>
       runAction(() =>
@@ -21,13 +21,10 @@ export function useLineActions(): LineActions {
       ),
 
     removeLine: (line) =>
-      runAction(async () => {
-        await records.deleteRecord(materialLineEntity, line.id);
-        const restoreLine = (): Promise<void> => records.saveRecord(materialLineEntity, line);
-        showToast({
-          message: `Removed ${line.description}`,
-          action: { label: "Undo", onPress: () => runAction(restoreLine) },
-        });
+      runUndoableAction({
+        message: `Removed ${line.description}`,
+        run: () => records.deleteRecord(materialLineEntity, line.id),
+        undo: () => records.saveRecord(materialLineEntity, line),
       }),
   };
 }

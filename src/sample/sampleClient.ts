@@ -1,13 +1,14 @@
 import type { OfficeClient } from "../api/officeClient";
 import type { SyncItem, SyncResult } from "../api/types";
 import type { Clock } from "../device/clock";
+import { pullSampleBusiness } from "./sampleBusiness";
 import { pullSampleCaptures } from "./sampleCaptures";
 import { pullSampleLeave } from "./sampleLeave";
 import { createSampleCataloguePage, pullSampleMaterials } from "./sampleMaterials";
 import { pullSamplePhotos } from "./samplePhotos";
 import { pullSampleProfile } from "./sampleProfile";
 import type { SamplePull, SampleSource } from "./sampleSource";
-import { pullSampleBusiness, pullSampleShifts } from "./sampleTimesheets";
+import { pullSampleShifts } from "./sampleTimesheets";
 import { pullSampleVehicles } from "./sampleVehicles";
 
 const SAMPLE_POSITION = "sample";

@@ -1,4 +1,3 @@
-import { DEFAULT_JOBS } from "@utebook/domain/defaultJobs";
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -7,14 +6,11 @@ import {
   type LocalDate,
   MONDAY,
 } from "@utebook/domain/localDate";
-import { SAMPLE_JOBS, SAMPLE_WORKER } from "@utebook/domain/sampleBusiness";
 import { createSampleShifts } from "@utebook/domain/sampleShifts";
 import { areIntervalsOverlapping, isShiftOverdue } from "@utebook/domain/shiftRules";
 
 import type { RecordChange } from "../api/types";
-import { createJob, jobEntity } from "../entities/job";
 import { shiftEntity } from "../entities/shift";
-import { workerEntity } from "../entities/worker";
 import {
   createSampleChange,
   getSampleJobId,
@@ -24,25 +20,6 @@ import {
 
 function getMonday(instant: Date, weekOffset: number): LocalDate {
   return addDays(getWeekStartDate(getLocalDate(instant), MONDAY), weekOffset * DAYS_PER_WEEK);
-}
-
-export function pullSampleBusiness({ previousPullAt }: SamplePull): RecordChange[] {
-  if (previousPullAt) {
-    return [];
-  }
-  const worker = {
-    id: SAMPLE_WORKER_ID,
-    ...SAMPLE_WORKER,
-    weekStartsOn: MONDAY,
-    isArchived: false,
-  };
-  const jobs = [...SAMPLE_JOBS, ...DEFAULT_JOBS.map((job) => ({ ...job, isBillable: false }))];
-  return [
-    createSampleChange(workerEntity, worker),
-    ...jobs.map((job) =>
-      createSampleChange(jobEntity, createJob({ id: getSampleJobId(job.number), ...job })),
-    ),
-  ];
 }
 
 /** Adds shifts once for each week, so that the current week has some whenever the app is opened. */

@@ -28,7 +28,7 @@ import {
 const getSampleVehicleId = (index: number): string => `sample-vehicle-${index}`;
 
 const DRIVER: Driver = { workerId: SAMPLE_WORKER_ID, startLocation: "depot" };
-const OWNER = { workerId: SAMPLE_WORKER_ID, vehicleId: getSampleVehicleId(0) };
+const WORKER_AND_VEHICLE_IDS = { workerId: SAMPLE_WORKER_ID, vehicleId: getSampleVehicleId(0) };
 
 function listInitialChanges(now: Date): RecordChange[] {
   const { startDate, readings, trips } = createSampleLogBook(now, {
@@ -46,12 +46,24 @@ function listInitialChanges(now: Date): RecordChange[] {
         isPlaceholder: false,
       }),
     ),
-    createSampleChange(assignmentEntity, { id: SAMPLE_WORKER_ID, ...DRIVER, ...OWNER }),
+    createSampleChange(assignmentEntity, {
+      id: SAMPLE_WORKER_ID,
+      ...DRIVER,
+      ...WORKER_AND_VEHICLE_IDS,
+    }),
     ...readings.map((reading, index) =>
-      createSampleChange(readingEntity, { ...reading, ...OWNER, id: `sample-reading-${index}` }),
+      createSampleChange(readingEntity, {
+        ...reading,
+        ...WORKER_AND_VEHICLE_IDS,
+        id: `sample-reading-${index}`,
+      }),
     ),
     ...trips.map((trip, index) =>
-      createSampleChange(tripEntity, { ...trip, ...OWNER, id: `sample-trip-${index}` }),
+      createSampleChange(tripEntity, {
+        ...trip,
+        ...WORKER_AND_VEHICLE_IDS,
+        id: `sample-trip-${index}`,
+      }),
     ),
   ];
 }
@@ -79,7 +91,13 @@ function listDayChanges({ now, records }: SamplePull, date: LocalDate): RecordCh
     ...obsoleteTrips.map((trip) => ({ ...createSampleChange(tripEntity, trip), record: null })),
     ...newLegs.map((leg) => {
       const id = `sample-trip-${now.getTime()}-${date}-${leg.legIndex}-${getRouteKey(leg)}`;
-      return createSampleChange(tripEntity, { ...leg, ...OWNER, id, date, decision: "pending" });
+      return createSampleChange(tripEntity, {
+        ...leg,
+        ...WORKER_AND_VEHICLE_IDS,
+        id,
+        date,
+        decision: "pending",
+      });
     }),
   ];
 }

@@ -8,7 +8,7 @@ export function useStackOptions(): NativeStackNavigationOptions {
   return {
     headerShown: false,
     animation: useReducedMotion() ? "fade" : "default",
-    // From iOS 26 a drag anywhere goes back by default, which would take over the crop handles.
+    // From iOS 26 a drag anywhere goes back by default, which would take over a row's swipe.
     fullScreenGestureEnabled: false,
     contentStyle: { backgroundColor: useColors().background },
   };

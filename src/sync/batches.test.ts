@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 
 import { splitIntoBatches } from "./batches";
 
-it("cuts a batch at 500 items", () => {
+it("limits a batch to 500 items", () => {
   expect(splitIntoBatches(Array(1001).fill("")).map((batch) => batch.length)).toEqual([
     500, 500, 1,
   ]);

@@ -29,7 +29,7 @@ export interface Upload extends RecordReference, UploadState {
   request: AttachmentRequest;
 }
 
-const WAITING: UploadState = {
+const INITIAL_STATE: UploadState = {
   progress: null,
   rejection: null,
   failure: null,
@@ -109,7 +109,7 @@ export class UploadQueue {
   }
 
   retryUpload({ entityId }: Upload): void {
-    this.updateState(entityId, WAITING);
+    this.updateState(entityId, INITIAL_STATE);
     this.onUploadReady();
   }
 
@@ -130,7 +130,10 @@ export class UploadQueue {
   ): Promise<void> {
     const { epochId } = this;
     const setResult = (result: Partial<UploadState>): void =>
-      this.updateState(entityId, epochId === this.epochId ? { ...WAITING, ...result } : WAITING);
+      this.updateState(
+        entityId,
+        epochId === this.epochId ? { ...INITIAL_STATE, ...result } : INITIAL_STATE,
+      );
     try {
       const files = await this.locateFiles(request);
       await client.uploadFiles({ ...request, files }, (progress) =>
@@ -184,7 +187,7 @@ export class UploadQueue {
   }
 
   private updateState(entityId: string, changes: Partial<UploadState>): void {
-    this.states.set(entityId, { ...(this.states.get(entityId) ?? WAITING), ...changes });
+    this.states.set(entityId, { ...(this.states.get(entityId) ?? INITIAL_STATE), ...changes });
     this.refreshUploads();
   }
 
@@ -195,7 +198,7 @@ export class UploadQueue {
         // An unsent edit holds the upload time from when it was made.
         const confirmed = this.replica.findConfirmed({ entity: name, entityId: record.id });
         if (attachments?.getUploadTime(confirmed?.record ?? record) === null) {
-          const state = this.states.get(record.id) ?? WAITING;
+          const state = this.states.get(record.id) ?? INITIAL_STATE;
           uploads.push({
             entity: name,
             entityId: record.id,

@@ -15,7 +15,7 @@ import { applyDraft, parseBreakMinutes, type ShiftDraft } from "./shiftDraft";
 import { formatShiftTimes } from "./shiftLabels";
 
 interface DraftContext {
-  /** The shift as it was when the form opened. */
+  /** The shift that the draft is applied to. */
   shift: Shift;
   allShifts: readonly Shift[];
   getCustomerName: (jobId: string) => string;

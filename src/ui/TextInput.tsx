@@ -8,7 +8,7 @@ import { FONTS, TEXT_VARIANTS, useColors, usePaletteName } from "./theme";
 /** True inside a `Sheet`, which moves for the keyboard only when its own input has focus. */
 export const InsideSheetContext = createContext(false);
 
-/** The bare input inside `TextField` and `SearchField`, whose boxes show its focus. */
+/** The themed input, without a box or label. */
 export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   const colors = useColors();
   const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : NativeTextInput;

@@ -12,7 +12,7 @@ import { useTripActions } from "./useTripActions";
 const EXCLUSION_NOTE = "Trips to or from home, with no km or in another vehicle stay in the list.";
 
 /**
- * Returns undefined unless it would confirm two of `pendingTrips`, given latest day first. The
+ * Returns undefined unless it confirms two or more `pendingTrips`, given latest day first. The
  * action asks first, because it also confirms trips that the list has not shown.
  */
 export function useConfirmAllAction(
