@@ -1,4 +1,5 @@
-import { DOCUMENT_HEADER_BYTES } from "../../src/device/documentPicker";
+import { PDF_HEADER_BYTE_COUNT } from "@utebook/domain/pdfRules";
+
 import type { DeviceServices } from "../../src/device/services";
 import type { SimulatedDevice } from "./simulatedDevice";
 
@@ -21,7 +22,7 @@ export function createPickerStandIns(
         return {
           ...document,
           byteCount: bytes.length,
-          header: bytes.slice(0, DOCUMENT_HEADER_BYTES),
+          header: bytes.slice(0, PDF_HEADER_BYTE_COUNT),
         };
       },
     },

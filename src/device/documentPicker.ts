@@ -7,8 +7,6 @@ export interface PickedDocument {
   header: string;
 }
 
-export const DOCUMENT_HEADER_BYTES = 1_024;
-
 export interface DocumentPicker {
   /** Resolves with null when the worker cancels. */
   pickPdf(): Promise<PickedDocument | null>;

@@ -1,12 +1,13 @@
+import { PDF_HEADER_BYTE_COUNT } from "@utebook/domain/pdfRules";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, FileMode } from "expo-file-system";
 
-import { DOCUMENT_HEADER_BYTES, type DocumentPicker } from "./documentPicker";
+import type { DocumentPicker } from "./documentPicker";
 
 function readHeader(file: File): string {
   const handle = file.open(FileMode.ReadOnly);
   try {
-    return String.fromCharCode(...handle.readBytes(Math.min(file.size, DOCUMENT_HEADER_BYTES)));
+    return String.fromCharCode(...handle.readBytes(Math.min(file.size, PDF_HEADER_BYTE_COUNT)));
   } finally {
     handle.close();
   }

@@ -1,6 +1,6 @@
 import { groupBy } from "@utebook/domain/collections";
 import { formatHours } from "@utebook/domain/hours";
-import { getWeekStartDate } from "@utebook/domain/localDate";
+import { getLocalDate, getWeekStartDate } from "@utebook/domain/localDate";
 import { sumShiftCentihours } from "@utebook/domain/shiftRules";
 import { router } from "expo-router";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
@@ -14,7 +14,6 @@ import { SyncRefreshControl } from "../session/SyncRefreshControl";
 import { TabScreen } from "../session/TabScreen";
 import { useRecords } from "../session/useRecords";
 import { useWorker } from "../session/useWorker";
-import { getCurrentWorkDate } from "../timesheets/openShift";
 import { GroupedList } from "../ui/GroupedList";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
@@ -44,10 +43,11 @@ export function JobsScreen(): ReactNode {
   const jobs = useOpenJobs(query);
   const getJob = useJobLookup();
   const now = useCurrentTime();
-  const allShifts = useRecords(shiftEntity);
-  const workDate = getCurrentWorkDate(allShifts, now);
-  const weekStartDate = getWeekStartDate(workDate, useWorker().weekStartsOn);
-  const weekShifts = allShifts.filter((shift) => shift.workDate >= weekStartDate);
+  const weekStartDate = getWeekStartDate(getLocalDate(new Date(now)), useWorker().weekStartsOn);
+  // A running night shift keeps its job in the list after the week ends at midnight.
+  const weekShifts = useRecords(shiftEntity).filter(
+    (shift) => shift.workDate >= weekStartDate || shift.endAt === null,
+  );
   const weekShiftsByJob = groupBy(weekShifts, (shift) => getJob(shift.jobId).id);
   const otherJobs = jobs.filter((job) => !weekShiftsByJob.has(job.id));
   const sections = [
