@@ -13,6 +13,10 @@ export function createSyncScript() {
     changes.push({ entity, entityId: record.id, changeIds, isWritable: true, record });
   }
 
+  function publishTombstone(entity, entityId) {
+    changes.push({ entity, entityId, changeIds: [], isWritable: true, record: null });
+  }
+
   function applyItem({ entity, entityId, changeIds, payload }): ApiSchemas["SyncResult"] {
     if (currentRejection) {
       const change = changes.findLast((candidate) => candidate.entityId === entityId) ?? null;
@@ -57,5 +61,5 @@ export function createSyncScript() {
   publishRecord("worker", WORKER);
   publishRecord("job", CAFE_JOB);
   publishRecord("job", DENTAL_JOB);
-  return { routes, receivedItems, publishRecord, rejectItems };
+  return { routes, receivedItems, publishRecord, publishTombstone, rejectItems };
 }
