@@ -5,6 +5,7 @@ import { addQuantity, formatQuantity, isValidQuantity, parseQuantity } from "./q
 it.each([
   ["3", 3],
   [" 2.5 ", 2.5],
+  ["2,5", 2.5],
   [".5", 0.5],
   ["4.", 4],
   ["1.005", 1.005],
@@ -13,7 +14,7 @@ it.each([
   expect(parseQuantity(text)).toBe(expected);
 });
 
-it.each(["", ".", "0", "0.000", "-1", "1.0005", "1e3", "1,5", "two", "100000"])(
+it.each(["", ".", "0", "0.000", "-1", "1.0005", "1e3", "1,200", "two", "100000"])(
   "refuses %j",
   (text) => {
     expect(parseQuantity(text)).toBeNull();

@@ -1,8 +1,8 @@
+import { parseDecimal } from "./decimals";
+
 export const MAX_QUANTITY = 99_999;
 export const INVALID_QUANTITY_MESSAGE =
   "Enter a quantity above zero and up to 99,999, with at most 3 decimals.";
-
-const QUANTITY_PATTERN = /^\d*(?:\.\d{0,3})?$/;
 
 /** Returns `quantity` as an integer count of thousandths, which is exact in arithmetic. */
 export function toThousandths(quantity: number): number {
@@ -24,8 +24,8 @@ export function isValidQuantity(quantity: number): boolean {
 
 /** Parses text such as `2.5`. Returns null unless it is a valid quantity. */
 export function parseQuantity(text: string): number | null {
-  const quantity = Number(text);
-  return QUANTITY_PATTERN.test(text.trim()) && isValidQuantity(quantity) ? quantity : null;
+  const quantity = parseDecimal(text);
+  return quantity !== null && isValidQuantity(quantity) ? quantity : null;
 }
 
 /** Returns the exact sum. `delta` may be negative. */

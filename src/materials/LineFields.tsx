@@ -1,6 +1,7 @@
 import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
 import { getLineTotalCents } from "@utebook/domain/lineTotal";
 import { formatCents } from "@utebook/domain/money";
+import { parseQuantity } from "@utebook/domain/quantity";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { AccessibilityInfo } from "react-native";
@@ -9,7 +10,6 @@ import { Field } from "../ui/Field";
 import { FormTextField } from "../ui/FormTextField";
 import type { Product } from "./products";
 import { QuantityStepper } from "./QuantityStepper";
-import { parseTypedQuantity } from "./typedQuantity";
 import type { LineForm } from "./useLineForm";
 
 interface LineFieldsProps {
@@ -23,7 +23,7 @@ export function LineFields({ control, product }: LineFieldsProps): ReactNode {
 
   function changeQuantity(text: string): void {
     field.onChange(text);
-    const qty = parseTypedQuantity(text);
+    const qty = parseQuantity(text);
     if (qty !== null) {
       const total =
         product.unitPriceCents === null

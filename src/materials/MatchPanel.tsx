@@ -1,4 +1,4 @@
-import { formatQuantity } from "@utebook/domain/quantity";
+import { formatQuantity, parseQuantity } from "@utebook/domain/quantity";
 import { formatCount } from "@utebook/domain/textFormats";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { StorefrontIcon } from "phosphor-react-native/src/icons/Storefront";
@@ -16,7 +16,6 @@ import { useAnnouncement } from "../ui/useAnnouncement";
 import { formatLineQuantity } from "./lineLabels";
 import { LineSummary } from "./LineSummary";
 import { QuantityStepper } from "./QuantityStepper";
-import { parseTypedQuantity } from "./typedQuantity";
 import { useLineActions } from "./useLineActions";
 
 interface MatchPanelProps {
@@ -37,6 +36,7 @@ export function MatchPanel({
   onChangeSupplier,
 }: MatchPanelProps): ReactNode {
   const { updateLine, removeLine } = useLineActions();
+  const [scannedQuantity] = useState(line.qty);
   const [enteredText, setEnteredText] = useState<string | null>(null);
   const quantityText = enteredText ?? formatQuantity(line.qty);
   const newLineLabel = line.unitPriceCents === null ? "Added" : "In catalogue";
@@ -44,8 +44,9 @@ export function MatchPanel({
 
   async function changeQuantity(text: string): Promise<void> {
     setEnteredText(text);
-    const qty = parseTypedQuantity(text);
-    if (qty !== null && !(await updateLine(line.id, { qty }))) {
+    // Invalid text must not leave its last valid prefix saved: `1,200` is typed through `1,20`.
+    const qty = parseQuantity(text) ?? scannedQuantity;
+    if (!(await updateLine(line.id, { qty }))) {
       setEnteredText(null);
     }
   }
@@ -71,7 +72,7 @@ export function MatchPanel({
         <Button label="Remove" variant="secondary" onPress={() => removeLine(line)} />
         <Button
           label="Done"
-          isDisabled={parseTypedQuantity(quantityText) === null}
+          isDisabled={parseQuantity(quantityText) === null}
           onPress={navigateBack}
         />
       </Columns>

@@ -1,3 +1,4 @@
+import { findAmbiguousCommaError } from "@utebook/domain/decimals";
 import { getLineTotalCents } from "@utebook/domain/lineTotal";
 import { formatCents } from "@utebook/domain/money";
 import {
@@ -5,6 +6,7 @@ import {
   formatQuantity,
   INVALID_QUANTITY_MESSAGE,
   isValidQuantity,
+  parseQuantity,
 } from "@utebook/domain/quantity";
 import { MinusIcon } from "phosphor-react-native/src/icons/Minus";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -20,7 +22,6 @@ import { Text } from "../ui/Text";
 import { TextInput } from "../ui/TextInput";
 import { FONTS, GAP, MIN_TOUCH_SIZE, TEXT_VARIANTS, useColors } from "../ui/theme";
 import type { Product } from "./products";
-import { parseTypedQuantity } from "./typedQuantity";
 import { UnpricedChip } from "./UnpricedChip";
 
 interface QuantityStepperProps {
@@ -40,7 +41,8 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
   const colors = useColors();
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const isDisabled = onChangeText === undefined;
-  const quantity = parseTypedQuantity(text);
+  const quantity = parseQuantity(text);
+  const errorMessage = findAmbiguousCommaError(text) ?? INVALID_QUANTITY_MESSAGE;
   const inputWidth = Math.max(MIN_TOUCH_SIZE, (text.length + 1) * DIGIT_WIDTH * textScale);
 
   function renderStepButton(label: string, icon: IconComponent, delta: number): ReactNode {
@@ -89,7 +91,7 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
           )}
         </View>
       </Card>
-      <FieldError error={quantity === null ? INVALID_QUANTITY_MESSAGE : undefined} />
+      <FieldError error={quantity === null ? errorMessage : undefined} />
     </>
   );
 }

@@ -15,6 +15,10 @@ describe("a trip draft", () => {
     expect(parseDraft({ km }).error.issues).toMatchObject([{ path: ["km"] }]);
   });
 
+  it("names both distances for an ambiguous comma", () => {
+    expect(parseDraft({ km: "1,200" }).error.issues[0].message).toMatch("1200 or 1.2");
+  });
+
   it.each([
     ["business", false],
     ["private", true],

@@ -1,3 +1,4 @@
+import { findAmbiguousCommaError, parseDecimal } from "@utebook/domain/decimals";
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@utebook/domain/limits";
 import {
   hasRequiredPurpose,
@@ -10,16 +11,9 @@ import { z } from "zod";
 import type { Trip } from "../entities/vehicles";
 import { createTextSchema } from "../ui/textSchema";
 
-// Some keypads have only a decimal comma. `1,200` could mean either distance, so it is refused.
-const DISTANCE_PATTERN = /^\d*(\.\d{0,3}|,\d{0,2})?$/;
-
-function parseDistance(text: string): number {
-  return Number(text.replace(",", "."));
-}
-
 function isValidDistance(text: string): boolean {
-  const km = parseDistance(text);
-  return DISTANCE_PATTERN.test(text) && km > 0 && km <= MAX_TRIP_KM;
+  const km = parseDecimal(text);
+  return km !== null && km > 0 && km <= MAX_TRIP_KM;
 }
 
 export const tripDraftSchema = z
@@ -30,7 +24,9 @@ export const tripDraftSchema = z
     toLabel: createTextSchema(MAX_NAME_LENGTH).min(1, "Enter where you went."),
     decision: z.enum(["business", "private"]),
     purpose: createTextSchema(MAX_DESCRIPTION_LENGTH),
-    km: z.string().trim().refine(isValidDistance, TRIP_DISTANCE_MESSAGE),
+    km: z.string().refine(isValidDistance, {
+      error: ({ input }) => findAmbiguousCommaError(String(input)) ?? TRIP_DISTANCE_MESSAGE,
+    }),
   })
   .refine(hasRequiredPurpose, { path: ["purpose"], message: TRIP_PURPOSE_MESSAGE });
 
@@ -57,5 +53,5 @@ export function createTripDraft({
 }
 
 export function applyTripDraft(trip: Trip, draft: TripDraft): Trip {
-  return { ...trip, ...draft, km: parseDistance(draft.km) };
+  return { ...trip, ...draft, km: parseDecimal(draft.km) };
 }

@@ -78,6 +78,17 @@ describe("the scanner", () => {
     expect(await screen.findByText("2 × $14.50")).toBeVisible();
   });
 
+  it("does not leave 1.2 saved when 1,200 is typed", async () => {
+    const { phone } = await renderScanner();
+    await scanCode(phone, BALL_VALVE_BARCODE);
+
+    await enterText("Quantity", "1,20");
+    await enterText("Quantity", "1,200");
+
+    expect(screen.getByText("Is that 1200 or 1.2? Type it without the comma.")).toBeVisible();
+    expect(phone.session.records.listRecords(materialLineEntity)).toMatchObject([{ qty: 1 }]);
+  });
+
   it("keeps a match on screen when its label also has a serial number", async () => {
     const { phone } = await renderScanner();
 
