@@ -6,11 +6,11 @@ import { useForm } from "react-hook-form";
 
 import { useServices } from "../device/ServicesContext";
 import { type BankAccount, bankAccountEntity } from "../entities/profile";
-import { useDiscardCount } from "../session/useDiscardCount";
 import { Columns } from "../ui/Columns";
 import { FormTextField } from "../ui/FormTextField";
 import { createBankAccountSchema, findRecordWithNumber } from "./detailForms";
 import { DetailsForm, type DetailsRecord } from "./DetailsForm";
+import { DetailsScreen } from "./DetailsScreen";
 import { ExplanationCard } from "./ExplanationCard";
 import { SECRET_INPUT_PROPS } from "./secretInput";
 import { useDetails } from "./useDetails";
@@ -83,6 +83,5 @@ function BankAccountForm(): ReactNode {
 }
 
 export function BankAccountScreen(): ReactNode {
-  const discardCount = useDiscardCount(useDetails(bankAccountEntity));
-  return <BankAccountForm key={discardCount} />;
+  return <DetailsScreen entity={bankAccountEntity} Form={BankAccountForm} />;
 }

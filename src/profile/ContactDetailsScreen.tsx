@@ -5,12 +5,12 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 
 import { contactDetailsEntity } from "../entities/profile";
-import { useDiscardCount } from "../session/useDiscardCount";
 import { Columns } from "../ui/Columns";
 import { FormTextField } from "../ui/FormTextField";
 import { SelectField } from "../ui/SelectField";
 import { contactSchema } from "./detailForms";
 import { DetailsForm } from "./DetailsForm";
+import { DetailsScreen } from "./DetailsScreen";
 import { useDetails } from "./useDetails";
 
 const STATE_OPTIONS = AUSTRALIAN_STATES.map((state) => ({ label: state, value: state }));
@@ -83,6 +83,5 @@ function ContactDetailsForm(): ReactNode {
 }
 
 export function ContactDetailsScreen(): ReactNode {
-  const discardCount = useDiscardCount(useDetails(contactDetailsEntity));
-  return <ContactDetailsForm key={discardCount} />;
+  return <DetailsScreen entity={contactDetailsEntity} Form={ContactDetailsForm} />;
 }

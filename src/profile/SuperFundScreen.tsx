@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import { superFundEntity } from "../entities/profile";
-import { useDiscardCount } from "../session/useDiscardCount";
 import { FormTextField } from "../ui/FormTextField";
 import { superFundSchema } from "./detailForms";
 import { DetailsForm } from "./DetailsForm";
+import { DetailsScreen } from "./DetailsScreen";
 import { ExplanationCard } from "./ExplanationCard";
 import { useDetails } from "./useDetails";
 
@@ -53,6 +53,5 @@ function SuperFundForm(): ReactNode {
 }
 
 export function SuperFundScreen(): ReactNode {
-  const discardCount = useDiscardCount(useDetails(superFundEntity));
-  return <SuperFundForm key={discardCount} />;
+  return <DetailsScreen entity={superFundEntity} Form={SuperFundForm} />;
 }

@@ -8,11 +8,11 @@ import { useForm, useWatch } from "react-hook-form";
 
 import { useServices } from "../device/ServicesContext";
 import { type TaxDetails, taxDetailsEntity } from "../entities/profile";
-import { useDiscardCount } from "../session/useDiscardCount";
 import { FormTextField } from "../ui/FormTextField";
 import { IconButton } from "../ui/IconButton";
 import { createTaxSchema, findRecordWithNumber } from "./detailForms";
 import { DetailsForm, type DetailsRecord } from "./DetailsForm";
+import { DetailsScreen } from "./DetailsScreen";
 import { ExplanationCard } from "./ExplanationCard";
 import { SECRET_INPUT_PROPS } from "./secretInput";
 import { useDetails } from "./useDetails";
@@ -73,6 +73,5 @@ function TaxDetailsForm(): ReactNode {
 }
 
 export function TaxDetailsScreen(): ReactNode {
-  const discardCount = useDiscardCount(useDetails(taxDetailsEntity));
-  return <TaxDetailsForm key={discardCount} />;
+  return <DetailsScreen entity={taxDetailsEntity} Form={TaxDetailsForm} />;
 }

@@ -12,8 +12,8 @@ export function useDiscardCount(record: LocalRecord | undefined): number {
   const [discardCount, setDiscardCount] = useState(0);
   if (syncState !== previousSyncState) {
     setPreviousSyncState(syncState);
-    // A change that is sent again becomes `pending` first.
-    if (previousSyncState === "rejected" && syncState === "synced") {
+    // A change that is sent again becomes `pending` first. A discard leaves the office's copy, if any.
+    if (previousSyncState === "rejected" && syncState !== "pending") {
       setDiscardCount(discardCount + 1);
     }
   }

@@ -238,6 +238,27 @@ describe("a business card", () => {
     expect(app.phone.device.savedContacts).toEqual([]);
   });
 
+  it("shows the office's values in the open form once a rejected edit is discarded", async () => {
+    const capture = createReceivedCapture({ kind: "card", status: "processed", card: SAMPLE_CARD });
+    const { phone, server } = await renderCaptureTab({
+      capture: [capture],
+      cardContact: [{ ...SAMPLE_CARD, id: capture.id, role: "Estimator" }],
+    });
+    server.rejectItems({ reason: "conflict", message: "This was also changed at the office." });
+    await pressText("Priya Raman");
+    await enterText("Role", "Director");
+    await pressButton("Save changes");
+    await runSync(phone);
+    await pressText("Priya Raman");
+
+    await pressButton("Review");
+    await pressButton("Discard mine");
+    await pressButton("Discard my change");
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Role")).toHaveDisplayValue("Estimator");
+  });
+
   it("says why its upload failed", async () => {
     const { server } = await renderCaptureTab();
     server.routes["POST /captures"] = () => createErrorReply(507, "diskFull", "The disk is full.");

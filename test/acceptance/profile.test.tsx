@@ -94,6 +94,36 @@ describe("personal details", () => {
     expect(screen.getByText("An account number has 5 to 9 digits.")).toBeVisible();
   });
 
+  it("shows the office's values in the open form once a rejected edit is discarded", async () => {
+    const { phone, server } = await renderMe({ bankAccount: [MASKED_ACCOUNT] });
+    server.rejectItems({ reason: "conflict", message: "This was also changed at the office." });
+    await saveDetails("Bank account", { "Account name": "Sam Carter" });
+    await runSync(phone);
+    await pressText("Bank account");
+
+    await pressButton("Review");
+    await pressButton("Discard mine");
+    await pressButton("Discard my change");
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Account name")).toHaveDisplayValue("S Carter");
+  });
+
+  it("empties the open form once a rejected first entry is discarded", async () => {
+    const { phone, server } = await renderMe();
+    server.rejectItems({ reason: "invalid", message: "Check the member number." });
+    await saveDetails("Super fund", { "Member number": "7704410" });
+    await runSync(phone);
+    await pressText("Super fund");
+
+    await pressButton("Review");
+    await pressButton("Discard");
+    await pressButton("Discard my change");
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Member number")).toHaveDisplayValue("");
+  });
+
   it("asks the worker to check them after the office restores a backup", async () => {
     const { phone, server } = await renderMe();
     const listChanges = server.routes["GET /sync/pull"];
