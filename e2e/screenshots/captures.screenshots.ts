@@ -3,7 +3,7 @@ import { SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
 
 import { createSamplePdf } from "../../dev/samplePdf";
 import { createCapture } from "../../src/entities/captures";
-import { toInstant } from "../../test/factories";
+import { CAFE_JOB, createShift, toInstant } from "../../test/factories";
 import { createErrorReply } from "../../test/fakeServer";
 import { dragCropHandle, scanSampleCard } from "../captureSteps";
 import { callPreviewControl, openTab, pressButton, pressRow } from "../fixtures";
@@ -30,6 +30,19 @@ function createProcessedCapture(id, values) {
     ...values,
   });
 }
+
+test("a docket for a job with no number", async ({ phonePage, server }) => {
+  await pairWithRecords(phonePage, server, {
+    job: [{ ...CAFE_JOB, number: "", customerName: "Mrs Kowalski" }],
+    shift: [createShift()],
+  });
+  await pressButton(phonePage, "Clock on");
+  await openTab(phonePage, "Capture");
+  await pressButton(phonePage, "Scan docket");
+  await pressButton(phonePage, "Take photo");
+  await phonePage.getByText("Page 1 of 1").waitFor();
+  await capturePhone(phonePage, "docket-unnumbered-job");
+});
 
 test("captures in sample mode", async ({ phonePage }) => {
   await setPhoneTime(phonePage, "13:05");

@@ -101,6 +101,20 @@ test("a job with long text and hundreds of lines", async ({ phonePage, server })
   await capturePhone(phonePage, "material-long");
 });
 
+test("a job with no number, and an ambiguous quantity", async ({ phonePage, server }) => {
+  await pairWithRecords(phonePage, server, {
+    job: [{ ...CAFE_JOB, number: "", customerName: "Mrs Kowalski" }],
+    catalogue: [SAMPLE_CATALOGUE_RECORD],
+  });
+  await openTab(phonePage, "Jobs");
+  await pressRow(phonePage, "Mrs Kowalski");
+  await pressButton(phonePage, "Add material");
+  await phonePage.getByLabel("Camera view").waitFor();
+  await callPreviewControl(phonePage, "scanCode", "9312345000012");
+  await phonePage.getByLabel("Quantity", { exact: true }).fill("1,200");
+  await capturePhone(phonePage, "scanner-ambiguous-quantity");
+});
+
 test("a line that is pending, then rejected", async ({ phonePage, server }) => {
   await pairWithRecords(phonePage, server, { materialLine: [createMaterialLine()] });
   await callPreviewControl(phonePage, "setOffline", true);

@@ -2,9 +2,9 @@ import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
 import { WrenchIcon } from "phosphor-react-native/src/icons/Wrench";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { formatJobNumber, formatJobTitle } from "../jobs/jobLabels";
+import { formatJobTitle, formatShortJobTitle } from "../jobs/jobLabels";
 import { JobPickerSheet } from "../jobs/JobPickerSheet";
 import { useJobLookup } from "../jobs/useJobs";
 import { useRecentJobIds } from "../timesheets/useShifts";
@@ -21,11 +21,14 @@ interface DocketOptionButtonsProps {
   onChange: (changes: Partial<DocketOptions>) => void;
 }
 
+const MIN_JOB_BUTTON_WIDTH = 120;
+
 export function DocketOptionButtons({
   options: { jobId, isPaidByWorker },
   onChange,
 }: DocketOptionButtonsProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const getJob = useJobLookup();
   const recentJobIds = useRecentJobIds();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -39,14 +42,15 @@ export function DocketOptionButtons({
   return (
     <View style={layout.wrappingRow}>
       <Button
-        label={job ? formatJobNumber(job) : "Add job"}
+        label={job ? formatShortJobTitle(job) : "Add job"}
         accessibilityLabel={job ? `Job, ${formatJobTitle(job)}` : "Add job"}
         variant="secondary"
         size="compact"
         icon={WrenchIcon}
         iconWeight="fill"
+        numberOfLines={1}
         onPress={() => setIsPickerOpen(true)}
-        style={styles.option}
+        style={[styles.option, { flexBasis: MIN_JOB_BUTTON_WIDTH * fontScale }]}
       />
       <ScalePressable
         role="checkbox"

@@ -7,6 +7,11 @@ export function formatJobNumber(job: Job): string {
   return job.number || "New job";
 }
 
+/** `J-1042`, or the customer's name until the office gives the job a number. */
+export function formatShortJobTitle(job: Job): string {
+  return job.number || job.customerName;
+}
+
 /** `J-1042 · Harbour View Cafe` */
 export function formatJobTitle(job: Job): string {
   return job.isBillable ? joinDetails(formatJobNumber(job), job.customerName) : job.customerName;

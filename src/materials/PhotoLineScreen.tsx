@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useServices } from "../device/ServicesContext";
 import { useErrorHaptic } from "../device/useErrorHaptic";
 import { useNewRecordId } from "../device/useNewRecordId";
-import { formatJobNumber } from "../jobs/jobLabels";
+import { formatShortJobTitle } from "../jobs/jobLabels";
 import { PhotoField } from "../photos/PhotoField";
 import { savePhoto } from "../photos/savePhoto";
 import { usePhotoDraft } from "../photos/usePhotoDraft";
@@ -84,7 +84,10 @@ export function PhotoLineScreen(): ReactNode {
     />
   );
   return (
-    <Screen header={<StackHeader title={`Add to ${formatJobNumber(job)}`} />} footer={saveButton}>
+    <Screen
+      header={<StackHeader title={`Add to ${formatShortJobTitle(job)}`} />}
+      footer={saveButton}
+    >
       <ScrollBody>
         <PhotoField draft={photo} hint="Show the label if it has one" getFormHref={getFormHref} />
         <LineFields control={form.control} product={UNPRICED_PRODUCT} />

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { useCameraPermission } from "../device/useCameraPermission";
-import { formatJobNumber } from "../jobs/jobLabels";
+import { formatShortJobTitle } from "../jobs/jobLabels";
 import { useSession } from "../session/contexts";
 import { FIXED_AREA_MAX_FONT_SCALE, MaxFontScaleContext } from "../ui/fontScale";
 import { PaletteContext } from "../ui/theme";
@@ -87,7 +87,7 @@ export function ScannerScreen(): ReactNode {
     <PaletteContext value="dark">
       <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>
         <ScannerLayout
-          title={`Add to ${formatJobNumber(job)}`}
+          title={`Add to ${formatShortJobTitle(job)}`}
           permission={permission}
           toolbar={mode === "sample" && <SampleBarcodes onScan={scanner.addBarcode} />}
           frameColor={unknownBarcode === null ? "accent" : "warning"}

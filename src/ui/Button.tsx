@@ -19,6 +19,8 @@ interface ButtonProps {
   iconWeight?: IconWeight;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Truncates a longer label. */
+  numberOfLines?: number;
   /** Defaults to `label`. Set it when several buttons on a screen share a label. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,6 +44,7 @@ export function Button({
   iconWeight = "bold",
   isDisabled = false,
   isBusy = false,
+  numberOfLines,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactNode {
@@ -70,6 +73,7 @@ export function Button({
         variant={size === "large" ? "stackTitle" : "strong"}
         color={labelColor}
         isCentered
+        numberOfLines={numberOfLines}
         style={layout.shrink}
       >
         {label}
