@@ -33,6 +33,8 @@ test("the clock", async ({ phonePage }) => {
   await capturePhone(phonePage, "time-forgotten");
   await pressButton(phonePage, "Enter finish time");
   await capturePhone(phonePage, "shift-forgotten");
+  await pressButton(phonePage, "Save shift");
+  await capturePhone(phonePage, "shift-forgotten-no-finish");
 });
 
 test("a forgotten break", async ({ phonePage }) => {

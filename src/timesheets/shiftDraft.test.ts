@@ -136,6 +136,16 @@ describe("createDraftSchema", () => {
     expect(errors.endAt).toBe("Enter the time you finished.");
   });
 
+  it.each([
+    ["07:00", {}, "Enter the time you finished."],
+    ["07:00", { note: "Burst main" }, undefined],
+    ["10:00", { note: "Burst main" }, "Enter the time you finished."],
+  ])("validates yesterday's running shift at %s with the changes %j", (time, changes, expected) => {
+    const now = toInstant(time, "2027-01-12");
+
+    expect(findErrors(createRunningShift(), changes, { now }).endAt).toBe(expected);
+  });
+
   it("reports a recorded break that the new times leave outside the shift", () => {
     expect(findErrors(createShift(), { endAt: toInstant("11:00") }).breakMinutes).toMatch(
       "outside these times",

@@ -11,6 +11,7 @@ import { z } from "zod";
 import type { Shift } from "../entities/shift";
 import { formatInstant, formatShortDate } from "../ui/dateFormats";
 import { createTextSchema } from "../ui/textSchema";
+import { isShiftForgotten } from "./openShift";
 import { applyDraft, parseBreakMinutes, type ShiftDraft } from "./shiftDraft";
 import { formatShiftTimes } from "./shiftLabels";
 
@@ -49,11 +50,19 @@ function findOverlapError(
   return `This overlaps your ${getCustomerName(otherShift.jobId)} shift, ${dateAndTimes}.`;
 }
 
+/** Until a long shift is overdue, a worker who is still on it can change its job or note. */
+function isEndRequired(editedShift: Shift, { shift, allShifts, now }: DraftContext): boolean {
+  const hasOtherEdit = editedShift.jobId !== shift.jobId || editedShift.note !== shift.note;
+  return hasOtherEdit
+    ? isShiftOverdue(editedShift, now)
+    : isShiftForgotten(editedShift, allShifts, now);
+}
+
 function findTimesError(shift: Shift, context: DraftContext): string | undefined {
   if (shift.startAt > context.now) {
     return "The start can’t be in the future.";
   }
-  if (isShiftOverdue(shift, context.now)) {
+  if (isEndRequired(shift, context)) {
     return "Enter the time you finished.";
   }
   const violation = findShiftViolation({ ...shift, breaks: [] });
