@@ -24,6 +24,14 @@ const START_FAILURE_MESSAGE =
 export function PairingCodeScanner({ hasCamera, onSubmit }: PairingCodeScannerProps): ReactNode {
   const { camera } = useServices();
   const [error, setError] = useState<string | null>(null);
+  const [restartCount, setRestartCount] = useState(0);
+  const actions =
+    error === START_FAILURE_MESSAGE ? [{ label: "Retry", onPress: restartCamera }] : [];
+
+  function restartCamera(): void {
+    setError(null);
+    setRestartCount(restartCount + 1);
+  }
 
   function handleScan({ text }: ScannedCode): void {
     const result = parsePairingCode(text);
@@ -39,6 +47,7 @@ export function PairingCodeScanner({ hasCamera, onSubmit }: PairingCodeScannerPr
       <View style={[layout.center, styles.viewfinder, { backgroundColor: useColors().surface }]}>
         {hasCamera && (
           <camera.View
+            key={restartCount}
             codeFormats={["qr"]}
             onCodeScanned={handleScan}
             onStartFailure={() => setError(START_FAILURE_MESSAGE)}
@@ -48,7 +57,7 @@ export function PairingCodeScanner({ hasCamera, onSubmit }: PairingCodeScannerPr
       </View>
       <View style={styles.instructions}>
         {error ? (
-          <Banner message={error} icon={WarningIcon} tone="warning" />
+          <Banner message={error} icon={WarningIcon} tone="warning" actions={actions} />
         ) : (
           <>
             <Text role="heading" variant="heading" isCentered>

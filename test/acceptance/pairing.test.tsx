@@ -141,15 +141,18 @@ describe("pairing", () => {
     );
   });
 
-  it("says so when the camera does not start", async () => {
+  it("restarts a camera that did not start on Retry", async () => {
     const { phone } = await renderPairing();
-    await screen.findByLabelText("Camera view");
-
+    const failedView = await screen.findByLabelText("Camera view");
     await act(async () =>
       screen.UNSAFE_getByType(phone.services.camera.View).props.onStartFailure(),
     );
-
     expect(screen.getByText(/The camera didn’t start/)).toBeVisible();
+
+    await pressButton("Retry");
+
+    expect(failedView).not.toBeOnTheScreen();
+    expect(screen.getByText("Point at the code")).toBeVisible();
   });
 
   it("asks before pairing as another worker while a file is unsent", async () => {
