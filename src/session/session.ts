@@ -17,6 +17,7 @@ import { SyncEngine } from "../sync/syncEngine";
 import type { SyncLoop } from "../sync/syncLoop";
 import { syncRecords } from "../sync/syncRecords";
 import { UploadQueue } from "../sync/uploadQueue";
+import { VoidedShiftStore } from "./voidedShiftStore";
 
 /** The stores and sync loops of one paired worker, or of sample mode. */
 export interface Session {
@@ -27,6 +28,7 @@ export interface Session {
   attachments: AttachmentFiles;
   uploadQueue: UploadQueue;
   catalogue: CatalogueStore;
+  voidedShifts: VoidedShiftStore;
   checkpoint: ReadonlyObservable<Checkpoint>;
   sync: SyncEngine;
   close(): void;
@@ -71,7 +73,8 @@ export async function openSession(
   { mode, workerId, namespaceName, createClient }: SessionOptions,
 ): Promise<Session> {
   const namespace = openNamespace(services, namespaceName);
-  const replica = await Replica.open({ ...namespace, logError: services.logError }, ENTITIES);
+  const storeServices = { ...namespace, logError: services.logError };
+  const replica = await Replica.open(storeServices, ENTITIES);
   const records = new RecordStore(
     replica,
     services.random,
@@ -100,6 +103,8 @@ export async function openSession(
   const catalogue = await CatalogueStore.open(namespace.storage);
   addCatalogueLoop({ catalogue, records, sync }, client);
 
+  const voidedShifts = await VoidedShiftStore.open(storeServices, replica);
+
   function close(): void {
     sync.stop();
     namespace.close();
@@ -114,6 +119,7 @@ export async function openSession(
     attachments,
     uploadQueue,
     catalogue,
+    voidedShifts,
     checkpoint,
     sync,
     close,

@@ -45,6 +45,7 @@ export function RejectedItemCard({ item, rejection }: RejectedItemCardProps): Re
     <StatusCard {...summary} tone="warning" message={rejection.message}>
       {details ? <RecordVersion label="Yours" details={details} /> : null}
       {officeDetails ? <RecordVersion label="Office" details={officeDetails} /> : null}
+      {isConflict && !officeRecord && <RecordVersion label="Office" details="Removed" />}
       <Columns minWidth={140}>
         {href && isCorrectable && (
           <Button

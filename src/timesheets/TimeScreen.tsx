@@ -8,6 +8,7 @@ import { Button } from "../ui/Button";
 import { ScrollBody } from "../ui/Screen";
 import { ClockCard } from "./ClockCard";
 import { useOpenShift } from "./useShifts";
+import { VoidedShiftBanners } from "./VoidedShiftBanners";
 import { WeekCard } from "./WeekCard";
 
 export function TimeScreen(): ReactNode {
@@ -34,6 +35,7 @@ export function TimeScreen(): ReactNode {
       footer={<ClockCard />}
     >
       <ScrollBody refreshControl={<SyncRefreshControl />}>
+        <VoidedShiftBanners />
         <WeekCard weekOffset={weekOffset} onChangeWeekOffset={setWeekOffset} />
       </ScrollBody>
     </TabScreen>

@@ -18,8 +18,11 @@ import { formatShiftTimes } from "./shiftLabels";
 export const shiftPresenter: RecordPresenter<Shift> = {
   entity: shiftEntity,
   summarizeRecord(shift, records) {
-    const { endAt } = shift;
+    const { endAt, officeChange } = shift;
     const job = resolveJob(records.getView(jobEntity).getValue(), shift.jobId);
+    // The worker's edit of a corrected shift still has the old `officeChange`.
+    const isOfficeCopy =
+      shift === records.findOfficeRecord({ entity: shiftEntity.name, entityId: shift.id });
     return {
       icon: ClockIcon,
       title: `Shift, ${formatShortDate(shift.workDate)}`,
@@ -31,6 +34,7 @@ export const shiftPresenter: RecordPresenter<Shift> = {
         formatShiftTimes(shift),
         endAt && `${formatMinutes(getBreakMinutes(shift, endAt))} break`,
         shift.note,
+        isOfficeCopy && officeChange && `Reason: ${officeChange.reason}`,
       ),
       href: `/shift/${shift.id}`,
     };

@@ -140,6 +140,30 @@ describe("editing shifts", () => {
     expect(await screen.findByText("Changed by office: Rained off")).toBeVisible();
   });
 
+  it("gives the office's reason beside only its version of a conflict", async () => {
+    const officeChange = { action: "edited", reason: "Rained off" };
+    const { phone, server } = await renderShift({ officeChange });
+    server.rejectItems({ reason: "conflict", message: "This was also changed at the office." });
+    await saveFinishAndReopen("17:00");
+    await runSync(phone);
+
+    await pressButton("Review");
+
+    expect(await screen.findByText(/Reason: Rained off/)).toHaveTextContent(/^08:00 – 16:30/);
+  });
+
+  it("names a shift that the office voids, until the worker acknowledges it", async () => {
+    const shift = createShift();
+    const { phone, server } = await renderPairedApp({ records: { shift: [shift] } });
+    server.publishTombstone("shift", shift.id);
+    await runSync(phone);
+    expect(screen.getByText(/Harbour View Cafe shift, Mon 11 Jan 08:00 – 16:30/)).toBeVisible();
+
+    await pressButton("OK");
+
+    expect(screen.queryByText(/The office removed/)).toBeNull();
+  });
+
   it("shows a locked shift with no way to change it", async () => {
     await renderShift({ locked: true });
 

@@ -1,0 +1,59 @@
+import type { DeviceServices } from "../device/services";
+import { type Shift, shiftEntity } from "../entities/shift";
+import { Observable } from "../storage/observable";
+import { ValueStore } from "../storage/valueStore";
+import type { Replica } from "../sync/replica";
+
+/**
+ * Calls `listener` with each shift that leaves the view, unless the worker deleted it or discarded
+ * it after a rejection. A voided shift with an unsent edit stays in the view, as a conflict.
+ */
+function subscribeToVoids(replica: Replica, listener: (shift: Shift) => void): void {
+  const view = replica.getView(shiftEntity.name);
+  const isDeletedByWorker = (entityId: string): boolean =>
+    replica.outbox.findItem({ entity: shiftEntity.name, entityId })?.op === "delete";
+  let previousShifts = view.getValue();
+  view.subscribe(() => {
+    const shifts = view.getValue();
+    for (const shift of previousShifts.values()) {
+      if (!shifts.has(shift.id) && shift.syncState !== "rejected" && !isDeletedByWorker(shift.id)) {
+        listener(shiftEntity.schema.parse(shift));
+      }
+    }
+    previousShifts = shifts;
+  });
+}
+
+/** Keeps the last state of each shift that the office voids, until the worker acknowledges it. */
+export class VoidedShiftStore {
+  private constructor(
+    private readonly store: ValueStore<Shift>,
+    readonly shifts: Observable<Shift[]>,
+  ) {}
+
+  static async open(
+    { storage, logError }: Pick<DeviceServices, "storage" | "logError">,
+    replica: Replica,
+  ): Promise<VoidedShiftStore> {
+    const store = new ValueStore({ storage, name: "voidedShifts", schema: shiftEntity.schema });
+    const storedShifts = await store.readAllValues();
+    const voidedShifts = new VoidedShiftStore(store, new Observable([...storedShifts.values()]));
+    subscribeToVoids(replica, (shift) => void voidedShifts.addShift(shift).catch(logError));
+    return voidedShifts;
+  }
+
+  async acknowledgeShift(shiftId: string): Promise<void> {
+    await this.store.removeValues([shiftId]);
+    this.shifts.setValue(this.listOtherShifts(shiftId));
+  }
+
+  private addShift(shift: Shift): Promise<void> {
+    // Memory is updated first, so that the worker is told even if the write fails.
+    this.shifts.setValue([...this.listOtherShifts(shift.id), shift]);
+    return this.store.writeValues([[shift.id, shift]]);
+  }
+
+  private listOtherShifts(shiftId: string): Shift[] {
+    return this.shifts.getValue().filter(({ id }) => id !== shiftId);
+  }
+}
