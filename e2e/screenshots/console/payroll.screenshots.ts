@@ -1,7 +1,7 @@
 import { addDays, getLocalDate } from "@utebook/domain/localDate";
 
 import { requireData } from "../../../dev/consoleClient";
-import { pushShift, WORK_DATE } from "../../console/phoneClient";
+import { createPhoneClient, pushShift, WORK_DATE } from "../../console/phoneClient";
 import { pressButton, test } from "../../fixtures";
 import { captureConsole } from "./capture";
 
@@ -20,7 +20,7 @@ test("exporting a week that has not ended", async ({
   await page.goto(`${server.consoleUrl}/timesheets/export?date=${weekEndDate}`);
   await page.getByRole("table").waitFor();
   await captureConsole(page, "payroll-last-week");
-  await page.getByText("This week").click();
+  await page.getByText("This week", { exact: true }).click();
   await captureConsole(page, "payroll-this-week");
   await pressButton(page, "Create export");
   await captureConsole(page, "payroll-future-date");
@@ -29,4 +29,21 @@ test("exporting a week that has not ended", async ({
   await page.keyboard.press("Tab");
   await page.getByText("Enter a date").waitFor();
   await captureConsole(page, "payroll-no-date");
+});
+
+test("undecided leave in the pay period", async ({ consolePage: page, consoleClient, server }) => {
+  const phone = await createPhoneClient(consoleClient);
+  await phone.pushRecord("leaveRequest", {
+    kind: "timeOff",
+    type: "personal",
+    fromDate: WORK_DATE,
+    toDate: WORK_DATE,
+    centihours: 760,
+    note: "",
+    status: "sent",
+    requestedAt: "2024-03-03T20:00:00.000Z",
+  });
+  await page.goto(`${server.consoleUrl}/timesheets/export`);
+  await page.getByRole("link", { name: "Review leave" }).waitFor();
+  await captureConsole(page, "payroll-undecided-leave");
 });

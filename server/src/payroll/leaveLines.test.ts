@@ -58,6 +58,21 @@ it("omits an undecided request", async () => {
   expect(await exportRows(fixture.office)).toEqual([]);
 });
 
+it.each([
+  ["counts", "2027-01-15", 1],
+  ["does not count", "2027-01-14", 0],
+])("%s undecided leave from 15 January in a preview up to %s", async (_, toDate, expectedCount) => {
+  const fixture = await createPairedOffice();
+  await requestLeave(fixture);
+
+  const response = await fixture.office.requestConsole(
+    "GET",
+    `/api/payroll/next-export?toDate=${toDate}`,
+  );
+
+  expect(response.json().undecidedLeaveCount).toBe(expectedCount);
+});
+
 it("puts a cash-out in its own category", async () => {
   const { office } = await createOfficeWithApprovedLeave({
     kind: "cashOut",

@@ -1,9 +1,9 @@
 import { type LeaveDay, splitLeaveByDay } from "@utebook/domain/leaveDays";
-import { getLocalDate } from "@utebook/domain/localDate";
+import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
 import { and, eq, gt, isNull, or, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { LEAVE_REQUEST_ENTITY_KEY } from "../leave/requestStore";
+import { LEAVE_REQUEST_ENTITY_KEY, listUndecidedRequests } from "../leave/requestStore";
 import { type LeaveRequestRow, leaveRequests } from "../leave/tables";
 import { getWorker } from "../workers/service";
 import { listSourceLines, selectChangedIds } from "./exportStore";
@@ -15,6 +15,13 @@ function listLeaveDays({ fromDate, toDate, centihours, requestedAt }: LeaveReque
   return fromDate === null || toDate === null
     ? [{ date: getLocalDate(new Date(requestedAt)), centihours }]
     : splitLeaveByDay(fromDate, toDate, centihours);
+}
+
+/** Counts the undecided requests that would add hours to an export up to `toDate` if approved. */
+export function countUndecidedLeave(database: Database, toDate: LocalDate): number {
+  return listUndecidedRequests(database).filter((request) =>
+    listLeaveDays(request).some(({ date }) => date <= toDate),
+  ).length;
 }
 
 function listPayableLines(database: Database, request: LeaveRequestRow): PayrollLine[] {

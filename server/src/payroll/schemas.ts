@@ -35,6 +35,7 @@ export const exportPreviewSchema = z
       }),
     ),
     unapprovedShiftCount: z.number(),
+    undecidedLeaveCount: z.number(),
   })
   .meta({ id: "PayrollExportPreview" });
 

@@ -7,7 +7,7 @@ import { RequestError } from "../http/errors";
 import { countUnapprovedShifts } from "../timesheets/unapprovedShifts";
 import { listWorkers } from "../workers/service";
 import { findLastExport, insertExport, insertLine, summarizeExport } from "./exportStore";
-import { listUnexportedLeaveLines } from "./leaveLines";
+import { countUndecidedLeave, listUnexportedLeaveLines } from "./leaveLines";
 import { type ExportPeriod, insertOrdinaryLines, listOrdinarySubtotals } from "./ordinaryShifts";
 import type { ExportPreview, ExportSummary } from "./schemas";
 import { listUnexportedShiftLines } from "./shiftLines";
@@ -44,6 +44,7 @@ export function previewExport(context: OfficeContext, toDate: LocalDate): Export
     ]),
     corrections: otherLines.filter((line) => line.isCorrection).toSorted(compareLines),
     unapprovedShiftCount: countUnapprovedShifts(database, toDate),
+    undecidedLeaveCount: countUndecidedLeave(database, toDate),
   };
 }
 

@@ -14,6 +14,11 @@ import { Section } from "../ui/Section";
 import { CATEGORY_LABELS } from "./categoryLabels";
 import { WorkerTotalsTable } from "./WorkerTotalsTable";
 
+interface ExportPreviewProps {
+  preview: Schemas["PayrollExportPreview"];
+  shouldSuggestThisWeek: boolean;
+}
+
 /** Links to the oldest ended week that has an unapproved shift, or else to this week. */
 function UnapprovedShiftsNotice({ shiftCount }: { shiftCount: number }): ReactNode {
   const oldestWeek = api.useQuery("get", "/api/timesheets/unapproved-weeks").data?.[0];
@@ -31,20 +36,29 @@ function UnapprovedShiftsNotice({ shiftCount }: { shiftCount: number }): ReactNo
   );
 }
 
-export function ExportPreview({
-  preview,
-}: {
-  preview: Schemas["PayrollExportPreview"];
-}): ReactNode {
-  const { workerTotals, corrections, unapprovedShiftCount } = preview;
+function UndecidedLeaveNotice({ requestCount }: { requestCount: number }): ReactNode {
+  return (
+    <Notice tone="warning" icon={WarningIcon}>
+      This leaves out {formatCount(requestCount, "leave request")} that you haven’t decided.{" "}
+      <Anchor component={Link} to="/leave">
+        Review leave
+      </Anchor>
+    </Notice>
+  );
+}
+
+export function ExportPreview({ preview, shouldSuggestThisWeek }: ExportPreviewProps): ReactNode {
+  const { workerTotals, corrections, unapprovedShiftCount, undecidedLeaveCount } = preview;
   return (
     <>
       {unapprovedShiftCount > 0 && <UnapprovedShiftsNotice shiftCount={unapprovedShiftCount} />}
+      {undecidedLeaveCount > 0 && <UndecidedLeaveNotice requestCount={undecidedLeaveCount} />}
       {workerTotals.length > 0 ? (
         <WorkerTotalsTable totals={workerTotals} />
       ) : (
         <Notice tone="neutral" icon={CheckCircleIcon}>
           No approved hours or leave are left to export up to this date.
+          {shouldSuggestThisWeek && " To pay for the days since, choose “This week”."}
         </Notice>
       )}
       {corrections.length > 0 && (

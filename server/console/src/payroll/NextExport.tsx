@@ -45,6 +45,7 @@ export function NextExport({ weekEndDate, onCreated }: NextExportProps): ReactNo
     },
   });
   const hasLines = (previewQuery.data?.workerTotals.length ?? 0) > 0;
+  const shouldSuggestThisWeek = weekEndDate === thisWeekEndDate && toDate === lastWeekEndDate;
 
   function submitExport(): void {
     createExport.mutate({ body: { toDate } });
@@ -95,7 +96,9 @@ export function NextExport({ weekEndDate, onCreated }: NextExportProps): ReactNo
       </Card>
       {isDateValid && (
         <QueryBoundary query={previewQuery}>
-          {(preview) => <ExportPreview preview={preview} />}
+          {(preview) => (
+            <ExportPreview preview={preview} shouldSuggestThisWeek={shouldSuggestThisWeek} />
+          )}
         </QueryBoundary>
       )}
     </Section>
