@@ -8,7 +8,13 @@ import { DraftBill } from "./DraftBill";
 
 export function BillPage(): ReactNode {
   const { id = "" } = useParams();
-  const reviewQuery = api.useQuery("get", "/api/bills/{id}", { params: { path: { id } } });
+  // A cached result would open a decided bill as the draft that it was.
+  const reviewQuery = api.useQuery(
+    "get",
+    "/api/bills/{id}",
+    { params: { path: { id } } },
+    { gcTime: 0 },
+  );
   return (
     <RecordBoundary query={reviewQuery}>
       {(review) =>

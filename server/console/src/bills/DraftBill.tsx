@@ -1,7 +1,7 @@
 import { Button, Group } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { CopyIcon, PencilSimpleIcon } from "@phosphor-icons/react";
-import type { ReactNode } from "react";
+import type { MouseEvent, ReactNode } from "react";
 import { Link } from "react-router";
 
 import type { Schemas } from "../api/types";
@@ -25,6 +25,13 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
   const { form, isDeciding, saveDraft, approveBill, discardBill } = useDraftBill(review);
   const duplicate = useDuplicateBill(bill.id, form.values);
   const [isComparing, comparison] = useDisclosure();
+
+  /** The second click of a double-click can reach the next draft's button. */
+  function handleApproveClick({ detail: clickCount }: MouseEvent): void {
+    if (clickCount <= 1) {
+      void approveBill();
+    }
+  }
 
   function confirmDiscard(): void {
     confirmAction({
@@ -68,7 +75,7 @@ export function DraftBill({ review }: { review: Schemas["BillReview"] }): ReactN
         <Button
           variant={duplicate ? "default" : "filled"}
           loading={isDeciding}
-          onClick={() => void approveBill()}
+          onClick={handleApproveClick}
         >
           Approve
         </Button>

@@ -20,8 +20,10 @@ interface DraftBillState {
 export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): DraftBillState {
   const navigate = useNavigate();
   const saveMutation = api.useMutation("put", "/api/bills/{id}");
-  const approveMutation = api.useMutation("post", "/api/bills/{id}/approve");
-  const discardMutation = api.useMutation("post", "/api/bills/{id}/discard");
+  // `onSuccess` runs before the refetch that would render this bill as decided.
+  const decisionOptions = { onSuccess: openNextDraft };
+  const approveMutation = api.useMutation("post", "/api/bills/{id}/approve", decisionOptions);
+  const discardMutation = api.useMutation("post", "/api/bills/{id}/discard", decisionOptions);
   const form = useBillForm(bill);
   const params = { path: { id: bill.id } };
 
@@ -34,13 +36,15 @@ export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): Draf
     showSuccess("Saved the draft.");
   }
 
-  /** Opens the next draft after `request` succeeds, and otherwise shows its errors. */
-  async function finishDecision(request: Promise<unknown>, successMessage: string): Promise<void> {
+  async function openNextDraft(): Promise<void> {
+    form.resetDirty();
+    await navigate(nextDraftId === null ? "/bills" : `/bills/${nextDraftId}`, { flushSync: true });
+  }
+
+  async function reportDecision(request: Promise<unknown>, successMessage: string): Promise<void> {
     try {
       await request;
-      form.resetDirty();
       showSuccess(successMessage);
-      await navigate(nextDraftId === null ? "/bills" : `/bills/${nextDraftId}`);
     } catch (error) {
       const { fieldErrors, formError } = mapFormErrors(error, Object.keys(form.values));
       form.setErrors(fieldErrors);
@@ -58,7 +62,7 @@ export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): Draf
       invoiceDate: values.invoiceDate || null,
       isChargedToCustomer: values.jobId !== null && values.isChargedToCustomer,
     };
-    return finishDecision(
+    return reportDecision(
       approveMutation.mutateAsync({ params, body }),
       `Approved the ${getBillTexts(values).noun} from ${values.supplierName}.`,
     );
@@ -70,6 +74,6 @@ export function useDraftBill({ bill, nextDraftId }: Schemas["BillReview"]): Draf
     saveDraft,
     approveBill,
     discardBill: () =>
-      finishDecision(discardMutation.mutateAsync({ params }), "Moved the bill to Discarded."),
+      reportDecision(discardMutation.mutateAsync({ params }), "Moved the bill to Discarded."),
   };
 }
