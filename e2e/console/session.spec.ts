@@ -19,7 +19,7 @@ test.describe("a new office", () => {
     await expect(page.getByText("The passwords don’t match.")).toBeVisible();
   });
 
-  test("guides the owner through adding a worker and a job", async ({ page }) => {
+  test("guides the owner from a first worker and job to a pairing code", async ({ page }) => {
     await submitSetup(page, TEST_PASSWORD);
 
     await pressButton(page, "Add a worker");
@@ -31,6 +31,8 @@ test.describe("a new office", () => {
     await pressButton(page, "Save");
 
     await expect(page.getByText("2 of 3 done")).toBeVisible();
+    await page.getByRole("link", { name: "Pair a phone" }).click();
+    await expect(page.getByRole("button", { name: "Copy code" })).toBeVisible();
     await openPage(page, "Jobs");
     await expect(page.getByRole("link", { name: "Corner Cafe" })).toBeVisible();
   });

@@ -26,6 +26,7 @@ export function FirstSteps({ hasPhone }: { hasPhone: boolean }): ReactNode {
   if (!workers || doneCount === stepStates.length) {
     return null;
   }
+  const onlyWorker = workers.length === 1 ? workers[0] : undefined;
   return (
     <Section title="First steps" detail={`${doneCount} of ${stepStates.length} done`}>
       <RowGroup label="First steps">
@@ -47,7 +48,7 @@ export function FirstSteps({ hasPhone }: { hasPhone: boolean }): ReactNode {
           ) : (
             <Button
               component={Link}
-              to="/phones"
+              to={onlyWorker ? `/phones?workerId=${onlyWorker.id}` : "/phones"}
               variant={hasWorker && hasJob ? "filled" : "default"}
             >
               Pair a phone
