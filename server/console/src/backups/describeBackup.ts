@@ -17,7 +17,7 @@ export function describeBackup({
 }: Schemas["BackupList"]["backups"][number]): string {
   return joinDetails(
     TRIGGER_LABELS[trigger],
-    formatCount(fileCount, "file"),
+    fileCount > 0 ? formatCount(fileCount, "file") : null,
     formatSize(byteCount),
     needsOtherPassword ? "Needs an old password" : null,
   );
