@@ -6,6 +6,9 @@ import type { ReactNode } from "react";
 
 import { Caption } from "../ui/Caption";
 
+// A dialog is at most 90dvh high, and the rest of this one, with a notice, takes 35rem.
+const MAX_LIST_HEIGHT = "max(9rem, 90dvh - 35rem)";
+
 export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
   return (
     <Card p={0}>
@@ -20,7 +23,7 @@ export function ReviewedLines({ lines }: { lines: InvoiceLine[] }): ReactNode {
         component="ul"
         aria-label="Lines"
         tabIndex={0}
-        mah={156}
+        mah={MAX_LIST_HEIGHT}
         m={0}
         px="md"
         py={8}
