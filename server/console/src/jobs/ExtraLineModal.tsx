@@ -1,5 +1,5 @@
 import { Checkbox, SimpleGrid, TextInput } from "@mantine/core";
-import { useForm } from "@mantine/form";
+import { isNotEmpty, useForm } from "@mantine/form";
 import type { InvoiceLine } from "@utebook/domain/invoice";
 import type { ReactNode } from "react";
 
@@ -32,7 +32,10 @@ export function ExtraLineModal({ jobId, line, onClose }: ExtraLineModalProps): R
       priceCents: line ? Math.abs(line.unitPriceCents) : null,
       isDiscount: line ? line.unitPriceCents < 0 : false,
     },
-    validate: { priceCents: (cents) => (cents === null ? "Enter a price." : null) },
+    validate: {
+      description: isNotEmpty("Enter a description."),
+      priceCents: isNotEmpty("Enter a price."),
+    },
   });
 
   function saveLine(values: ExtraLineFormValues): Promise<unknown> {
