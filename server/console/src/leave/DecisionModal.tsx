@@ -48,6 +48,7 @@ export function DecisionModal({
   const form = useForm({ initialValues: { reply: "" } });
   const findBalance = useBalanceLookup();
   const { title, submitLabel, effect, effectWithoutBalance } = DECISION_TEXTS[status];
+  const isCancellation = status === "cancelled";
 
   async function submitDecision({ reply }: typeof form.values): Promise<void> {
     await decideRequest.mutateAsync({
@@ -61,7 +62,8 @@ export function DecisionModal({
     <FormModal
       title={title}
       submitLabel={submitLabel}
-      isDestructive={status === "cancelled"}
+      cancelLabel={isCancellation ? "Keep the leave" : undefined}
+      isDestructive={isCancellation}
       form={form}
       onSubmit={submitDecision}
       onClose={onClose}

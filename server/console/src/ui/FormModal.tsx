@@ -8,6 +8,7 @@ import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
 interface FormModalProps<TValues> extends Omit<FormProps<TValues>, "footer"> {
   title: string;
   submitLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   /** A CSS length. */
   width?: string;
@@ -18,6 +19,7 @@ interface FormModalProps<TValues> extends Omit<FormProps<TValues>, "footer"> {
 export function FormModal<TValues extends object>({
   title,
   submitLabel,
+  cancelLabel = "Cancel",
   isDestructive = false,
   width = "34rem",
   form,
@@ -56,7 +58,7 @@ export function FormModal<TValues extends object>({
   const submitFooter = (
     <DialogFooter key="submit">
       <Button variant="default" onClick={requestClose}>
-        Cancel
+        {cancelLabel}
       </Button>
       <Button type="submit" variant={isDestructive ? "danger" : "filled"} loading={form.submitting}>
         {submitLabel}
