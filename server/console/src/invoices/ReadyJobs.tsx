@@ -30,10 +30,11 @@ function ReadyJobRow({ readyJob }: { readyJob: Schemas["ReadyJob"] }): ReactNode
       <Table.Td>
         <JobStatusChip job={job} />
       </Table.Td>
-      <Table.Td data-wrap="never">{formatHours(centihours)}</Table.Td>
+      <Table.Td data-wrap="never">{centihours > 0 ? formatHours(centihours) : "–"}</Table.Td>
       <Table.Td>
         <Group gap={8}>
-          {materialCount > 0 ? formatCount(materialCount, "line") : "–"}
+          {materialCount + unpricedCount === 0 && "–"}
+          {materialCount > 0 && formatCount(materialCount, "line")}
           {unpricedCount > 0 && (
             <StatusChip tone="warning" icon={TagIcon} label={`${unpricedCount} to price`} />
           )}

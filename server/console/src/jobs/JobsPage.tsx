@@ -52,7 +52,7 @@ export function JobsPage(): ReactNode {
             <>
               <JobTable jobs={jobs} />
               <PageFooter pageInfo={pageInfo} noun="job" onPageChange={setPage} />
-              {hasOnlyDefaultJobs && <NoJobsState />}
+              {hasOnlyDefaultJobs && <NoJobsState buttonVariant="default" />}
             </>
           )
         }

@@ -1,4 +1,4 @@
-import { Button } from "@mantine/core";
+import { Button, type ButtonVariant } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
 import { WrenchIcon } from "@phosphor-icons/react";
 import type { ReactNode } from "react";
@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { EmptyState } from "../ui/EmptyState";
 import { JobFormModal } from "./JobFormModal";
 
-export function NoJobsState(): ReactNode {
+export function NoJobsState({ buttonVariant }: { buttonVariant?: ButtonVariant }): ReactNode {
   const [isAdding, addModal] = useDisclosure();
   return (
     <EmptyState
@@ -14,7 +14,9 @@ export function NoJobsState(): ReactNode {
       title="Add your first job"
       message="Travel and Workshop are ready to use. Add a customer’s job so that workers can clock on to it."
     >
-      <Button onClick={addModal.open}>Add a job</Button>
+      <Button variant={buttonVariant} onClick={addModal.open}>
+        Add a job
+      </Button>
       {isAdding && <JobFormModal onClose={addModal.close} />}
     </EmptyState>
   );

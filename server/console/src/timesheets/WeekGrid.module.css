@@ -7,7 +7,7 @@
   }
 }
 
-.dayColumn {
+.hoursColumn {
   width: 7%;
 
   @media (width >= 75em) {

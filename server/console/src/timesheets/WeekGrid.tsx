@@ -24,14 +24,14 @@ export function WeekGrid({ group, hasHeading }: WeekGridProps): ReactNode {
         <Table.Tr>
           <Table.Th className={classes.workerColumn}>Worker</Table.Th>
           {listWeekDates(weekStartDate).map((date) => (
-            <Table.Th key={date} className={classes.dayColumn} px={8} ta="right">
+            <Table.Th key={date} className={classes.hoursColumn} px={8} ta="right">
               {dayjs(date).format("ddd")}{" "}
               <Box component="span" display={{ base: "block", lg: "inline" }}>
                 {dayjs(date).date()}
               </Box>
             </Table.Th>
           ))}
-          <Table.Th px={8} ta="right">
+          <Table.Th className={classes.hoursColumn} px={8} ta="right">
             Total
           </Table.Th>
           <Table.Th px={8} ta="right" visibleFrom="lg">
