@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { requireData } from "../../dev/consoleClient";
 import { expect, pressButton, test } from "../fixtures";
 import { openPage, pressDialogButton } from "./navigation";
@@ -11,6 +13,13 @@ async function openWorkedJob(page, consoleClient) {
   await pushShift(consoleClient, { jobId: job.id });
   await openPage(page, "Invoices");
   await page.getByRole("link", { name: "Corner Cafe" }).click();
+}
+
+async function downloadCsv(page) {
+  const downloadEvent = page.waitForEvent("download");
+  await pressDialogButton(page, "Download CSV");
+  const download = await downloadEvent;
+  return readFile(await download.path(), "utf8");
 }
 
 test("invoices the previewed total", async ({ consolePage: page, consoleClient }) => {
@@ -56,6 +65,21 @@ test("invoices a change made during the review only after showing it", async ({
   await pressDialogButton(page, "Show the latest lines");
   await pressDialogButton(page, "Create invoice");
   await expect(page.getByRole("article")).toContainText("Total inc GST$1,056.00");
+});
+
+test("exports invoices to Xero again when the checkbox includes them", async ({
+  consolePage: page,
+}) => {
+  await openPage(page, "Invoices");
+  await pressButton(page, "Export to Xero");
+  await downloadCsv(page);
+  await pressButton(page, "Export to Xero");
+  await page.getByLabel("From").fill("1/1/24");
+  await page.keyboard.press("Tab");
+
+  await page.getByLabel("Include 3 invoices that you’ve already exported").check();
+
+  expect(await downloadCsv(page)).toContain("Harbour View Cafe");
 });
 
 test("keeps the selection across a visit to Settings", async ({
