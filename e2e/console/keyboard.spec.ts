@@ -20,22 +20,31 @@ test("keeps focus in order while a leave request is approved by keyboard", async
   const approveButton = page.getByRole("main").getByRole("button", { name: "Approve" });
   const noteInput = page.getByLabel("Note to the worker");
 
-  await test.step("a navigation focuses the new page", async () => {
+  await test.step("a navigation sets the page title", async () => {
     await activateWithKeyboard(page, page.getByRole("link", { name: "1 leave request" }));
     await expect(page).toHaveTitle("Leave · Utebook Office");
+  });
+
+  await test.step("a navigation focuses the new page", async () => {
     await expect(page.getByRole("main")).toBeFocused();
   });
 
-  await test.step("a closed dialog returns focus to its opener", async () => {
+  await test.step("an opened dialog focuses its first field", async () => {
     await activateWithKeyboard(page, approveButton);
     await expect(noteInput).toBeFocused();
+  });
+
+  await test.step("a closed dialog returns focus to its opener", async () => {
     await page.keyboard.press("Escape");
     await expect(approveButton).toBeFocused();
   });
 
-  await test.step("a removed opener leaves focus in its section", async () => {
+  await test.step("Space presses the focused button", async () => {
     await page.keyboard.press("Space");
     await expect(noteInput).toBeFocused();
+  });
+
+  await test.step("a removed opener leaves focus in its section", async () => {
     await activateWithKeyboard(
       page,
       page.getByRole("dialog").getByRole("button", { name: "Approve" }),
@@ -46,6 +55,8 @@ test("keeps focus in order while a leave request is approved by keyboard", async
 
 test("works through the week grid by keyboard", async ({ consolePage: page }) => {
   const getButton = (name) => page.getByRole("button", { name });
+  const pendingRoutes = [];
+  await page.route("**/api/shifts/approve", (route) => pendingRoutes.push(route));
   await page.getByRole("link", { name: "timesheets to approve" }).click();
 
   await test.step("the arrow keys move between cells", async () => {
@@ -60,15 +71,19 @@ test("works through the week grid by keyboard", async ({ consolePage: page }) =>
     await expect(getButton("Approve Jo Tran")).toBeFocused();
   });
 
-  await test.step("a loading button keeps focus and ignores another press", async () => {
-    const pendingRoutes = [];
-    await page.route("**/api/shifts/approve", (route) => pendingRoutes.push(route));
+  await test.step("a loading button is disabled", async () => {
     await page.keyboard.press("Enter");
     await expect(getButton("Approve Jo Tran")).toBeDisabled();
+  });
+
+  await test.step("a loading button ignores another press", async () => {
     await page.keyboard.press("Enter");
     await waitForPaint(page);
-    await expect(getButton("Approve Jo Tran")).toHaveCSS("outline-style", "solid");
     expect(pendingRoutes).toHaveLength(1);
+  });
+
+  await test.step("a loading button keeps its focus ring", async () => {
+    await expect(getButton("Approve Jo Tran")).toHaveCSS("outline-style", "solid");
   });
 });
 
@@ -87,6 +102,9 @@ test.describe("in a month-first locale", () => {
       await dateInput.fill("3/25/27");
       await pressButton(page, "Save");
       await expect(dateInput).toHaveAccessibleDescription(/Enter a date like 25\/3\/27/);
+    });
+
+    await test.step("a stopped form focuses the invalid field", async () => {
       await expect(dateInput).toBeFocused();
     });
 
@@ -96,12 +114,18 @@ test.describe("in a month-first locale", () => {
       await expect(dateInput).toHaveValue("4 Mar 2027");
     });
 
-    await test.step("the arrow keys choose a day in the calendar", async () => {
+    await test.step("the calendar opens on the entered day", async () => {
       await calendarButton.press("Enter");
       await expect(getDayButton("4 March 2027")).toBeFocused();
+    });
+
+    await test.step("the arrow keys choose a day in the calendar", async () => {
       await page.keyboard.press("ArrowDown");
       await page.keyboard.press("Enter");
       await expect(dateInput).toHaveValue("11 Mar 2027");
+    });
+
+    await test.step("a chosen day returns focus to the calendar button", async () => {
       await expect(calendarButton).toBeFocused();
     });
 
