@@ -24,6 +24,7 @@ export function createCameraStandIn(
     codeFormats = [],
     onCodeScanned,
     onReady,
+    onStartFailure,
   }: CameraViewProps): ReactNode {
     const pathname = usePathname();
     const photo = useObservable(device.photo) ?? defaultImages[pathname];
@@ -33,6 +34,8 @@ export function createCameraStandIn(
     }));
     const reportReady = useEffectEvent(() => onReady?.());
     useEffect(() => reportReady(), []);
+    const reportFailure = useEffectEvent(() => onStartFailure?.());
+    useEffect(() => device.cameraFailureCount.subscribe(() => reportFailure()), []);
     const reportCode = useEffectEvent(() => {
       const code = device.scannedCode.getValue();
       if (code) {

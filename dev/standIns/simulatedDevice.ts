@@ -17,6 +17,7 @@ export class SimulatedDevice {
   readonly isOffline = new Observable(false);
   readonly fontScale = new Observable(1);
   readonly cameraPermission = new Observable<PermissionState>("granted");
+  readonly cameraFailureCount = new Observable(0);
   readonly isQrScannerOpen = new Observable(false);
   readonly scannedCode = new Observable<ScannedCode | null>(null);
   readonly contactsPermission = new Observable<PermissionState>("granted");
@@ -46,6 +47,9 @@ export class SimulatedDevice {
 
   scanCode = (text: string, format = "unknown"): void =>
     this.scannedCode.setValue({ text, format, isVisible: true });
+
+  /** Makes the open camera view report that it could not start. */
+  failCamera = (): void => this.cameraFailureCount.setValue(this.cameraFailureCount.getValue() + 1);
 
   supplyPhoto = (photo: ImageFile | null): void => this.photo.setValue(photo);
 

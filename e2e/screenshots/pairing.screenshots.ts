@@ -2,18 +2,10 @@ import { requestPairingCode } from "../../dev/consoleClient";
 import { callPreviewControl, pressButton, pressRow, scanPairingCode, test } from "../fixtures";
 import { capturePhone } from "./capture";
 
-/** Runs in the page. The camera stand-in never fails, so this calls its `onStartFailure` prop. */
-function reportStartFailure(cameraElement) {
-  let [, fiber] = Object.entries(cameraElement).find(([key]) => key.startsWith("__reactFiber"));
-  while (!fiber.memoizedProps.onStartFailure) {
-    fiber = fiber.return;
-  }
-  fiber.memoizedProps.onStartFailure();
-}
-
 test("a camera that fails to start", async ({ phonePage }) => {
   await pressButton(phonePage, "Pair with computer");
-  await phonePage.getByLabel("Camera view").evaluate(reportStartFailure);
+  await phonePage.getByLabel("Camera view").waitFor();
+  await callPreviewControl(phonePage, "failCamera");
   await capturePhone(phonePage, "pairing-camera-failed");
 });
 

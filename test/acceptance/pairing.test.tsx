@@ -144,9 +144,7 @@ describe("pairing", () => {
   it("restarts a camera that did not start on Retry", async () => {
     const { phone } = await renderPairing();
     const failedView = await screen.findByLabelText("Camera view");
-    await act(async () =>
-      screen.UNSAFE_getByType(phone.services.camera.View).props.onStartFailure(),
-    );
+    await act(async () => phone.device.failCamera());
     expect(screen.getByText(/The camera didn’t start/)).toBeVisible();
 
     await pressButton("Retry");
