@@ -32,8 +32,19 @@ it("keeps a voided shift across a restart", async () => {
 it("deletes an acknowledged shift from storage", async () => {
   const phone = await startPhoneWithVoidedShift();
 
-  await phone.session.voidedShifts.acknowledgeShift(shift.id);
+  await phone.session.voidedShifts.removeShift(shift.id);
   await phone.restartApp();
+
+  expect(listVoidedShifts(phone)).toEqual([]);
+});
+
+it("removes a voided shift that the office has again", async () => {
+  const { phone, server } = await startPhoneWithShift();
+  server.publishTombstone("shift", shift.id);
+  await phone.runSync();
+
+  server.publishRecord("shift", shift);
+  await phone.runSync();
 
   expect(listVoidedShifts(phone)).toEqual([]);
 });

@@ -39,10 +39,19 @@ export class VoidedShiftStore {
     const storedShifts = await store.readAllValues();
     const voidedShifts = new VoidedShiftStore(store, new Observable([...storedShifts.values()]));
     subscribeToVoids(replica, (shift) => void voidedShifts.addShift(shift).catch(logError));
+    // A restored backup, or Keep mine on another phone, can bring a voided shift back.
+    const view = replica.getView(shiftEntity.name);
+    view.subscribe(() => {
+      for (const { id } of voidedShifts.shifts.getValue()) {
+        if (view.getValue().has(id)) {
+          voidedShifts.removeShift(id).catch(logError);
+        }
+      }
+    });
     return voidedShifts;
   }
 
-  async acknowledgeShift(shiftId: string): Promise<void> {
+  async removeShift(shiftId: string): Promise<void> {
     await this.store.removeValues([shiftId]);
     this.shifts.setValue(this.listOtherShifts(shiftId));
   }

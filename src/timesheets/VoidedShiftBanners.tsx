@@ -29,7 +29,7 @@ export function VoidedShiftBanners(): ReactNode {
       icon={WarningIcon}
       tone="warning"
       actions={[
-        { label: "OK", onPress: () => runAction(() => voidedShifts.acknowledgeShift(shift.id)) },
+        { label: "OK", onPress: () => runAction(() => voidedShifts.removeShift(shift.id)) },
       ]}
     />
   ));
