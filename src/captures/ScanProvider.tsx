@@ -1,10 +1,21 @@
 import { useIsFocused } from "expo-router";
-import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from "react";
 
 import { useServices } from "../device/ServicesContext";
 import { useSession } from "../session/contexts";
 import { useObservable } from "../session/useObservable";
+import { useAction } from "../ui/useAction";
 import { type Scan, ScanStore } from "./scanStore";
+
+const LOAD_FAILURE_MESSAGE = "The docket scanner couldn’t open. Restart Utebook and try again.";
 
 const ScanStoreContext = createContext<ScanStore | null>(null);
 
@@ -22,17 +33,18 @@ export function useScan(): { scan: Scan | null; store: ScanStore } {
   if (!store) {
     throw new Error("useScan requires a ScanProvider");
   }
-  const { logError } = useServices();
+  const runAction = useAction();
   const scan = useObservable(store.scan);
   const isFocused = useIsFocused();
   const [isLoaded, setIsLoaded] = useState(false);
 
+  const loadScan = useEffectEvent(() => runAction(() => store.loadScan(), LOAD_FAILURE_MESSAGE));
   useEffect(() => {
     setIsLoaded(false);
     if (isFocused) {
-      store.loadScan().then(() => setIsLoaded(true), logError);
+      void loadScan().then(setIsLoaded);
     }
-  }, [isFocused, logError, store]);
+  }, [isFocused, store]);
 
   return { scan: isFocused && isLoaded ? scan : null, store };
 }

@@ -130,6 +130,16 @@ describe("a scanned docket", () => {
     expect(await screen.findByText("Docket, 1 page")).toBeVisible();
   });
 
+  it("says so when an unfinished scan cannot be read", async () => {
+    const { phone } = await renderCaptureTab();
+    phone.services.logError = jest.fn();
+    jest.spyOn(phone.services.storage, "multiGet").mockRejectedValueOnce(new Error("SQLITE_IOERR"));
+
+    await pressButton("Scan docket");
+
+    expect(await screen.findByText(/The docket scanner couldn’t open/)).toBeVisible();
+  });
+
   it("announces a rotation", async () => {
     await renderCaptureTab();
     await pressButton("Scan docket");
@@ -301,6 +311,20 @@ describe("a business card", () => {
     await setPhoneOffline(app.phone, false);
     await publishResult(app, { card: SAMPLE_CARD });
     await runSync(app.phone);
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pri Raman");
+  });
+
+  it("keeps what was typed when a rejected upload is sent again", async () => {
+    const { phone, server } = await renderCaptureTab();
+    const { uploadQueue } = phone.session;
+    server.routes["POST /captures"] = () => createErrorReply(415, "invalidImage");
+    await scanCard();
+    await enterText("Name", "Pri Raman");
+
+    await act(async () =>
+      uploadQueue.uploads.getValue().forEach((upload) => uploadQueue.retryUpload(upload)),
+    );
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pri Raman");
   });

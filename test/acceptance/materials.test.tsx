@@ -199,6 +199,16 @@ describe("the scanner", () => {
     expect(await screen.findByLabelText("Description")).toHaveDisplayValue("Gutter guard");
   });
 
+  it("asks before discarding a photo form that Android reopened", async () => {
+    await renderPairedApp({
+      initialUrl: `/material/photo?jobId=${CAFE_JOB.id}&description=Gutter&qty=2`,
+    });
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Discard your changes?")).toBeVisible();
+  });
+
   it("prices 8 of a sample barcode at $12.50 per 100 as $1.00", async () => {
     await renderSampleApp();
 
