@@ -39,6 +39,15 @@ function checkAgreement(phone, officeRows) {
   }
 }
 
+function checkVoidNotices(simulation, officeRows) {
+  const officeIds = new Set(officeRows.map((row) => row.record?.id));
+  for (const { name, session } of simulation.phones) {
+    for (const { id } of session.voidedShifts.shifts.getValue()) {
+      assert(!officeIds.has(id), `${name} reports shift ${id} as voided, but the office has it`);
+    }
+  }
+}
+
 function checkChanges(simulation, officeRows) {
   const storedValues = new Map(
     officeRows.map((row) => [simulation.getRecordModel(row), getValue(row.entity, row.record)]),
@@ -67,4 +76,5 @@ export async function checkFinalState(simulation) {
   checkChanges(simulation, officeRows);
   simulation.phones.forEach((phone) => checkAgreement(phone, officeRows));
   checkFiles(simulation, officeRows);
+  checkVoidNotices(simulation, officeRows);
 }
