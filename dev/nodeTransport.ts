@@ -12,13 +12,11 @@ import { gunzipSync } from "node:zlib";
 
 import {
   type HttpsTransport,
-  type PinnedRequest,
   type PinnedResponse,
+  type PinnedTarget,
   type PinnedUpload,
   TransportError,
 } from "../src/device/transport";
-
-type RequestTarget = Omit<PinnedRequest, "body">;
 
 const LOOPBACK_PATTERN = /^127(\.\d+){3}$/;
 // Node would otherwise build one for every connection.
@@ -59,7 +57,7 @@ function createPinnedAgent(certFingerprint: string): Agent {
 
 async function sendPinnedRequest(
   agent: Agent,
-  target: RequestTarget,
+  target: PinnedTarget,
   body: Buffer,
 ): Promise<PinnedResponse> {
   const { hostname, port, pathname, search } = new URL(target.url);
@@ -115,7 +113,7 @@ function createNodeTransport(): HttpsTransport {
   // The phone's native clients also reuse connections, in one pool for each pin.
   const agentsByFingerprint = new Map<string, Agent>();
 
-  function getAgent({ certFingerprint }: RequestTarget): Agent {
+  function getAgent({ certFingerprint }: PinnedTarget): Agent {
     const agent = agentsByFingerprint.get(certFingerprint) ?? createPinnedAgent(certFingerprint);
     agentsByFingerprint.set(certFingerprint, agent);
     return agent;

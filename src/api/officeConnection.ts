@@ -2,6 +2,7 @@ import { getEpochMs } from "../device/clock";
 import {
   type PinnedRequest,
   type PinnedResponse,
+  type PinnedTarget,
   type ProgressListener,
   TransportError,
 } from "../device/transport";
@@ -27,7 +28,7 @@ interface ConnectionTarget {
   saveWorkingAddress?(socketAddress: SocketAddress): Promise<void>;
 }
 
-type Exchange = (request: Omit<PinnedRequest, "body">) => Promise<PinnedResponse>;
+type Exchange = (request: PinnedTarget) => Promise<PinnedResponse>;
 
 function isConnectionFailure(error: unknown): error is TransportError {
   return error instanceof TransportError && error.code !== "fileUnreadable";

@@ -5,18 +5,18 @@ import {
   type HttpsTransport,
   type PinnedRequest,
   type PinnedResponse,
+  type PinnedTarget,
   type PinnedUpload,
   type ProgressListener,
   type TransportErrorCode,
 } from "./transport";
 
-type NativeTarget = Omit<PinnedRequest, "body">;
 type NativeForm = Pick<PinnedUpload, "fields" | "files">;
 
 /** What modules/pinned-https defines in Swift and Kotlin. */
 interface PinnedHttpsModule {
-  sendRequest(target: NativeTarget, body: string | null): Promise<PinnedResponse>;
-  uploadFiles(target: NativeTarget, form: NativeForm, uploadId: number): Promise<PinnedResponse>;
+  sendRequest(target: PinnedTarget, body: string | null): Promise<PinnedResponse>;
+  uploadFiles(target: PinnedTarget, form: NativeForm, uploadId: number): Promise<PinnedResponse>;
   addListener(
     eventName: "onUploadProgress",
     listener: (event: { uploadId: number; fraction: number }) => void,

@@ -1,4 +1,4 @@
-interface PinnedTarget {
+export interface PinnedTarget {
   /** An `https:` URL. Redirects, proxies and caches are never used. */
   url: string;
   method: "GET" | "POST" | "PUT" | "DELETE";

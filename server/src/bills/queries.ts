@@ -1,8 +1,8 @@
 import { and, asc, desc, eq } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { getPageInfo } from "../database/pagination";
-import { countRows, matchWords, PAGE_SIZE } from "../database/search";
+import { countRows, getPageInfo, PAGE_SIZE } from "../database/pagination";
+import { matchWords } from "../database/search";
 import { findDuplicateBill } from "./duplicates";
 import type { BillReview, BillSearch, BillSearchResult } from "./schemas";
 import { getBill, IS_UNEXPORTED, toBill } from "./store";

@@ -2,8 +2,8 @@ import { sql } from "drizzle-orm";
 
 import { listPageUrls } from "../captures/files";
 import type { Database } from "../database/database";
-import { getPageInfo } from "../database/pagination";
-import { countRows, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
+import { countRows, getPageInfo, PAGE_SIZE } from "../database/pagination";
+import { matchWords, type SearchQuery } from "../database/search";
 import { getWorker } from "../workers/service";
 import { findDuplicateContact } from "./duplicates";
 import type { Contact, ContactSearchResult } from "./schemas";

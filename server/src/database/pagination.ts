@@ -1,4 +1,10 @@
+import { count, type SQL } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
+
+import type { Database } from "./database";
+
+export const PAGE_SIZE = 25;
 
 export const pageNumberSchema = z.coerce
   .number()
@@ -24,4 +30,12 @@ export function getPageInfo(
   const pageCount = Math.max(1, Math.ceil(totalCount / pageSize));
   const page = Math.min(requestedPage, pageCount);
   return { totalCount, page, pageCount, offset: (page - 1) * pageSize };
+}
+
+export function countRows(
+  database: Database,
+  table: SQLiteTable,
+  condition: SQL | undefined,
+): number {
+  return database.select({ value: count() }).from(table).where(condition).get()?.value ?? 0;
 }

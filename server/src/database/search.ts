@@ -1,13 +1,10 @@
 import { MAX_DESCRIPTION_LENGTH } from "@utebook/domain/limits";
-import { and, count, type SQL, sql } from "drizzle-orm";
-import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import { and, type SQL, sql } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import { z } from "zod";
 
 import { createTextSchema } from "../http/schemas";
-import type { Database } from "./database";
 import { pageNumberSchema } from "./pagination";
-
-export const PAGE_SIZE = 25;
 
 const QUOTE_PATTERN = /['‘’"“”]/;
 
@@ -37,12 +34,4 @@ export function matchWords(columns: (SQLiteColumn | SQL)[], text: string): SQL |
   const searchableText = sql`lower(concat_ws(' ', ${sql.join(columns, sql`, `)}))`;
   const words = text.split(/\s+/).filter((word) => word !== "");
   return and(...words.map((word) => matchWord(searchableText, word)));
-}
-
-export function countRows(
-  database: Database,
-  table: SQLiteTable,
-  condition: SQL | undefined,
-): number {
-  return database.select({ value: count() }).from(table).where(condition).get()?.value ?? 0;
 }

@@ -1,7 +1,7 @@
 import { desc, eq } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { countRows } from "../database/search";
+import { countRows } from "../database/pagination";
 import type { JobRow } from "../jobs/tables";
 import { listJobShifts } from "../timesheets/shiftStore";
 import { type ShiftRow, shifts } from "../timesheets/tables";

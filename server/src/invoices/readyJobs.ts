@@ -4,8 +4,7 @@ import { and, eq, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
-import { getPageInfo } from "../database/pagination";
-import { countRows } from "../database/search";
+import { countRows, getPageInfo } from "../database/pagination";
 import { toJob } from "../jobs/store";
 import { type JobRow, jobs } from "../jobs/tables";
 import { materialLines } from "../materials/tables";

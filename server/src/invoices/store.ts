@@ -1,8 +1,8 @@
 import { and, between, desc, eq, inArray, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { getPageInfo } from "../database/pagination";
-import { countRows, matchWords, PAGE_SIZE, type SearchQuery } from "../database/search";
+import { countRows, getPageInfo, PAGE_SIZE } from "../database/pagination";
+import { matchWords, type SearchQuery } from "../database/search";
 import { defineFind, defineStatement } from "../database/statements";
 import { requireRow } from "../http/errors";
 import { IS_UNEXPORTED } from "./exportHistory";

@@ -1,8 +1,8 @@
 import { and, desc, eq, isNotNull, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { getPageInfo } from "../database/pagination";
-import { countRows, matchWords, PAGE_SIZE } from "../database/search";
+import { countRows, getPageInfo, PAGE_SIZE } from "../database/pagination";
+import { matchWords } from "../database/search";
 import type { JobSearch, JobSearchResult } from "./schemas";
 import { toJob } from "./store";
 import { jobs } from "./tables";

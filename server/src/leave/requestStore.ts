@@ -2,8 +2,7 @@ import { desc, eq, ne } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
-import { getPageInfo, type PageInfo } from "../database/pagination";
-import { countRows, PAGE_SIZE } from "../database/search";
+import { countRows, getPageInfo, PAGE_SIZE, type PageInfo } from "../database/pagination";
 import { defineFind, defineUpsert } from "../database/statements";
 import { appendHistoryEntry, type ChangeSource } from "../history/service";
 import type { EntityKey } from "../sync/entityDefinition";

@@ -9,8 +9,7 @@ import { formatMaskedTfn } from "@utebook/domain/tfn";
 import { and, desc, eq, inArray } from "drizzle-orm";
 
 import type { Database } from "../database/database";
-import { getPageInfo } from "../database/pagination";
-import { countRows } from "../database/search";
+import { countRows, getPageInfo } from "../database/pagination";
 import { historyEntries, type HistoryEntry } from "../history/tables";
 import { LEAVE_BALANCES_ENTITY_KEY } from "../leave/balances";
 import { leaveBalanceSchema } from "../leave/schemas";

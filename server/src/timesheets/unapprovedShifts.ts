@@ -3,7 +3,7 @@ import { and, countDistinct, eq, isNull, lte, sql } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import type { Database } from "../database/database";
-import { countRows } from "../database/search";
+import { countRows } from "../database/pagination";
 import { jobs } from "../jobs/tables";
 import { workers } from "../workers/tables";
 import type { RunningShift, UnapprovedWeek } from "./schemas";

@@ -5,8 +5,7 @@ import { eq } from "drizzle-orm";
 
 import type { OfficeContext } from "../context";
 import { type Database, runInTransaction } from "../database/database";
-import { getPageInfo } from "../database/pagination";
-import { countRows, PAGE_SIZE } from "../database/search";
+import { countRows, getPageInfo, PAGE_SIZE } from "../database/pagination";
 import { createFieldError, requireRow } from "../http/errors";
 import { getPhotoUrl } from "../photos/store";
 import { publishEdit } from "../sync/recordVersions";
