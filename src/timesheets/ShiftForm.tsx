@@ -1,5 +1,5 @@
 import { getBreakMinutes, getIntervalMinutes } from "@utebook/domain/hours";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Controller } from "react-hook-form";
 
 import { useCurrentTime } from "../device/useCurrentTime";
@@ -17,12 +17,16 @@ import { Screen, ScrollBody } from "../ui/Screen";
 import { type Option, SelectField } from "../ui/SelectField";
 import { SyncStateChip } from "../ui/SyncStateChip";
 import { BreakField } from "./BreakField";
-import { LockedShiftScreen } from "./LockedShiftScreen";
 import { OfficeChangeBanner } from "./OfficeChangeBanner";
 import { ShiftSummary } from "./ShiftSummary";
 import { ShiftTimeFields } from "./ShiftTimeFields";
 import { UndoClockOffButton } from "./UndoClockOffButton";
 import { useShiftForm } from "./useShiftForm";
+
+interface ShiftFormProps {
+  shift: Shift | LocalShift;
+  onDirtyChange?: (isDirty: boolean) => void;
+}
 
 /** Returns the open jobs, and the shift's own job even if it has since closed. */
 function useJobOptions(shiftJobId: string): Option<string>[] {
@@ -39,7 +43,7 @@ function canDeleteShift(shift: Shift, records: RecordStore, now: string): boolea
 }
 
 /** Edits a stored shift, or adds one that has not been saved yet. */
-export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
+export function ShiftForm({ shift, onDirtyChange }: ShiftFormProps): ReactNode {
   const { records } = useSession();
   const now = useCurrentTime();
   const jobOptions = useJobOptions(shift.jobId);
@@ -47,11 +51,9 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
   const storedShift = "syncState" in shift ? shift : null;
   const endedBreaks = editedShift.breaks.filter((shiftBreak) => shiftBreak.endAt !== null);
   const endedBreakMinutes = getBreakMinutes({ ...editedShift, breaks: endedBreaks }, now);
+  const { isDirty } = form.formState;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
-  // A lock that arrives during an edit leaves the form open, so that its save is kept as rejected.
-  if (storedShift?.locked && !form.formState.isDirty) {
-    return <LockedShiftScreen shift={storedShift} />;
-  }
   return (
     <Screen
       header={
@@ -122,9 +124,7 @@ export function ShiftForm({ shift }: { shift: Shift | LocalShift }): ReactNode {
           placeholder="What did you get done?"
           multiline
         />
-        {storedShift && !form.formState.isDirty && (
-          <UndoClockOffButton shift={storedShift} onDone={closeScreen} />
-        )}
+        {storedShift && !isDirty && <UndoClockOffButton shift={storedShift} onDone={closeScreen} />}
       </ScrollBody>
     </Screen>
   );

@@ -139,6 +139,8 @@ describe("createDraftSchema", () => {
   it.each([
     ["07:00", {}, "Enter the time you finished."],
     ["07:00", { note: "Burst main" }, undefined],
+    ["07:00", { startAt: toInstant("07:30") }, undefined],
+    ["07:00", { breakMinutes: "30" }, undefined],
     ["10:00", { note: "Burst main" }, "Enter the time you finished."],
   ])("validates yesterday's running shift at %s with the changes %j", (time, changes, expected) => {
     const now = toInstant(time, "2027-01-12");

@@ -1,4 +1,4 @@
-import { getEpochMinute } from "@utebook/domain/hours";
+import { getBreakMinutes, getEpochMinute } from "@utebook/domain/hours";
 import { MAX_NOTE_LENGTH } from "@utebook/domain/limits";
 import {
   areIntervalsOverlapping,
@@ -50,9 +50,13 @@ function findOverlapError(
   return `This overlaps your ${getCustomerName(otherShift.jobId)} shift, ${dateAndTimes}.`;
 }
 
-/** Until a long shift is overdue, a worker who is still on it can change its job or note. */
+/** Until a long shift is overdue, a worker who is still on it can change its other fields. */
 function isEndRequired(editedShift: Shift, { shift, allShifts, now }: DraftContext): boolean {
-  const hasOtherEdit = editedShift.jobId !== shift.jobId || editedShift.note !== shift.note;
+  const hasOtherEdit =
+    editedShift.jobId !== shift.jobId ||
+    editedShift.note !== shift.note ||
+    editedShift.startAt !== shift.startAt ||
+    getBreakMinutes(editedShift, now) !== getBreakMinutes(shift, now);
   return hasOtherEdit
     ? isShiftOverdue(editedShift, now)
     : isShiftForgotten(editedShift, allShifts, now);

@@ -183,6 +183,16 @@ describe("editing shifts", () => {
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Replaced the tempering valve");
   });
 
+  it("opens the office's correction when it unlocks the shift on screen", async () => {
+    const shift = createShift({ locked: true });
+    const { phone, server } = await renderShift(shift);
+
+    server.publishRecord("shift", { ...shift, locked: false, note: "Corrected" });
+    await runSync(phone);
+
+    expect(screen.getByLabelText("Note")).toHaveDisplayValue("Corrected");
+  });
+
   it("reopens the latest shift", async () => {
     await renderShift();
 
