@@ -8,7 +8,7 @@ export function findAmbiguousCommaError(text: string): string | undefined {
   }
   const groupedValue = Number(text.replace(",", ""));
   const decimalValue = Number(text.replace(",", "."));
-  return `Is that ${groupedValue} or ${decimalValue}? Type it without the comma.`;
+  return `Is that ${groupedValue} or ${decimalValue}? Type the one you mean.`;
 }
 
 /**

@@ -36,7 +36,7 @@ export function MatchPanel({
   onChangeSupplier,
 }: MatchPanelProps): ReactNode {
   const { updateLine, removeLine } = useLineActions();
-  const [scannedQuantity] = useState(line.qty);
+  const [committedQuantity, setCommittedQuantity] = useState(line.qty);
   const [enteredText, setEnteredText] = useState<string | null>(null);
   const quantityText = enteredText ?? formatQuantity(line.qty);
   const newLineLabel = line.unitPriceCents === null ? "Added" : "In catalogue";
@@ -45,7 +45,7 @@ export function MatchPanel({
   async function changeQuantity(text: string): Promise<void> {
     setEnteredText(text);
     // Invalid text must not leave its last valid prefix saved: `1,200` is typed through `1,20`.
-    const qty = parseQuantity(text) ?? scannedQuantity;
+    const qty = parseQuantity(text) ?? committedQuantity;
     if (!(await updateLine(line.id, { qty }))) {
       setEnteredText(null);
     }
@@ -67,7 +67,12 @@ export function MatchPanel({
         )}
       </View>
       <LineSummary line={line} />
-      <QuantityStepper text={quantityText} onChangeText={changeQuantity} product={line} />
+      <QuantityStepper
+        text={quantityText}
+        onChangeText={changeQuantity}
+        onCommit={setCommittedQuantity}
+        product={line}
+      />
       <Columns minWidth={68}>
         <Button label="Remove" variant="secondary" onPress={() => removeLine(line)} />
         <Button

@@ -28,6 +28,8 @@ interface QuantityStepperProps {
   text: string;
   /** Without it, the controls are disabled. */
   onChangeText?: (text: string) => void;
+  /** Receives a quantity that is not partly typed: after a step, and when the input gains focus. */
+  onCommit?: (quantity: number) => void;
   product: Pick<Product, "unitPriceCents" | "unitsPerPrice">;
 }
 
@@ -37,13 +39,23 @@ const MAX_TEXT_SCALE = 1.3;
 const DIGIT_WIDTH = 14;
 
 /** A quantity that can be stepped or typed, beside the total that it comes to. */
-export function QuantityStepper({ text, onChangeText, product }: QuantityStepperProps): ReactNode {
+export function QuantityStepper({
+  text,
+  onChangeText,
+  onCommit,
+  product,
+}: QuantityStepperProps): ReactNode {
   const colors = useColors();
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const isDisabled = onChangeText === undefined;
   const quantity = parseQuantity(text);
   const errorMessage = findAmbiguousCommaError(text) ?? INVALID_QUANTITY_MESSAGE;
   const inputWidth = Math.max(MIN_TOUCH_SIZE, (text.length + 1) * DIGIT_WIDTH * textScale);
+
+  function stepToQuantity(nextQuantity: number): void {
+    onChangeText?.(formatQuantity(nextQuantity));
+    onCommit?.(nextQuantity);
+  }
 
   function renderStepButton(label: string, icon: IconComponent, delta: number): ReactNode {
     const nextQuantity = addQuantity(quantity ?? 0, delta);
@@ -53,7 +65,7 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
         label={label}
         size={BUTTON_SIZE}
         isDisabled={isDisabled || !isValidQuantity(nextQuantity)}
-        onPress={() => onChangeText?.(formatQuantity(nextQuantity))}
+        onPress={() => stepToQuantity(nextQuantity)}
       />
     );
   }
@@ -73,6 +85,7 @@ export function QuantityStepper({ text, onChangeText, product }: QuantityStepper
               maxLength={MAX_TEXT_LENGTH}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
               selectTextOnFocus
+              onFocus={() => quantity !== null && onCommit?.(quantity)}
               onChangeText={onChangeText}
               style={styles.input}
             />

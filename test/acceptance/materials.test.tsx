@@ -78,15 +78,16 @@ describe("the scanner", () => {
     expect(await screen.findByText("2 × $14.50")).toBeVisible();
   });
 
-  it("does not leave 1.2 saved when 1,200 is typed", async () => {
+  it("keeps the stepped quantity, not 1.2, when 1,200 is typed", async () => {
     const { phone } = await renderScanner();
     await scanCode(phone, BALL_VALVE_BARCODE);
+    await pressButton("Increase quantity");
 
     await enterText("Quantity", "1,20");
     await enterText("Quantity", "1,200");
 
-    expect(screen.getByText("Is that 1200 or 1.2? Type it without the comma.")).toBeVisible();
-    expect(phone.session.records.listRecords(materialLineEntity)).toMatchObject([{ qty: 1 }]);
+    expect(screen.getByText("Is that 1200 or 1.2? Type the one you mean.")).toBeVisible();
+    expect(phone.session.records.listRecords(materialLineEntity)).toMatchObject([{ qty: 2 }]);
   });
 
   it("keeps a match on screen when its label also has a serial number", async () => {
