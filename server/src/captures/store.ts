@@ -50,18 +50,21 @@ export function enqueueCapture(
   events.emit("captureSent");
 }
 
-/** Deletes a capture with its files and bill. The caller publishes the change. */
-export function deleteCapture(
-  { config, database, logger }: OfficeContext,
+async function deleteFilesAfterCommit(
+  { config, database }: OfficeContext,
   capture: CaptureRow,
-): void {
-  database.delete(captures).where(eq(captures.id, capture.id)).run();
-  // The caller's transaction has ended by then, and a rollback brings the capture back.
-  queueMicrotask(() => {
-    if (!findCapture(database, capture.id)) {
-      deleteCaptureFiles(config, capture).catch((error: unknown) => logger.error(error));
-    }
-  });
+): Promise<void> {
+  // Transactions are synchronous, so the caller's has committed or rolled back when this resumes.
+  await Promise.resolve();
+  if (!findCapture(database, capture.id)) {
+    await deleteCaptureFiles(config, capture);
+  }
+}
+
+/** Deletes a capture with its files and bill. The caller publishes the change. */
+export function deleteCapture(context: OfficeContext, capture: CaptureRow): void {
+  context.database.delete(captures).where(eq(captures.id, capture.id)).run();
+  deleteFilesAfterCommit(context, capture).catch((error: unknown) => context.logger.error(error));
 }
 
 export function moveJobCaptures(

@@ -8,7 +8,7 @@ import { DraftBill } from "./DraftBill";
 
 export function BillPage(): ReactNode {
   const { id = "" } = useParams();
-  // A cached result would open a decided bill as the draft that it was.
+  // `gcTime: 0` prevents a stale `draft` status after a decision.
   const reviewQuery = api.useQuery(
     "get",
     "/api/bills/{id}",

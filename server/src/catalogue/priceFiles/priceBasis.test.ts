@@ -19,6 +19,8 @@ describe("parsePriceBasis", () => {
     ["100M", "100M", 100, "m"],
     ["6M", "LEN", 6, "m"],
     ["20KG", "BAG", 20, "kg"],
+    ["25LTRS", "DRUM", 25, "ltrs"],
+    ["1 EA", "ROLL", 1, "roll"],
     ["100PK", "EA", 100, "each"],
     ["100 EA", "BOX", 100, "each"],
   ])("reads %j beside the unit %j as %i %s", (perText, unitText, unitsPerPrice, unit) => {

@@ -14,7 +14,7 @@ const QUANTITY_PATTERNS: [quantity: number, pattern: RegExp][] = [
 ];
 // `M` and `MIL` mean a thousand to some suppliers, and a metre or a millilitre to others.
 const AMBIGUOUS_PATTERN = /^(?:m|mil)$/;
-const MEASURE_PATTERN = /^(?:each|mm|m|ft|g|kg|ml|l|ltr?)$/;
+const MEASURE_PATTERN = /^(?:mm|m|mtr?s|ft|g|gms?|kgs?|ml|l|ltr?s?|lit(?:re|er)s?)$/;
 
 function parseQuantity(text: string): number | null {
   const digits = /^(\d+|\d{1,3},\d{3})(?:[.,]0{1,2})? ?[a-z]*$/.exec(text)?.[1];
@@ -25,11 +25,12 @@ function parseQuantity(text: string): number | null {
   return quantity >= 1 && quantity <= MAX_UNITS_PER_PRICE ? quantity : null;
 }
 
-/** Returns what `quantityText` counts. A measure overrides `unit`: `6m` beside `len` is 6 metres. */
-function getCountedUnit(quantityText: string, unit: string): string {
+/** Returns what `quantityText` counts: `6m` beside `len` is metres, and `100ea` beside `box` is items. */
+function getCountedUnit(quantityText: string, quantity: number, unit: string): string {
   const suffix = /\d ?([a-z]+)$/.exec(quantityText)?.[1];
-  if (suffix !== undefined && MEASURE_PATTERN.test(parseUnit(suffix))) {
-    return parseUnit(suffix);
+  const suffixUnit = suffix === undefined ? "" : parseUnit(suffix);
+  if (MEASURE_PATTERN.test(suffixUnit) || (suffixUnit === "each" && quantity > 1)) {
+    return suffixUnit;
   }
   return unit === parseUnit(quantityText) ? "each" : unit;
 }
@@ -54,7 +55,7 @@ export function parsePriceBasis(perText: string, unitText: string): PriceBasis |
   }
   const quantity = parseQuantity(text);
   if (quantity !== null) {
-    return { unit: getCountedUnit(text, unit), unitsPerPrice: quantity };
+    return { unit: getCountedUnit(text, quantity, unit), unitsPerPrice: quantity };
   }
   // Any other word is what the price buys one of, whatever the unit cell says.
   return /^[a-z]+\d?$/.test(perUnit) ? { unit: perUnit, unitsPerPrice: 1 } : null;
