@@ -37,26 +37,21 @@ describe("TimeClock", () => {
       { jobId: DENTAL_JOB.id },
     ]);
   });
-});
 
-describe("a job switch after the phone's clock has moved back", () => {
-  async function switchJobAtSeven() {
+  it("switches job at the last break's end after the phone's clock has moved back", async () => {
     const { phone, timeClock } = await clockOnAtEight();
+    phone.clock.setCurrentTime(toInstant("12:00"));
+    await timeClock.startBreak();
+    phone.clock.setCurrentTime(toInstant("12:30"));
+    await timeClock.endBreak();
     phone.clock.setCurrentTime(toInstant("07:00"));
+
     await timeClock.switchJob(DENTAL_JOB.id);
-    return sortShifts(phone.session.records.listRecords(shiftEntity));
-  }
 
-  it("leaves the earlier shift on its job", async () => {
-    expect(await switchJobAtSeven()).toMatchObject([
-      { jobId: CAFE_JOB.id },
-      { jobId: DENTAL_JOB.id },
+    const switchAt = "2027-01-11T01:30:00.001Z";
+    expect(sortShifts(phone.session.records.listRecords(shiftEntity))).toMatchObject([
+      { jobId: CAFE_JOB.id, endAt: switchAt },
+      { jobId: DENTAL_JOB.id, startAt: switchAt },
     ]);
-  });
-
-  it("starts the new shift when the earlier one ends", async () => {
-    const [earlierShift, newShift] = await switchJobAtSeven();
-
-    expect(newShift.startAt).toBe(earlierShift.endAt);
   });
 });

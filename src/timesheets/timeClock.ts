@@ -1,4 +1,4 @@
-import { getEpochMinute } from "@utebook/domain/hours";
+import { getIntervalMinutes } from "@utebook/domain/hours";
 import { isShiftOverdue } from "@utebook/domain/shiftRules";
 
 import type { DeviceServices } from "../device/services";
@@ -39,13 +39,14 @@ export class TimeClock {
   async switchJob(jobId: string): Promise<void> {
     const now = this.services.clock.getCurrentTime();
     const openShift = this.getOpenShift();
+    const switchAt = getEventTime(openShift, now);
     // Within its first minute the shift was on the wrong job, and has no time worth keeping apart.
-    if (getEpochMinute(now) === getEpochMinute(openShift.startAt)) {
+    if (getIntervalMinutes(openShift, switchAt) === 0) {
       await this.changeOpenShift((shift) => ({ ...shift, jobId }));
       return;
     }
-    await this.changeOpenShift((shift) => completeShift(shift, now));
-    await this.clockOn(jobId, getEventTime(openShift, now));
+    await this.changeOpenShift((shift) => completeShift(shift, switchAt));
+    await this.clockOn(jobId, switchAt);
   }
 
   /** Saves `shift` as the one open shift. Undo uses it to put a shift back as it was. */
