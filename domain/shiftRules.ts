@@ -6,6 +6,7 @@ import {
   type Interval,
   type ShiftTimes,
 } from "./hours";
+import { getLocalDate, type LocalDate } from "./localDate";
 
 export const MAX_SHIFT_MINUTES = 24 * 60;
 
@@ -64,6 +65,15 @@ export function areIntervalsOverlapping(first: Interval, second: Interval): bool
 /** True for an open shift that exceeds `MAX_SHIFT_MINUTES`: its real end time is unknown. */
 export function isShiftOverdue(shift: Interval, now: string): boolean {
   return shift.endAt === null && getIntervalMinutes(shift, now) > MAX_SHIFT_MINUTES;
+}
+
+/** Returns the day that time worked now counts towards: after midnight, the running shift's. */
+export function getCurrentWorkDate(
+  shifts: readonly (Interval & { workDate: LocalDate })[],
+  now: string,
+): LocalDate {
+  const runningShift = shifts.find((shift) => shift.endAt === null && !isShiftOverdue(shift, now));
+  return runningShift?.workDate ?? getLocalDate(new Date(now));
 }
 
 /** Sums worked time. An overdue shift counts as zero until the worker enters its end time. */

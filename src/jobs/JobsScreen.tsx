@@ -1,7 +1,7 @@
 import { groupBy } from "@utebook/domain/collections";
 import { formatHours } from "@utebook/domain/hours";
-import { getLocalDate, getWeekStartDate } from "@utebook/domain/localDate";
-import { sumShiftCentihours } from "@utebook/domain/shiftRules";
+import { getWeekStartDate } from "@utebook/domain/localDate";
+import { getCurrentWorkDate, sumShiftCentihours } from "@utebook/domain/shiftRules";
 import { router } from "expo-router";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import { type ReactNode, useState } from "react";
@@ -43,11 +43,10 @@ export function JobsScreen(): ReactNode {
   const jobs = useOpenJobs(query);
   const getJob = useJobLookup();
   const now = useCurrentTime();
-  const weekStartDate = getWeekStartDate(getLocalDate(new Date(now)), useWorker().weekStartsOn);
-  // A running night shift keeps its job in the list after the week ends at midnight.
-  const weekShifts = useRecords(shiftEntity).filter(
-    (shift) => shift.workDate >= weekStartDate || shift.endAt === null,
-  );
+  const allShifts = useRecords(shiftEntity);
+  const workDate = getCurrentWorkDate(allShifts, now);
+  const weekStartDate = getWeekStartDate(workDate, useWorker().weekStartsOn);
+  const weekShifts = allShifts.filter((shift) => shift.workDate >= weekStartDate);
   const weekShiftsByJob = groupBy(weekShifts, (shift) => getJob(shift.jobId).id);
   const otherJobs = jobs.filter((job) => !weekShiftsByJob.has(job.id));
   const sections = [

@@ -9,6 +9,7 @@ import {
   listWeekDates,
 } from "@utebook/domain/localDate";
 import { formatCents, getPayCents } from "@utebook/domain/money";
+import { getCurrentWorkDate } from "@utebook/domain/shiftRules";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -23,7 +24,6 @@ import { Text } from "../ui/Text";
 import { PAGE_MARGIN } from "../ui/theme";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { summarizeDay } from "./daySummary";
-import { getCurrentWorkDate } from "./openShift";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTable } from "./WeekTable";
 

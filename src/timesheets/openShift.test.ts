@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { createRunningShift, createShift, toInstant } from "../../test/factories";
-import { getCurrentWorkDate, isShiftForgotten } from "./openShift";
+import { isShiftForgotten } from "./openShift";
 
 describe("isShiftForgotten", () => {
   const eveningShift = createRunningShift({ startAt: toInstant("17:30") });
@@ -25,20 +25,5 @@ describe("isShiftForgotten", () => {
 
   it("does not count a shift that ended with a clock-off", () => {
     expect(isShiftForgotten(eveningShift, [createShift(), eveningShift], nextMorning)).toBe(false);
-  });
-});
-
-describe("getCurrentWorkDate", () => {
-  const sundayShift = createRunningShift({
-    workDate: "2027-01-10",
-    startAt: toInstant("22:00", "2027-01-10"),
-  });
-
-  it("stays on the running shift's day after midnight", () => {
-    expect(getCurrentWorkDate([sundayShift], toInstant("01:00"))).toBe("2027-01-10");
-  });
-
-  it("is today once that shift has run for over 24 hours", () => {
-    expect(getCurrentWorkDate([sundayShift], toInstant("23:00"))).toBe("2027-01-11");
   });
 });

@@ -1,8 +1,6 @@
 import { sumBy } from "@utebook/domain/arithmetic";
 import { compareStrings } from "@utebook/domain/collections";
 import { getIntervalMinutes, type Interval } from "@utebook/domain/hours";
-import { getLocalDate, type LocalDate } from "@utebook/domain/localDate";
-import { isShiftOverdue } from "@utebook/domain/shiftRules";
 
 import type { Shift } from "../entities/shift";
 
@@ -30,14 +28,6 @@ export function listShiftsSinceClockOn(shift: Shift, allShifts: readonly Shift[]
 /** Returns when the worker clocked on, which after a job switch is before `shift` started. */
 export function getClockOnTime(shift: Shift, allShifts: readonly Shift[]): string {
   return (listShiftsSinceClockOn(shift, allShifts).at(-1) ?? shift).startAt;
-}
-
-/** Returns the day that time worked now counts towards: after midnight, the running shift's. */
-export function getCurrentWorkDate(shifts: readonly Shift[], now: string): LocalDate {
-  const openShift = findOpenShift(shifts);
-  return openShift && !isShiftOverdue(openShift, now)
-    ? openShift.workDate
-    : getLocalDate(new Date(now));
 }
 
 export function findOpenBreak(shift: Shift): Interval | undefined {

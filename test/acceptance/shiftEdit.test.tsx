@@ -161,7 +161,7 @@ describe("editing shifts", () => {
 
     await pressButton("OK");
 
-    expect(screen.queryByText(/The office removed/)).toBeNull();
+    expect(screen.queryByText(/was removed/)).toBeNull();
   });
 
   it("shows a locked shift with no way to change it", async () => {
