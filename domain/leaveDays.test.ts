@@ -15,7 +15,13 @@ describe("getProposedCentihours", () => {
 });
 
 describe("splitLeaveByDay", () => {
-  it("skips the weekend and gives the remainder to the earliest day", () => {
+  it("skips the weekend", () => {
+    const dates = splitLeaveByDay("2027-01-15", "2027-01-18", 1520).map(({ date }) => date);
+
+    expect(dates).toEqual(["2027-01-15", "2027-01-18"]);
+  });
+
+  it("gives the remainder to the earliest day", () => {
     expect(splitLeaveByDay("2027-01-15", "2027-01-19", 1000)).toEqual([
       { date: "2027-01-15", centihours: 334 },
       { date: "2027-01-18", centihours: 333 },

@@ -51,8 +51,11 @@ describe("listTripLegs", () => {
     ]);
   });
 
-  it("makes no stop for Travel or for a second shift at the same job", () => {
-    expect(listLegs([TRAVEL, CAFE, TRAVEL, CAFE]).map(formatRoute)).toEqual([
+  it.each([
+    ["Travel", [TRAVEL, CAFE, TRAVEL]],
+    ["a second shift at the same job", [CAFE, TRAVEL, CAFE]],
+  ])("makes no stop for %s", (_description, jobs) => {
+    expect(listLegs(jobs).map(formatRoute)).toEqual([
       "Depot to Williamstown",
       "Williamstown to Depot",
     ]);

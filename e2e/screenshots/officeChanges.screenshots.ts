@@ -37,7 +37,7 @@ test("a voided shift, then one with an unsent edit", async ({ phonePage, server 
   await pairWithRecords(phonePage, server, { shift: [dayShift, eveningShift] });
   server.publishTombstone("shift", dayShift.id);
   await callPreviewControl(phonePage, "enterForeground");
-  await phonePage.getByText("The office removed").waitFor();
+  await phonePage.getByText("was removed").waitFor();
   await capturePhone(phonePage, "time-voided");
   await pressButton(phonePage, "OK");
 

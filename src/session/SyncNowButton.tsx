@@ -1,5 +1,6 @@
+import { useNavigation } from "expo-router";
 import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { Button, type ButtonVariant } from "../ui/Button";
 import { useToast } from "../ui/Toast";
@@ -18,12 +19,17 @@ export function SyncNowButton({
   const { sync, uploadQueue } = useSession();
   const { isSyncing } = useSyncStatus();
   const showToast = useToast();
+  const navigation = useNavigation();
+  const [isAwaitingSync, setIsAwaitingSync] = useState(false);
 
   async function syncNow(): Promise<void> {
+    setIsAwaitingSync(true);
     await sync.retrySync();
     await sync.waitUntilIdle();
+    setIsAwaitingSync(false);
     const failure = sync.recordLoop.status.getValue().failure ?? uploadQueue.failure.getValue();
-    if (failure === null) {
+    // On another screen, the toast could replace one that offers Undo.
+    if (failure === null && navigation.isFocused()) {
       showToast({ message: "Sync finished" });
     }
   }
@@ -33,7 +39,7 @@ export function SyncNowButton({
       label={label}
       variant={variant}
       icon={ArrowsClockwiseIcon}
-      isBusy={isSyncing}
+      isBusy={isSyncing || isAwaitingSync}
       onPress={syncNow}
     />
   );

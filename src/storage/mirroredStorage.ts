@@ -12,7 +12,8 @@ function isJson(text: string | null): text is string {
 
 /**
  * Returns storage that also keeps each key of the store `name` in a file, after restoring the keys
- * that only the files hold whole: Android deletes AsyncStorage's database when it fails to open it.
+ * whose stored value is missing or is not JSON. Android deletes AsyncStorage's database when it
+ * fails to open it.
  */
 export async function openMirroredStorage(
   { storage, files, logError }: MirrorServices,

@@ -14,7 +14,7 @@ import { formatShiftTimes } from "./shiftLabels";
 function formatVoidMessage(shift: Shift, customerName: string): string {
   const times = shift.endAt ? formatShiftTimes(shift) : `from ${formatTime(shift.startAt)}`;
   const dateAndTimes = `${formatShortDate(shift.workDate)} ${times}`;
-  return `The office removed your ${customerName} shift, ${dateAndTimes}. Tell them if that’s wrong.`;
+  return `Your ${customerName} shift, ${dateAndTimes}, was removed. Tell the office if that’s wrong.`;
 }
 
 export function VoidedShiftBanners(): ReactNode {

@@ -72,10 +72,17 @@ it("writes a discount as a negative number", async () => {
   ]);
 });
 
-it("omits void invoices and those of other dates", async () => {
+it("omits a void invoice", async () => {
   const { office, job } = await createInvoicingOffice();
   await addExtraLine(office, job.id);
   await voidInvoice(office, (await requestInvoice(office, job.id)).json().id);
+
+  expect(await exportJanuary(office)).toEqual([]);
+});
+
+it("omits an invoice of another date", async () => {
+  const { office, job } = await createInvoicingOffice();
+  await addExtraLine(office, job.id);
   await requestInvoice(office, job.id, { issueDate: "2027-02-01" });
 
   expect(await exportJanuary(office)).toEqual([]);
