@@ -9,18 +9,17 @@ import type { Replica } from "../sync/replica";
  * it after a rejection. A voided shift with an unsent edit stays in the view, as a conflict.
  */
 function subscribeToVoids(replica: Replica, listener: (shift: Shift) => void): void {
-  const view = replica.getView(shiftEntity.name);
-  const isDeletedByWorker = (entityId: string): boolean =>
-    replica.outbox.findItem({ entity: shiftEntity.name, entityId })?.op === "delete";
-  let previousShifts = view.getValue();
-  view.subscribe(() => {
-    const shifts = view.getValue();
-    for (const shift of previousShifts.values()) {
-      if (!shifts.has(shift.id) && shift.syncState !== "rejected" && !isDeletedByWorker(shift.id)) {
-        listener(shiftEntity.schema.parse(shift));
-      }
+  replica.lastRemoval.subscribe(() => {
+    const removal = replica.lastRemoval.getValue();
+    if (removal?.entity !== shiftEntity.name) {
+      return;
     }
-    previousShifts = shifts;
+    const { entity, record } = removal;
+    const isDeletedByWorker =
+      replica.outbox.findItem({ entity, entityId: record.id })?.op === "delete";
+    if (record.syncState !== "rejected" && !isDeletedByWorker) {
+      listener(shiftEntity.schema.parse(record));
+    }
   });
 }
 

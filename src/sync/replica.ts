@@ -55,6 +55,8 @@ function createView(confirmed: ConfirmedRecords): Observable<RecordMap> {
 /** The phone's copy of one namespace: confirmed records, the outbox and their combined views. */
 export class Replica {
   readonly outboxItems = new Observable<OutboxItem[]>([]);
+  /** The record that left a view most recently, as the view last held it. */
+  readonly lastRemoval = new Observable<{ entity: string; record: LocalRecord } | null>(null);
   private readonly mutex = new Mutex();
 
   private constructor(
@@ -126,10 +128,12 @@ export class Replica {
           this.findConfirmed(reference),
           this.outbox.findItem(reference),
         );
+        const previousRecord = records.get(reference.entityId);
         if (record) {
           records.set(reference.entityId, record);
-        } else {
+        } else if (previousRecord) {
           records.delete(reference.entityId);
+          this.lastRemoval.setValue({ entity, record: previousRecord });
         }
       }
       view?.setValue(records);
