@@ -1,63 +1,21 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { EMPTY_CONTACT } from "@utebook/domain/contactRules";
-import { SAMPLE_CARD, SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { SAMPLE_DOCKET } from "@utebook/domain/sampleDocuments";
 import { AccessibilityInfo } from "react-native";
 
 import { createSamplePdf } from "../../dev/samplePdf";
-import { createCapture } from "../../src/entities/captures";
-import { toInstant } from "../factories";
 import { createErrorReply } from "../fakeServer";
 import {
-  enterText,
-  openTab,
-  pressButton,
-  pressText,
-  setPhoneOffline,
-} from "../screens/interactions";
-import { renderPairedApp, renderSampleApp, restartApp, runSync } from "../screens/renderApp";
+  createReceivedCapture,
+  getSentRecord,
+  PHOTO,
+  publishResult,
+  renderCaptureTab,
+  renderTimeTab,
+} from "../screens/captures";
+import { openTab, pressButton, pressText, setPhoneOffline } from "../screens/interactions";
+import { renderSampleApp, restartApp } from "../screens/renderApp";
 
-const PHOTO = { uri: "data:image/jpeg;base64,AAAA", width: 3000, height: 4000 };
 const MEGABYTE = 1024 ** 2;
-
-async function renderTimeTab(records = {}) {
-  const app = await renderPairedApp({ records, now: toInstant("10:00") });
-  app.server.routes["POST /captures"] = () => ({ body: {} });
-  app.phone.device.supplyPhoto(PHOTO);
-  return app;
-}
-
-async function renderCaptureTab(records = {}) {
-  const app = await renderTimeTab(records);
-  await openTab("Capture");
-  return app;
-}
-
-function createReceivedCapture(values) {
-  return createCapture({
-    id: "capture-1",
-    capturedAt: toInstant("09:00"),
-    uploadedAt: toInstant("09:01"),
-    ...values,
-  });
-}
-
-async function getSentRecord({ phone, server }, entity) {
-  await runSync(phone);
-  return server.receivedItems.findLast((item) => item.entity === entity).payload;
-}
-
-/** Has the office process the last capture, then lets the screen's poll interval pass. */
-async function publishResult(app, result) {
-  const capture = await getSentRecord(app, "capture");
-  await runSync(app.phone);
-  app.server.publishRecord("capture", {
-    ...capture,
-    status: "processed",
-    uploadedAt: toInstant("10:00"),
-    ...result,
-  });
-  await act(async () => app.phone.clock.advanceTime(1_500));
-}
 
 describe("a PDF", () => {
   it("acceptance 8: is refused at 25 MB with a size message", async () => {
@@ -212,130 +170,5 @@ describe("a scanned docket", () => {
       await act(async () => phone.clock.advanceTime(2_000));
     }
     expect(await screen.findAllByText("Draft bill created")).toHaveLength(2);
-  });
-});
-
-describe("a business card", () => {
-  async function scanCard() {
-    await pressButton("Scan business card");
-    await pressButton("Take photo");
-  }
-
-  it("is saved, as corrected, to the phone's contacts and the books", async () => {
-    const app = await renderCaptureTab();
-    await scanCard();
-    await publishResult(app, { card: SAMPLE_CARD });
-
-    await enterText("Role", "Director");
-    await pressButton("Save contact");
-
-    const expected = { ...SAMPLE_CARD, role: "Director" };
-    expect(await getSentRecord(app, "cardContact")).toMatchObject(expected);
-    expect(app.phone.device.savedContacts).toEqual([expected]);
-  });
-
-  it("is saved to the books only, with a notice, when contacts are denied", async () => {
-    const app = await renderCaptureTab({
-      capture: [createReceivedCapture({ kind: "card", status: "processed", card: SAMPLE_CARD })],
-    });
-    app.phone.device.setContactsPermission("blocked");
-    await pressText("Check details");
-
-    await pressButton("Save contact");
-
-    expect(await screen.findByText(/Saved to the office books only/)).toBeVisible();
-    expect(await getSentRecord(app, "cardContact")).toMatchObject(SAMPLE_CARD);
-    expect(app.phone.device.savedContacts).toEqual([]);
-  });
-
-  it("shows the office's values in the open form once a rejected edit is discarded", async () => {
-    const capture = createReceivedCapture({ kind: "card", status: "processed", card: SAMPLE_CARD });
-    const { phone, server } = await renderCaptureTab({
-      capture: [capture],
-      cardContact: [{ ...SAMPLE_CARD, id: capture.id, role: "Estimator" }],
-    });
-    server.rejectItems({ reason: "conflict", message: "This was also changed at the office." });
-    await pressText("Priya Raman");
-    await enterText("Role", "Director");
-    await pressButton("Save changes");
-    await runSync(phone);
-    await pressText("Priya Raman");
-
-    await pressButton("Review");
-    await pressButton("Discard mine");
-    await pressButton("Discard my change");
-    await pressButton("Back");
-
-    expect(await screen.findByLabelText("Role")).toHaveDisplayValue("Estimator");
-  });
-
-  it("says why its upload failed", async () => {
-    const { server } = await renderCaptureTab();
-    server.routes["POST /captures"] = () => createErrorReply(507, "diskFull", "The disk is full.");
-
-    await scanCard();
-
-    expect(await screen.findByText("The card didn’t send")).toBeVisible();
-    expect(screen.getByText("The disk is full.")).toBeVisible();
-  });
-
-  it("is uploaded again on Retry", async () => {
-    const { phone, server } = await renderCaptureTab();
-    server.routes["POST /captures"] = () => createErrorReply(507, "diskFull");
-    await scanCard();
-    await act(() => phone.session.sync.waitUntilIdle());
-    server.routes["POST /captures"] = jest.fn(() => ({ body: {} }));
-
-    await pressButton("Retry");
-
-    await waitFor(() => expect(server.routes["POST /captures"]).toHaveBeenCalledTimes(1));
-  });
-
-  it("opens an empty form when it cannot be read", async () => {
-    const app = await renderCaptureTab();
-    await scanCard();
-
-    await publishResult(app, { card: EMPTY_CONTACT });
-
-    expect(await screen.findByText(/This card couldn’t be read/)).toBeVisible();
-    expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
-  });
-
-  it("keeps what was typed offline when the office's result arrives", async () => {
-    const app = await renderCaptureTab();
-    await setPhoneOffline(app.phone, true);
-    await scanCard();
-    await pressButton("Type it now");
-    await enterText("Name", "Pri Raman");
-
-    await setPhoneOffline(app.phone, false);
-    await publishResult(app, { card: SAMPLE_CARD });
-    await runSync(app.phone);
-
-    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pri Raman");
-  });
-
-  it("keeps what was typed when a rejected upload is sent again", async () => {
-    const { phone, server } = await renderCaptureTab();
-    const { uploadQueue } = phone.session;
-    server.routes["POST /captures"] = () => createErrorReply(415, "invalidImage");
-    await scanCard();
-    await enterText("Name", "Pri Raman");
-
-    await act(async () =>
-      uploadQueue.uploads.getValue().forEach((upload) => uploadQueue.retryUpload(upload)),
-    );
-
-    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pri Raman");
-  });
-
-  it("never reaches the phone's contacts in sample mode", async () => {
-    const { phone } = await renderSampleApp("/capture");
-    await pressText("Check details");
-
-    await pressButton("Save contact");
-
-    expect(await screen.findByText("Contact saved")).toBeVisible();
-    expect(phone.device.savedContacts).toEqual([]);
   });
 });
